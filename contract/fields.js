@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { LIMITS } from './limits.js';
+
+// NUL and half a surrogate pair cannot be stored in every database.
+// eslint-disable-next-line no-control-regex
+const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
+
+export const countCharacters = value => Array.from(value).length;
+
+const limited = (string, max) =>
+  string
+    .refine(
+      value => value.length <= max || countCharacters(value) <= max,
+      `Use ${max} characters or fewer`,
+    )
+    .refine(
+      value => !UNSTORABLE.test(value),
+      'Contains a character that cannot be saved',
+    );
+
+export const requiredText = (max, whenMissing) =>
+  limited(z.string(whenMissing).trim().min(1, whenMissing), max);
+
+// Blank text is stored as null.
+export const optionalText = max =>
+  limited(z.string('Must be text').trim(), max)
+    .transform(value => value || null)
+    .nullish();
+
+export const password = limited(
+  z.string('Enter a password'),
+  LIMITS.passwordMax,
+).refine(
+  value => countCharacters(value) >= LIMITS.passwordMin,
+  `Use ${LIMITS.passwordMin} or more characters`,
+);
+
+export const id = z.guid('Must be a UUID').toLowerCase();
+export const time = z.iso.datetime({
+  offset: true,
+  error: 'Must be an ISO 8601 time with a zone',
+});
+export const count = z.int('Must be a whole number').min(0);
+export const version = z.int('Must be a whole number').min(1);
+export const availability = z.enum(['online', 'offline']);
+
+// Both come from the phone's clock; the server uses only their difference.
+export const phoneTimes = {
+  occurredAt: time.nullish(),
+  sentAt: time.nullish(),
+};
