@@ -3,6 +3,10 @@
 export const lightPalette = {
   header: '#085CA7',
   onHeader: '#FFFFFF',
+  headerWell: '#00000033',
+  onHeaderMuted: '#D5E6F7',
+  online: '#3DDC6B',
+  photoGround: '#000000',
   page: '#F1F2F7',
   card: '#FFFFFF',
   border: '#D3D6E0',
@@ -26,6 +30,10 @@ export const lightPalette = {
 export const darkPalette = {
   header: '#0A3F70',
   onHeader: '#FFFFFF',
+  headerWell: '#00000033',
+  onHeaderMuted: '#D5E6F7',
+  online: '#3DDC6B',
+  photoGround: '#000000',
   page: '#12151B',
   card: '#1E232C',
   border: '#363D4A',

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, TONES } from '../Theme/metrics.js';
+import { IconButton } from './Button.js';
+import { useTints } from './Chip.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
+
+const ICONS = {
+  primary: 'information-circle',
+  success: 'checkmark-circle',
+  warning: 'warning',
+  danger: 'alert-circle',
+  neutral: 'information-circle',
+};
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADIUS, padding: 12, gap: 12 },
+  row: { flexDirection: 'row', gap: SPACE.s },
+  words: { flex: 1, gap: 2 },
+  dismiss: { margin: -12, marginLeft: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+});
+
+// Children are its buttons.
+export const Banner = ({
+  tone = 'primary',
+  icon = ICONS[tone],
+  title,
+  text,
+  onDismiss,
+  dismissLabel = 'Dismiss',
+  children,
+}) => {
+  const { ink } = TONES[tone];
+  const liveRegion = useAnnouncement(
+    [title, text].filter(Boolean).join('. '),
+    tone === 'danger' ? 'alert' : 'status',
+  );
+  return (
+    <View style={[styles.banner, useTints()[tone]]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={ink} size={22} />
+        <View style={styles.words} {...liveRegion}>
+          {title && (
+            <Text variant="strong" color={ink}>
+              {title}
+            </Text>
+          )}
+          {text && <Text variant="small">{text}</Text>}
+        </View>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            color={ink}
+            label={dismissLabel}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
+      </View>
+      {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+};

@@ -1,0 +1,93 @@
+import { Button as ThemedButton } from '@rneui/themed';
+import { ActivityIndicator } from 'react-native';
+import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
+import { themedStyles, usePalette } from '../Theme/theme.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { Touchable, dimWhenPressed } from './Touchable.js';
+
+const INK = {
+  primary: 'onPrimary',
+  secondary: 'primary',
+  plain: 'primary',
+  danger: 'danger',
+};
+
+const useStyles = themedStyles(palette => ({
+  face: {
+    minHeight: TARGET + SPACE.xs,
+    gap: SPACE.s,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS,
+    borderWidth: 0,
+  },
+  compact: { minHeight: TARGET },
+  primary: { backgroundColor: palette.primary },
+  secondary: { backgroundColor: palette.primaryTint },
+  plain: { backgroundColor: 'transparent' },
+  danger: { backgroundColor: palette.dangerTint },
+  disabled: { backgroundColor: palette.neutralTint },
+  title: { flexShrink: 1, textAlign: 'center' },
+  round: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));
+
+// A busy button keeps its title and its place in focus, and ignores taps.
+export const Button = ({
+  title,
+  label = title,
+  icon,
+  kind = 'primary',
+  compact = false,
+  busy = false,
+  disabled = false,
+  onPress,
+  style,
+}) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const ink = disabled ? 'mutedText' : INK[kind];
+  return (
+    <ThemedButton
+      aria-label={label}
+      aria-busy={busy}
+      radius={RADIUS}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      style={dimWhenPressed()}
+      containerStyle={style}
+      buttonStyle={[styles.face, styles[kind], compact && styles.compact]}
+      disabledStyle={styles.disabled}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
+      {!busy && icon && <Icon name={icon} color={ink} />}
+      <Text variant="strong" color={ink} style={styles.title}>
+        {title}
+      </Text>
+    </ThemedButton>
+  );
+};
+
+export const IconButton = ({
+  icon,
+  color = 'primary',
+  tinted = false,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Touchable
+      style={[styles.round, tinted && styles.secondary, style]}
+      {...props}
+    >
+      <Icon name={icon} color={color} size={tinted ? 22 : 24} />
+    </Touchable>
+  );
+};

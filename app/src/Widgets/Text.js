@@ -1,0 +1,25 @@
+import { Text as NativeText } from 'react-native';
+import { fonts } from '../Device/fonts';
+import { TYPE_SCALE } from '../Theme/metrics.js';
+import { themedStyles } from '../Theme/theme.js';
+
+export const typeStyle = variant => {
+  const { weight, ...size } = TYPE_SCALE[variant];
+  return { fontFamily: fonts[weight], ...size };
+};
+
+const tableOf = (keys, valueOf) =>
+  Object.fromEntries(Object.keys(keys).map(key => [key, valueOf(key)]));
+
+const useVariants = themedStyles(() => tableOf(TYPE_SCALE, typeStyle));
+const useColors = themedStyles(palette =>
+  tableOf(palette, key => ({ color: palette[key] })),
+);
+
+// `variant` is a key of the type scale and `color` a key of the palette.
+export const Text = ({ variant = 'body', color = 'text', style, ...props }) => (
+  <NativeText
+    style={[useVariants()[variant], useColors()[color], style]}
+    {...props}
+  />
+);

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { RADIUS, SPACE } from '../Theme/metrics.js';
+import { themedStyles } from '../Theme/theme.js';
+import { Banner } from './Banner.js';
+
+const useStyles = themedStyles(palette => ({
+  toast: {
+    alignSelf: 'stretch',
+    marginHorizontal: SPACE.s,
+    borderRadius: RADIUS,
+    boxShadow: `0 4px 16px ${palette.shadow}`,
+  },
+}));
+
+const ToastBody = ({ isVisible, text1, props }) => {
+  const styles = useStyles();
+  return (
+    isVisible && (
+      <View style={styles.toast}>
+        <Banner tone={props.tone} title={text1} />
+      </View>
+    )
+  );
+};
+const LOOKS = { success: params => <ToastBody {...params} /> };
+
+export const showToast = (text, tone = 'success') =>
+  Toast.show({
+    text1: text,
+    props: { tone },
+    visibilityTime: tone === 'danger' ? 6000 : 2500,
+    onPress: Toast.hide,
+  });
+
+// Toasts sit just under the header, so that its buttons stay within reach.
+export const ToastHost = () => (
+  <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64} />
+);
