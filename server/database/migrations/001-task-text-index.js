@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+
+const STATEMENTS = {
+  postgres: [
+    'create extension if not exists pg_trgm',
+    'create index "tasksByText" on "tasks" using gin ("searchText" gin_trgm_ops)',
+  ],
+  sqlite: [
+    // FTS5 needs an integer key, and VACUUM may renumber a task's own rowid.
+    'create table "taskTextKeys" ("id" integer primary key, "taskId" text not null unique)',
+    `create virtual table "taskText" using fts5(
+      "text", content='', contentless_delete=1, tokenize='trigram case_sensitive 1')`,
+    `create trigger "taskTextInsert" after insert on "tasks" begin
+      insert into "taskTextKeys" ("taskId") values (new."id");
+      insert into "taskText" (rowid, "text") values (last_insert_rowid(), new."searchText");
+    end`,
+    `create trigger "taskTextUpdate" after update of "searchText" on "tasks"
+    when new."searchText" <> old."searchText" begin
+      update "taskText" set "text" = new."searchText"
+      where rowid = (select "id" from "taskTextKeys" where "taskId" = new."id");
+    end`,
+  ],
+};
+
+export const createTaskTextIndex = async (db, dialect) => {
+  for (const statement of STATEMENTS[dialect]) {
+    await sql.raw(statement).execute(db);
+  }
+};

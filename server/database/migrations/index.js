@@ -1,0 +1,5 @@
+import { createFirstTables } from './001-first-tables.js';
+
+// Append only: a migration's place in this list is its number. Each is called
+// with the transaction and the dialect's name.
+export const MIGRATIONS = [createFirstTables];

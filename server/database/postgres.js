@@ -1,0 +1,58 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { collectAnnouncements } from './announcements.js';
+import { CHANNEL, createListener } from './postgresListener.js';
+import { searchTextContains } from './textSearch.js';
+
+const SCHEMA_LOCK = 0x666c6565;
+
+// Every bigint here is a time, a counter or a count, well inside a double.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export const openPostgres = (connectionString, news) => {
+  const settings = {
+    connectionString,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 10_000,
+  };
+  const pool = new pg.Pool(settings);
+  // A lost connection fails its own query, and the pool then replaces it.
+  const report = error => news.emit('trouble', error);
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', report));
+
+  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const listener = createListener(settings, news);
+
+  const write = work =>
+    db.transaction().execute(async trx => {
+      const { result, messages } = await collectAnnouncements(trx, work);
+      if (messages.length > 0) {
+        const texts = messages.map(message => JSON.stringify(message));
+        await sql`select pg_notify(${CHANNEL}, message)
+          from unnest(${texts}::text[]) as message`.execute(trx);
+      }
+      return result;
+    });
+
+  return {
+    dialect: 'postgres',
+    db,
+    slowDb: db,
+    read: work =>
+      db.transaction().setIsolationLevel('repeatable read').execute(work),
+    write,
+    lockSchema: trx =>
+      sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
+    listen: listener.start,
+    tasksContaining: async text => ({
+      query: db.selectFrom('tasks').where(searchTextContains(text)),
+    }),
+    close: async () => {
+      await listener.stop();
+      await db.destroy();
+    },
+  };
+};
