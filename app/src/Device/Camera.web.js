@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const openCamera = () =>
+  navigator.mediaDevices.getUserMedia({
+    video: { facingMode: 'environment', width: { ideal: 1920 } },
+  });
+const close = stream => stream.getTracks().forEach(track => track.stop());
+
+export const requestCameraAccess = () =>
+  openCamera()
+    .then(close)
+    .then(
+      () => true,
+      () => false,
+    );
+
+const videoStyle = {
+  ...StyleSheet.absoluteFillObject,
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+};
+
+export const CameraView = ({ ref, style, active, onError }) => {
+  const video = useRef(null);
+  const fail = useEffectEvent(error => onError(error));
+
+  useEffect(() => {
+    if (!active) {
+      return;
+    }
+    const element = video.current;
+    const opening = openCamera();
+    opening.then(stream => (element.srcObject = stream), fail);
+    return () => {
+      opening.then(close, () => {});
+    };
+  }, [active]);
+
+  useImperativeHandle(ref, () => ({
+    async capture() {
+      const element = video.current;
+      // Resolves once there is a frame to take.
+      await element.play();
+      const { videoWidth, videoHeight } = element;
+      const canvas = new OffscreenCanvas(videoWidth, videoHeight);
+      canvas.getContext('2d').drawImage(element, 0, 0);
+      const frame = await canvas.convertToBlob({ type: 'image/jpeg' });
+      return URL.createObjectURL(frame);
+    },
+  }));
+
+  return (
+    <View style={style}>
+      <video ref={video} style={videoStyle} autoPlay muted playsInline />
+    </View>
+  );
+};

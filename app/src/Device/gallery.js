@@ -1,0 +1,13 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+
+export const pickFromGallery = async limit => {
+  const { assets = [], errorCode } = await launchImageLibrary({
+    mediaType: 'photo',
+    selectionLimit: limit,
+  });
+  if (errorCode) {
+    throw new Error(`The gallery did not open (${errorCode})`);
+  }
+  // Older Android pickers ignore the limit.
+  return assets.slice(0, limit).map(({ uri }) => uri);
+};

@@ -1,0 +1,66 @@
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import {
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  moveFile,
+  readdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import {
+  encodeToFit,
+  formOf,
+  LONGEST_SIDE,
+  uriOfDownload,
+} from './photoFormat.js';
+
+// iOS moves this folder when the app is updated, so only names are saved.
+const FOLDER = `${DocumentDirectoryPath}/photos`;
+const pathOf = fileName => `${FOLDER}/${fileName}`;
+const uriOf = fileName => `file://${pathOf(fileName)}`;
+
+const ROTATION = 0;
+const INTO_CACHE = null;
+const KEEP_METADATA = false;
+
+// Always re-encoded: that turns HEIC into JPEG, applies the orientation tag
+// and drops the location.
+const resize = (sourceUri, quality) =>
+  ImageResizer.createResizedImage(
+    sourceUri,
+    LONGEST_SIDE,
+    LONGEST_SIDE,
+    'JPEG',
+    quality,
+    ROTATION,
+    INTO_CACHE,
+    KEEP_METADATA,
+    { mode: 'contain', onlyScaleDown: true },
+  );
+
+const removeIfPresent = async path => {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+};
+
+export const photoFiles = {
+  async keep(sourceUri, fileName) {
+    const photo = await encodeToFit(
+      quality => resize(sourceUri, quality),
+      tooLarge => unlink(tooLarge.path),
+    );
+    await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
+    await moveFile(photo.path, pathOf(fileName));
+  },
+  exists: fileName => exists(pathOf(fileName)),
+  remove: fileName => removeIfPresent(pathOf(fileName)),
+  list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
+  uriOf,
+  uploadForm: (name, fields) =>
+    formOf({
+      ...fields,
+      photo: { uri: uriOf(name), name, type: 'image/jpeg' },
+    }),
+  uriOfDownload,
+};

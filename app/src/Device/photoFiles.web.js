@@ -1,0 +1,62 @@
+import { createStore, del, entries, set } from 'idb-keyval';
+import { onlyTab } from './otherTab.web.js';
+import {
+  encodeToFit,
+  formOf,
+  LONGEST_SIDE,
+  uriOfDownload,
+} from './photoFormat.js';
+
+const database = createStore('fleet-field-photos', 'photos');
+
+// Mirrors the database, so that a screen gets a photo's address at once. The
+// bytes of a stored blob stay on disk.
+const photos = new Map();
+const remember = (fileName, blob) =>
+  photos.set(fileName, { blob, uri: URL.createObjectURL(blob) });
+
+export const photosLoaded = onlyTab.then(async () => {
+  (await entries(database)).forEach(entry => remember(...entry));
+});
+
+// Drawing applies the orientation tag and leaves all metadata behind.
+const drawToSize = async sourceUri => {
+  const image = new Image();
+  image.src = sourceUri;
+  await image.decode();
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(image.width, image.height));
+  const scaled = side => Math.max(1, Math.round(side * scale));
+  const canvas = new OffscreenCanvas(scaled(image.width), scaled(image.height));
+  const context = canvas.getContext('2d');
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, canvas.width, canvas.height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas;
+};
+
+export const photoFiles = {
+  async keep(sourceUri, fileName) {
+    const canvas = await drawToSize(sourceUri);
+    const blob = await encodeToFit(quality =>
+      canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 }),
+    );
+    await set(fileName, blob, database);
+    remember(fileName, blob);
+    URL.revokeObjectURL(sourceUri);
+  },
+  exists: fileName => photosLoaded.then(() => photos.has(fileName)),
+  async remove(fileName) {
+    await del(fileName, database);
+    URL.revokeObjectURL(photos.get(fileName)?.uri);
+    photos.delete(fileName);
+  },
+  list: () => photosLoaded.then(() => [...photos.keys()]),
+  uriOf: fileName => photos.get(fileName)?.uri,
+  uploadForm(fileName, fields) {
+    const form = formOf(fields);
+    form.append('photo', photos.get(fileName).blob, fileName);
+    return form;
+  },
+  uriOfDownload,
+};
