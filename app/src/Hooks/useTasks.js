@@ -1,0 +1,63 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
+import { isActive } from '../../../contract/taskStates.js';
+import {
+  selectActiveTasks,
+  selectSaved,
+  selectTask,
+} from '../Store/selectors.js';
+import { viewUnsavedTask } from '../Store/viewTask.js';
+import { useSession } from './runtime.js';
+
+export const taskQueryKey = (session, taskId) => [session?.key, 'task', taskId];
+
+const selectActiveIds = state => selectActiveTasks(state).map(task => task.id);
+
+// Ids only, so that a change to one task draws its card and not the list.
+export const useActiveTaskIds = () =>
+  useSelector(selectActiveIds, shallowEqual);
+
+// False until this session has had its first list.
+export const useHasLoadedTasks = () =>
+  useSelector(state => selectSaved(state).listSeq !== null);
+
+// Pull to refresh. Sync refreshes by itself at every other time.
+export const useRefresh = () => {
+  const session = useSession();
+  const { refetch, isFetching, error } = useQuery({
+    queryKey: [session?.key, 'refresh'],
+    queryFn: () => session.syncNow().then(() => null),
+    enabled: false,
+  });
+  return { refresh: refetch, isRefreshing: isFetching, error };
+};
+
+// The task as Store/viewTask.js shows it, or undefined if the phone lacks it.
+export const useSavedTask = taskId =>
+  useSelector(state => selectTask(state, taskId));
+
+// The same, fetched if the phone lacks it. `task` is null if it is not theirs.
+export const useTask = taskId => {
+  const session = useSession();
+  const saved = useSavedTask(taskId);
+  const { data, error, refetch } = useQuery({
+    queryKey: taskQueryKey(session, taskId),
+    queryFn: () => session.loadTask(taskId),
+    enabled: !saved,
+  });
+  // An open task is shown only from the store, where the queue lies over it.
+  const fetched = useMemo(
+    () => data && (isActive(data) ? undefined : viewUnsavedTask(data)),
+    [data],
+  );
+  const task = saved ?? fetched;
+  return { task, error: task === undefined ? error : null, retry: refetch };
+};
+
+// The open task that the agent left for a navigation app, until forgetReturn().
+export const useTaskToReturnTo = () =>
+  useSelector(state => {
+    const task = selectTask(state, selectSaved(state).returnToTaskId);
+    return task && isActive(task) ? task.id : null;
+  });

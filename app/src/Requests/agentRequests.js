@@ -1,0 +1,39 @@
+import {
+  agentReply,
+  availabilityReply,
+} from '../../../contract/sessionSchemas.js';
+import { json, noContent } from './accepting.js';
+import { repeatable, timesOf } from './queuedItems.js';
+
+export const checkIn = (client, data) =>
+  client.send(() => ({
+    method: 'POST',
+    url: '/agent/check-in',
+    data,
+    accept: json(agentReply),
+  }));
+
+export const changePassword = (client, data) =>
+  client.send(() => ({
+    method: 'PUT',
+    url: '/agent/password',
+    data,
+    accept: noContent,
+  }));
+
+export const registerDevice = (client, data) =>
+  client.send(() => ({
+    method: 'POST',
+    url: '/devices',
+    data,
+    accept: noContent,
+  }));
+
+export const sendAvailability = (client, action, clock) =>
+  client.send(() => ({
+    method: 'PUT',
+    url: '/agent/availability',
+    headers: repeatable(action),
+    data: { ...action.payload, ...timesOf(action, clock) },
+    accept: json(availabilityReply),
+  }));

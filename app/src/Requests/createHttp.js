@@ -1,0 +1,106 @@
+import axios from 'axios';
+import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { readFailure } from './readFailure.js';
+import { cancelled, unreachable } from './RequestFailure.js';
+import { watchRequest } from './watchRequest.js';
+
+const REQUEST_SILENCE_MS = 15_000;
+const STREAM_SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
+
+const parseJson = text => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+};
+
+// Requests with no session. `onHeard` fires for each reply that is provably our
+// server's, and `onDoubt` for each failure that is not.
+export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
+  const instance = axios.create({
+    baseURL: device.serverUrl,
+    adapter: device.httpAdapter,
+    validateStatus: null,
+  });
+  let link = new AbortController();
+
+  const exchange = async ({ silenceMs, signals = [], isProbe }, perform) => {
+    const watch = watchRequest({
+      clock,
+      silenceMs,
+      signals: [link.signal, ...signals],
+    });
+    const outcome = await perform(watch).catch(() => ({
+      failure: unreachable(),
+    }));
+    watch.release();
+    if (signals.some(signal => signal?.aborted)) {
+      throw cancelled();
+    }
+    const { failure, value } = outcome;
+    if (!failure || failure.reply) {
+      onHeard();
+    } else if (!isProbe) {
+      onDoubt();
+    }
+    if (failure) {
+      throw failure;
+    }
+    return value;
+  };
+
+  // `accept(response)` gives the result, or undefined for a reply it rejects.
+  const send = ({ accept, signals, isProbe, onSent, ...config }) =>
+    exchange(
+      { silenceMs: REQUEST_SILENCE_MS, signals, isProbe },
+      async watch => {
+        const response = await instance.request({
+          ...config,
+          signal: watch.signal,
+          onDownloadProgress: watch.progressed,
+          onUploadProgress:
+            onSent &&
+            (event => {
+              watch.progressed();
+              onSent(event.progress ?? 0);
+            }),
+        });
+        const value = accept(response);
+        return value === undefined
+          ? { failure: readFailure(response) }
+          : { value };
+      },
+    );
+
+  // Resolves when a stream that `isOurs` is closed by the server.
+  const stream = ({ url, headers, signals, onText, isOurs }) =>
+    exchange({ silenceMs: STREAM_SILENCE_MS, signals }, async watch => {
+      const { status, text } = await device.openStream({
+        url: device.serverUrl + url,
+        headers,
+        signal: watch.signal,
+        onText: piece => {
+          watch.progressed();
+          onText(piece);
+          if (isOurs()) {
+            onHeard();
+          }
+        },
+      });
+      return isOurs()
+        ? {}
+        : { failure: readFailure({ status, data: parseJson(text) }) };
+    });
+
+  return {
+    send,
+    stream,
+    // Requests begun on a dead link would otherwise hang until they time out.
+    abandonPending: () => {
+      const dead = link;
+      link = new AbortController();
+      dead.abort();
+    },
+  };
+};

@@ -1,0 +1,7 @@
+// What every request for a queued action or photo carries.
+export const repeatable = item => ({ 'Idempotency-Key': item.id });
+
+export const timesOf = (item, clock) => ({
+  occurredAt: item.createdAt,
+  sentAt: new Date(clock.now()).toISOString(),
+});

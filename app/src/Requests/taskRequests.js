@@ -1,0 +1,53 @@
+import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
+import {
+  activeTasksReply,
+  historyReply,
+  taskReply,
+} from '../../../contract/taskSchemas.js';
+import { json } from './accepting.js';
+import { repeatable, timesOf } from './queuedItems.js';
+
+const taskAndSeq = json(
+  taskReply.transform(({ seq, ...task }) => ({ task, seq })),
+);
+
+// Gives null when the list is still the one that `etag` names.
+export const fetchActiveTasks = (client, etag) =>
+  client.send(() => ({
+    url: '/tasks?status=active',
+    headers: etag ? { 'If-None-Match': etag } : {},
+    accept: response => {
+      if (etag && response.status === 304) {
+        return null;
+      }
+      const list = json(activeTasksReply)(response);
+      return list && { ...list, etag: response.headers.etag ?? null };
+    },
+  }));
+
+export const fetchHistory = (client, { from, to, page }) =>
+  client.send(() => ({
+    url: '/tasks/history',
+    params: { from, to, page, limit: DEFAULT_PAGE_SIZE },
+    accept: json(historyReply),
+  }));
+
+export const fetchTask = (client, taskId) =>
+  client.send(() => ({
+    url: `/tasks/${encodeURIComponent(taskId)}`,
+    accept: taskAndSeq,
+  }));
+
+// A Start or a Complete.
+export const sendTaskStep = (client, action, clock) =>
+  client.send(() => ({
+    method: 'POST',
+    url: `/tasks/${action.taskId}/${action.kind}`,
+    headers: repeatable(action),
+    data: {
+      baseVersion: action.baseVersion,
+      ...action.payload,
+      ...timesOf(action, clock),
+    },
+    accept: taskAndSeq,
+  }));

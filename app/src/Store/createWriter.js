@@ -1,0 +1,61 @@
+import { cancelled } from '../Requests/RequestFailure.js';
+import { savingChanged } from './activitySlice.js';
+import { createSerial } from './createSerial.js';
+import { storeWork } from './storedWork.js';
+import { workSaved } from './workActions.js';
+import { nextWork } from './workReducer.js';
+
+export const CANNOT_SAVE =
+  'This phone could not save. Free some storage space and try again.';
+
+// The one way an agent's work changes: disk first, then the screen.
+export const createWriter = ({ store, device, agentId }) => {
+  const inTurn = createSerial();
+  let isClosed = false;
+
+  const noteOutcome = hasFailed => {
+    if (store.getState().activity.cannotSave !== hasFailed) {
+      store.dispatch(savingChanged({ hasFailed }));
+    }
+  };
+
+  const write = async action => {
+    const before = store.getState().work;
+    const after = nextWork(before, action);
+    if (after === before) {
+      return;
+    }
+    let forgotten;
+    try {
+      forgotten = await storeWork(device.storage, agentId, before, after);
+    } catch (cause) {
+      noteOutcome(true);
+      throw new Error(CANNOT_SAVE, { cause });
+    }
+    store.dispatch(workSaved(after));
+    noteOutcome(false);
+    if (forgotten.length > 0) {
+      await device.storage.removeMany(forgotten).catch(device.reportError);
+    }
+  };
+
+  return {
+    // `change` is an action, or a function from the state at its turn to an
+    // action or null. That is how five quick taps make one action.
+    save: change =>
+      isClosed
+        ? Promise.reject(cancelled())
+        : inTurn(async () => {
+            const action =
+              typeof change === 'function' ? change(store.getState()) : change;
+            if (action) {
+              await write(action);
+            }
+          }),
+    // Resolves once every change asked for so far has been written.
+    close: () => {
+      isClosed = true;
+      return inTurn(() => {});
+    },
+  };
+};

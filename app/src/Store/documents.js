@@ -1,0 +1,46 @@
+// Everything on the phone is stored as { format, data }.
+export const FORMAT = 1;
+
+export class NewerFormatError extends Error {
+  constructor() {
+    super(
+      'This phone holds data from a newer version of Fleet Field. Update the app to open it. Nothing was changed.',
+    );
+    this.name = 'NewerFormatError';
+  }
+}
+
+export const encode = data => JSON.stringify({ format: FORMAT, data });
+
+// Gives undefined for text that is absent or damaged.
+export const decode = text => {
+  let stored;
+  try {
+    stored = JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+  if (stored?.format > FORMAT) {
+    throw new NewerFormatError();
+  }
+  return stored?.format === FORMAT ? stored.data : undefined;
+};
+
+export const readText = async (storage, key) =>
+  (await storage.getMany([key]))[key] ?? null;
+
+// `saved/` is the server's state and goes with the session. The rest stays.
+export const KEYS = {
+  phone: 'phone',
+  queues: 'queue/',
+  queue: agentId => `queue/${agentId}`,
+  setAside: (agentId, id) => `set-aside/${agentId}/${id}`,
+  preferences: agentId => `preferences/${agentId}`,
+  allSaved: 'saved/',
+  saved: agentId => `saved/${agentId}`,
+  // One key a task keeps each write small, and under Android's row limit.
+  task: (agentId, taskId) => `saved/${agentId}/${taskId}`,
+};
+
+export const keysUnder = async (storage, prefix) =>
+  (await storage.getAllKeys()).filter(key => key.startsWith(prefix));

@@ -1,0 +1,35 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+// status: starting, signedOut, signedIn, or blocked (saved data cannot be opened).
+const initialState = {
+  status: 'starting',
+  key: null,
+  lastLoginId: '',
+  ending: null,
+  holdsUnsentWork: false,
+  problem: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    signedIn: (_, { payload: { key } }) => ({
+      ...initialState,
+      status: 'signedIn',
+      key,
+    }),
+    signedOut: (_, { payload }) => ({
+      ...initialState,
+      status: 'signedOut',
+      ...payload,
+    }),
+    blocked: (_, { payload: problem }) => ({
+      ...initialState,
+      status: 'blocked',
+      problem,
+    }),
+  },
+});
+
+export const { signedIn, signedOut, blocked } = sessionSlice.actions;

@@ -1,0 +1,191 @@
+import { logIn } from '../../Requests/authRequests.js';
+import { createSerial } from '../../Store/createSerial.js';
+import { CANNOT_SAVE } from '../../Store/createWriter.js';
+import {
+  decode,
+  encode,
+  KEYS,
+  NewerFormatError,
+  readText,
+} from '../../Store/documents.js';
+import { selectAgent, selectQueue } from '../../Store/selectors.js';
+import { blocked, signedIn, signedOut } from '../../Store/sessionSlice.js';
+import {
+  countWaiting,
+  holdsUnsentWork,
+  peekQueue,
+} from '../../Store/storedQueue.js';
+import { dropSavedState, loadWork, storeWork } from '../../Store/storedWork.js';
+import { availabilityDropped } from '../../Store/workActions.js';
+import { nextWork } from '../../Store/workReducer.js';
+import { sweepPhotoFiles } from '../Sync/createPhotoShelf.js';
+import { createSignOutOutbox } from './createSignOutOutbox.js';
+import { createVault } from './createVault.js';
+import { openSession } from './openSession.js';
+import { countUnsentWork } from './sendWaiting.js';
+
+const CANNOT_OPEN =
+  'Fleet Field could not open its saved data. Nothing was changed. Free some storage space and try again.';
+
+// Who is signed in on this phone. Sessions begin and end one at a time.
+export const createAccount = ({ queryClient, ...shared }) => {
+  const { device, store, connection } = shared;
+  const { storage, reportError } = device;
+  const inTurn = createSerial();
+  const vault = createVault(device);
+  const signOuts = createSignOutOutbox({ ...shared, vault });
+  // The keychain outlives an uninstall and this record does not, so a session
+  // counts only if the record names its key.
+  let phone = {};
+  let session = null;
+  let signingIn = null;
+
+  const remember = changes => {
+    phone = { ...phone, ...changes };
+    return storage.setMany({ [KEYS.phone]: encode(phone) });
+  };
+
+  const open = (record, work) => {
+    store.dispatch(signedIn({ key: record.key, work }));
+    session = openSession({
+      ...shared,
+      record,
+      vault,
+      onEnded: reason => end(record.key, reason),
+    });
+  };
+
+  // Safe to repeat, so a start finishes whatever a kill cut short.
+  const clearAway = async () => {
+    const { lastAgentId: agentId } = phone;
+    await dropSavedState(storage);
+    const queue = agentId && (await peekQueue(storage, agentId));
+    if (queue) {
+      await sweepPhotoFiles(device, agentId, () => ({ queue }));
+    }
+    return {
+      waiting: queue ? countWaiting(queue) : 0,
+      isHeld: await holdsUnsentWork(storage),
+    };
+  };
+
+  const showSignIn = async () => {
+    const { lastLoginId = '', endReason: message } = phone;
+    const { waiting = 0, isHeld = false } =
+      (await clearAway().catch(reportError)) ?? {};
+    store.dispatch(
+      signedOut({
+        lastLoginId,
+        ending: message ? { message, waiting } : null,
+        holdsUnsentWork: isHeld,
+      }),
+    );
+    queryClient.clear();
+  };
+
+  const forget = async changes => {
+    await remember({ sessionKey: null, ...changes }).catch(reportError);
+    await vault.remove('session').catch(reportError);
+    await showSignIn();
+  };
+
+  // With no `endReason`, the agent signed out.
+  const end = (key, endReason = null) =>
+    inTurn(async () => {
+      if (session?.key !== key) {
+        return;
+      }
+      if (!endReason) {
+        await signOuts.add({
+          key,
+          refreshToken: session.refreshToken(),
+          waiting: countUnsentWork(selectQueue(store.getState())),
+        });
+      }
+      await session.close({ dropAvailability: !endReason });
+      const lastLoginId = selectAgent(store.getState()).loginId;
+      await forget({ endReason, lastLoginId });
+      session = null;
+      signOuts.send();
+    });
+
+  const resume = async () => {
+    const stored = decode(await readText(storage, KEYS.phone));
+    phone = stored ?? {};
+    if (!stored) {
+      await Promise.all(['session', 'signOuts'].map(vault.remove)).catch(
+        reportError,
+      );
+    }
+    await signOuts.load();
+    const record = await vault.read('session');
+    if (!record || record.key !== phone.sessionKey) {
+      await showSignIn();
+      return;
+    }
+    const work = await loadWork(device, record.agent);
+    if (!signOuts.has(record.key)) {
+      open(record, work);
+      return;
+    }
+    // The app was killed while signing out.
+    const dropped = nextWork(work, availabilityDropped());
+    await storeWork(storage, record.agent.id, work, dropped);
+    await forget({ endReason: null });
+  };
+
+  const signIn = async credentials => {
+    const { agent, ...tokens } = await logIn(connection.http, {
+      ...credentials,
+      device: await device.describe(),
+    });
+    const record = { key: device.newId(), agent, tokens };
+    try {
+      await dropSavedState(storage);
+      const work = await loadWork(device, agent);
+      await vault.write('session', record);
+      await remember({
+        sessionKey: record.key,
+        lastAgentId: agent.id,
+        lastLoginId: agent.loginId,
+        endReason: null,
+      });
+      open(record, work);
+    } catch (cause) {
+      throw cause instanceof NewerFormatError
+        ? cause
+        : new Error(CANNOT_SAVE, { cause });
+    }
+  };
+
+  const stopListening = connection.onChance(signOuts.send);
+
+  return {
+    session: () => session,
+    start: () =>
+      inTurn(async () => {
+        if (session) {
+          return;
+        }
+        await resume().catch(error => {
+          reportError(error);
+          const isNewer = error instanceof NewerFormatError;
+          store.dispatch(blocked(isNewer ? error.message : CANNOT_OPEN));
+        });
+        signOuts.send();
+      }),
+    // One request, however often it is called meanwhile.
+    signIn: credentials =>
+      (signingIn ??= inTurn(() => session ?? signIn(credentials)).finally(
+        () => {
+          signingIn = null;
+        },
+      )),
+    signOut: () => end(session?.key ?? null),
+    stop: () => {
+      stopListening();
+      signOuts.stop();
+      return inTurn(() => session?.close());
+    },
+  };
+};

@@ -1,0 +1,39 @@
+import { logOut } from '../../Requests/authRequests.js';
+import { createLoop } from '../Timing/createLoop.js';
+
+// Sign-outs that the server has yet to hear of.
+export const createSignOutOutbox = ({ device, clock, vault, connection }) => {
+  let unsent = [];
+
+  // With a keychain that fails, signing out must still work.
+  const keep = list => {
+    unsent = list;
+    const saving =
+      list.length > 0
+        ? vault.write('signOuts', list)
+        : vault.remove('signOuts');
+    return saving.catch(device.reportError);
+  };
+
+  const loop = createLoop({
+    clock,
+    device,
+    step: async () => {
+      while (unsent.length > 0) {
+        const [signOut] = unsent;
+        await logOut(connection.http, signOut);
+        await keep(unsent.filter(other => other !== signOut));
+      }
+    },
+  });
+
+  return {
+    load: async () => {
+      unsent = (await vault.read('signOuts')) ?? [];
+    },
+    has: sessionKey => unsent.some(({ key }) => key === sessionKey),
+    add: signOut => keep([...unsent, signOut]),
+    send: loop.wake,
+    stop: loop.stop,
+  };
+};

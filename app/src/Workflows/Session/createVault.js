@@ -1,0 +1,23 @@
+import { createSerial } from '../../Store/createSerial.js';
+import { decode, encode, NewerFormatError } from '../../Store/documents.js';
+
+// The keychain's two items: 'session' and 'signOuts'. Calls take turns, so a
+// late token write cannot land on the next agent's session.
+export const createVault = device => {
+  const inTurn = createSerial();
+  return {
+    // A keychain that cannot be read counts as empty, which leads to Sign-in.
+    read: name =>
+      inTurn(async () => decode(await device.secrets.read(name))).catch(
+        error => {
+          if (error instanceof NewerFormatError) {
+            throw error;
+          }
+          device.reportError(error);
+        },
+      ),
+    write: (name, data) =>
+      inTurn(() => device.secrets.write(name, encode(data))),
+    remove: name => inTurn(() => device.secrets.remove(name)),
+  };
+};

@@ -1,0 +1,83 @@
+import { changePassword } from '../../Requests/agentRequests.js';
+import { createClient } from '../../Requests/createClient.js';
+import { downloadPhoto } from '../../Requests/photoRequests.js';
+import { cancelled } from '../../Requests/RequestFailure.js';
+import { createWriter } from '../../Store/createWriter.js';
+import {
+  availabilityDropped,
+  passwordChanged,
+} from '../../Store/workActions.js';
+import { startNotifications } from '../Notifications/startNotifications.js';
+import { createPhotoShelf } from '../Sync/createPhotoShelf.js';
+import { createRefresher } from '../Sync/createRefresher.js';
+import { createWorkCommands } from '../Sync/createWorkCommands.js';
+import { startSync } from '../Sync/startSync.js';
+import { sendWaiting } from './sendWaiting.js';
+
+// All that one signed-in agent can do. Once it is closed, nothing that holds on
+// to it can read, write or send.
+export const openSession = ({ record, vault, onEnded, ...shared }) => {
+  const { device, clock, store, connection } = shared;
+  const agentId = record.agent.id;
+  const client = createClient({
+    http: connection.http,
+    tokens: record.tokens,
+    saveTokens: tokens =>
+      client.isClosed()
+        ? Promise.reject(cancelled())
+        : vault.write('session', { ...record, tokens }),
+    onSessionEnded: onEnded,
+  });
+  const writer = createWriter({ store, device, agentId });
+  const shelf = createPhotoShelf({ device, store, agentId });
+  const refresher = createRefresher({ clock, store, client, writer });
+  const context = { ...shared, agentId, client, writer, shelf, refresher };
+  const sync = startSync(context);
+  const notifications = startNotifications({
+    ...context,
+    onTaskEvent: sync.onTaskEvent,
+  });
+
+  const download = async storageUrl =>
+    device.photoFiles.uriOfDownload(await downloadPhoto(client, storageUrl));
+
+  return {
+    ...createWorkCommands(context),
+    key: record.key,
+    agentId,
+    notifications,
+    refresh: sync.catchUp,
+    loadTask: refresher.loadTask,
+    loadHistory: refresher.loadHistory,
+    syncNow: () => {
+      connection.tryNow();
+      return sync.catchUp();
+    },
+    sendWaiting: () => sendWaiting(context),
+    photoUri: async ({ id, storageUrl }) =>
+      (await shelf.localUri(id)) ??
+      (storageUrl
+        ? // A download cannot tell that its token has expired, but a list can.
+          download(storageUrl).catch(() =>
+            refresher.refreshActive().then(() => download(storageUrl)),
+          )
+        : null),
+    changePassword: async passwords => {
+      await changePassword(client, passwords);
+      await writer.save(passwordChanged()).catch(device.reportError);
+    },
+    refreshToken: client.refreshToken,
+    close: async ({ dropAvailability = false } = {}) => {
+      client.close();
+      sync.stop();
+      const stopping = Promise.resolve(notifications.stop());
+      // A photo that is being kept still reaches the queue.
+      await shelf.close();
+      if (dropAvailability) {
+        await writer.save(availabilityDropped()).catch(device.reportError);
+      }
+      await writer.close();
+      await stopping.catch(device.reportError);
+    },
+  };
+};

@@ -1,0 +1,108 @@
+import { LIMITS } from '../../../../contract/limits.js';
+import { noteForm } from '../../../../contract/taskSchemas.js';
+import {
+  selectAvailability,
+  selectQueue,
+  selectTask,
+} from '../../Store/selectors.js';
+import * as work from '../../Store/workActions.js';
+
+const TOO_MANY_PHOTOS = `A task can have ${LIMITS.photosPerTask} photos at most. Remove one first.`;
+
+// What the agent can do. Each resolves once it is on disk, and rejects with a
+// message to show. `task` is the task as the screen showed it at the tap: if
+// the admin has just taken it away, the work is still kept, as late work.
+export const createWorkCommands = ({ device, clock, writer, shelf }) => {
+  const newItem = task => ({
+    id: device.newId(),
+    taskId: task?.id ?? null,
+    reference: task?.reference ?? null,
+    baseVersion: task?.version ?? null,
+    assignmentId: task?.assignmentId ?? null,
+    createdAt: new Date(clock.now()).toISOString(),
+  });
+  const newAction = (kind, task, payload = {}) => ({
+    ...newItem(task),
+    kind,
+    payload,
+  });
+
+  const enqueueUnless = (isDone, action) =>
+    writer.save(state => (isDone(state) ? null : work.actionQueued(action)));
+
+  const enqueueStep = (kind, task, statusesAfter, payload) =>
+    enqueueUnless(
+      state =>
+        statusesAfter.includes(selectTask(state, task.id)?.status) ||
+        selectQueue(state).actions.some(
+          action =>
+            action.kind === kind &&
+            action.taskId === task.id &&
+            action.assignmentId === task.assignmentId,
+        ),
+      newAction(kind, task, payload),
+    );
+
+  // Sent even for a photo that is still queued: its upload may have landed.
+  const removal = (task, photoId) =>
+    newAction('removePhoto', task, { photoId });
+
+  return {
+    setAvailability: availability =>
+      enqueueUnless(
+        state => selectAvailability(state).availability === availability,
+        newAction('availability', null, { availability }),
+      ),
+    start: task => enqueueStep('start', task, ['in_progress', 'completed']),
+    complete: async (task, note) =>
+      enqueueStep('complete', task, ['completed'], {
+        note: noteForm.parse({ note }).note ?? null,
+      }),
+    addPhoto: (task, sourceUri, { replaces } = {}) => {
+      const photo = newItem(task);
+      return shelf.keep(sourceUri, photo.id, fileName =>
+        writer.save(state => {
+          const others = (selectTask(state, task.id)?.photos ?? []).filter(
+            ({ id }) => id !== replaces,
+          );
+          if (others.length >= LIMITS.photosPerTask) {
+            throw new Error(TOO_MANY_PHOTOS);
+          }
+          return work.photoQueued({
+            photo: { ...photo, fileName },
+            removal: replaces && removal(task, replaces),
+          });
+        }),
+      );
+    },
+    removePhoto: (task, photoId) =>
+      enqueueUnless(
+        state =>
+          selectQueue(state).actions.some(
+            ({ payload }) => payload.photoId === photoId,
+          ),
+        removal(task, photoId),
+      ),
+    retry: itemId => writer.save(work.itemRetried(itemId)),
+    discard: actionId => writer.save(work.actionDiscarded(actionId)),
+    dismissNotice: noticeId => writer.save(work.noticeDismissed(noticeId)),
+    dismissCard: taskId => writer.save(work.cardDismissed(taskId)),
+    markSeen: task =>
+      writer.save(
+        work.changesSeen({ taskId: task.id, eventCount: task.events.length }),
+      ),
+    // The agent leaves for a navigation app, perhaps to the sender's address.
+    setOff: (taskId, { isPickup = false } = {}) =>
+      writer.save(work.agentSetOff({ taskId, isPickup })),
+    forgetReturn: () => writer.save(work.agentReturned()),
+    setPreferences: changes => writer.save(work.preferencesChanged(changes)),
+  };
+};
+
+// The task that a queued item was made for, fit to pass to a command.
+export const taskOfItem = item => ({
+  id: item.taskId,
+  reference: item.reference,
+  version: item.baseVersion,
+  assignmentId: item.assignmentId,
+});

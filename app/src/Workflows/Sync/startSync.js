@@ -1,0 +1,71 @@
+import { createListeners } from '../createListeners.js';
+import { createLoop } from '../Timing/createLoop.js';
+import { startCheckIns } from './startCheckIns.js';
+import { startLiveStream } from './startLiveStream.js';
+import { startSender } from './startSender.js';
+import { startUploader } from './startUploader.js';
+
+// Sets the parts of sync running for one session, and wakes each when it has
+// something to do.
+export const startSync = context => {
+  const { device, clock, store, connection, refresher, shelf } = context;
+  const taskEvents = createListeners();
+  const sender = startSender(context);
+  const uploader = startUploader(context);
+  const checkIns = startCheckIns(context);
+
+  const catchUp = async () => {
+    await refresher.refreshAll();
+    checkIns.now();
+  };
+  const catchingUp = createLoop({ clock, device, step: catchUp });
+  const stream = startLiveStream({
+    ...context,
+    onOpen: catchingUp.wake,
+    onTaskEvent: taskEvents.emit,
+  });
+
+  const tryNow = chance => {
+    sender.tryNow();
+    uploader.tryNow();
+    catchingUp.wake();
+    stream.tryNow(chance);
+  };
+
+  let seen = store.getState().work;
+  const onStoreChange = () => {
+    const before = seen;
+    seen = store.getState().work;
+    if (seen.queue !== before.queue) {
+      sender.queueChanged();
+      uploader.queueChanged();
+    }
+    if (
+      seen.queue.photos !== before.queue.photos ||
+      seen.saved.entries !== before.saved.entries
+    ) {
+      shelf.sweep();
+    }
+    if (seen !== before) {
+      checkIns.workChanged();
+    }
+  };
+
+  const unsubscribes = [
+    store.subscribe(onStoreChange),
+    connection.onChance(tryNow),
+  ];
+  shelf.sweep();
+  tryNow({ isNewLink: false });
+
+  return {
+    catchUp,
+    onTaskEvent: taskEvents.add,
+    stop: () => {
+      unsubscribes.forEach(unsubscribe => unsubscribe());
+      [sender, uploader, checkIns, catchingUp, stream].forEach(part =>
+        part.stop(),
+      );
+    },
+  };
+};

@@ -1,0 +1,86 @@
+import { probeServer } from '../Requests/authRequests.js';
+import { createHttp } from '../Requests/createHttp.js';
+import { unreachable } from '../Requests/RequestFailure.js';
+import { reachabilityChanged } from '../Store/activitySlice.js';
+import { selectIsReachable } from '../Store/selectors.js';
+import { createListeners } from './createListeners.js';
+import { createLoop } from './Timing/createLoop.js';
+
+// Knows whether the server is there, from its replies alone, and says when it
+// is worth trying again. One failed request proves little, so /health decides.
+export const createConnection = ({ device, clock, store }) => {
+  const chances = createListeners();
+  const isReachable = () => selectIsReachable(store.getState());
+  let timesHeard = 0;
+  let probing = null;
+
+  const onHeard = () => {
+    timesHeard += 1;
+    const before = isReachable();
+    if (!before) {
+      store.dispatch(reachabilityChanged(true));
+    }
+    if (before === false) {
+      chances.emit({ isNewLink: false });
+    }
+  };
+
+  const probe = async () => {
+    const heardBefore = timesHeard;
+    // Its outcome is read from timesHeard, which any other reply raises too.
+    await probeServer(http).catch(() => {});
+    const isThere = timesHeard > heardBefore;
+    if (!isThere && isReachable() !== false) {
+      store.dispatch(reachabilityChanged(false));
+    }
+    return isThere;
+  };
+
+  const check = () =>
+    (probing ??= probe().finally(() => {
+      probing = null;
+    }));
+
+  const watcher = createLoop({
+    clock,
+    device,
+    step: async () => {
+      if (!(await check())) {
+        throw unreachable();
+      }
+    },
+  });
+
+  // While the server is known to be away, the watcher is already probing.
+  const onDoubt = () => isReachable() !== false && !probing && watcher.wake();
+  const http = createHttp({ device, clock, onHeard, onDoubt });
+
+  const tryNow = () => {
+    if (isReachable() === false) {
+      http.abandonPending();
+      watcher.wake();
+    }
+    chances.emit({ isNewLink: true });
+  };
+
+  const unsubscribes = [
+    device.onSignal(isConnected => (isConnected ? tryNow() : watcher.wake())),
+    device.onForeground(tryNow),
+  ];
+
+  return {
+    http,
+    tryNow,
+    onChance: chances.add,
+    // Resolves to whether the server answers. If not, a chance follows when it does.
+    check: () => {
+      watcher.wake();
+      return check();
+    },
+    stop: () => {
+      unsubscribes.forEach(unsubscribe => unsubscribe());
+      watcher.stop();
+      http.abandonPending();
+    },
+  };
+};
