@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { adminLoginBody } from '../../../contract/adminSchemas.js';
+import { signIn, useIsFirstStart } from '../api/account.js';
+import { Form, FormActions } from '../widgets/Form.jsx';
+import { Notice } from '../widgets/Notice.jsx';
+import { EntryCard } from './EntryCard.jsx';
+import { EmailField, PasswordField } from './SignInFields.jsx';
+
+const SignInPage = () => {
+  const isFirstStart = useIsFirstStart();
+  const form = useForm({
+    resolver: zodResolver(adminLoginBody),
+    defaultValues: { email: '', password: '' },
+  });
+  return (
+    <EntryCard
+      title="Sign in to the dashboard"
+      lead="For company admins. Agents sign in on the phone app."
+      footer="Forgot your password? Whoever runs this server can reset it."
+    >
+      {isFirstStart && (
+        <Notice tone="primary" title="No company is set up yet">
+          Open the one-time link that the server printed when it started.
+        </Notice>
+      )}
+      <Form form={form} onSave={signIn}>
+        <EmailField autoFocus />
+        <PasswordField />
+        <FormActions label="Sign in" />
+      </Form>
+    </EntryCard>
+  );
+};
+
+export default SignInPage;

@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Text } from '@mantine/core';
+import { useForm } from 'react-hook-form';
+import { agentEditBody } from '../../../contract/adminSchemas.js';
+import { editAgent, setOffline } from '../api/agents.js';
+import { ConfirmDialog, Dialog } from '../widgets/Dialog.jsx';
+import { Form, FormActions } from '../widgets/Form.jsx';
+import { Notice } from '../widgets/Notice.jsx';
+import { countOf } from '../words.js';
+import { IdentityFields } from './AgentFields.jsx';
+
+export const EditAgentDialog = ({ agent, onClose }) => {
+  const form = useForm({
+    resolver: zodResolver(agentEditBody),
+    defaultValues: { name: agent.name, loginId: agent.loginId },
+  });
+  return (
+    <Dialog
+      title="Edit agent"
+      closeOnEscape={!form.formState.isDirty}
+      onClose={onClose}
+    >
+      <Form
+        form={form}
+        onSave={body => editAgent(agent.id, body).then(onClose)}
+      >
+        <IdentityFields />
+        <FormActions label="Save" onCancel={onClose} />
+      </Form>
+    </Dialog>
+  );
+};
+
+export const DisableAgentDialog = ({ agent, onClose }) => (
+  <ConfirmDialog
+    title={`Disable ${agent.name}?`}
+    confirmLabel={agent.waiting > 0 ? 'Disable anyway' : 'Disable'}
+    onConfirm={() => editAgent(agent.id, { active: false })}
+    onClose={onClose}
+  >
+    <Text>
+      They are signed out at once and cannot sign in until you enable them.
+      Their history stays.
+    </Text>
+    {agent.waiting > 0 && (
+      <Notice tone="warning" title="Their phone has unsent work">
+        It last reported {countOf(agent.waiting, 'change')} waiting. Nothing can
+        be sent while they are disabled.
+      </Notice>
+    )}
+    {agent.activeTasks > 0 && (
+      <Notice tone="primary">
+        They keep their {countOf(agent.activeTasks, 'active task')} until you
+        reassign the work.
+      </Notice>
+    )}
+  </ConfirmDialog>
+);
+
+export const EnableAgentDialog = ({ agent, onClose }) => (
+  <ConfirmDialog
+    title={`Enable ${agent.name}?`}
+    confirmLabel="Enable"
+    tone="primary"
+    onConfirm={() => editAgent(agent.id, { active: true })}
+    onClose={onClose}
+  >
+    <Text>They can sign in again with the password that they had.</Text>
+  </ConfirmDialog>
+);
+
+export const SetOfflineDialog = ({ agent, onClose }) => (
+  <ConfirmDialog
+    title={`Set ${agent.name} Offline?`}
+    confirmLabel="Set Offline"
+    tone="primary"
+    onConfirm={() => setOffline(agent.id)}
+    onClose={onClose}
+  >
+    <Text>
+      They keep their tasks. Only they can go Online again, from their phone.
+    </Text>
+  </ConfirmDialog>
+);

@@ -1,0 +1,55 @@
+import { Box, Button, Group, Text } from '@mantine/core';
+import { useState } from 'react';
+import { useAvailabilityChanges } from '../api/agents.js';
+import { formatDuration } from '../time.js';
+import { Card } from '../widgets/Card.jsx';
+import { DoneAt } from '../widgets/DoneAt.jsx';
+import { Loaded } from '../widgets/Loaded.jsx';
+import { AvailabilityChip } from './AgentChips.jsx';
+
+const SHOWN_AT_A_TIME = 10;
+
+const Change = ({ change, next }) => (
+  <Group component="li" wrap="nowrap" align="flex-start" gap="sm">
+    <Box w={84} flex="none">
+      <AvailabilityChip agent={change} />
+    </Box>
+    <div>
+      <DoneAt {...change} />
+      <div className="note">
+        {next
+          ? `For ${formatDuration(new Date(next.at) - new Date(change.at))}`
+          : 'Until now'}
+      </div>
+    </div>
+  </Group>
+);
+
+export const AvailabilityCard = ({ agentId }) => {
+  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const list = changes =>
+    changes.length === 0 ? (
+      <Text c="dimmed">Has not been Online yet.</Text>
+    ) : (
+      <>
+        <ol className="rows">
+          {changes.slice(0, shown).map((change, index) => (
+            <Change key={index} change={change} next={changes[index - 1]} />
+          ))}
+        </ol>
+        {changes.length > shown && (
+          <Button
+            variant="subtle"
+            onClick={() => setShown(shown + SHOWN_AT_A_TIME)}
+          >
+            Show earlier
+          </Button>
+        )}
+      </>
+    );
+  return (
+    <Card title="Online and Offline times">
+      <Loaded query={useAvailabilityChanges(agentId)}>{list}</Loaded>
+    </Card>
+  );
+};

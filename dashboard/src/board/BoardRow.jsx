@@ -1,0 +1,60 @@
+import { Stack } from '@mantine/core';
+import { memo } from 'react';
+import { Link } from 'wouter';
+import {
+  AvailabilityChip,
+  LongShiftChip,
+  WaitingChip,
+} from '../agents/AgentChips.jsx';
+import { isOnline } from '../agents/agentState.js';
+import { LastHeard } from '../agents/LastHeard.jsx';
+import { HeldTasks } from '../tasks/HeldTasks.jsx';
+import { formatShortTime } from '../time.js';
+
+const TASKS_SHOWN = 3;
+
+export const BOARD_COLUMNS = {
+  Agent: '20%',
+  Availability: 168,
+  'Last heard': 180,
+  'Active tasks': undefined,
+};
+
+export const BoardRow = memo(({ agent, now, onSetOffline }) => (
+  <tr>
+    <th scope="row">
+      <Link href={`/agents/${agent.id}`} className="name-link clamped">
+        {agent.name}
+      </Link>
+      {isOnline(agent) && (
+        <button
+          className="small-action"
+          aria-label={`Set Offline: ${agent.name}`}
+          onClick={() => onSetOffline(agent)}
+        >
+          Set Offline
+        </button>
+      )}
+    </th>
+    <td>
+      <Stack gap={4} align="flex-start">
+        <AvailabilityChip agent={agent} />
+        {agent.availabilityChangedAt && (
+          <div className="note">
+            Since {formatShortTime(agent.availabilityChangedAt)}
+          </div>
+        )}
+        <LongShiftChip agent={agent} now={now} />
+      </Stack>
+    </td>
+    <td>
+      <Stack gap={4} align="flex-start">
+        <LastHeard agent={agent} now={now} />
+        <WaitingChip agent={agent} />
+      </Stack>
+    </td>
+    <td>
+      <HeldTasks agent={agent} limit={TASKS_SHOWN} />
+    </td>
+  </tr>
+));

@@ -1,0 +1,34 @@
+import '@fontsource/inter/400.css';
+import '@fontsource/inter/600.css';
+import '@fontsource/inter/700.css';
+import '@mantine/core/styles.layer.css';
+import './theme/base.css';
+import './theme/layout.css';
+import { MantineProvider } from '@mantine/core';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createRoot } from 'react-dom/client';
+import { Router } from 'wouter';
+import { config } from 'zod';
+import { queryClient } from './api/queryClient.js';
+import { App } from './shell/App.jsx';
+import { CrashScreen } from './shell/CrashScreen.jsx';
+import { paletteVariables, theme } from './theme/theme.js';
+
+// The content security policy forbids eval. Schemas load later, with the pages.
+config({ jitless: true });
+
+createRoot(document.getElementById('root')).render(
+  <MantineProvider
+    theme={theme}
+    cssVariablesResolver={paletteVariables}
+    defaultColorScheme="auto"
+  >
+    <CrashScreen>
+      <QueryClientProvider client={queryClient}>
+        <Router base="/dashboard">
+          <App />
+        </Router>
+      </QueryClientProvider>
+    </CrashScreen>
+  </MantineProvider>,
+);

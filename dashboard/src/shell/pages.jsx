@@ -1,0 +1,37 @@
+import { lazy, useState } from 'react';
+
+const loaders = [];
+
+// A page whose code has arrived renders at once. `lazy` alone would first show
+// the spinner, which React then holds for 300 ms.
+const lazyPage = importPage => {
+  let Loaded;
+  const load = async () => {
+    const module = await importPage();
+    Loaded = module.default;
+    return module;
+  };
+  loaders.push(load);
+  const Lazy = lazy(load);
+  return props => {
+    const [Page] = useState(() => Loaded ?? Lazy);
+    return <Page {...props} />;
+  };
+};
+
+export const preloadPages = () =>
+  Promise.allSettled(loaders.map(load => load()));
+
+export const SignInPage = lazyPage(() => import('../account/SignInPage.jsx'));
+export const SetupPage = lazyPage(() => import('../account/SetupPage.jsx'));
+
+export const PAGES = {
+  '/': lazyPage(() => import('../board/BoardPage.jsx')),
+  '/tasks': lazyPage(() => import('../tasks/TasksPage.jsx')),
+  '/tasks/new': lazyPage(() => import('../tasks/form/NewTaskPage.jsx')),
+  '/tasks/:id': lazyPage(() => import('../tasks/detail/TaskPage.jsx')),
+  '/tasks/:id/edit': lazyPage(() => import('../tasks/form/EditTaskPage.jsx')),
+  '/agents': lazyPage(() => import('../agents/AgentsPage.jsx')),
+  '/agents/:id': lazyPage(() => import('../agents/AgentPage.jsx')),
+  '/password': lazyPage(() => import('../account/PasswordPage.jsx')),
+};

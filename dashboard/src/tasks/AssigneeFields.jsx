@@ -1,0 +1,46 @@
+import { Checkbox } from '@mantine/core';
+import { useController } from 'react-hook-form';
+import { AgentSelect } from '../agents/AgentSelect.jsx';
+import { isOnline } from '../agents/agentState.js';
+import { useAgent } from '../api/agents.js';
+import { Notice } from '../widgets/Notice.jsx';
+
+const NOBODY = { value: 'none', label: 'Nobody for now' };
+
+// The `agentId` and `override` fields of the surrounding form.
+export const AssigneeFields = props => {
+  const agentId = useController({ name: 'agentId' });
+  const override = useController({ name: 'override' });
+  const agent = useAgent(agentId.field.value).data;
+  const refusal = override.fieldState.error?.message;
+  const choose = value => {
+    agentId.field.onChange(value === NOBODY.value ? null : value);
+    // An override is given for one agent, never carried to the next.
+    override.field.onChange(false);
+  };
+  return (
+    <>
+      <AgentSelect
+        ref={agentId.field.ref}
+        first={NOBODY}
+        value={agentId.field.value ?? NOBODY.value}
+        onChange={choose}
+        error={agentId.fieldState.error?.message}
+        {...props}
+      />
+      {agent && (!isOnline(agent) || refusal) && (
+        <Notice tone="warning" title={`${agent.name} is Offline`}>
+          They may not see the task until they start work.
+          <Checkbox
+            mt="xs"
+            label="Assign anyway"
+            ref={override.field.ref}
+            checked={override.field.value}
+            onChange={override.field.onChange}
+            error={refusal && 'Tick this, or choose an Online agent'}
+          />
+        </Notice>
+      )}
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import { formatPin } from '../../../../contract/navigationLinks.js';
+import { LOCATION_FIELDS } from '../../../../contract/taskStates.js';
+import { Notice } from '../../widgets/Notice.jsx';
+import { taskBefore } from '../describeFields.js';
+
+const movesTask = ({ kind, changedFields }) =>
+  kind === 'edited' &&
+  changedFields.some(field => LOCATION_FIELDS.includes(field));
+
+// Newest first. The agent may have gone to any of them.
+const formerPlaces = task =>
+  task.events
+    .flatMap((event, index) =>
+      movesTask(event) ? [taskBefore(task, index)] : [],
+    )
+    .reverse();
+
+const FormerPlace = ({ place }) => (
+  <div className="typed">
+    <b>Old address:</b> <bdi>{place.address}</bdi>
+    {place.lat !== null && ` (pin ${formatPin(place)})`}
+  </div>
+);
+
+export const TaskWarnings = ({ task }) => (
+  <>
+    {task.staleLocation && (
+      <Notice tone="warning" title="May have been delivered to the old address">
+        The agent completed this task before your correction reached their
+        phone.
+        {formerPlaces(task).map((place, index) => (
+          <FormerPlace key={index} place={place} />
+        ))}
+      </Notice>
+    )}
+    {task.notOnPhone && (
+      <Notice tone="warning" title="Not on the phone yet">
+        The agent’s phone has not confirmed the latest change. It gets it when
+        the app is next open with signal. Call them if it cannot wait.
+      </Notice>
+    )}
+  </>
+);

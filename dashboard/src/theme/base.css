@@ -1,0 +1,133 @@
+/* Mantine's own styles are in a layer, so these win over them. */
+
+body {
+  background: var(--page);
+  overflow-wrap: break-word;
+}
+
+a:not([class]) {
+  color: var(--primary);
+}
+
+:where(a, main, [role='region']):focus-visible {
+  outline: 2px solid var(--primary);
+  outline-offset: 2px;
+}
+
+.lucide {
+  flex: none;
+}
+
+.mantine-Button-root {
+  min-height: 44px;
+  font-size: 0.9375rem;
+}
+
+.mantine-Input-input {
+  min-height: 44px;
+  background: var(--card);
+  border-color: var(--fieldBorder);
+  color: var(--text);
+}
+
+.mantine-Input-input:focus-within {
+  border-color: var(--primary);
+  box-shadow: 0 0 0 1px var(--primary);
+}
+
+.mantine-Input-wrapper[data-error] .mantine-Input-input {
+  border-color: var(--danger);
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
+.mantine-InputWrapper-description {
+  margin-top: 4px;
+  font-size: 0.8125rem;
+  line-height: 1.4;
+}
+
+.mantine-Checkbox-input:not(:checked) {
+  background: var(--card);
+  border-color: var(--fieldBorder);
+}
+
+.mantine-Modal-title {
+  min-width: 0;
+  font-size: 1.1875rem;
+  font-weight: 700;
+  line-height: 1.3;
+}
+
+.mantine-Menu-dropdown,
+.mantine-Select-dropdown {
+  background: var(--card);
+  border-color: var(--border);
+}
+
+.mantine-Menu-item {
+  min-height: 44px;
+}
+
+.typed {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
+}
+
+.note {
+  color: var(--mutedText);
+  font-size: 0.8125rem;
+}
+
+.clamped {
+  display: -webkit-box;
+  overflow: hidden;
+  overflow-wrap: anywhere;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.chip {
+  display: inline-flex;
+  gap: 6px;
+  align-items: center;
+  padding: 2px 10px 2px 8px;
+  border-radius: 12px;
+  background: var(--tint);
+  color: var(--ink);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  line-height: 20px;
+}
+
+.notice {
+  display: flex;
+  gap: 12px;
+  padding: 12px 16px;
+  border-radius: 8px;
+  background: var(--tint);
+  font-size: 0.9375rem;
+}
+
+.notice > .lucide {
+  margin-top: 2px;
+  color: var(--ink);
+}
+
+.notice > div {
+  min-width: 0;
+}
+
+.notice-title {
+  color: var(--ink);
+  font-weight: 600;
+}
+
+div[aria-busy='true'] {
+  opacity: 0.6;
+  transition: opacity 0s 80ms;
+}

@@ -1,0 +1,233 @@
+.top-bar {
+  position: sticky;
+  top: 0;
+  z-index: 100;
+}
+
+html {
+  scroll-padding-block: 128px;
+}
+
+.top-bar > .notice {
+  justify-content: center;
+  border-radius: 0;
+}
+
+.header {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 16px;
+  align-items: center;
+  padding-inline: max(24px, (100% - 1232px) / 2);
+  background: var(--header);
+  color: var(--onHeader);
+}
+
+.header :focus-visible {
+  outline: 2px solid var(--onHeader);
+  outline-offset: -4px;
+}
+
+.header nav {
+  display: flex;
+  flex: 1;
+}
+
+.nav-link {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  height: 64px;
+  padding-inline: 16px;
+  color: inherit;
+  font-size: 0.9375rem;
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+.nav-link:hover,
+.nav-link[aria-current] {
+  background: rgb(0 0 0 / 16%);
+}
+
+.nav-link[aria-current] {
+  box-shadow: inset 0 -3px var(--onHeader);
+}
+
+.skip-link {
+  position: absolute;
+  top: -64px;
+  z-index: 101;
+  padding: 16px;
+  background: var(--card);
+  color: var(--primary);
+}
+
+.skip-link:focus {
+  top: 0;
+}
+
+main.page {
+  max-width: 1280px;
+  margin: auto;
+  padding: 24px 24px 48px;
+  outline: none;
+}
+
+.card {
+  min-width: 0;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  background: var(--card);
+  box-shadow: 0 1px 3px -1px var(--shadow);
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) var(--side, 400px);
+  gap: 16px;
+  align-items: start;
+}
+
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(var(--least, 220px), 1fr));
+  gap: 16px;
+  align-items: start;
+}
+
+.form-foot {
+  position: sticky;
+  bottom: 0;
+  z-index: 10;
+  max-height: 60vh;
+  padding: 4px 24px 12px;
+  overflow-y: auto;
+  box-shadow: 0 -2px 8px -2px var(--shadow);
+}
+
+.form-foot > .notice {
+  margin-block: 12px;
+}
+
+.facts {
+  display: grid;
+  grid-template-columns: 120px minmax(0, 1fr);
+  gap: 12px 16px;
+  align-items: baseline;
+  margin: 0;
+}
+
+.facts dt {
+  color: var(--mutedText);
+  font-size: 0.875rem;
+}
+
+.facts dd {
+  margin: 0;
+}
+
+.rows {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+  font-size: 0.9375rem;
+}
+
+.rows > li + li {
+  margin-top: 12px;
+  padding-top: 12px;
+  border-top: 1px solid var(--border);
+}
+
+.table {
+  width: 100%;
+  min-width: 660px;
+  border-collapse: collapse;
+  table-layout: fixed;
+  font-size: 0.9375rem;
+}
+
+.table th,
+.table td {
+  padding: 12px 8px;
+  font-weight: 400;
+  text-align: start;
+  vertical-align: top;
+}
+
+.table tr > :first-child {
+  padding-inline-start: 16px;
+}
+
+.table thead th {
+  color: var(--mutedText);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.table tbody tr {
+  position: relative;
+  border-top: 1px solid var(--border);
+}
+
+.table tbody tr:has(.row-link):hover {
+  background: var(--page);
+}
+
+.name-link {
+  color: var(--primary);
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.text-link {
+  color: inherit;
+  text-decoration: underline 1px var(--border);
+  text-underline-offset: 4px;
+}
+
+.text-link:hover,
+.name-link:hover {
+  text-decoration: underline;
+}
+
+/* The row's one link takes a click anywhere on the row. */
+.row-link::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+}
+
+@media (width < 1100px) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr);
+  }
+}
+
+@media (width < 900px) {
+  .nav-link .lucide {
+    display: none;
+  }
+}
+
+@media (width < 740px) {
+  .top-bar {
+    position: static;
+  }
+
+  .header {
+    justify-content: space-between;
+    padding-top: 8px;
+  }
+
+  .header nav {
+    flex-basis: 100%;
+    order: 1;
+  }
+
+  .nav-link {
+    height: 48px;
+  }
+}

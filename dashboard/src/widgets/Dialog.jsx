@@ -1,0 +1,43 @@
+import { Button, Group, Modal, Stack } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { ErrorNotice } from './Notice.jsx';
+
+// Open for as long as it is rendered. The focus then goes back to its opener.
+export const Dialog = props => {
+  const [opener] = useState(document.activeElement);
+  useEffect(() => () => opener.focus({ preventScroll: true }), [opener]);
+  return <Modal opened size={520} returnFocus={false} {...props} />;
+};
+
+export const ConfirmDialog = ({
+  title,
+  confirmLabel,
+  backLabel = 'Go back',
+  tone = 'danger',
+  onConfirm,
+  onClose,
+  children,
+}) => {
+  const { mutate, isPending, error } = useMutation({ mutationFn: onConfirm });
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Stack>
+        {children}
+        <ErrorNotice error={error} />
+        <Group justify="flex-end" gap={8} mt={8}>
+          <Button variant="default" onClick={onClose} data-autofocus>
+            {backLabel}
+          </Button>
+          <Button
+            color={tone}
+            loading={isPending}
+            onClick={() => mutate(undefined, { onSuccess: onClose })}
+          >
+            {confirmLabel}
+          </Button>
+        </Group>
+      </Stack>
+    </Dialog>
+  );
+};

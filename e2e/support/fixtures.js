@@ -1,0 +1,68 @@
+import { test as base, expect } from '@playwright/test';
+import { addCompany, spawnServer } from '../../server/testing/index.js';
+import { createBrowserGuard } from './browserGuard.js';
+
+export { expectAccessible } from './accessibility.js';
+export { expect };
+
+const DESK = { viewport: { width: 1280, height: 800 } };
+
+export const test = base.extend({
+  // The real command line in a process of its own, shared by a worker's tests.
+  server: [
+    // Playwright reads a fixture's needs from this pattern.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, provide) => {
+      const server = await spawnServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  company: async ({ server }, provide) => provide(await addCompany(server)),
+
+  // eslint-disable-next-line no-empty-pattern
+  guard: async ({}, provide) => {
+    const guard = createBrowserGuard();
+    await provide(guard);
+    expect(guard.faults, 'faults in the browser').toEqual([]);
+  },
+
+  caughtLinks: ({ guard }, provide) => provide(guard.caughtLinks),
+
+  context: async ({ context, guard }, provide) =>
+    provide(await guard.watch(context)),
+
+  // Opens a page in a further browser, with its own storage and network.
+  newBrowserPage: async ({ browser, guard }, provide) => {
+    const contexts = [];
+    await provide(async options => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      return (await guard.watch(context)).newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
+  },
+
+  // The live board, signed in as the company's admin in a browser of its own.
+  dashboard: async ({ newBrowserPage, company }, provide) => {
+    const page = await newBrowserPage({
+      ...DESK,
+      isMobile: false,
+      hasTouch: false,
+    });
+    const { email, password } = company;
+    await page.request.post('/admin/login', {
+      data: { email, password },
+      failOnStatusCode: true,
+    });
+    await page.goto('/dashboard/');
+    await expect(page.getByRole('status', { name: 'Live updates' })).toHaveText(
+      'Live',
+    );
+    await provide(page);
+  },
+});
