@@ -1,0 +1,45 @@
+// Libraries that ship JSX, Flow or ES modules.
+const UNCOMPILED = [
+  '[^/]*react-native[^/]*',
+  '@[^/]+/react-native[^/]*',
+  '@react-navigation',
+  '@rneui',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const project = (platform, testMatch) => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: '<rootDir>/testing/resolver.js',
+  testEnvironment: '<rootDir>/testing/environment.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transform: {
+    '\\.(js|jsx|mjs|ts|tsx)$': [
+      'babel-jest',
+      { configFile: require.resolve('./babel.config.js') },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  testMatch,
+});
+
+module.exports = {
+  // A test named *.phones.test.js runs on both platforms, the rest on iOS.
+  projects: [
+    project('ios', ['<rootDir>/src/**/*.test.js']),
+    project('android', ['<rootDir>/src/**/*.phones.test.js']),
+  ],
+  // The first launch of the app on a fresh clone compiles all of it.
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

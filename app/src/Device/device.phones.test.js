@@ -1,0 +1,156 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { plainPhoto } from '../../testing/doubles/camera.js';
+import { phone } from '../../testing/phone.js';
+import { requestCameraAccess } from './Camera';
+import { pickFromGallery } from './gallery';
+import { device } from './index.js';
+
+const { sharp } = global.outside;
+const { photoFiles, secrets, links } = device;
+
+const keep = async bytes => {
+  await photoFiles.keep(`file://${phone.files.addTemporary(bytes)}`, 'a.jpg');
+  return phone.files.read(photoFiles.uriOf('a.jpg'));
+};
+
+describe('a kept photo', () => {
+  test('is an upright JPEG of 1600 pixels with no location', async () => {
+    const sideways = await sharp(await plainPhoto(4000, 3000))
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } })
+      .toBuffer();
+    const kept = await sharp(await keep(sideways)).metadata();
+    expect(kept).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+    expect(kept.exif).toBeUndefined();
+  });
+
+  test('is not enlarged, and is a JPEG whatever it was', async () => {
+    const png = await sharp(await plainPhoto(300, 200))
+      .png()
+      .toBuffer();
+    const kept = await sharp(await keep(png)).metadata();
+    expect(kept).toMatchObject({ format: 'jpeg', width: 300 });
+  });
+
+  test('fits in 1 MB however noisy, leaving no drafts behind', async () => {
+    const raw = { width: 1600, height: 1600, channels: 3 };
+    const noise = sharp(randomBytes(1600 * 1600 * 3), { raw });
+    const kept = await keep(await noise.jpeg({ quality: 100 }).toBuffer());
+    expect(kept.length).toBeLessThanOrEqual(1024 * 1024);
+    expect(phone.files.items.size).toBe(2);
+  });
+
+  test('is listed until removed, and removing twice is fine', async () => {
+    expect(await photoFiles.list()).toEqual([]);
+    await keep(await plainPhoto());
+    expect(await photoFiles.list()).toEqual(['a.jpg']);
+    await photoFiles.remove('a.jpg');
+    await photoFiles.remove('a.jpg');
+    expect(await photoFiles.exists('a.jpg')).toBe(false);
+  });
+});
+
+test('the gallery gives no more photos than asked, and none on Cancel', async () => {
+  expect(await pickFromGallery(2)).toEqual([]);
+  phone.camera.gallery = Array(3).fill(await plainPhoto());
+  expect(await pickFromGallery(2)).toHaveLength(2);
+});
+
+test('a first refusal of the camera is a no, and the settings can undo it', async () => {
+  phone.camera.answer = false;
+  expect(await requestCameraAccess()).toBe(false);
+  phone.camera.status = 'authorized';
+  expect(await requestCameraAccess()).toBe(true);
+});
+
+test('a secret stays on this device, and a keychain fault is not "none"', async () => {
+  await secrets.write('session', 'token');
+  expect(await secrets.read('session')).toBe('token');
+  expect(await secrets.read('other')).toBeNull();
+  expect([...phone.keychain.items.values()][0].accessible).toBe(
+    'AccessibleAfterFirstUnlockThisDeviceOnly',
+  );
+  phone.keychain.failReads = true;
+  await expect(secrets.read('session')).rejects.toThrow();
+});
+
+test('the signal is reported when it changes, also during a suspension', async () => {
+  const heard = [];
+  const stop = device.onSignal(connected => heard.push(connected));
+  phone.network.setSignal(true);
+  phone.network.setSignal(false);
+  phone.network.connected = true;
+  phone.system.setState('active');
+  await new Promise(setImmediate);
+  stop();
+  expect(heard).toEqual([false, true]);
+});
+
+test.each([
+  ['+44 (0)20 7946-0000', 'tel:+442079460000'],
+  ['(020) 7946 0000 ext 12', 'tel:02079460000'],
+  ['07400 123456 / 07400 654321', 'tel:07400123456'],
+  ['030/123456', 'tel:030123456'],
+  ['Mobile: +٤٤ ٧٤٠٠ ١٢٣٤٥٦', 'tel:+447400123456'],
+  ['*21*5550100#', 'tel:21'],
+])('calling %s dials %s', async (typed, url) => {
+  await links.call(typed);
+  expect(phone.system.opened).toEqual([url]);
+});
+
+test('text with no number in it is not dialled', async () => {
+  await expect(links.call('ask at reception')).rejects.toThrow('no number');
+});
+
+describe('the stream', () => {
+  let server;
+  afterEach(() => server.close().closeAllConnections());
+
+  const openStream = async (respond, signal = new AbortController().signal) => {
+    server = createServer((_request, reply) => respond(reply));
+    await once(server.listen(0, '127.0.0.1'), 'listening');
+    const pieces = [];
+    const result = await device.openStream({
+      url: `http://127.0.0.1:${server.address().port}`,
+      headers: {},
+      signal,
+      onText: text => {
+        pieces.push(text);
+        server.emit('heard');
+      },
+    });
+    return { ...result, pieces };
+  };
+  const writeThen = next => reply => {
+    reply.writeHead(200, { 'content-type': 'text/event-stream' }).write('one');
+    server.once('heard', () => next(reply));
+  };
+
+  test('passes on each piece once, as it arrives', async () => {
+    expect(await openStream(writeThen(reply => reply.end('two')))).toEqual({
+      status: 200,
+      pieces: ['one', 'two'],
+    });
+  });
+
+  test('does not take a Wi-Fi login page for events', async () => {
+    expect(await openStream(reply => reply.end('<html>'))).toEqual({
+      status: 200,
+      text: '<html>',
+      pieces: [],
+    });
+  });
+
+  test('rejects when cut off', async () => {
+    const cut = writeThen(reply => reply.destroy());
+    await expect(openStream(cut)).rejects.toThrow('cut off');
+  });
+
+  test('rejects when aborted', async () => {
+    const controller = new AbortController();
+    const abort = writeThen(() => controller.abort());
+    await expect(openStream(abort, controller.signal)).rejects.toThrow();
+  });
+});

@@ -1,0 +1,79 @@
+import { endProcess, phone, startProcess } from './phone.js';
+
+const WAIT_MS = 15_000;
+let running;
+
+// A real server in its own process, for the tests of one file. `addCompany`
+// is the server harness's, bound to this server.
+export const withServer = options => {
+  const server = {};
+  beforeAll(async () => {
+    const harness = await global.outside.importServerHarness();
+    const spawned = await harness.spawnServer(options);
+    Object.assign(server, spawned, {
+      addCompany: () => harness.addCompany(spawned),
+    });
+  });
+  afterAll(() => server.stop());
+  return server;
+};
+
+// A killed app runs no more timers.
+const trackTimers = () => {
+  const originals = { setTimeout, setInterval };
+  const timers = [];
+  for (const [name, set] of Object.entries(originals)) {
+    global[name] = (...args) => {
+      timers.push(set(...args));
+      return timers.at(-1);
+    };
+  }
+  return () => {
+    Object.assign(global, originals);
+    timers.forEach(timer => clearTimeout(timer));
+  };
+};
+
+// The system kills the app: it gets no chance to save or send anything.
+export const closeApp = async () => {
+  if (running) {
+    const { library, stopTimers } = running;
+    running = undefined;
+    endProcess();
+    await library.cleanupAsync();
+    stopTimers();
+  }
+};
+
+// Starts the app afresh from index.js, killing the one before. Gives the
+// testing library for this launch: { screen, user, waitFor, within, act... }.
+export const launchApp = async ({ url }) => {
+  await closeApp();
+  jest.resetModules();
+  jest.doMock('../build-settings.json', () => ({
+    serverUrl: url,
+    androidMapsKey: phone.system.androidMapsKey,
+  }));
+  phone.system.state = 'active';
+  startProcess();
+  const stopTimers = trackTimers();
+  const library = require('@testing-library/react-native/pure');
+  running = { library, stopTimers };
+  library.configure({ asyncUtilTimeout: WAIT_MS });
+  // Replies arrive when they like, as on a phone, and not inside act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+
+  const { AppRegistry } = require('react-native');
+  const registered = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../index.js');
+  const Root = registered.mock.calls[0][1]();
+  await library.renderAsync(require('react').createElement(Root));
+  return { ...library, user: library.userEvent.setup() };
+};
+
+export const signIn = async ({ screen, user }, { loginId, password }) => {
+  await user.paste(await screen.findByLabelText('Login ID'), loginId);
+  await user.paste(screen.getByLabelText('Password'), password);
+  await user.press(screen.getByRole('button', { name: 'Sign in' }));
+  await screen.findByRole('switch', { name: 'Availability' });
+};

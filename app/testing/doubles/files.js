@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { posix as path } from 'node:path';
+
+const DOCUMENTS = '/app/Documents';
+const CACHES = '/app/Caches';
+
+// The file system and the image resizer. `items` maps a path to its bytes.
+export const createFiles = phone => {
+  const files = {
+    reset: () =>
+      Object.assign(files, {
+        items: new Map(),
+        folders: new Set([DOCUMENTS, CACHES]),
+        failWrites: false,
+      }),
+
+    read(pathOrUri) {
+      const bytes = files.items.get(pathOrUri.replace(/^file:\/\//, ''));
+      if (!bytes) {
+        throw new Error(`ENOENT: no such file, open '${pathOrUri}'`);
+      }
+      return bytes;
+    },
+
+    write(file, bytes) {
+      if (files.failWrites || !files.folders.has(path.dirname(file))) {
+        throw new Error(`Cannot write '${file}'`);
+      }
+      files.items.set(file, bytes);
+      return file;
+    },
+
+    addTemporary: bytes => files.write(`${CACHES}/${randomUUID()}.jpg`, bytes),
+
+    // The paths that outlive a purge of the caches.
+    kept: () => [...files.items.keys()].filter(f => f.startsWith(DOCUMENTS)),
+
+    connect: () => ({
+      ReactNativeFs: fileSystem,
+      ImageResizer: { createResizedImage },
+    }),
+  };
+
+  const fileSystem = {
+    getConstants: () => ({
+      DocumentDirectoryPath: DOCUMENTS,
+      CachesDirectoryPath: CACHES,
+    }),
+    exists: async file => files.items.has(file) || files.folders.has(file),
+    async mkdir(folder) {
+      files.folders.add(folder);
+    },
+    async readDir(folder) {
+      if (!files.folders.has(folder)) {
+        throw new Error(`ENOENT: no such folder '${folder}'`);
+      }
+      return [...files.items.keys()]
+        .filter(file => path.dirname(file) === folder)
+        .map(file => ({ name: path.basename(file), path: file }));
+    },
+    async moveFile(from, to) {
+      if (phone.platform === 'ios' && files.items.has(to)) {
+        throw new Error(`'${to}' already exists`);
+      }
+      files.write(to, files.read(from));
+      files.items.delete(from);
+    },
+    async unlink(file) {
+      files.read(file);
+      files.items.delete(file);
+    },
+  };
+
+  const createResizedImage = async (uri, width, height, ...settings) => {
+    const [format, quality, , onlyScaleDown, , , keepMeta] = settings;
+    const image = global.outside
+      .sharp(files.read(uri))
+      .autoOrient()
+      .resize(width, height, {
+        fit: 'inside',
+        withoutEnlargement: onlyScaleDown,
+      })
+      .toFormat(format.toLowerCase(), { quality });
+    const bytes = await (keepMeta ? image.keepExif() : image).toBuffer();
+    const file = files.addTemporary(bytes);
+    return { path: file, uri: `file://${file}`, size: bytes.length };
+  };
+
+  return files;
+};

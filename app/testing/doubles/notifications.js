@@ -1,0 +1,109 @@
+const EVENT = 'app.notifee.notification-event';
+const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
+const PRESS = 1;
+const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
+
+// Notifee's native half.
+//   answer    what the agent says when asked for permission
+//   shown     the notifications in the tray
+//   service   the notification of Android's running service, or null
+//   tap(n)    a tap on one, by the route that the app's state gives it
+export const createNotifications = phone => {
+  const runHeadless = (task, data) =>
+    require('react-native').AppRegistry.startHeadlessTask(0, task, data);
+  const settings = () => ({ authorizationStatus: notifications.permission });
+  const remove = id => {
+    notifications.shown = notifications.shown.filter(each => each.id !== id);
+  };
+
+  const notifications = {
+    reset: () =>
+      Object.assign(notifications, {
+        permission: NOT_DETERMINED,
+        answer: true,
+        shown: [],
+        channels: new Set(),
+        service: null,
+        launchedBy: null,
+        batteryRestricted: true,
+        batterySettingsOpened: 0,
+      }),
+
+    tap(notification) {
+      if (phone.platform === 'android' && !notification.android.pressAction) {
+        return;
+      }
+      remove(notification.id);
+      const event = { type: PRESS, detail: { notification } };
+      if (!phone.process.alive) {
+        notifications.launchedBy = { notification };
+        return;
+      }
+      if (phone.system.state === 'active') {
+        phone.process.emit(EVENT, event);
+      } else if (phone.platform === 'ios') {
+        phone.process.emit(`${EVENT}-background`, event);
+      } else {
+        runHeadless(EVENT, event);
+      }
+      phone.system.setState('active');
+    },
+
+    connect: () => ({ NotifeeApiModule: nativeModule }),
+  };
+
+  const startService = notification => {
+    if (phone.system.state !== 'active') {
+      throw new Error('ForegroundServiceStartNotAllowedException');
+    }
+    if (!notifications.service) {
+      runHeadless(SERVICE_TASK, { notification });
+    }
+    notifications.service = notification;
+  };
+
+  const nativeModule = {
+    ANDROID_API_LEVEL: 36,
+    async requestPermission() {
+      if (notifications.permission === NOT_DETERMINED) {
+        notifications.permission = notifications.answer ? AUTHORIZED : DENIED;
+      }
+      return settings();
+    },
+    getNotificationSettings: async () => settings(),
+    async createChannel({ id }) {
+      notifications.channels.add(id);
+    },
+    async displayNotification(notification) {
+      const { android } = notification;
+      const hasChannel =
+        phone.platform === 'ios' ||
+        notifications.channels.has(android.channelId);
+      if (android?.asForegroundService) {
+        startService(notification);
+      } else if (hasChannel && notifications.permission === AUTHORIZED) {
+        remove(notification.id);
+        notifications.shown.push(notification);
+      }
+    },
+    cancelDisplayedNotification: async id => remove(id),
+    cancelAllNotificationsWithIds: async ids => ids.forEach(remove),
+    async cancelDisplayedNotifications() {
+      notifications.shown = [];
+    },
+    async stopForegroundService() {
+      notifications.service = null;
+    },
+    async getInitialNotification() {
+      const initial = notifications.launchedBy;
+      notifications.launchedBy = null;
+      return initial;
+    },
+    isBatteryOptimizationEnabled: async () => notifications.batteryRestricted,
+    async openBatteryOptimizationSettings() {
+      notifications.batterySettingsOpened += 1;
+    },
+  };
+
+  return notifications;
+};
