@@ -40,6 +40,7 @@ const display = async ({ title, body, android, ...rest }, channel) =>
             channelId: await notifee.createChannel(channel),
             smallIcon: 'ic_notification',
             color: lightPalette.header,
+            onlyAlertOnce: true,
             // Without this a tap does nothing.
             pressAction: { id: 'default', launchActivity: 'default' },
             ...android,
@@ -73,6 +74,7 @@ export const notifier = {
   requestPermission: () => notifee.requestPermission().then(isAllowedBy),
   isAllowed: () => notifee.getNotificationSettings().then(isAllowedBy),
   show: notification => display(notification, TASKS_CHANNEL),
+  clear: id => notifee.cancelDisplayedNotification(id),
   clearAll: () => notifee.cancelDisplayedNotifications(),
   onTap: taps.listen,
 

@@ -1,7 +1,7 @@
 import { createTapInbox } from './notificationTaps.js';
 
 const taps = createTapInbox();
-const shown = new Set();
+const shown = new Map();
 
 // Safari on an iPhone has no Notification outside an installed web app.
 const isAllowed = async () => window.Notification?.permission === 'granted';
@@ -17,14 +17,14 @@ export const notifier = {
       return;
     }
     const notification = new Notification(title, { body, tag: id });
-    shown.add(notification);
-    notification.onclose = () => shown.delete(notification);
+    shown.set(id, notification);
     notification.onclick = () => {
       window.focus();
       notification.close();
       taps.put({ id, data });
     };
   },
+  clear: async id => shown.get(id)?.close(),
   async clearAll() {
     shown.forEach(notification => notification.close());
     shown.clear();

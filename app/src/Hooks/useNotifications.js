@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useRuntime, useSession } from './runtime.js';
+import { usePreferences } from './useAccount.js';
+
+// Calls `open(taskId)` for each tapped notification, and `open(null)` for one
+// about no single task. Taps wait until this is mounted.
+export const useTaskToOpen = open => {
+  const notifications = useSession()?.notifications;
+  const latestOpen = useRef(open);
+  useEffect(() => {
+    latestOpen.current = open;
+  });
+  useEffect(
+    () => notifications?.onOpen(({ taskId }) => latestOpen.current(taskId)),
+    [notifications],
+  );
+};
+
+export const useNotificationSettings = () => {
+  const { device } = useRuntime();
+  const { notifier, links } = device;
+  const { service } = notifier;
+  const session = useSession();
+  const { data, refetch } = useQuery({
+    queryKey: ['notificationSettings'],
+    queryFn: async () => ({
+      allowed: await notifier.isAllowed(),
+      batteryRestricted: service && (await service.isBatteryRestricted()),
+    }),
+    initialData: { allowed: true, batteryRestricted: false },
+  });
+  // Both are changed in the phone's settings, outside the app.
+  useEffect(() => device.onForeground(() => refetch()), [device, refetch]);
+
+  return {
+    ...data,
+    canRunInBackground: Boolean(service),
+    onlyWhileOnline: usePreferences().backgroundOnlyWhileOnline,
+    setOnlyWhileOnline: backgroundOnlyWhileOnline =>
+      session.setPreferences({ backgroundOnlyWhileOnline }),
+    openBatterySettings: () => service.openBatterySettings(),
+    // Asks first, for as long as the system will still show its question.
+    openSettings: async () =>
+      (await notifier.requestPermission()) ? refetch() : links.openSettings(),
+    sendTest: () => session.notifications.sendTest(),
+  };
+};

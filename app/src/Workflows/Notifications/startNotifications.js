@@ -1,0 +1,29 @@
+import { createLoop } from '../Timing/createLoop.js';
+import { createLocalPushChannel } from './createLocalPushChannel.js';
+import { createTray } from './createTray.js';
+import { startBackgroundService } from './startBackgroundService.js';
+
+// One session's notifications. Sync never depends on them, so a refused
+// permission changes nothing else.
+export const startNotifications = context => {
+  const { device, clock } = context;
+  const channel = createLocalPushChannel(context);
+  const tray = createTray(context);
+  const service = device.notifier.service && startBackgroundService(context);
+  const stopMessages = channel.onMessage(tray.add);
+  const registration = createLoop({ clock, device, step: channel.register });
+
+  registration.wake();
+  device.notifier.requestPermission().catch(device.reportError);
+
+  return {
+    // A tap from before there was a handler, as on a cold start, comes at once.
+    onOpen: channel.onOpen,
+    sendTest: channel.sendTest,
+    async stop() {
+      stopMessages();
+      registration.stop();
+      await Promise.all([tray.close(), service && service.stop()]);
+    },
+  };
+};
