@@ -6,7 +6,7 @@ const DIGIT = /\p{Nd}/u;
 const email = z.email();
 
 // Unicode lays out each script's digits as a run from zero to nine.
-const asciiDigit = digit => {
+export const asciiDigit = digit => {
   const codePoint = digit.codePointAt(0);
   let first = codePoint;
   while (DIGIT.test(String.fromCodePoint(first - 1))) {

@@ -1,5 +1,6 @@
 import { createFirstTables } from './001-first-tables.js';
+import { createAddresses } from './002-addresses.js';
 
 // Append only: a migration's place in this list is its number. Each is called
 // with the transaction and the dialect's name.
-export const MIGRATIONS = [createFirstTables];
+export const MIGRATIONS = [createFirstTables, createAddresses];
