@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumLaunchOptions } from './support/chromium.js';
+import { programPath } from '../scripts/programs.js';
 
 export default defineConfig({
   testMatch: '**/*.spec.js',
@@ -12,7 +12,19 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: {
+      executablePath: programPath('chromium'),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--no-first-run',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+        // Not even a preconnect, which request interception cannot see, leaves.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+      ],
+    },
     actionTimeout: 15_000,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
