@@ -77,6 +77,7 @@ export const STAGES = {
   lint: { command: () => ['npm', 'run', 'lint'] },
   unit: {
     summary: 'node',
-    command: () => nodeTest(['contract', 'scripts'].flatMap(testsIn)),
+    command: () =>
+      nodeTest(['contract', 'scripts', 'dashboard/src'].flatMap(testsIn)),
   },
 };

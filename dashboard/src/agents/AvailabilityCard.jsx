@@ -20,6 +20,7 @@ const Change = ({ change, next }) => (
         {next
           ? `For ${formatDuration(new Date(next.at) - new Date(change.at))}`
           : 'Until now'}
+        {change.actor === 'admin' && ', set by an admin'}
       </div>
     </div>
   </Group>

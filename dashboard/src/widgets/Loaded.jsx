@@ -43,7 +43,7 @@ export const Loaded = ({ query, children }) => {
   if (!error) {
     return <Loading />;
   }
-  if (error.code === 'not_found') {
+  if (error.code === 'not_found' || error.fields?.id) {
     return <NotFound />;
   }
   return (
