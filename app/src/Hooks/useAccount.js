@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { selectAgent, selectPreferences } from '../Store/selectors.js';
-import { useRuntime } from './runtime.js';
+import { useRuntime, useSession } from './runtime.js';
 
 // { status, key, lastLoginId, ending: { message, waiting }, holdsUnsentWork, problem }
 export const useSessionState = () => useSelector(state => state.session);
@@ -11,3 +11,15 @@ export const useAccount = () => useRuntime().account;
 export const useAgent = () => useSelector(selectAgent);
 
 export const usePreferences = () => useSelector(selectPreferences);
+
+// Dismissing it lasts for the session, so a later reset invites again.
+export const usePasswordInvitation = () => {
+  const session = useSession();
+  const { passwordIsTemporary } = useAgent();
+  const { passwordInviteDismissedIn } = usePreferences();
+  return {
+    isShown: passwordIsTemporary && passwordInviteDismissedIn !== session.key,
+    dismiss: () =>
+      session.setPreferences({ passwordInviteDismissedIn: session.key }),
+  };
+};

@@ -10,6 +10,7 @@ const INK = {
   primary: 'onPrimary',
   secondary: 'primary',
   plain: 'primary',
+  raised: 'primary',
   danger: 'danger',
 };
 
@@ -26,6 +27,7 @@ const useStyles = themedStyles(palette => ({
   primary: { backgroundColor: palette.primary },
   secondary: { backgroundColor: palette.primaryTint },
   plain: { backgroundColor: 'transparent' },
+  raised: { backgroundColor: palette.card },
   danger: { backgroundColor: palette.dangerTint },
   disabled: { backgroundColor: palette.neutralTint },
   title: { flexShrink: 1, textAlign: 'center' },

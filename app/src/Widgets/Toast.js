@@ -38,3 +38,13 @@ export const showToast = (text, tone = 'success') =>
 export const ToastHost = () => (
   <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64} />
 );
+
+// Resolves to whether `work` succeeded, having told the agent if it did not.
+export const attempt = (work, failureText) =>
+  Promise.resolve(work).then(
+    () => true,
+    error => {
+      showToast(failureText ?? error.message, 'danger');
+      return false;
+    },
+  );

@@ -1,0 +1,47 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
+import { device } from './Device/index.js';
+import { RuntimeProvider } from './Hooks/runtime.js';
+import { Routes } from './Routes.js';
+import { CrashScreen } from './Screens/Startup/CrashScreen.js';
+import { PaletteProvider } from './Theme/theme.js';
+import { ToastHost } from './Widgets/Toast.js';
+import { createRuntime } from './Workflows/createRuntime.js';
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+// The runtime is outside the error boundary, so sync outlives a screen's crash.
+export const App = ({ runtime }) => (
+  <GestureHandlerRootView style={styles.fill}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <KeyboardProvider>
+        <PaletteProvider>
+          <RuntimeProvider runtime={runtime}>
+            <StatusBar barStyle="light-content" />
+            <ErrorBoundary
+              FallbackComponent={CrashScreen}
+              onError={error => runtime.device.reportError(error)}
+            >
+              <Routes />
+            </ErrorBoundary>
+            <ToastHost />
+          </RuntimeProvider>
+        </PaletteProvider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  </GestureHandlerRootView>
+);
+
+// Android can mount the root again in a process that is still syncing.
+let processRuntime;
+const Root = () => (
+  <App runtime={(processRuntime ??= createRuntime({ device }))} />
+);
+
+export default Root;

@@ -1,0 +1,98 @@
+import {
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+import { useSessionState } from './Hooks/useAccount.js';
+import { useLinkedLoginId } from './Hooks/useLinkedLoginId.js';
+import { useTaskToOpen } from './Hooks/useNotifications.js';
+import { useTaskToReturnTo } from './Hooks/useTasks.js';
+import { CompleteScreen } from './Screens/Complete/CompleteScreen.js';
+import {
+  NavigateSheet,
+  closeNavigateSheet,
+} from './Screens/Navigate/NavigateSheet.js';
+import { ChangePasswordScreen } from './Screens/Profile/ChangePasswordScreen.js';
+import { ProfileScreen } from './Screens/Profile/ProfileScreen.js';
+import { PhotoScreen } from './Screens/Proof/PhotoScreen.js';
+import { ProofScreen } from './Screens/Proof/ProofScreen.js';
+import { SignInScreen } from './Screens/SignIn/SignInScreen.js';
+import { StartupScreen } from './Screens/Startup/StartupScreen.js';
+import { SyncScreen } from './Screens/Sync/SyncScreen.js';
+import { TaskDetailScreen } from './Screens/TaskDetail/TaskDetailScreen.js';
+import { TasksScreen } from './Screens/Tasks/TasksScreen.js';
+import { usePalette } from './Theme/theme.js';
+
+const SCREENS = [
+  { name: 'Tasks', component: TasksScreen },
+  {
+    name: 'TaskDetail',
+    component: TaskDetailScreen,
+    getId: ({ params }) => params.taskId,
+  },
+  { name: 'Proof', component: ProofScreen },
+  { name: 'Photo', component: PhotoScreen },
+  { name: 'Complete', component: CompleteScreen },
+  { name: 'Sync', component: SyncScreen },
+  { name: 'Profile', component: ProfileScreen },
+  { name: 'ChangePassword', component: ChangePasswordScreen },
+];
+
+const Stack = createStackNavigator();
+
+const NotificationTaps = ({ navigation }) => {
+  useTaskToOpen(taskId => {
+    closeNavigateSheet();
+    if (taskId) {
+      navigation.navigate('TaskDetail', { taskId }, { pop: true });
+    } else {
+      navigation.dispatch(StackActions.popTo('Tasks'));
+    }
+  });
+  return null;
+};
+
+const AgentScreens = () => {
+  const navigation = useNavigationContainerRef();
+  const [isReady, setReady] = useState(false);
+  const cardStyle = { flex: 1, backgroundColor: usePalette().page };
+  // The system may have killed the app while a navigation app was in front.
+  const taskId = useTaskToReturnTo();
+  const initialState = taskId
+    ? {
+        routes: [{ name: 'Tasks' }, { name: 'TaskDetail', params: { taskId } }],
+      }
+    : undefined;
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle }}>
+        {SCREENS.map(screen => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+      <NavigateSheet />
+      {isReady && <NotificationTaps navigation={navigation} />}
+    </NavigationContainer>
+  );
+};
+
+export const Routes = () => {
+  const { status, key } = useSessionState();
+  const linkedLoginId = useLinkedLoginId();
+  if (status === 'signedIn') {
+    return <AgentScreens key={key} />;
+  }
+  return status === 'signedOut' ? (
+    <SignInScreen linkedLoginId={linkedLoginId} />
+  ) : (
+    <StartupScreen />
+  );
+};

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { countCharacters } from '../../../../contract/fields.js';
+import { LIMITS } from '../../../../contract/limits.js';
+import { noteForm } from '../../../../contract/taskSchemas.js';
+import { useSession } from '../../Hooks/runtime.js';
+import { useHeldTask } from '../../Hooks/useHeldTask.js';
+import { Button } from '../../Widgets/Button.js';
+import { Card } from '../../Widgets/Card.js';
+import { IconLine } from '../../Widgets/Facts.js';
+import { Field } from '../../Widgets/Field.js';
+import { Header } from '../../Widgets/Header.js';
+import { FormPage } from '../../Widgets/Page.js';
+import { ConfirmSheet } from '../../Widgets/Sheet.js';
+import { Text } from '../../Widgets/Text.js';
+import { attempt, showToast } from '../../Widgets/Toast.js';
+import { oneLine } from '../../Widgets/wording.js';
+import { OvertakenBanner } from '../Proof/OvertakenBanner.js';
+import { ProofCard } from '../Proof/ProofCard.js';
+
+export const CompleteScreen = ({ navigation, route }) => {
+  const session = useSession();
+  const { task, isOvertaken } = useHeldTask(route.params.task);
+  const [isSaved, setSaved] = useState(false);
+  const [wayOut, setWayOut] = useState(null);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(noteForm),
+    defaultValues: { note: '' },
+    mode: 'onChange',
+  });
+  const typed = useWatch({ control, name: 'note' }).trim();
+
+  usePreventRemove(typed !== '' && !isSaved, ({ data }) =>
+    setWayOut(data.action),
+  );
+  useEffect(() => {
+    if (isSaved) {
+      showToast('Saved. Your admin gets it as soon as it syncs.');
+      navigation.popToTop();
+    }
+  }, [isSaved, navigation]);
+
+  const confirm = handleSubmit(async ({ note }) =>
+    setSaved(await attempt(session.complete(task, note))),
+  );
+
+  return (
+    <FormPage
+      header={<Header title="Complete task" />}
+      footer={
+        <Button
+          title="Confirm"
+          icon="checkmark-circle"
+          busy={formState.isSubmitting || isSaved}
+          disabled={task.photos.length === 0}
+          onPress={confirm}
+        />
+      }
+    >
+      {isOvertaken && <OvertakenBanner />}
+      <Card title={task.reference}>
+        <View>
+          <Text variant="heading">{task.recipientName}</Text>
+          <IconLine icon="location-outline">{oneLine(task.address)}</IconLine>
+        </View>
+      </Card>
+      <ProofCard task={task} />
+      <Card>
+        <Field
+          multiline
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="Who took it, or where you left it"
+          hint={`Optional · ${countCharacters(typed)} of ${LIMITS.note} characters`}
+        />
+      </Card>
+      {wayOut && (
+        <ConfirmSheet
+          title="Leave without your note?"
+          text="The task stays in progress and keeps its photos, but the note is not saved."
+          confirmTitle="Discard note"
+          cancelTitle="Keep writing"
+          onConfirm={() => {
+            setWayOut(null);
+            navigation.dispatch(wayOut);
+          }}
+          onClose={() => setWayOut(null)}
+        />
+      )}
+    </FormPage>
+  );
+};

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { MESSAGES } from '../../../../contract/messages.js';
+import { useHistory } from '../../Hooks/useHistory.js';
+import { SPACE } from '../../Theme/metrics.js';
+import { Button } from '../../Widgets/Button.js';
+import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
+import { Text } from '../../Widgets/Text.js';
+import { countOf } from '../../Widgets/wording.js';
+import { TaskCard } from '../Tasks/TaskCard.js';
+import { TaskList } from '../Tasks/TaskList.js';
+import { ALL_DAYS, DateRange } from './DateRange.js';
+
+const styles = StyleSheet.create({
+  end: { padding: SPACE.m, textAlign: 'center' },
+});
+
+const renderCard = ({ item, extraData }) => (
+  <TaskCard task={item} today={extraData} />
+);
+const keyOf = task => task.id;
+
+const NoRows = ({ history, isFiltered }) => {
+  if (history.isLoading) {
+    return <Loading label="Loading history" />;
+  }
+  if (!history.isKnown) {
+    return (
+      <LoadFailed
+        title="History could not be loaded"
+        error={history.error}
+        onRetry={history.refresh}
+      />
+    );
+  }
+  return isFiltered ? (
+    <EmptyState
+      icon="calendar-outline"
+      title="No completed tasks on these days."
+      text="Choose other dates, or clear them."
+    />
+  ) : (
+    <EmptyState icon="checkmark-done-outline" title={MESSAGES.noHistory} />
+  );
+};
+
+const EndOfRows = ({ history }) => {
+  if (history.isLoading || history.isLoadingMore) {
+    return <Loading label="Loading older tasks" />;
+  }
+  const note = text => (
+    <Text variant="small" color="mutedText" style={styles.end}>
+      {text}
+    </Text>
+  );
+  if (history.error) {
+    return (
+      <>
+        {note('There may be older tasks. They need a connection to load.')}
+        <Button
+          kind="secondary"
+          title="Try again"
+          onPress={history.hasMore ? history.loadMore : history.refresh}
+        />
+      </>
+    );
+  }
+  return (
+    !history.hasMore && note(`${countOf(history.tasks.length, 'task')} in all`)
+  );
+};
+
+export const HistoryList = () => {
+  const [range, setRange] = useState(ALL_DAYS);
+  const history = useHistory({ firstDay: range.from, lastDay: range.to });
+  return (
+    <TaskList
+      data={history.tasks}
+      keyExtractor={keyOf}
+      renderItem={renderCard}
+      refresh={history.refresh}
+      onEndReached={history.loadMore}
+      header={<DateRange range={range} onChange={setRange} />}
+      ListEmptyComponent={
+        <NoRows history={history} isFiltered={range.from || range.to} />
+      }
+      ListFooterComponent={
+        history.tasks.length > 0 ? <EndOfRows history={history} /> : null
+      }
+    />
+  );
+};

@@ -1,0 +1,34 @@
+import { useOpenInOtherTab } from '../../Device/otherTab';
+import { useAccount, useSessionState } from '../../Hooks/useAccount.js';
+import { Button } from '../../Widgets/Button.js';
+import { Page } from '../../Widgets/Page.js';
+import { StandaloneMessage } from './StandaloneMessage.js';
+
+// Shown until saved data has been read, or for as long as it cannot be.
+export const StartupScreen = () => {
+  const { problem } = useSessionState();
+  const account = useAccount();
+  const isInOtherTab = useOpenInOtherTab();
+
+  if (isInOtherTab) {
+    return (
+      <StandaloneMessage
+        icon="browsers-outline"
+        title="Fleet Field is open in another tab"
+        text="Close that tab, and this one carries on."
+      />
+    );
+  }
+  return problem ? (
+    <StandaloneMessage
+      icon="folder-open-outline"
+      tone="warning"
+      title="Saved data cannot be opened"
+      text={problem}
+    >
+      <Button title="Try again" onPress={account.start} />
+    </StandaloneMessage>
+  ) : (
+    <Page />
+  );
+};

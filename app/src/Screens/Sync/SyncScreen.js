@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useLastSyncAt, useWaitingItems } from '../../Hooks/useSync.js';
+import { useRefresh } from '../../Hooks/useTasks.js';
+import { SPACE } from '../../Theme/metrics.js';
+import { Button } from '../../Widgets/Button.js';
+import { EmptyState } from '../../Widgets/EmptyState.js';
+import { Header } from '../../Widgets/Header.js';
+import { Page, PageFooter } from '../../Widgets/Page.js';
+import { SyncBanners } from '../../Widgets/SyncBanners.js';
+import { Text } from '../../Widgets/Text.js';
+import { attempt } from '../../Widgets/Toast.js';
+import { countOf, formatTime } from '../../Widgets/wording.js';
+import { FailedItem } from './FailedItem.js';
+import { WaitingItem } from './WaitingItem.js';
+
+const styles = StyleSheet.create({
+  list: { padding: SPACE.m },
+  summary: { gap: 12, paddingBottom: 12 },
+  item: { paddingBottom: SPACE.s },
+  lastSync: { textAlign: 'center' },
+});
+
+const renderItem = ({ item }) => (
+  <View style={styles.item}>
+    {item.problem ? (
+      <FailedItem key={item.id} item={item} />
+    ) : (
+      <WaitingItem item={item} />
+    )}
+  </View>
+);
+
+export const SyncScreen = () => {
+  const items = useWaitingItems();
+  const lastSyncAt = useLastSyncAt();
+  const { refresh, isRefreshing } = useRefresh();
+  const failed = items.filter(item => item.problem);
+
+  return (
+    <Page>
+      <Header title="Sync" />
+      <FlashList
+        tabIndex={0}
+        data={[...failed, ...items.filter(item => !item.problem)]}
+        keyExtractor={item => item.id}
+        renderItem={renderItem}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <SyncBanners />
+            {items.length > 0 && (
+              <View>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {countOf(items.length, 'change')} waiting
+                </Text>
+                <Text variant="small" color="mutedText">
+                  Saved on this phone until the server has confirmed each one.
+                </Text>
+              </View>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="success"
+            title="Everything is sent"
+            text="Nothing is waiting on this phone."
+          />
+        }
+      />
+      <PageFooter>
+        <Text variant="small" color="mutedText" style={styles.lastSync}>
+          {lastSyncAt
+            ? `Last synced ${formatTime(lastSyncAt)}`
+            : 'Not synced yet'}
+        </Text>
+        <Button
+          title="Sync now"
+          icon="sync"
+          busy={isRefreshing}
+          onPress={() => attempt(refresh({ throwOnError: true }))}
+        />
+      </PageFooter>
+    </Page>
+  );
+};

@@ -1,0 +1,66 @@
+import { LinearProgress } from '@rneui/themed';
+import { StyleSheet, View } from 'react-native';
+import { useUploadPercent } from '../../Hooks/useSync.js';
+import { PILL, SPACE } from '../../Theme/metrics.js';
+import { usePalette } from '../../Theme/theme.js';
+import { Card } from '../../Widgets/Card.js';
+import { Chip, useTints } from '../../Widgets/Chip.js';
+import { Icon } from '../../Widgets/Icon.js';
+import { Row, inRow } from '../../Widgets/Row.js';
+import { PENDING } from '../../Widgets/taskChips.js';
+import { Text } from '../../Widgets/Text.js';
+import { formatTime } from '../../Widgets/wording.js';
+import { describeItem } from './describeItem.js';
+
+const styles = StyleSheet.create({
+  card: { padding: 12, gap: SPACE.s },
+  disc: { padding: 10, borderRadius: PILL },
+  progress: { borderRadius: PILL },
+});
+
+export const WaitingItem = ({ item }) => {
+  const palette = usePalette();
+  const percent = useUploadPercent(item.id);
+  const { title, icon } = describeItem(item);
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <View style={[styles.disc, useTints().primary]}>
+          <Icon name={icon} color="primary" />
+        </View>
+        <View style={inRow.fill}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="small" color="mutedText">
+            {formatTime(item.createdAt)}
+          </Text>
+        </View>
+        <View>
+          {percent === null ? (
+            <Chip {...PENDING} />
+          ) : (
+            <Chip tone="primary" icon="arrow-up" label={`${percent}%`} />
+          )}
+        </View>
+      </Row>
+      {percent !== null && (
+        <LinearProgress
+          aria-label={`Uploading: ${title}`}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          variant="determinate"
+          animation={false}
+          value={percent / 100}
+          color={palette.primary}
+          trackColor={palette.primaryTint}
+          style={styles.progress}
+        />
+      )}
+      {item.delay && (
+        <Text variant="small" color="warning">
+          {item.delay}
+        </Text>
+      )}
+    </Card>
+  );
+};

@@ -1,0 +1,79 @@
+import { isLost } from '../../../../contract/taskStates.js';
+import { useRefresh, useTask } from '../../Hooks/useTasks.js';
+import { useToday } from '../../Hooks/useToday.js';
+import { useVisit } from '../../Hooks/useVisit.js';
+import { Button } from '../../Widgets/Button.js';
+import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
+import { Header } from '../../Widgets/Header.js';
+import { Page, PageBody } from '../../Widgets/Page.js';
+import { RefreshPull } from '../../Widgets/RefreshPull.js';
+import { SyncBanners } from '../../Widgets/SyncBanners.js';
+import { ProofCard } from '../Proof/ProofCard.js';
+import { WaitingCount } from '../Sync/WaitingCount.js';
+import { ChangeHistory } from './ChangeHistory.js';
+import { TaskActions } from './TaskActions.js';
+import { TaskAlerts } from './TaskAlerts.js';
+import {
+  CompletionCard,
+  RecipientCard,
+  RemarksCard,
+  SenderCard,
+} from './TaskCards.js';
+
+const OwnTask = ({ task }) => {
+  const today = useToday();
+  const { refresh } = useRefresh();
+  useVisit(task);
+  return (
+    <>
+      <PageBody refreshControl={<RefreshPull refresh={refresh} />}>
+        <TaskAlerts task={task} />
+        <RecipientCard task={task} today={today} />
+        <RemarksCard task={task} />
+        <CompletionCard task={task} today={today} />
+        <ProofCard task={task} />
+        <SenderCard task={task} />
+        <ChangeHistory events={task.events} />
+      </PageBody>
+      <TaskActions task={task} />
+    </>
+  );
+};
+
+const TakenTask = ({ taskId, onLeave }) => (
+  <PageBody>
+    <SyncBanners taskId={taskId} />
+    <EmptyState
+      icon="swap-horizontal"
+      tone="neutral"
+      title="This task is no longer yours"
+      text="Your admin reassigned it. There is nothing more to do."
+    >
+      <Button title="Back to tasks" onPress={onLeave} />
+    </EmptyState>
+  </PageBody>
+);
+
+export const TaskDetailScreen = ({ navigation, route }) => {
+  const { taskId } = route.params;
+  const { task, error, retry } = useTask(taskId);
+  const isTaken = task === null || (task !== undefined && isLost(task));
+
+  return (
+    <Page>
+      <Header title={task?.reference ?? 'Task'} aside={<WaitingCount />} />
+      {task && !isTaken && <OwnTask task={task} />}
+      {isTaken && (
+        <TakenTask taskId={taskId} onLeave={() => navigation.popToTop()} />
+      )}
+      {task === undefined && !error && <Loading label="Loading the task" />}
+      {error && (
+        <LoadFailed
+          title="This task is not on the phone yet"
+          error={error}
+          onRetry={retry}
+        />
+      )}
+    </Page>
+  );
+};

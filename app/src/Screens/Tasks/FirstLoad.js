@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import { useHasNoConnection } from '../../Hooks/useSync.js';
+import { useRefresh } from '../../Hooks/useTasks.js';
+import { LoadFailed, Loading } from '../../Widgets/EmptyState.js';
+
+const PATIENCE_MS = 10_000;
+
+// Stands in for the list until this session has had one.
+export const FirstLoad = () => {
+  const { refresh, isRefreshing, error } = useRefresh();
+  const [isOverdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  return useHasNoConnection() || isOverdue ? (
+    <LoadFailed
+      title="Your tasks have not loaded yet"
+      error={error}
+      busy={isRefreshing}
+      onRetry={refresh}
+    />
+  ) : (
+    <Loading label="Loading tasks" />
+  );
+};

@@ -1,0 +1,70 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { PILL, SPACE, TONES } from '../Theme/metrics.js';
+import { usePalette } from '../Theme/theme.js';
+import { Button } from './Button.js';
+import { useTints } from './Chip.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.xl + SPACE.m,
+  },
+  disc: { padding: SPACE.l, marginBottom: SPACE.s, borderRadius: PILL },
+  words: { textAlign: 'center', maxWidth: 300 },
+  actions: { marginTop: SPACE.s, gap: SPACE.s, minWidth: 220 },
+  loading: { padding: SPACE.xl },
+});
+
+// Fills a place that has nothing to show. Children are what to do next.
+export const EmptyState = ({
+  icon,
+  tone = 'primary',
+  title,
+  text,
+  children,
+}) => (
+  <View style={styles.state}>
+    <View style={[styles.disc, useTints()[tone]]}>
+      <Icon name={icon} color={TONES[tone].ink} size={40} />
+    </View>
+    <Text variant="heading" style={styles.words}>
+      {title}
+    </Text>
+    {text && (
+      <Text color="mutedText" style={styles.words}>
+        {text}
+      </Text>
+    )}
+    {children && <View style={styles.actions}>{children}</View>}
+  </View>
+);
+
+export const Loading = ({ label }) => (
+  <ActivityIndicator
+    aria-label={label}
+    size="large"
+    color={usePalette().primary}
+    style={styles.loading}
+  />
+);
+
+export const LoadFailed = ({ title, error, busy, onRetry }) => (
+  <EmptyState
+    icon="cloud-offline-outline"
+    tone="neutral"
+    title={title}
+    text={
+      error && error.kind !== 'unreachable'
+        ? error.message
+        : 'Check your signal and try again.'
+    }
+  >
+    <Button kind="secondary" title="Try again" busy={busy} onPress={onRetry} />
+  </EmptyState>
+);

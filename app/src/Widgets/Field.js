@@ -1,0 +1,129 @@
+import { useId, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, View } from 'react-native';
+import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
+import { themedStyles, usePalette } from '../Theme/theme.js';
+import { IconButton } from './Button.js';
+import { Icon } from './Icon.js';
+import { Text, typeStyle } from './Text.js';
+import { useAnnouncement } from './useAnnouncement.js';
+
+// For text that must arrive exactly as it was typed.
+export const VERBATIM = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+};
+
+const { fontFamily, fontSize } = typeStyle('body');
+
+const useStyles = themedStyles(palette => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: palette.fieldBorder,
+    backgroundColor: palette.card,
+  },
+  focused: {
+    borderColor: palette.primary,
+    boxShadow: `0 0 0 1px ${palette.primary}`,
+  },
+  wrong: {
+    borderColor: palette.danger,
+    boxShadow: `0 0 0 1px ${palette.danger}`,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TARGET + 2,
+    padding: 12,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: palette.text,
+    fontFamily,
+    fontSize,
+  },
+  lines: { minHeight: 112, textAlignVertical: 'top' },
+  problem: { flexDirection: 'row', gap: SPACE.xs },
+  problemText: { flex: 1 },
+}));
+
+const Problem = ({ id, text }) => {
+  const styles = useStyles();
+  return (
+    <View id={id} style={styles.problem} {...useAnnouncement(text)}>
+      <Icon name="alert-circle" color="danger" size={18} />
+      <Text variant="label" color="danger" style={styles.problemText}>
+        {text}
+      </Text>
+    </View>
+  );
+};
+
+// One field of a react-hook-form form. Other props go to the TextInput.
+export const Field = ({ control, name, label, hint, aside, ...input }) => {
+  const styles = useStyles();
+  const palette = usePalette();
+  const noteId = useId();
+  const [focused, setFocused] = useState(false);
+  const { field, fieldState } = useController({ control, name });
+  const problem = fieldState.error?.message;
+
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <View
+        style={[styles.box, focused && styles.focused, problem && styles.wrong]}
+      >
+        <TextInput
+          ref={field.ref}
+          aria-label={label}
+          aria-invalid={Boolean(problem)}
+          aria-describedby={problem || hint ? noteId : undefined}
+          accessibilityHint={problem ?? hint}
+          value={field.value}
+          onChangeText={field.onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => {
+            setFocused(false);
+            field.onBlur();
+          }}
+          placeholderTextColor={palette.mutedText}
+          style={[styles.input, input.multiline && styles.lines]}
+          {...input}
+        />
+        {aside}
+      </View>
+      {problem && <Problem id={noteId} text={problem} />}
+      {!problem && hint && (
+        <Text id={noteId} variant="small" color="mutedText">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+export const PasswordField = props => {
+  const [shown, setShown] = useState(false);
+  return (
+    <Field
+      {...VERBATIM}
+      secureTextEntry={!shown}
+      aside={
+        <IconButton
+          icon={shown ? 'eye-off-outline' : 'eye-outline'}
+          color="mutedText"
+          label={`${shown ? 'Hide' : 'Show'} ${props.label.toLowerCase()}`}
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,18 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../Theme/metrics.js';
+
+// For a Row's children: `share` splits the line, and `fill` takes what is left.
+export const inRow = StyleSheet.create({
+  share: { flexGrow: 1, flexShrink: 1 },
+  fill: { flex: 1 },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  wrapping: { flexWrap: 'wrap', gap: SPACE.s },
+});
+
+// With `wrap`, what large text pushes off the line moves to the next.
+export const Row = ({ wrap = false, style, ...props }) => (
+  <View style={[styles.row, wrap && styles.wrapping, style]} {...props} />
+);

@@ -1,0 +1,20 @@
+html {
+  color-scheme: light dark;
+  height: 100%;
+  background: light-dark(#d3d6e0, #07090c);
+}
+
+/* A phone-width column. The containment keeps sheets and dialogs inside it. */
+body {
+  height: 100%;
+  max-width: 480px;
+  margin: 0 auto;
+  contain: layout paint;
+  background: light-dark(#f1f2f7, #12151b);
+  box-shadow: 0 0 32px #0003;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
