@@ -118,6 +118,7 @@ export default [
       ],
     },
   },
+  { files: ['app/testing/**'], languageOptions: { globals: globals.jest } },
   {
     files: ['dashboard/**'],
     rules: { 'react-native/no-inline-styles': 'off' },

@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { APP_SCHEME } from '../../contract/signInLink.js';
+import { fonts } from '../src/Device/fonts.js';
+import { darkPalette, lightPalette } from '../src/Theme/palettes.js';
+import { FIREBASE_FILES } from './firebase.js';
+import {
+  APP_ID,
+  captures,
+  inApp,
+  missing,
+  read,
+  readJson,
+  readXml,
+  schemesAskedAbout,
+} from './testing/projectFiles.mjs';
+
+const MAIN = 'android/app/src/main';
+const SOURCES = `${MAIN}/java/${APP_ID.replaceAll('.', '/')}`;
+const [manifest] = readXml(MAIN, 'AndroidManifest.xml').manifest;
+const [application] = manifest.application;
+const [activity] = application.activity;
+const appGradle = read('android/app/build.gradle');
+
+const namesOf = elements => elements.map(element => element['android:name']);
+const schemesOf = intents =>
+  intents
+    .filter(({ action }) => namesOf(action)[0] === 'android.intent.action.VIEW')
+    .flatMap(({ data }) => data.map(each => each['android:scheme']));
+
+test('the manifest asks for what the app uses, and no more', () => {
+  const asked = manifest['uses-permission'].filter(p => !p['tools:node']);
+  assert.deepEqual(
+    namesOf(asked).map(name => name.replace('android.permission.', '')),
+    [
+      'INTERNET',
+      'CAMERA',
+      'POST_NOTIFICATIONS',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
+    ],
+  );
+  assert.equal(application['android:allowBackup'], 'false');
+});
+
+test('<queries> holds each scheme that the Navigate sheet asks about', () => {
+  assert.deepEqual(
+    schemesOf(manifest.queries[0].intent),
+    schemesAskedAbout('android'),
+  );
+});
+
+test('a sign-in link reaches the one running activity', () => {
+  assert.deepEqual(schemesOf(activity['intent-filter']), [APP_SCHEME]);
+  assert.ok(
+    namesOf(activity['intent-filter'][1].category).includes(
+      'android.intent.category.BROWSABLE',
+    ),
+  );
+  assert.equal(activity['android:launchMode'], 'singleTask');
+});
+
+test('the service is declared with the type that the app starts it with', () => {
+  const [service] = application.service;
+  assert.equal(service['android:name'], 'app.notifee.core.ForegroundService');
+  assert.equal(service['android:foregroundServiceType'], 'specialUse');
+  assert.equal(service['tools:replace'], 'android:foregroundServiceType');
+  assert.deepEqual(namesOf(service.property), [
+    'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+  ]);
+  assert.match(read('src/Device/notifier.js'), /SERVICE_TYPE_SPECIAL_USE/);
+});
+
+test('the app has one id and one name throughout', () => {
+  const { name, displayName } = readJson('app.json');
+  assert.deepEqual(captures(appGradle, /(?:namespace|applicationId) "(.+)"/g), [
+    APP_ID,
+    APP_ID,
+  ]);
+  for (const className of namesOf([application, activity])) {
+    const source = read(SOURCES, `${className.slice(1)}.kt`);
+    assert.ok(source.startsWith(`package ${APP_ID}\n`));
+  }
+  assert.ok(read(SOURCES, 'MainActivity.kt').includes(`String = "${name}"`));
+  assert.ok(read(MAIN, 'res/values/strings.xml').includes(`>${displayName}<`));
+});
+
+test('every resource parses, and each one that is named exists', () => {
+  const files = readdirSync(inApp(MAIN, 'res'), { recursive: true });
+  const defined = new Set();
+  let xml = read(MAIN, 'AndroidManifest.xml');
+  for (const file of files.filter(path.extname)) {
+    const { dir, name, ext } = path.parse(file);
+    defined.add(`${dir.split('-')[0]}/${name}`);
+    if (ext === '.xml') {
+      const { resources = [{}] } = readXml(MAIN, 'res', file);
+      for (const type of ['string', 'color', 'style']) {
+        resources[0][type]?.forEach(it => defined.add(`${type}/${it.name}`));
+      }
+      xml += read(MAIN, 'res', file);
+    }
+  }
+  const [smallIcon] = captures(
+    read('src/Device/notifier.js'),
+    /smallIcon: '(\w+)'/g,
+  );
+  const named = [...captures(xml, /[">]@(\w+\/\w+)/g), `drawable/${smallIcon}`];
+  // AppCompat supplies the abc_ ones.
+  const unknown = named.filter(it => !defined.has(it) && !it.includes('/abc_'));
+  assert.deepEqual(unknown, []);
+});
+
+test('the window has the colours of the palette', () => {
+  const colorsIn = folder =>
+    captures(read(MAIN, 'res', folder, 'colors.xml'), />(#\w+)</g);
+  const { header, primary, page } = lightPalette;
+  assert.deepEqual(colorsIn('values'), [header, primary, page]);
+  assert.deepEqual(colorsIn('values-night'), [
+    darkPalette.primary,
+    darkPalette.page,
+  ]);
+});
+
+test('every path that Gradle names exists', () => {
+  const scripts = ['settings.gradle', 'build.gradle', 'app/build.gradle'];
+  const paths = scripts.flatMap(script =>
+    captures(read('android', script), /"((?:\.\.|app)\/[^"]+)"/g).map(named =>
+      path.posix.join('android', path.dirname(script), named),
+    ),
+  );
+  assert.ok(paths.includes(FIREBASE_FILES.android));
+  const required = paths.filter(file => file !== FIREBASE_FILES.android);
+  assert.deepEqual(missing([...required, 'android/gradlew']), []);
+});
+
+test('each font is among the assets under its family name', () => {
+  const [assets] = captures(appGradle, /assets\.srcDir\(file\("(.+)"\)\)/g);
+  const files = Object.values(fonts).map(family =>
+    path.join('android/app', assets, `fonts/${family}.ttf`),
+  );
+  assert.deepEqual(missing(files), []);
+});
+
+test("Firebase's Gradle plugins are the versions that its library asks for", () => {
+  const wanted = readJson(
+    '../node_modules/@react-native-firebase/app/package.json',
+  ).sdkVersions.android;
+  assert.deepEqual(
+    captures(read('android/build.gradle'), /"com\.google\..+:([\d.]+)"/g),
+    [wanted.gmsGoogleServicesGradle, wanted.firebaseCrashlyticsGradle],
+  );
+});

@@ -1,0 +1,82 @@
+// The steps of a phone build that need neither Xcode nor the Android SDK.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { promisify } from 'node:util';
+import { hasFirebase } from './firebase.js';
+import { APP, inApp, missing, readJson } from './testing/projectFiles.mjs';
+
+const MODULES = inApp('../node_modules');
+const CLI = path.join(MODULES, 'react-native/cli.js');
+const HERMESC = path.join(
+  MODULES,
+  'hermes-compiler/hermesc',
+  { linux: 'linux64-bin', darwin: 'osx-bin' }[process.platform],
+  'hermesc',
+);
+const MAX_BYTECODE_BYTES = 6_000_000;
+
+const output = await mkdtemp(path.join(tmpdir(), 'fleet-field-native-'));
+after(() => rm(output, { recursive: true }));
+
+const run = (file, args) =>
+  promisify(execFile)(file, args, { cwd: APP, maxBuffer: 2 ** 26 });
+const node = (...args) => run(process.execPath, args);
+
+const isFirebase = name => name.startsWith('@react-native-firebase/');
+const dependencies = Object.keys(readJson('package.json').dependencies);
+const nativeLibraries = platform =>
+  dependencies
+    .filter(name => missing([`../node_modules/${name}/android`]).length === 0)
+    .filter(name => hasFirebase(platform) || !isFirebase(name))
+    .sort();
+
+for (const platform of ['android', 'ios']) {
+  test(`${platform}: every native library is autolinked, and Firebase only with its file`, async () => {
+    const { stdout } = await node(CLI, 'config', '--platform', platform);
+    const config = JSON.parse(stdout);
+    const linked = Object.values(config.dependencies)
+      .filter(({ platforms }) => platforms[platform])
+      .map(({ name }) => name);
+    assert.deepEqual(linked.sort(), nativeLibraries(platform));
+    assert.equal(config.project[platform].sourceDir, inApp(platform));
+  });
+
+  test(`${platform}: codegen accepts every library's specs`, async () => {
+    const folder = path.join(output, `codegen-${platform}`);
+    await node(
+      path.join(MODULES, 'react-native/scripts/generate-codegen-artifacts.js'),
+      ...['--path', APP, '--targetPlatform', platform, '--outputPath', folder],
+    );
+    const files = (await readdir(folder, { recursive: true })).join('\n');
+    assert.match(files, /ImageResizerSpec/);
+    assert.equal(/RNFB/.test(files), hasFirebase(platform));
+  });
+
+  test(`${platform}: the release bundle builds and compiles to Hermes bytecode`, async t => {
+    const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map(ending =>
+      path.join(output, `${platform}.${ending}`),
+    );
+    await node(
+      ...[CLI, 'bundle', '--platform', platform, '--entry-file', 'index.js'],
+      ...['--dev', 'false', '--minify', 'false', '--max-workers', '2'],
+      ...['--bundle-output', bundle, '--sourcemap-output', map],
+    );
+    // With the flags that Gradle gives it.
+    await run(HERMESC, [
+      ...['-w', '-emit-binary', '-O', '-output-source-map'],
+      ...['-out', bytecode, bundle],
+    ]);
+
+    const { size } = await stat(bytecode);
+    t.diagnostic(`${platform} bytecode: ${(size / 1e6).toFixed(2)} MB`);
+    assert.ok(size < MAX_BYTECODE_BYTES, `${size} bytes of bytecode`);
+    const { sources } = JSON.parse(await readFile(map));
+    const holds = pattern => sources.some(source => pattern.test(source));
+    assert.equal(holds(/@react-native-firebase/), hasFirebase(platform));
+    assert.equal(holds(/Device\/\w+\.web\.js/), false);
+  });
+}
