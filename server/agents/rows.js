@@ -1,0 +1,49 @@
+import { announce } from '../database/announcements.js';
+import { prepared, updater } from '../database/prepared.js';
+import { notFound } from '../http/errors.js';
+
+// To rule out deadlocks, a write locks a company or a task first, then agents
+// in the order of their ids.
+
+export const updateAgent = updater('agents');
+
+const selectAgent = (db, $) =>
+  db
+    .selectFrom('agents')
+    .selectAll()
+    .where('id', '=', $.id)
+    .where('companyId', '=', $.companyId);
+
+const oneAgent =
+  query =>
+  async (db, { id, companyId }) => {
+    const [agent] = await query(db, { id, companyId });
+    if (!agent) {
+      throw notFound('agent');
+    }
+    return agent;
+  };
+
+export const findAgent = oneAgent(prepared(selectAgent));
+export const lockAgent = oneAgent(
+  prepared((db, $) => selectAgent(db, $).forNoKeyUpdate()),
+);
+
+const seqs = prepared((db, $) =>
+  db.selectFrom('agents').select('seq').where('id', '=', $.id),
+);
+export const readSeq = async (db, id) => (await seqs(db, { id }))[0].seq;
+
+const raisedSeqs = prepared((db, $) =>
+  db
+    .updateTable('agents')
+    .set(eb => ({ seq: eb('seq', '+', eb.lit(1)) }))
+    .where('id', '=', $.id)
+    .returning('seq'),
+);
+export const raiseSeq = async (trx, id) =>
+  (await raisedSeqs(trx, { id }))[0].seq;
+
+// Wakes the agent's streams, and updates the agent on the company's board.
+export const announceAgent = (trx, { id, companyId }) =>
+  announce(trx, { companyId, agentIds: [id] });

@@ -1,0 +1,84 @@
+import { readdir, rm, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+import { SESSION_IDLE_LIMIT } from './auth/sessionLife.js';
+import { photosDir } from './photos/files.js';
+import { DAY, HOUR, MINUTE } from './times.js';
+
+const FIRST_RUN_AFTER = MINUTE;
+const RUN_EVERY = 6 * HOUR;
+// Long enough for any upload to finish, and any backup to copy its files.
+const FILE_GRACE = DAY;
+
+const removeExpiredRows = async (database, now) => {
+  const idleSince = now - SESSION_IDLE_LIMIT;
+  const expiries = [
+    ['sessions', 'lastUsedAt', idleSince],
+    ['adminSessions', 'lastUsedAt', idleSince],
+    ['refreshTokens', 'retiredAt', idleSince],
+    ['accessTokens', 'expiresAt', now - DAY],
+    ['signInFailures', 'forgetAt', now],
+  ];
+  for (const [table, column, time] of expiries) {
+    await database.write(trx =>
+      trx.deleteFrom(table).where(column, '<=', time).execute(),
+    );
+  }
+};
+
+const ifPresent = (promise, otherwise) =>
+  promise.catch(error =>
+    error.code === 'ENOENT' ? otherwise : Promise.reject(error),
+  );
+
+const namesInUse = async (db, prefix, removedSince) => {
+  const rows = await db
+    .selectFrom('photos')
+    .select('fileId')
+    .where('fileId', '>=', prefix)
+    .where('fileId', '<', `${prefix}g`)
+    .where(eb =>
+      eb('state', '!=', 'removed').or('updatedAt', '>', removedSince),
+    )
+    .execute();
+  return new Set(rows.map(({ fileId }) => `${fileId}.jpg`));
+};
+
+const removeOrphanedFiles = async ({ slowDb: db }, dataDir, now) => {
+  // Files older than this database are another's: a server started with the
+  // wrong --database-url must not empty the photo folder.
+  const { since } = await db
+    .selectFrom('companies')
+    .select(eb => eb.fn.min('createdAt').as('since'))
+    .executeTakeFirst();
+  const until = now - FILE_GRACE;
+  const folders = await ifPresent(readdir(photosDir(dataDir)), []);
+
+  for (const prefix of folders.filter(name => /^[0-9a-f]{2}$/.test(name))) {
+    const folder = join(photosDir(dataDir), prefix);
+    const inUse = await namesInUse(db, prefix, until);
+    const orphans = (await readdir(folder)).filter(name => !inUse.has(name));
+    for (const path of orphans.map(name => join(folder, name))) {
+      const { mtimeMs } = await ifPresent(stat(path), {});
+      if (mtimeMs >= (since ?? Infinity) && mtimeMs < until) {
+        await rm(path, { force: true });
+      }
+    }
+  }
+};
+
+// Clears away expired sessions and tokens, and files that no photo refers to.
+export const cleanUp = async ({ database, dataDir, now }) => {
+  await removeExpiredRows(database, now());
+  await removeOrphanedFiles(database, dataDir, now());
+};
+
+// Gives a function that stops the schedule.
+export const scheduleCleanUp = (services, log) => {
+  const run = () =>
+    cleanUp(services).catch(err => log.warn({ err }, 'clean-up failed'));
+  const timers = [
+    setTimeout(run, FIRST_RUN_AFTER),
+    setInterval(run, RUN_EVERY),
+  ];
+  return () => timers.forEach(clearTimeout);
+};

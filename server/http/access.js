@@ -1,0 +1,64 @@
+import { authenticateAdmin } from '../admins/sessions.js';
+import { authenticateAgent } from '../auth/sessions.js';
+import { ApiError } from './errors.js';
+import { createRequestRate } from './requestRate.js';
+
+const READS = ['GET', 'HEAD'];
+
+const refuseForeignOrigin = ({ method, headers: { origin }, host }) => {
+  if (READS.includes(method) || origin === undefined) {
+    return;
+  }
+  if (!URL.canParse(origin) || new URL(origin).host !== host.toLowerCase()) {
+    throw new ApiError('foreign_origin', 'That came from another website');
+  }
+};
+
+/**
+ * Every API route says in `config.access` who may call it, and is guarded
+ * before its body is read. The routes are listed in `routeTable`.
+ */
+export const guardRoutes = (app, services, routeTable) => {
+  const count = createRequestRate(
+    services.settings.requestsPerMinute,
+    services.now,
+  );
+
+  const agent = async request => {
+    request.agent = await authenticateAgent(services, request);
+    count(request.agent.sessionId);
+  };
+  const admin = async request => {
+    refuseForeignOrigin(request);
+    request.admin = await authenticateAdmin(services, request);
+    count(request.admin.sessionId);
+  };
+  const guards = {
+    agent,
+    admin,
+    // A browser may hold both, and then the app's token is what counts.
+    agentOrAdmin: request =>
+      request.headers.authorization ? agent(request) : admin(request),
+    signedOutAgent: async request => count(request.ip),
+    signedOutAdmin: async request => {
+      refuseForeignOrigin(request);
+      count(request.ip);
+    },
+    anyone: async () => {},
+  };
+
+  app.decorateRequest('agent', null);
+  app.decorateRequest('admin', null);
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.addHook('onRoute', route => {
+    const { method, url, schema, config: { access } = {} } = route;
+    if (!guards[access]) {
+      throw new Error(`${method} ${url} does not say who may call it`);
+    }
+    route.onRequest = guards[access];
+    routeTable.push({ method, url, access, schema });
+  });
+};

@@ -1,0 +1,44 @@
+import swagger from '@fastify/swagger';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { errorReply } from '../../contract/errors.js';
+import { SESSION_COOKIE } from '../admins/sessions.js';
+import { version } from '../version.js';
+
+const SECURITY = {
+  agent: [{ agent: [] }],
+  admin: [{ admin: [] }],
+  agentOrAdmin: [{ agent: [] }, { admin: [] }],
+};
+
+const transform = ({ schema, route, ...rest }) =>
+  jsonSchemaTransform({
+    ...rest,
+    route,
+    schema: route.config?.access
+      ? {
+          ...schema,
+          // A form is read as a stream, and checked against `form` by its route.
+          ...(schema.form && {
+            consumes: ['multipart/form-data'],
+            body: schema.form,
+          }),
+          security: SECURITY[route.config.access] ?? [],
+          response: { ...schema.response, default: errorReply },
+        }
+      : { hide: true },
+  });
+
+export const describeRoutes = app =>
+  app.register(swagger, {
+    transform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Fleet Field', version },
+      components: {
+        securitySchemes: {
+          agent: { type: 'http', scheme: 'bearer' },
+          admin: { type: 'apiKey', in: 'cookie', name: SESSION_COOKIE },
+        },
+      },
+    },
+  });

@@ -1,0 +1,88 @@
+import { readManagedAgent } from '../agents/views.js';
+import { prepared } from '../database/prepared.js';
+import { findTask } from '../tasks/rows.js';
+import { managedView } from '../tasks/views.js';
+import { eventText } from './EventStream.js';
+import { createStreamGroups } from './streamGroups.js';
+import { wakeable } from './wakeable.js';
+
+// A named event, since a browser's EventSource does not report comments.
+const HEARTBEAT = eventText('heartbeat', {});
+
+const openSessions = prepared((db, $) =>
+  db
+    .selectFrom('adminSessions')
+    .innerJoin('admins', 'admins.id', 'adminSessions.adminId')
+    .select('adminSessions.id')
+    .where('companyId', '=', $.companyId),
+);
+
+const readTexts = async (db, companyId, messages) => {
+  const texts = [];
+  for (const { taskId, position } of messages.filter(one => one.taskId)) {
+    const row = await findTask(db, { id: taskId, companyId });
+    const task = await managedView(db, row);
+    texts.push(
+      position === undefined
+        ? eventText('proof', { taskId, task })
+        : eventText('task', { ...task.events[position], task }),
+    );
+  }
+  for (const id of new Set(messages.flatMap(one => one.agentIds))) {
+    texts.push(eventText('agent', await readManagedAgent(db, id)));
+  }
+  return texts;
+};
+
+// The dashboard reloads what it shows whenever its stream opens, so nothing is
+// replayed: a stream that may have missed something is ended instead.
+export const createBoardFeed = ({ database, settings }, log) => {
+  const streams = createStreamGroups(settings.streamsPerSession);
+  const unsent = new Map();
+  const close = () => streams.forEach(stream => stream.end());
+
+  const update = wakeable(async companyId => {
+    const messages = unsent.get(companyId) ?? [];
+    unsent.delete(companyId);
+    const readers = streams.of(companyId);
+    try {
+      const { sessions, texts } = await database.read(async db => ({
+        sessions: await openSessions(db, { companyId }),
+        texts: await readTexts(db, companyId, messages),
+      }));
+      for (const stream of readers) {
+        if (!sessions.some(({ id }) => id === stream.sessionId)) {
+          stream.end();
+        } else if (texts.length > 0) {
+          stream.send(texts.join(''));
+        }
+      }
+    } catch (err) {
+      log.warn({ err }, "a board's stream could not be updated");
+      readers.forEach(stream => stream.end());
+    }
+  });
+
+  return {
+    add: (stream, admin) => {
+      streams.add(admin.companyId, stream);
+      stream.send(HEARTBEAT);
+    },
+    onMessage: message => {
+      const { companyId } = message;
+      if (streams.of(companyId).length > 0) {
+        const messages = unsent.get(companyId) ?? [];
+        messages.push(message);
+        unsent.set(companyId, messages);
+        update(companyId);
+      }
+    },
+    onGap: close,
+    beat: () => {
+      streams.forEach(stream => stream.beat(HEARTBEAT));
+      // On SQLite, a command that ends an admin's sessions is not announced.
+      streams.keys().forEach(update);
+    },
+    close,
+  };
+};

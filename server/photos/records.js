@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../contract/limits.js';
+import { isActive } from '../../contract/taskStates.js';
+import { raiseSeq } from '../agents/rows.js';
+import { inserter, prepared } from '../database/prepared.js';
+import { ApiError, notFound } from '../http/errors.js';
+import { announceProof } from '../tasks/changes.js';
+import { refreshLateFlag } from '../tasks/lateWork.js';
+import { lockTask, proofOf } from '../tasks/rows.js';
+import { standingWith, taskChanged, taskClosed } from '../tasks/standing.js';
+import { actionTime } from '../times.js';
+
+const insertPhoto = inserter('photos');
+const photosByAgent = prepared((db, $) =>
+  db
+    .selectFrom('photos')
+    .selectAll()
+    .where('taskId', '=', $.taskId)
+    .where('agentId', '=', $.agentId),
+);
+
+// A photo's id comes from the phone, so it counts only with its task and agent.
+const lockPhoto = async (trx, { agent, taskId, id, baseVersion }) => {
+  const task = await lockTask(trx, { id: taskId, companyId: agent.companyId });
+  const standing = await standingWith(trx, task, agent.id, baseVersion);
+  const key = { taskId, agentId: agent.id, id };
+  const own = await photosByAgent(trx, key);
+  return { task, standing, key, own, known: own.find(one => one.id === id) };
+};
+
+const afterChange = async (trx, task, state) => {
+  if (state === 'proof') {
+    task.photos = await proofOf(trx, task);
+    await raiseSeq(trx, task.agentId);
+  } else {
+    await refreshLateFlag(trx, task);
+  }
+  announceProof(trx, task);
+};
+
+const MOST = {
+  proof: LIMITS.photosPerTask,
+  late: LIMITS.latePhotosPerAgentAndTask,
+};
+
+export const recordPhoto = async (trx, upload, now) => {
+  const { task, standing, key, own, known } = await lockPhoto(trx, upload);
+  if (known) {
+    return { photo: known, present: await standing.present() };
+  }
+  const state = standing.inConflict || !isActive(task) ? 'late' : 'proof';
+  if (own.filter(one => one.state === state).length >= MOST[state]) {
+    throw new ApiError(
+      'photo_limit',
+      `This task already has ${MOST[state]} ${state} photos, the most allowed`,
+    );
+  }
+  const photo = {
+    ...key,
+    fileId: upload.fileId,
+    state,
+    takenAt: actionTime(upload, now, task.createdAt),
+    updatedAt: now,
+  };
+  await insertPhoto(trx, photo);
+  await afterChange(trx, task, state);
+  return { photo, present: await standing.present() };
+};
+
+// The row stays, so that an upload that arrives later cannot bring it back.
+export const removePhoto = async (trx, removal, now) => {
+  const { task, standing, key, known } = await lockPhoto(trx, removal);
+  const removed = { state: 'removed', updatedAt: now };
+  if (!known) {
+    const fileId = randomUUID();
+    await insertPhoto(trx, { ...key, ...removed, fileId, takenAt: now });
+  } else if (known.state !== 'removed') {
+    if (standing.inConflict) {
+      throw taskChanged(await standing.present());
+    }
+    if (!isActive(task)) {
+      throw taskClosed(task);
+    }
+    await trx
+      .updateTable('photos')
+      .set(removed)
+      .where('fileId', '=', known.fileId)
+      .execute();
+    await afterChange(trx, task, known.state);
+  }
+  return standing.present();
+};
+
+const photosByFile = prepared((db, $) =>
+  db
+    .selectFrom('photos')
+    .innerJoin('agents', 'agents.id', 'photos.agentId')
+    .select(['agentId', 'companyId'])
+    .where('fileId', '=', $.fileId)
+    .where('state', '!=', 'removed'),
+);
+
+export const requireViewer = async (db, fileId, { agent, admin }) => {
+  const [photo] = await photosByFile(db, { fileId });
+  const maySee =
+    photo &&
+    (agent ? photo.agentId === agent.id : photo.companyId === admin.companyId);
+  if (!maySee) {
+    throw notFound('photo');
+  }
+};

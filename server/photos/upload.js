@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { phoneTimes } from '../../contract/fields.js';
+import { LIMITS } from '../../contract/limits.js';
+import { ApiError, invalid } from '../http/errors.js';
+import { parse, wholeNumberText, withoutBlanks } from '../http/validation.js';
+import { keepPhoto, partialPath, writePartial } from './files.js';
+import { checkJpeg } from './jpegCheck.js';
+
+const FORM_LIMITS = {
+  fileSize: LIMITS.photoBytes,
+  files: 1,
+  fields: 10,
+  parts: 11,
+  fieldSize: 1024,
+};
+export const MULTIPART_OPTIONS = { limits: FORM_LIMITS };
+
+const formFields = z.object({
+  baseVersion: wholeNumberText(1, Number.MAX_SAFE_INTEGER).optional(),
+  ...phoneTimes,
+});
+export const photoForm = formFields.extend({ photo: z.file() });
+
+const tooLarge = () => {
+  const message = `The photo is over ${LIMITS.photoBytes / 1024 / 1024} MB`;
+  return new ApiError('too_large', message, { fields: { photo: message } });
+};
+const noPhoto = () =>
+  invalid({ photo: 'Send one file named photo, as multipart/form-data' });
+
+// A fault of the disk is the server's; any other is in what was sent.
+const explain = error => {
+  if (error instanceof ApiError || error.syscall) {
+    throw error;
+  }
+  throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : noPhoto();
+};
+
+const readParts = async (request, save) => {
+  const fields = {};
+  let hasPhoto = false;
+  for await (const part of request.parts()) {
+    if (part.type === 'field') {
+      fields[part.fieldname] = part.value;
+    } else if (part.fieldname === 'photo') {
+      await save(part.file);
+      if (part.file.truncated) {
+        throw tooLarge();
+      }
+      hasPhoto = true;
+    } else {
+      throw noPhoto();
+    }
+  }
+  if (!hasPhoto) {
+    throw noPhoto();
+  }
+  return fields;
+};
+
+// Streams the form's photo to disk, checks it and syncs it. Gives its fields.
+export const receivePhoto = async (request, dataDir, fileId) => {
+  const fields = await readParts(request, stream =>
+    writePartial(dataDir, fileId, stream),
+  ).catch(explain);
+  const parsed = parse(formFields, withoutBlanks(fields));
+  await checkJpeg(partialPath(dataDir, fileId));
+  await keepPhoto(dataDir, fileId);
+  return parsed;
+};

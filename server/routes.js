@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { healthReply } from '../contract/sessionSchemas.js';
+import { adminAccountRoutes } from './admins/routes.js';
+import { agentManagementRoutes } from './agents/adminRoutes.js';
+import { agentRoutes } from './agents/agentRoutes.js';
+import { signInRoutes } from './auth/routes.js';
+import { geocodeRoutes } from './geocode/routes.js';
+import { forAnyone } from './http/routeOptions.js';
+import { liveRoutes } from './live/routes.js';
+import { photoRoutes } from './photos/routes.js';
+import { taskManagementRoutes } from './tasks/adminRoutes.js';
+import { taskRoutes } from './tasks/agentRoutes.js';
+import { version } from './version.js';
+
+const serviceRoutes = app => {
+  app.get(
+    '/health',
+    forAnyone('Whether the server is up', { response: { 200: healthReply } }),
+    () => ({ service: 'fleet-field', version }),
+  );
+  app.get(
+    '/openapi.json',
+    forAnyone('This description', { response: { 200: z.looseObject({}) } }),
+    () => app.swagger(),
+  );
+};
+
+// Each is called with the Fastify instance and the server's services.
+export const ROUTES = [
+  serviceRoutes,
+  signInRoutes,
+  agentRoutes,
+  taskRoutes,
+  photoRoutes,
+  liveRoutes,
+  adminAccountRoutes,
+  agentManagementRoutes,
+  taskManagementRoutes,
+  geocodeRoutes,
+];

@@ -1,0 +1,57 @@
+import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
+import { readPage, within } from '../database/paging.js';
+import { loadTasks } from './rows.js';
+import { searchTermOf } from './searchText.js';
+import { managedViews } from './views.js';
+
+export const UNASSIGNED = 'none';
+
+const withStatus = status => query => {
+  if (!status) {
+    return query;
+  }
+  const statuses = status === 'active' ? ACTIVE_STATUSES : [status];
+  return query.where('status', 'in', statuses);
+};
+
+const heldBy = agentId => query => {
+  if (!agentId) {
+    return query;
+  }
+  return agentId === UNASSIGNED
+    ? query.where('agentId', 'is', null)
+    : query.where('agentId', '=', agentId);
+};
+
+// The page is chosen apart from loading it, so that a slow search runs where
+// it holds nothing up.
+export const listTasks = async (database, companyId, filters) => {
+  const { query } = filters.q
+    ? await database.tasksContaining(searchTermOf(filters.q))
+    : { query: database.slowDb.selectFrom('tasks') };
+  const { rows: chosen, ...paging } = await readPage(
+    query
+      .select('tasks.id')
+      .where('companyId', '=', companyId)
+      .$call(withStatus(filters.status))
+      .$call(heldBy(filters.agentId))
+      .$call(within('createdAt', filters))
+      .orderBy('createdAt', 'desc')
+      .orderBy('number', 'desc'),
+    filters,
+  );
+  const ids = chosen.map(row => row.id);
+  if (ids.length === 0) {
+    return { tasks: [], ...paging };
+  }
+  return database.read(async db => {
+    const rows = await db
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', 'in', ids)
+      .execute();
+    rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
+    const tasks = await managedViews(db, await loadTasks(db, rows));
+    return { tasks, ...paging };
+  });
+};
