@@ -12,6 +12,7 @@ export const createConnection = ({ device, clock, store }) => {
   const chances = createListeners();
   const isReachable = () => selectIsReachable(store.getState());
   let timesHeard = 0;
+  let timesAbandoned = 0;
   let probing = null;
 
   const onHeard = () => {
@@ -27,9 +28,13 @@ export const createConnection = ({ device, clock, store }) => {
 
   const probe = async () => {
     const heardBefore = timesHeard;
+    const abandonedBefore = timesAbandoned;
     // Its outcome is read from timesHeard, which any other reply raises too.
     await probeServer(http).catch(() => {});
     const isThere = timesHeard > heardBefore;
+    if (!isThere && timesAbandoned > abandonedBefore) {
+      return probe();
+    }
     if (!isThere && isReachable() !== false) {
       store.dispatch(reachabilityChanged(false));
     }
@@ -57,6 +62,7 @@ export const createConnection = ({ device, clock, store }) => {
 
   const tryNow = () => {
     if (isReachable() === false) {
+      timesAbandoned += 1;
       http.abandonPending();
       watcher.wake();
     }

@@ -120,7 +120,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
     await signOuts.load();
     const record = await vault.read('session');
     if (!record || record.key !== phone.sessionKey) {
-      await showSignIn();
+      await (record ? forget() : showSignIn());
       return;
     }
     const work = await loadWork(device, record.agent);

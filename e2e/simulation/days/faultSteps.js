@@ -1,0 +1,72 @@
+import { MADE_UP } from '../world/simulatedLink.js';
+
+const YEAR_MS = 365 * 24 * 3600 * 1000;
+const TARGETS = [
+  /^(?!GET \/health)/,
+  /^(POST|DELETE) \/tasks/,
+  /^PUT/,
+  /^GET \/tasks/,
+  /^POST \/auth/,
+];
+const REQUEST_FAULTS = [
+  'lost request',
+  'late request',
+  'doubled request',
+  'lost reply',
+  'late reply',
+];
+
+const injecting =
+  kinds =>
+  ({ phone, pick }) =>
+    phone.link.inject(pick(kinds), {
+      times: pick([1, 2, 4]),
+      only: pick(TARGETS),
+    });
+
+export const FAULT_STEPS = {
+  troubleRequests: injecting(REQUEST_FAULTS),
+  makeUpReplies: injecting(Object.keys(MADE_UP)),
+  loseSignal: ({ phone }) => phone.setSignal(false),
+  // The link fails while NetInfo says that all is well.
+  failQuietly: ({ phone, pick }) =>
+    phone.link.setCondition(
+      pick(['down', 'silent', 'portal 200', 'portal 401', 'portal 403']),
+    ),
+  regainSignal: ({ phone, chance }) => {
+    phone.link.setCondition('good');
+    if (chance(0.7)) {
+      phone.reportSignal(true);
+    }
+  },
+  blockStream: ({ phone }) => {
+    phone.link.blocksStream = true;
+    phone.link.cutStreams();
+  },
+  kill: ({ day, phone }) => {
+    day.world.count('kill');
+    phone.kill();
+  },
+  killSoon: ({ phone, pick }) => {
+    phone.writesBeforeKill = pick([1, 2, 3, 4, 5, 6]);
+  },
+  fillDisk: ({ day, phone, pick }) => {
+    phone.isFull = true;
+    day.world.clock.setTimeout(
+      () => {
+        phone.isFull = false;
+      },
+      pick([1000, 5000, 20_000]),
+    );
+  },
+  jumpClock: ({ day, phone, pick }) => {
+    day.world.count('clock jump');
+    day.hadClockJump = true;
+    phone.clockOffsetMs += pick([-3 * YEAR_MS, -3_600_000, 90_000, YEAR_MS]);
+  },
+  restartServer: async ({ day }) => {
+    day.world.count('server restart');
+    day.world.phones.forEach(phone => phone.link.cutStreams());
+    await day.world.server.restart();
+  },
+};

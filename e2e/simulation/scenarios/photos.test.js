@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { scenario } from './scenario.js';
+
+const started = run => async s => {
+  await s.tap('start', s.view(s.task));
+  await s.world.pass(2);
+  await run(s);
+};
+const uploads = s => s.phone.link.sent(/^POST .*photos/);
+const proofIds = async s =>
+  (await s.world.readTask(s.task)).photos.map(({ id }) => id);
+
+scenario(
+  'retries come at 2, 8 and 30 s, then Failed, and Retry sends it',
+  started(async s => {
+    s.phone.link.inject('server 500', { times: 4, only: /photos/ });
+    const { id } = await s.addPhoto(s.task);
+    await s.tap('complete', s.view(s.task), '');
+    await s.world.pass(300);
+    const times = uploads(s).map(({ at }) => at);
+    assert.deepEqual(
+      times.slice(1).map((at, index) => Math.floor((at - times[index]) / 1000)),
+      [2, 8, 30],
+    );
+    assert.equal(s.view(s.task).photos[0].uploadState, 'failed');
+    assert.deepEqual(s.phone.link.sent(/complete/), []);
+
+    await s.tap('retry', id);
+    await s.world.pass(3);
+    assert.equal((await s.world.readTask(s.task)).status, 'completed');
+  }),
+);
+
+scenario(
+  'uploads that time out on a live link fail, and go on the next reconnect',
+  started(async s => {
+    s.phone.link.inject('lost request', { times: 4, only: /photos/ });
+    const { id } = await s.addPhoto(s.task);
+    await s.world.pass(300);
+    assert.equal(s.view(s.task).photos[0].uploadState, 'failed');
+    s.phone.link.setCondition('down');
+    await s.world.pass(5);
+    s.phone.link.setCondition('good');
+    await s.world.pass(31);
+    assert.deepEqual(await proofIds(s), [id]);
+  }),
+);
+
+scenario(
+  'time without signal spends no retries',
+  started(async s => {
+    s.phone.setSignal(false);
+    await s.addPhoto(s.task);
+    await s.world.pass(3600);
+    assert.equal(s.view(s.task).photos[0].uploadState, 'pending');
+    s.phone.link.inject('server 500', { times: 3, only: /photos/ });
+    await s.reconnect(45);
+    assert.equal((await proofIds(s)).length, 1);
+  }),
+);
+
+scenario(
+  'two upload at a time, and the switch does not wait for them',
+  started(async s => {
+    s.phone.link.inject('lost request', { times: 2, only: /photos/ });
+    for (let count = 0; count < 5; count += 1) {
+      await s.addPhoto(s.task);
+    }
+    await s.tap('complete', s.view(s.task), '');
+    await s.tap('setAvailability', 'online');
+    await s.world.pass(2);
+    assert.equal(uploads(s).length, 2);
+    assert.equal((await s.world.readAgent(s.agent)).availability, 'online');
+  }),
+);
+
+scenario(
+  'a sixth photo is refused, and five can be swapped offline',
+  started(async s => {
+    for (let count = 0; count < 5; count += 1) {
+      await s.addPhoto(s.task);
+    }
+    await s.world.pass(5);
+    await assert.rejects(s.addPhoto(s.task), /5 photos at most/);
+    assert.equal(s.phone.files.size, 5);
+
+    s.phone.setSignal(false);
+    const [removed, ...kept] = s.view(s.task).photos.map(({ id }) => id);
+    await s.tap('removePhoto', s.view(s.task), removed);
+    const unsent = await s.addPhoto(s.task);
+    const added = await s.addPhoto(s.task, { replaces: unsent.id });
+    await s.tap('complete', s.view(s.task), '');
+    s.phone.link.inject('late request', { only: /DELETE/ });
+    await s.reconnect(60);
+    assert.deepEqual((await proofIds(s)).sort(), [...kept, added.id].sort());
+    assert.deepEqual(s.waiting(), []);
+  }),
+);
+
+const SPOILED = {
+  missing: [
+    async s => {
+      const photo = await s.addPhoto(s.task);
+      s.phone.files.clear();
+      return photo;
+    },
+    /no longer on the phone/,
+  ],
+  refused: [s => s.addPhoto(s.task, { bytes: Buffer.from('GIF89a') }), /JPEG/],
+};
+for (const [how, [addSpoiled, problem]] of Object.entries(SPOILED)) {
+  scenario(
+    `a ${how} photo shows, and can be retaken while Complete waits`,
+    started(async s => {
+      s.phone.setSignal(false);
+      const { id } = await addSpoiled(s);
+      await s.tap('complete', s.view(s.task), '');
+      await s.reconnect();
+      const [shown] = s.view(s.task).photos;
+      assert.match(shown.problem, problem);
+      assert.ok(shown.canRemove && s.view(s.task).hasProblem);
+
+      const retaken = await s.addPhoto(s.task, { replaces: id });
+      await s.world.pass(5);
+      assert.deepEqual(await proofIds(s), [retaken.id]);
+      assert.equal(s.view(s.task).status, 'completed');
+    }),
+  );
+}
+
+scenario(
+  'a Complete refused for want of a photo goes once one is added',
+  started(async s => {
+    const { id } = await s.addPhoto(s.task, { bytes: Buffer.from('GIF89a') });
+    await s.tap('complete', s.view(s.task), 'Kept');
+    await s.world.pass(3);
+    await s.tap('removePhoto', s.view(s.task), id);
+    await s.world.pass(3);
+    assert.ok(s.view(s.task).canAddPhoto);
+    await s.addPhoto(s.task);
+    await s.world.pass(3);
+    assert.equal((await s.world.readTask(s.task)).completionNote, 'Kept');
+  }),
+);
+
+scenario(
+  'a file stays until the server has it and its task is closed',
+  started(async s => {
+    s.phone.link.inject('lost reply', { only: /photos/ });
+    const photo = await s.addPhoto(s.task);
+    await s.world.pass(10);
+    assert.equal(s.view(s.task).photos[0].uploadState, 'uploaded');
+    assert.match(await s.tap('photoUri', photo), /^file:/);
+    await s.tap('complete', s.view(s.task), '');
+    await s.world.pass(3);
+    assert.equal(s.phone.files.size, 0);
+  }),
+);

@@ -1,0 +1,78 @@
+// Runs random days of work on every core and reports the faults that struck.
+import { availableParallelism } from 'node:os';
+import { parseArgs } from 'node:util';
+import {
+  isMainThread,
+  parentPort,
+  Worker,
+  workerData,
+} from 'node:worker_threads';
+import { once } from 'node:events';
+import { runDay } from './days/runDay.js';
+import { describeFailures, tallyFaults, tooRare } from './days/tally.js';
+import { startSimulatedServer } from './world/simulatedServer.js';
+
+const ENOUGH_DAYS_TO_JUDGE_RARITY = 1000;
+
+const runDays = async (seeds, onDay, onStep) => {
+  const server = await startSimulatedServer();
+  for (const seed of seeds) {
+    onDay(await runDay(server, seed, onStep));
+  }
+  await server.stop();
+};
+
+const runInWorkers = (seeds, workers, onDay) =>
+  Promise.all(
+    Array.from({ length: workers }, (_, index) => {
+      const share = seeds.filter(seed => seed % workers === index);
+      const worker = new Worker(import.meta.filename, { workerData: share });
+      return once(worker.on('message', onDay), 'exit');
+    }),
+  );
+
+const main = async () => {
+  const { values } = parseArgs({
+    options: {
+      days: { type: 'string', default: '10000' },
+      first: { type: 'string', default: '1' },
+      workers: { type: 'string', default: String(availableParallelism()) },
+      seed: { type: 'string' },
+    },
+  });
+  const days = [];
+  const onDay = day => {
+    days.push(day);
+    describeFailures([day]).forEach(line => console.log(line));
+    if (days.length % 500 === 0) {
+      console.log(`${days.length} days`);
+    }
+  };
+
+  if (values.seed) {
+    await runDays([Number(values.seed)], onDay, ({ name }) =>
+      console.log(name),
+    );
+  } else {
+    const seeds = Array.from(
+      { length: Number(values.days) },
+      (_, index) => Number(values.first) + index,
+    );
+    await runInWorkers(seeds, Number(values.workers), onDay);
+    console.table(tallyFaults(days));
+  }
+
+  const failed = describeFailures(days).length;
+  const rare = days.length >= ENOUGH_DAYS_TO_JUDGE_RARITY ? tooRare(days) : [];
+  console.log(`${days.length} days, ${failed} with a violation`);
+  if (rare.length > 0) {
+    console.log(`On fewer than one day in twenty: ${rare.join(', ')}`);
+  }
+  process.exitCode = failed + rare.length > 0 ? 1 : 0;
+};
+
+if (isMainThread) {
+  await main();
+} else {
+  await runDays(workerData, day => parentPort.postMessage(day));
+}

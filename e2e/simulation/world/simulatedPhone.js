@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import { createListeners } from '../../../app/src/Workflows/createListeners.js';
+import { createRuntime } from '../../../app/src/Workflows/createRuntime.js';
+import { createLink } from './simulatedLink.js';
+import { createNotifier } from './simulatedNotifier.js';
+
+const DISK_MS = 2;
+const NEVER = new Promise(() => {});
+
+// The real app, less its screens, on a phone whose disk, clock and link can
+// fail. What it stored outlives a kill; nothing else does.
+export const createPhone = world => {
+  const { clock } = world;
+  const phone = {
+    disk: new Map(),
+    keychain: new Map(),
+    files: new Map(),
+    gallery: new Map(),
+    link: createLink(world),
+    errors: [],
+    clockOffsetMs: 0,
+    isFull: false,
+    isKeychainLocked: false,
+    writesBeforeKill: null,
+    onChange: createListeners(),
+    runtime: null,
+  };
+  const id = randomUUID();
+  let life = null;
+
+  const createDevice = ({ isAlive, signals, foregrounds }) => {
+    const slowly =
+      operation =>
+      (...args) =>
+        !isAlive()
+          ? NEVER
+          : new Promise((resolve, reject) => {
+              clock.setTimeout(() => {
+                try {
+                  const result = isAlive() && operation(...args);
+                  return isAlive() && resolve(result);
+                } catch (error) {
+                  return reject(error);
+                }
+              }, DISK_MS);
+            });
+    const removing = operation =>
+      slowly((...args) => {
+        operation(...args);
+        if (phone.writesBeforeKill !== null && --phone.writesBeforeKill <= 0) {
+          world.count('kill between writes');
+          phone.kill();
+        }
+      });
+    const writing = operation =>
+      removing((...args) => {
+        if (phone.isFull) {
+          world.count('full disk');
+          throw new Error('ENOSPC');
+        }
+        operation(...args);
+      });
+    const { disk, keychain, files } = phone;
+
+    return {
+      serverUrl: '',
+      platform: 'android',
+      newId: randomUUID,
+      describe: async () => ({ id, model: 'Simulated', platform: 'android' }),
+      storage: {
+        getAllKeys: slowly(() => [...disk.keys()]),
+        getMany: slowly(keys =>
+          Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),
+        ),
+        setMany: writing(texts =>
+          Object.entries(texts).forEach(entry => disk.set(...entry)),
+        ),
+        removeMany: removing(keys => keys.forEach(key => disk.delete(key))),
+      },
+      secrets: {
+        read: slowly(name => {
+          if (phone.isKeychainLocked) {
+            throw new Error('The keychain cannot be read');
+          }
+          return keychain.get(name) ?? null;
+        }),
+        write: writing((name, text) => keychain.set(name, text)),
+        remove: removing(name => keychain.delete(name)),
+      },
+      photoFiles: {
+        keep: writing((uri, name) => files.set(name, phone.gallery.get(uri))),
+        exists: slowly(name => files.has(name)),
+        list: slowly(() => [...files.keys()]),
+        remove: removing(name => files.delete(name)),
+        uriOf: name => `file://${name}`,
+        uploadForm: (name, fields) => {
+          const form = new FormData();
+          Object.entries(fields).forEach(field => form.append(...field));
+          form.append('photo', new Blob([files.get(name)]), name);
+          return form;
+        },
+      },
+      ...phone.link.connect(isAlive),
+      onSignal: signals.add,
+      onForeground: foregrounds.add,
+      isForeground: () => true,
+      reportError: error => phone.errors.push(error),
+      notifier: (phone.notifier = createNotifier()),
+    };
+  };
+
+  // Resolves once the app has decided between Tasks and Sign-in.
+  const boot = async () => {
+    const own = {
+      isAlive: () => life === own,
+      signals: createListeners(),
+      foregrounds: createListeners(),
+    };
+    life = own;
+    const runtime = createRuntime({
+      device: createDevice(own),
+      clock: {
+        ...clock,
+        now: () => clock.now() + phone.clockOffsetMs,
+        setTimeout: (callback, ms) =>
+          clock.setTimeout(() => {
+            if (own.isAlive()) {
+              callback();
+            }
+          }, ms),
+      },
+    });
+    phone.runtime = runtime;
+    runtime.store.subscribe(() => own.isAlive() && phone.onChange.emit());
+    await phone.finish(runtime.account.start());
+  };
+
+  return Object.assign(phone, {
+    boot,
+    isRunning: () => life !== null,
+    kill: () => {
+      life = null;
+      phone.writesBeforeKill = null;
+      phone.link.cutStreams();
+    },
+    restart: () => {
+      phone.kill();
+      return boot();
+    },
+    state: () => phone.runtime.store.getState(),
+    select: (selector, ...args) => selector(phone.state(), ...args),
+    session: () =>
+      life && phone.state().session.status === 'signedIn'
+        ? phone.runtime.account.session()
+        : null,
+    reportSignal: isConnected => life?.signals.emit(isConnected),
+    foreground: () => life?.foregrounds.emit(),
+    setSignal: hasSignal => {
+      phone.link.setCondition(hasSignal ? 'good' : 'down');
+      phone.reportSignal(hasSignal);
+    },
+    // Lets time pass until `promise` settles. Gives undefined after a kill.
+    finish: async promise => {
+      const startedIn = life;
+      let outcome;
+      promise.then(
+        value => (outcome = { value }),
+        error => (outcome = { error }),
+      );
+      const isOver = () => outcome || life !== startedIn;
+      if (!(await clock.runUntil(isOver, 120_000))) {
+        throw new Error('The app never finished what it was asked to do');
+      }
+      if (outcome?.error) {
+        throw outcome.error;
+      }
+      return outcome?.value;
+    },
+    signIn: ({ loginId, password }) =>
+      phone.finish(phone.runtime.account.signIn({ loginId, password })),
+    signOut: () => phone.finish(phone.runtime.account.signOut()),
+  });
+};

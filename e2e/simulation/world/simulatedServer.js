@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { text as readText } from 'node:stream/consumers';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { addCompany } from '../../../server/admins/accounts.js';
+import { buildApp } from '../../../server/app.js';
+import { CHEAP_HASH } from '../../../server/testing/index.js';
+
+// Every commit is still synced, which costs nothing on a disk in memory.
+const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
+const ADMIN_PASSWORD = 'a long admin passphrase';
+
+// The real server and database, called in this process on a virtual clock.
+// Tokens are short-lived, so that most days see one expire.
+export const startSimulatedServer = async ({
+  accessTokenSeconds = 90,
+} = {}) => {
+  const dataDir = await mkdtemp(join(SCRATCH, 'fleet-field-simulation-'));
+  let clock = { now: () => Date.UTC(2027, 0, 4, 8) };
+  let reads = 0;
+  let app;
+
+  const boot = async () => {
+    app = await buildApp({
+      dataDir,
+      now: () => clock.now(),
+      hashCost: CHEAP_HASH,
+      webRoot: null,
+      accessTokenSeconds,
+      // The link makes the heartbeats, on the virtual clock.
+      heartbeatSeconds: 1e6,
+    });
+    const { database } = app.services;
+    const { read } = database;
+    database.read = work => {
+      reads += 1;
+      return read(work).finally(() => (reads -= 1));
+    };
+  };
+
+  // Live events follow a reply, and time must not move until they are out.
+  const inject = async options => {
+    const reply = await app.inject(options);
+    do {
+      await nextTurn();
+    } while (reads > 0);
+    return reply;
+  };
+
+  const handle = async ({ method, url, params = {}, headers, data }) => {
+    // A real transport sets a form's type itself, with its boundary.
+    const { 'Content-Type': _, ...untyped } = headers;
+    const given = Object.entries(params).filter(([, value]) => value);
+    const reply = await inject({
+      method,
+      url: given.length > 0 ? `${url}?${new URLSearchParams(given)}` : url,
+      headers: data instanceof FormData ? untyped : headers,
+      payload: data,
+    });
+    return {
+      status: reply.statusCode,
+      headers: reply.headers,
+      data: reply.body,
+    };
+  };
+
+  const openStream = async ({ url, headers, onText, onEnd }) => {
+    const reply = await app.inject({ url, headers, payloadAsStream: true });
+    if (reply.statusCode !== 200) {
+      return { status: reply.statusCode, text: await readText(reply.stream()) };
+    }
+    reply
+      .stream()
+      .setEncoding('utf8')
+      .on('data', onText)
+      .on('end', onEnd)
+      .on('error', onEnd);
+    await inject({ url: '/health' });
+    return { status: 200, close: () => reply.raw.res.destroy() };
+  };
+
+  // Gives admin(method, path, body), which throws on a refusal.
+  const addCompanyAndSignIn = async () => {
+    const { database, passwords } = app.services;
+    const email = `${randomUUID()}@example.com`;
+    const passwordHash = await passwords.hashNew(ADMIN_PASSWORD);
+    await database.write(trx =>
+      addCompany(
+        trx,
+        { companyName: 'Couriers', email, passwordHash },
+        clock.now(),
+      ),
+    );
+    const call = async (method, url, payload, cookie) => {
+      const reply = await inject({ method, url, payload, headers: { cookie } });
+      if (reply.statusCode >= 300) {
+        throw new Error(`${method} ${url}: ${reply.statusCode} ${reply.body}`);
+      }
+      return reply;
+    };
+    let signedInAt = -Infinity;
+    let cookie = '';
+    const asAdmin = async (...request) => {
+      if (clock.now() - signedInAt > 3_600_000) {
+        const login = { email, password: ADMIN_PASSWORD };
+        const { headers } = await call('POST', '/admin/login', login, '');
+        [cookie] = headers['set-cookie'].split(';');
+        signedInAt = clock.now();
+      }
+      const [method, url, payload] = request;
+      return call(method, url, payload, cookie);
+    };
+    const admin = async (method, path, body) => {
+      const reply = await asAdmin(method, `/admin${path}`, body);
+      return reply.body ? reply.json() : null;
+    };
+    admin.download = async url => (await asAdmin('GET', url)).rawPayload;
+    return admin;
+  };
+
+  await boot();
+  return {
+    now: () => clock.now(),
+    follow: worldClock => {
+      clock = worldClock;
+    },
+    handle,
+    openStream,
+    addCompany: addCompanyAndSignIn,
+    restart: async () => {
+      await app.close();
+      await boot();
+    },
+    stop: async () => {
+      await app.close();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+};
