@@ -38,7 +38,7 @@ const attempt = async ({ command, programs = [], onCluster }) => {
     cluster = onCluster ? await startCluster() : undefined;
     return await execute(command(), {
       ...settings,
-      FLEET_FIELD_TEST_POSTGRES: cluster?.url,
+      FLEET_FIELD_TEST_DATABASE_URL: cluster?.url,
     });
   } catch (error) {
     return { exitCode: 1, output: error.message };

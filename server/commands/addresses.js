@@ -1,21 +1,14 @@
 import { stat } from 'node:fs/promises';
+import { adminByEmail } from '../admins/accounts.js';
 import { importAddresses } from '../geocode/importAddresses.js';
-import { dataCommand, option, withDatabase } from './options.js';
+import { dataCommand, emailOption, withDatabase } from './options.js';
 
 const MOST_BAD_ROWS_SHOWN = 100;
 
 const figure = number => number.toLocaleString('en');
 
 const importFile = async (database, path, { adminEmail }) => {
-  const admin = await database.db
-    .selectFrom('admins')
-    .select('companyId')
-    .where('email', '=', adminEmail.trim().toLowerCase())
-    .executeTakeFirst();
-  if (!admin) {
-    throw new Error(`No admin has the email address ${adminEmail}.`);
-  }
-
+  const admin = await adminByEmail(database.db, adminEmail);
   let shown = 0;
   const { read, bad, added, total } = await importAddresses(database, {
     companyId: admin.companyId,
@@ -42,16 +35,11 @@ const importFile = async (database, path, { adminEmail }) => {
 export const addAddressesCommand = program => {
   const addresses = program
     .command('addresses')
-    .description('Manage the addresses that the dashboard can find pins for');
+    .description('manage the addresses that the dashboard can find pins for');
   dataCommand(addresses, 'import')
-    .description('Load a CSV file of addresses and their coordinates')
+    .description('load a CSV file of addresses and their coordinates')
     .argument('<file>', 'OpenAddresses, or address, latitude and longitude')
-    .addOption(
-      option(
-        '--admin-email <email>',
-        'an admin of the company',
-      ).makeOptionMandatory(),
-    )
+    .addOption(emailOption('--admin-email <email>', 'an admin of the company'))
     .action(async (path, options) => {
       // The file is read twice, first for its header, so a pipe will not do.
       if (!(await stat(path).catch(() => null))?.isFile()) {

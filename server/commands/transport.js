@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises';
+import { createSecureContext } from 'node:tls';
+import * as z from 'zod';
 import { option } from './options.js';
 
 const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|::1)$/;
@@ -12,6 +14,32 @@ export const transportOptions = () => [
   ),
 ];
 
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const checkedProxies = list => {
+  const wrong = list
+    .split(',')
+    .find(one => !addressOrRange.safeParse(one.trim()).success);
+  if (wrong !== undefined) {
+    throw new Error(
+      `--trust-proxy takes the proxy's IP address or range, such as 127.0.0.1 or 10.0.0.0/8, not "${wrong}"`,
+    );
+  }
+  return list;
+};
+
+const readCertificate = async (certPath, keyPath) => {
+  const pair = { cert: await readFile(certPath), key: await readFile(keyPath) };
+  try {
+    createSecureContext(pair);
+  } catch (error) {
+    throw new Error(
+      `--tls-cert and --tls-key must be a PEM certificate and its own unencrypted key (${error.reason ?? error.message})`,
+    );
+  }
+  return pair;
+};
+
 // Nothing leaves this machine unencrypted.
 export const transportOf = async ({ host, tlsCert, tlsKey, trustProxy }) => {
   if (Boolean(tlsCert) !== Boolean(tlsKey)) {
@@ -23,9 +51,7 @@ export const transportOf = async ({ host, tlsCert, tlsKey, trustProxy }) => {
     );
   }
   return {
-    trustProxy: trustProxy || false,
-    https: tlsCert
-      ? { cert: await readFile(tlsCert), key: await readFile(tlsKey) }
-      : undefined,
+    trustProxy: trustProxy ? checkedProxies(trustProxy) : false,
+    https: tlsCert ? await readCertificate(tlsCert, tlsKey) : undefined,
   };
 };

@@ -30,3 +30,12 @@ export const openDatabase = async ({ dataDir, databaseUrl }) => {
   }
   return { ...database, news };
 };
+
+export const usingDatabase = async (storage, work) => {
+  const database = await openDatabase(storage);
+  try {
+    return await work(database);
+  } finally {
+    await database.close();
+  }
+};

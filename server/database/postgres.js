@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import { collectAnnouncements } from './announcements.js';
 import { CHANNEL, createListener } from './postgresListener.js';
 import { searchTextContains } from './textSearch.js';
@@ -23,7 +24,9 @@ export const openPostgres = (connectionString, news) => {
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', report));
 
-  const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely({
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+  });
   const listener = createListener(settings, news);
 
   const write = work =>

@@ -73,7 +73,10 @@ export const readRow = (cells, columns) => {
     return { problem: 'A quote is not closed, so several lines run together.' };
   }
   const row = { lat: '', lng: '' };
-  cells.forEach((cell, at) => (row[columns[at]] = cell));
+  // A column of numbers with gaps is often exported as 12.0.
+  cells.forEach((cell, at) => {
+    row[columns[at]] = cell.replace(/^(\d+)[.,]0+$/, '$1');
+  });
   const label = labelOf(row);
   if (!/[\p{L}\p{N}]/u.test(label)) {
     return { problem: 'It has no address.' };

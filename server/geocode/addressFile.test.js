@@ -35,6 +35,7 @@ const SAVED_AS = {
   'the town in its own column': `address,city,lat,lon\n12 Rue de l’Église,Orléans,47.9,-1.25\n`,
   'the town in both': `address,city,lat,lon\n"${LABEL}",Orléans,47.9,-1.25\n`,
   'an address on two lines': `address,lat,lon\n"12 Rue de l’Église\nOrléans",47.9,-1.25\n`,
+  'numbers as floats': `lon,lat,number,street,city\n-1.25E+00,4.79E+01,12.0,Rue de l’Église,Orléans\n`,
   'degrees and minutes': `address;lat;lon\n${LABEL};47°54'N;1°15'W\n`,
 };
 for (const [name, content] of Object.entries(SAVED_AS)) {

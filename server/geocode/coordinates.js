@@ -51,7 +51,7 @@ const angleOf = text => {
 // One cell of a file. NaN when it is not an angle on that axis.
 export const readDegrees = (text, axis) => {
   // Spreadsheets write values near zero as 1E-05.
-  if (/^[+-]?\d+(?:[.,]\d+)?(?:e-\d+)?$/i.test(text)) {
+  if (/^[+-]?\d+(?:[.,]\d+)?(?:e[+-]\d{1,2})?$/i.test(text)) {
     return decimal(text);
   }
   const angle = angleOf(tidy(text));

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { requiredText } from '../../contract/fields.js';
+import { forAdmin } from '../http/routeOptions.js';
 import { geocode } from './geocode.js';
 
 // A link to a place in Google Maps runs far past an address's limit.
@@ -26,16 +27,12 @@ const reply = z.object({
 export const geocodeRoutes = (app, { database }) => {
   app.get(
     '/admin/geocode',
-    {
-      config: { access: 'admin' },
-      schema: {
-        summary: 'Suggest pins for an address, coordinates, link or plus code',
-        querystring: z.object({
-          q: requiredText(LONGEST_QUERY, 'Enter an address or a place'),
-        }),
-        response: { 200: reply },
-      },
-    },
+    forAdmin('Suggest pins for an address, coordinates, link or plus code', {
+      querystring: z.object({
+        q: requiredText(LONGEST_QUERY, 'Enter an address or a place'),
+      }),
+      response: { 200: reply },
+    }),
     ({ admin, query }) => geocode(database.slowDb, admin.companyId, query.q),
   );
 };

@@ -1,6 +1,12 @@
-import { createFirstTables } from './001-first-tables.js';
+import {
+  createFirstTables,
+  TABLES as FIRST_TABLES,
+} from './001-first-tables.js';
 import { createAddresses } from './002-addresses.js';
 
 // Append only: a migration's place in this list is its number. Each is called
 // with the transaction and the dialect's name.
 export const MIGRATIONS = [createFirstTables, createAddresses];
+
+// What a backup copies. Each table comes after those that it refers to.
+export const TABLES = [...FIRST_TABLES, 'addresses'];
