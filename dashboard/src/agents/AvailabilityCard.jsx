@@ -1,9 +1,8 @@
 import { Box, Button, Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { useAvailabilityChanges } from '../api/agents.js';
-import { formatDuration } from '../time.js';
+import { formatDuration, formatShortTime, formatTime } from '../time.js';
 import { Card } from '../widgets/Card.jsx';
-import { DoneAt } from '../widgets/DoneAt.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { AvailabilityChip } from './AgentChips.jsx';
 
@@ -15,12 +14,14 @@ const Change = ({ change, next }) => (
       <AvailabilityChip agent={change} />
     </Box>
     <div>
-      <DoneAt {...change} />
+      {formatTime(change.at)}
       <div className="note">
         {next
           ? `For ${formatDuration(new Date(next.at) - new Date(change.at))}`
           : 'Until now'}
-        {change.actor === 'admin' && ', set by an admin'}
+        {change.actor === 'admin'
+          ? ' · set by an admin'
+          : ` · received ${formatShortTime(change.receivedAt)}`}
       </div>
     </div>
   </Group>

@@ -1,6 +1,6 @@
 import './history.css';
 import { Card } from '../../widgets/Card.jsx';
-import { DoneAt } from '../../widgets/DoneAt.jsx';
+import { DoneAt } from './DoneAt.jsx';
 import { describeFields, taskBefore } from '../describeFields.js';
 
 const titleOf = ({ kind }) => kind[0].toUpperCase() + kind.slice(1);

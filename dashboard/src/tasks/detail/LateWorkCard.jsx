@@ -1,5 +1,5 @@
 import { Card } from '../../widgets/Card.jsx';
-import { DoneAt } from '../../widgets/DoneAt.jsx';
+import { DoneAt } from './DoneAt.jsx';
 import { Notice } from '../../widgets/Notice.jsx';
 import { Photos } from './Photos.jsx';
 

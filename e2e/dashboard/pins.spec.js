@@ -1,0 +1,114 @@
+import {
+  button,
+  card,
+  field,
+  fill,
+  link,
+  saveTask,
+} from '../support/dashboardSteps.js';
+import { expect, test } from '../support/fixtures.js';
+
+const PINNED = {
+  address: '10 Downing Street, London',
+  lat: 51.5034,
+  lng: -0.1276,
+};
+const google = destination =>
+  `https://www.google.com/maps/dir/?api=1&destination=${destination}&travelmode=driving&dir_action=navigate`;
+
+test('a pasted pin is picked by the admin, and leads to the agent’s own links', async ({
+  dashboard: page,
+  caughtLinks,
+}) => {
+  await link(page, 'New task').click();
+  await fill(page, {
+    'Recipient name': 'Nora Quinn',
+    Address: 'Flat 2\nBrighton & Hove',
+  });
+  await expect(link(page, 'Check in Google Maps')).toHaveAttribute(
+    'href',
+    google('Flat%202%2C%20Brighton%20%26%20Hove'),
+  );
+
+  await fill(page, { 'Find a pin': 'https://maps.app.goo.gl/abc123' });
+  await expect(page.getByText(/short link/i)).toBeVisible();
+  await fill(page, { 'Find a pin': '0, 0' });
+  await expect(page.getByText(/ocean/)).toBeVisible();
+  await expect(button(page, 'Use pin')).toHaveCount(0);
+
+  await fill(page, { 'Find a pin': '0; 32,58' });
+  await expect(page.getByText('From the coordinates')).toBeVisible();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Choose a pin');
+  await button(page, 'Use pin').click();
+  await saveTask(page);
+
+  await expect(card(page, 'Recipient')).toContainText('0, 32.58');
+  await link(page, 'Check in Google Maps').click();
+  await expect.poll(() => caughtLinks).toHaveLength(1);
+  await link(page, 'Check in Waze').click();
+  await expect
+    .poll(() => caughtLinks)
+    .toEqual([
+      google('0%2C32.58'),
+      'https://waze.com/ul?ll=0%2C32.58&navigate=yes',
+    ]);
+});
+
+test('an earlier task’s pin is offered with its source, never taken unasked', async ({
+  dashboard: page,
+  company,
+}) => {
+  await company.addTask(PINNED);
+  await link(page, 'New task').click();
+  await fill(page, { 'Recipient name': 'Nora Quinn', Address: '10 downing' });
+  await expect(
+    page.getByRole('list', { name: 'Suggested pins' }),
+  ).toContainText('From an earlier task · 51.5034, -0.1276');
+  await expect(page.getByText('Pinned at')).toHaveCount(0);
+  await button(page, 'Use address and pin').click();
+  await expect(field(page, 'Address')).toHaveValue(PINNED.address);
+  await saveTask(page);
+  await expect(card(page, 'Recipient')).toContainText('51.5034, -0.1276');
+});
+
+test('changing the address says that the pin goes, unless it is kept', async ({
+  dashboard: page,
+  company,
+}) => {
+  const { id } = await company.addTask(PINNED);
+  const saved = async () => company.readTask({ id });
+  const warning = page.getByText('The old pin will be removed');
+  await page.goto(`/dashboard/tasks/${id}/edit`);
+  await expect(page.getByText('Pinned at 51.5034, -0.1276')).toBeVisible();
+  await expect(warning).toHaveCount(0);
+
+  await fill(page, { Address: `Rear gate, ${PINNED.address}` });
+  await button(page, 'Same place: keep the pin').click();
+  await saveTask(page);
+  expect(await saved()).toMatchObject({ lat: 51.5034, version: 2 });
+
+  await link(page, 'Edit').click();
+  await fill(page, { Address: '4 Mill Lane' });
+  await expect(warning).toBeVisible();
+  await saveTask(page);
+  expect(await saved()).toMatchObject({ address: '4 Mill Lane', lat: null });
+});
+
+test('a pin is not saved onto an address that someone changed meanwhile', async ({
+  dashboard: page,
+  company,
+}) => {
+  const { id, version } = await company.addTask({ address: '4 Mill Lane' });
+  await page.goto(`/dashboard/tasks/${id}/edit`);
+  await fill(page, { 'Find a pin': '51.5034, -0.1276' });
+  await button(page, 'Use pin').click();
+  await company.admin.patch(`/admin/tasks/${id}`, {
+    baseVersion: version,
+    address: '9 Quay Road',
+  });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'Address is now: 9 Quay Road',
+  );
+});
