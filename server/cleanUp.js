@@ -1,5 +1,5 @@
 import { readdir, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { SESSION_IDLE_LIMIT } from './auth/sessionLife.js';
 import { photosDir } from './photos/files.js';
 import { DAY, HOUR, MINUTE } from './times.js';
@@ -8,6 +8,7 @@ const FIRST_RUN_AFTER = MINUTE;
 const RUN_EVERY = 6 * HOUR;
 // Long enough for any upload to finish, and any backup to copy its files.
 const FILE_GRACE = DAY;
+const FILES_AT_ONCE = 500;
 
 const removeExpiredRows = async (database, now) => {
   const idleSince = now - SESSION_IDLE_LIMIT;
@@ -30,17 +31,31 @@ const ifPresent = (promise, otherwise) =>
     error.code === 'ENOENT' ? otherwise : Promise.reject(error),
   );
 
-const namesInUse = async (db, prefix, removedSince) => {
+const namesInUse = async (db, names, removedSince) => {
   const rows = await db
     .selectFrom('photos')
     .select('fileId')
-    .where('fileId', '>=', prefix)
-    .where('fileId', '<', `${prefix}g`)
+    .where(
+      'fileId',
+      'in',
+      names.map(name => basename(name, '.jpg')),
+    )
     .where(eb =>
       eb('state', '!=', 'removed').or('updatedAt', '>', removedSince),
     )
     .execute();
   return new Set(rows.map(({ fileId }) => `${fileId}.jpg`));
+};
+
+const orphansIn = async (db, folder, removedSince) => {
+  const unchecked = await readdir(folder);
+  const orphans = [];
+  while (unchecked.length > 0) {
+    const names = unchecked.splice(0, FILES_AT_ONCE);
+    const inUse = await namesInUse(db, names, removedSince);
+    orphans.push(...names.filter(name => !inUse.has(name)));
+  }
+  return orphans.map(name => join(folder, name));
 };
 
 const removeOrphanedFiles = async ({ slowDb: db }, dataDir, now) => {
@@ -55,9 +70,7 @@ const removeOrphanedFiles = async ({ slowDb: db }, dataDir, now) => {
 
   for (const prefix of folders.filter(name => /^[0-9a-f]{2}$/.test(name))) {
     const folder = join(photosDir(dataDir), prefix);
-    const inUse = await namesInUse(db, prefix, until);
-    const orphans = (await readdir(folder)).filter(name => !inUse.has(name));
-    for (const path of orphans.map(name => join(folder, name))) {
+    for (const path of await orphansIn(db, folder, until)) {
       const { mtimeMs } = await ifPresent(stat(path), {});
       if (mtimeMs >= (since ?? Infinity) && mtimeMs < until) {
         await rm(path, { force: true });

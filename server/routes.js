@@ -15,7 +15,9 @@ import { version } from './version.js';
 const serviceRoutes = app => {
   app.get(
     '/health',
-    forAnyone('Whether the server is up', { response: { 200: healthReply } }),
+    forAnyone('Whether the server is up', {
+      response: { 200: healthReply.extend({ version: z.string() }) },
+    }),
     () => ({ service: 'fleet-field', version }),
   );
   app.get(

@@ -55,6 +55,7 @@ export const wholeNumberText = (min, max) =>
     .max(max, `Must be ${max} or less`);
 
 export const idParams = z.object({ id });
+export const notModified = { 304: z.null().describe('Unchanged') };
 export const noContent = { 204: z.null().describe('Done') };
 
 export const pageQuery = (defaultLimit = DEFAULT_PAGE_SIZE) =>

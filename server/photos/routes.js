@@ -12,7 +12,7 @@ import {
 import { ApiError } from '../http/errors.js';
 import { callerHas, setEtag } from '../http/etags.js';
 import { forAgent, forAgentOrAdmin } from '../http/routeOptions.js';
-import { idParams } from '../http/validation.js';
+import { idParams, notModified } from '../http/validation.js';
 import { storageUrlOf } from '../tasks/views.js';
 import { discardPhoto, photoPath } from './files.js';
 import { recordPhoto, removePhoto, requireViewer } from './records.js';
@@ -100,7 +100,7 @@ export const photoRoutes = (app, services) => {
     forAgentOrAdmin("A photo's bytes, at its storageUrl", {
       params: idParams,
       produces: ['image/jpeg'],
-      response: { 200: z.file() },
+      response: { 200: z.file(), ...notModified },
     }),
     async (request, reply) => {
       const fileId = request.params.id;

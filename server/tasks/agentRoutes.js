@@ -10,7 +10,12 @@ import {
 import { callerHas, setEtag } from '../http/etags.js';
 import { jsonBody, sendJsonBody } from '../http/jsonBody.js';
 import { forAgent } from '../http/routeOptions.js';
-import { idParams, keyHeaders, periodQuery } from '../http/validation.js';
+import {
+  idParams,
+  keyHeaders,
+  notModified,
+  periodQuery,
+} from '../http/validation.js';
 import { COMPLETE, START, takeStep } from './agentActions.js';
 import { createActiveLists, readHistory } from './agentLists.js';
 import { findTask } from './rows.js';
@@ -25,7 +30,7 @@ export const taskRoutes = (app, { database, now }) => {
     '/tasks',
     forAgent('Your assigned and in-progress tasks, by window start', {
       querystring: z.object({ status: z.enum(['active']).optional() }),
-      response: { 200: activeTasksReply, 304: z.null().describe('Unchanged') },
+      response: { 200: activeTasksReply, ...notModified },
     }),
     async (request, reply) => {
       const { agent } = request;

@@ -1,0 +1,178 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addCompany } from '../testing/index.js';
+import {
+  answers,
+  idsOf,
+  refusesFields,
+  serverForTests,
+  times,
+} from '../testing/suite.js';
+import { HOUR, MINUTE } from '../times.js';
+
+const server = serverForTests();
+const { clock } = server;
+const ACTIVE = '/tasks?status=active';
+
+test('active tasks come by window start, those without one last', async () => {
+  const { company, agent, task: anyTime } = await server.withTask();
+  const add = hours =>
+    company.addTask({
+      agentId: agent.id,
+      windowStart: clock.iso(hours * HOUR),
+    });
+  const [late, early, done, cancelled] = await Promise.all(
+    [5, 1, 2, 3].map(add),
+  );
+  await agent.start(late);
+  await agent.deliver(done);
+  await company.cancel(cancelled);
+  const { body, headers } = await agent.get(ACTIVE);
+  assert.deepEqual(idsOf(body.tasks), idsOf([early, late, anyTime]));
+  assert.equal(headers.get('content-encoding'), 'gzip');
+  const plain = await agent.get(ACTIVE, { 'accept-encoding': 'gzip;q=0' });
+  assert.deepEqual(
+    [plain.headers.get('content-encoding'), plain.body],
+    [null, body],
+  );
+});
+
+test('the list is 304 until anything that the agent may see changes', async () => {
+  const { company, agent, task } = await server.withTask();
+  const other = await company.signedInAgent();
+  let photo;
+  const changes = [
+    () => company.edit(task, { remarks: 'Side door' }),
+    () => agent.start(task),
+    async () => (photo = (await agent.upload(task)).body),
+    () => agent.delete(`/tasks/${task.id}/photos/${photo.id}`),
+    () => agent.setAvailability('online'),
+    () => company.assign(task, other),
+  ];
+  for (const change of changes) {
+    const { body, headers } = await agent.get(ACTIVE);
+    const unlessSame = { 'if-none-match': headers.get('etag') };
+    await company.addTask({ agentId: other.id });
+    await answers(agent.get(ACTIVE, unlessSame), 304);
+    await answers(other.get(ACTIVE, unlessSame), 200);
+    await change();
+    assert.equal(
+      (await answers(agent.get(ACTIVE, unlessSame), 200)).seq,
+      body.seq + 1,
+    );
+  }
+});
+
+test('history is newest first, 20 at a time, within from and before to', async () => {
+  const { company, agent } = await server.withTask();
+  const done = [];
+  for (let index = 0; index < 25; index += 1) {
+    // Pairs share a completion time, which must not upset the paging.
+    clock.advance((index % 2) * MINUTE);
+    done.unshift(
+      await agent.deliver(await company.addTask({ agentId: agent.id })),
+    );
+  }
+  const history = query => answers(agent.get(`/tasks/history?${query}`), 200);
+  const first = await history('from=&to=&page=&limit=');
+  const second = await history('page=2');
+  assert.deepEqual(
+    [first.tasks.length, first.hasMore, second.page, second.hasMore],
+    [20, true, 2, false],
+  );
+  assert.deepEqual(idsOf([...first.tasks, ...second.tasks]), idsOf(done));
+  assert.equal((await history('limit=25')).hasMore, false);
+
+  const period = await history(
+    `from=${done[5].completedAt}&to=${done[1].completedAt}`,
+  );
+  assert.deepEqual(idsOf(period.tasks), idsOf(done.slice(2, 6)));
+  await refusesFields(
+    agent.get('/tasks/history?limit=101&page=0&from=2027-01-01'),
+    'limit',
+    'page',
+    'from',
+  );
+});
+
+test("the admin's list is newest first, filtered and paged", async () => {
+  const { company, agent, task: held } = await server.withTask();
+  clock.advance(MINUTE);
+  const unassigned = await company.addTask();
+  const started = await company.addTask({ agentId: agent.id });
+  clock.advance(MINUTE);
+  const cancelled = await company.addTask();
+  await agent.start(started);
+  await company.cancel(cancelled);
+
+  const expected = {
+    'status=&agentId=&from=&to=&q=': [cancelled, started, unassigned, held],
+    'status=active': [started, unassigned, held],
+    'status=in_progress': [started],
+    'status=active&agentId=none': [unassigned],
+    [`agentId=${agent.id}`]: [started, held],
+    [`from=${started.createdAt}&to=${cancelled.createdAt}`]: [
+      started,
+      unassigned,
+    ],
+    'limit=3&page=2': [held],
+    'q=leeds&status=cancelled': [cancelled],
+  };
+  for (const [query, tasks] of Object.entries(expected)) {
+    const body = await answers(company.admin.get(`/admin/tasks?${query}`), 200);
+    assert.deepEqual(idsOf(body.tasks), idsOf(tasks), query);
+  }
+});
+
+test('search finds a reference, name, phone or address as people type them', async () => {
+  const company = await addCompany(server);
+  const task = await company.addTask({
+    reference: 'INV-2041',
+    senderName: 'محمد',
+    recipientName: 'Zoë Müller',
+    recipientPhone: '+44 7400 123456',
+    address: '7 "100% Cotton" Rd, Bogotá',
+  });
+  await times(2, () => company.addTask());
+  const found = async q =>
+    idsOf(
+      (
+        await answers(
+          company.admin.get(`/admin/tasks?${new URLSearchParams({ q })}`),
+          200,
+        )
+      ).tasks,
+    );
+
+  for (const q of [
+    'inv 2041',
+    'ZOE MULLER',
+    'zo',
+    'محمد',
+    '07400-123456',
+    '0044 7400 123456',
+    'rd bogota',
+    '%',
+    '"100%',
+  ]) {
+    assert.deepEqual(await found(q), [task.id], q);
+  }
+  for (const q of [
+    '_',
+    'z_e',
+    'z%r',
+    "' or 1=1 --",
+    'zoe OR ben',
+    'inv*',
+    '\\',
+    '!',
+    '...',
+  ]) {
+    assert.deepEqual(await found(q), [], q);
+  }
+  await company.edit(task, { recipientName: 'Yusuf Demir' });
+  assert.deepEqual(
+    [await found('muller'), await found('demir')],
+    [[], [task.id]],
+  );
+});
