@@ -77,3 +77,17 @@ export const signIn = async ({ screen, user }, { loginId, password }) => {
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
   await screen.findByRole('switch', { name: 'Availability' });
 };
+
+// A new company's agent, signed in on this phone, with a task for each of `tasks`.
+export const launchSignedIn = async (server, ...tasks) => {
+  const company = await server.addCompany();
+  const agent = await company.addAgent();
+  const addTask = fields => company.addTask({ agentId: agent.id, ...fields });
+  const added = await Promise.all(tasks.map(addTask));
+  const app = await launchApp(server);
+  await signIn(app, agent);
+  return { ...app, company, agent, addTask, tasks: added };
+};
+
+export const press = async ({ screen, user }, name, role = 'button') =>
+  user.press(await screen.findByRole(role, { name }));

@@ -15,6 +15,20 @@ jest.mock('react-native-maps', () => ({
   Marker: 'MapMarker',
 }));
 
+// The preset leaves out the commands behind Android's ripple.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  ...jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/ViewNativeComponent',
+  ),
+  __esModule: true,
+  Commands: { hotspotUpdate() {}, setPressed() {} },
+}));
+
+// React Navigation's stack sets off this notice at every launch.
+const { warn } = console;
+console.warn = (...args) =>
+  /^InteractionManager has been deprecated/.test(args[0]) || warn(...args);
+
 resetPhone();
 startProcess();
 

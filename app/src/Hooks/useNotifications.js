@@ -43,6 +43,6 @@ export const useNotificationSettings = () => {
     // Asks first, for as long as the system will still show its question.
     openSettings: async () =>
       (await notifier.requestPermission()) ? refetch() : links.openSettings(),
-    sendTest: () => session.notifications.sendTest(),
+    sendTest: async () => session.notifications.sendTest(),
   };
 };

@@ -1,67 +1,96 @@
 import { useId } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { PILL, RADIUS, SPACE } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { Text } from '../../Widgets/Text.js';
-import { Touchable } from '../../Widgets/Touchable.js';
+import { dimWhenPressed, Touchable } from '../../Widgets/Touchable.js';
 
 const ICONS = { google: 'map', waze: 'navigate' };
+const BADGE = 40;
+const INSET = 12;
+// The first note tucks in under the name, beside the badge.
+const NOTE_OVERLAP = 18;
 
 const useStyles = themedStyles(palette => ({
-  row: {
+  entry: { borderRadius: RADIUS, backgroundColor: palette.primaryTint },
+  lastChoice: { backgroundColor: palette.primary },
+  button: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    minHeight: 64,
-    paddingHorizontal: 12,
-    paddingVertical: SPACE.s,
-    borderRadius: RADIUS,
-    backgroundColor: palette.primaryTint,
+    gap: INSET,
+    padding: INSET,
   },
-  lastChoice: { backgroundColor: palette.primary },
   badge: {
-    padding: 9,
+    width: BADGE,
+    height: BADGE,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: PILL,
     backgroundColor: palette.card,
   },
-  words: { flex: 1 },
+  name: { flex: 1 },
+  nameOverNotes: { paddingBottom: NOTE_OVERLAP },
+  notes: {
+    marginTop: -(INSET + NOTE_OVERLAP),
+    marginLeft: BADGE + 2 * INSET,
+    marginRight: SPACE.xl + SPACE.s,
+    marginBottom: 10,
+    pointerEvents: 'none',
+  },
 }));
 
-export const AppChoice = ({ app, modeName, onPress }) => {
+// The button's name is the app's alone, for voice control. The notes describe
+// it, and a tap anywhere on the entry counts.
+export const AppChoice = ({ app, onPress }) => {
   const styles = useStyles();
   const notesId = useId();
   const ink = app.isLastChoice ? 'onPrimary' : 'primary';
   const notes = [
     app.isLastChoice && 'Last used',
     app.isMissing && 'Not installed. Opens in the browser',
-    !app.canDoMode && `No "${modeName}" mode. Gives a driving route`,
+    !app.canDoMode && 'Gives driving routes only',
   ].filter(Boolean);
+  const hasNotes = notes.length > 0;
 
   return (
-    <Touchable
-      label={app.name}
-      accessibilityHint={notes.join('. ')}
-      aria-describedby={notesId}
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
       onPress={onPress}
-      style={[styles.row, app.isLastChoice && styles.lastChoice]}
+      style={dimWhenPressed([
+        styles.entry,
+        app.isLastChoice && styles.lastChoice,
+      ])}
     >
-      <View style={styles.badge}>
-        <Icon name={ICONS[app.id]} color="primary" size={22} />
-      </View>
-      <View style={styles.words}>
-        <Text variant="heading" color={ink}>
+      <Touchable
+        label={app.name}
+        accessibilityHint={notes.join('. ')}
+        aria-describedby={hasNotes ? notesId : undefined}
+        onPress={onPress}
+        style={styles.button}
+      >
+        <View style={styles.badge}>
+          <Icon name={ICONS[app.id]} color="primary" size={22} />
+        </View>
+        <Text
+          variant="heading"
+          color={ink}
+          style={[styles.name, hasNotes && styles.nameOverNotes]}
+        >
           {app.name}
         </Text>
-        <View id={notesId}>
+        <Icon name="open-outline" color={ink} />
+      </Touchable>
+      {hasNotes && (
+        <View id={notesId} style={styles.notes}>
           {notes.map(note => (
             <Text key={note} variant="small" color={ink}>
               {note}
             </Text>
           ))}
         </View>
-      </View>
-      <Icon name="open-outline" color={ink} />
-    </Touchable>
+      )}
+    </Pressable>
   );
 };

@@ -1,4 +1,3 @@
-import { TRAVEL_MODES } from '../../../../contract/navigationLinks.js';
 import { useDirections } from '../../Hooks/useDirections.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { showToast } from '../../Widgets/Toast.js';
@@ -24,12 +23,7 @@ export const Directions = ({ task, isPickup, onOpened }) => {
       )}
       <Destination destination={destination} isPickup={isPickup} />
       {apps.map(app => (
-        <AppChoice
-          key={app.id}
-          app={app}
-          modeName={TRAVEL_MODES[options.mode]}
-          onPress={() => choose(app)}
-        />
+        <AppChoice key={app.id} app={app} onPress={() => choose(app)} />
       ))}
       {failedApp && (
         <>

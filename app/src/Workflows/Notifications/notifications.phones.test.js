@@ -1,0 +1,170 @@
+import {
+  closeApp,
+  launchApp,
+  launchSignedIn,
+  press,
+  signIn,
+  withServer,
+} from '../../../testing/app.js';
+import { phone } from '../../../testing/phone.js';
+
+const server = withServer();
+const tray = phone.notifications;
+const isAndroid = phone.platform === 'android';
+
+const expectTitles = (app, ...titles) =>
+  app.waitFor(() =>
+    expect(tray.shown.map(({ title }) => title)).toEqual(titles),
+  );
+const expectDetail = ({ screen }, name) =>
+  screen.findByRole('heading', { name });
+const expectService = (app, isRunning) =>
+  app.waitFor(() => expect(Boolean(tray.service)).toBe(isRunning));
+
+test('acceptance check 4: a tap opens the task from the background, the foreground and a cold start', async () => {
+  let app = await launchSignedIn(server);
+  phone.system.setState('background');
+  for (const reference of ['A-1', 'A-2', 'A-3']) {
+    await app.addTask({ reference });
+    await app.waitFor(() => expect(tray.shown.at(-1).title).toMatch(reference));
+  }
+  await expectTitles(app, 'New task: A-1', 'New task: A-2', 'New task: A-3');
+  const [first, second, third] = tray.shown;
+  expect(first.body).toBe('Ben Okafor, 12 High Street, Leeds');
+
+  tray.tap(first);
+  await expectDetail(app, 'A-1');
+  tray.tap(second);
+  await expectDetail(app, 'A-2');
+  await closeApp();
+  tray.tap(third);
+  app = await launchApp(server);
+  await expectDetail(app, 'A-3');
+  expect(tray.shown).toEqual([]);
+});
+
+test("each of the admin's changes is told once, and the agent's own are not", async () => {
+  const app = await launchSignedIn(
+    server,
+    { reference: 'B-1' },
+    { reference: 'B-2' },
+  );
+  const { company, tasks } = app;
+  const told = [];
+  const expectNext = async (change, title) => {
+    await change;
+    told.push(title);
+    await expectTitles(app, ...told);
+    return tray.shown.at(-1).body;
+  };
+
+  await expectNext(
+    company.edit(tasks[0], { address: '3 Mill Lane' }),
+    'Task updated: B-1',
+  );
+  await press(app, /B-1/);
+  await press(app, 'Start');
+  await app.waitFor(async () =>
+    expect((await company.readTask(tasks[0])).status).toBe('in_progress'),
+  );
+  const body = await expectNext(
+    company.edit(await company.readTask(tasks[0]), { address: '<b>R&D</b>' }),
+    'Destination changed: B-1',
+  );
+  expect(body).toContain(isAndroid ? '&lt;b>R&amp;D&lt;/b>' : '<b>R&D</b>');
+  await expectNext(company.cancel(tasks[0]), 'Task cancelled: B-1');
+  await expectNext(company.assign(tasks[1], null), 'Task reassigned: B-2');
+});
+
+test('many changes in a gap make one summary, which opens the list', async () => {
+  const app = await launchSignedIn(server);
+  await press(app, 'Profile');
+  phone.network.setSignal(false);
+  await Promise.all(Array.from({ length: 6 }, () => app.addTask()));
+  phone.network.setSignal(true);
+
+  await expectTitles(app, '6 changes to your tasks');
+  tray.tap(tray.shown[0]);
+  await app.screen.findByRole('switch', { name: 'Availability' });
+});
+
+test('with permission denied, the list still updates and Profile offers the settings', async () => {
+  tray.answer = false;
+  const app = await launchSignedIn(server);
+  await app.addTask({ reference: 'C-1' });
+  await app.screen.findByRole('button', { name: /C-1/ });
+  expect(tray.shown).toEqual([]);
+
+  await press(app, 'Profile');
+  await press(app, 'Allow notifications');
+  await app.waitFor(() => expect(phone.system.settingsOpened).toBe(1));
+});
+
+test("signing out clears the tray and the service, and the next agent opens none of the last one's", async () => {
+  const app = await launchSignedIn(server);
+  await expectService(app, isAndroid);
+  await app.addTask({ reference: 'D-1' });
+  await expectTitles(app, 'New task: D-1');
+  const [lastAgents] = tray.shown;
+
+  await press(app, 'Profile');
+  await press(app, 'Sign out');
+  await app.screen.findByLabelText('Login ID');
+  expect([tray.shown, tray.service]).toEqual([[], null]);
+
+  tray.tap(lastAgents);
+  await signIn(app, await app.company.addAgent());
+  await press(app, 'Profile');
+  await press(app, /test notification/i);
+  await expectTitles(app, 'Notifications work');
+  expect(
+    phone.network.requests.filter(({ url }) =>
+      url.includes(lastAgents.data.taskId),
+    ),
+  ).toEqual([]);
+});
+
+test('the phone is registered, trying again until the server has it', async () => {
+  const statuses = [];
+  phone.network.intercept = async ({ url }, send) => {
+    if (!url.endsWith('/devices')) {
+      return send();
+    }
+    if (statuses.length === 0) {
+      statuses.push('lost');
+      throw new Error('The network connection was lost.');
+    }
+    const reply = await send();
+    statuses.push(reply.status);
+    return reply;
+  };
+  const app = await launchSignedIn(server);
+  await app.waitFor(() => expect(statuses).toEqual(['lost', 204]));
+});
+
+if (isAndroid) {
+  test('the service can be limited to Online hours, and returns if Android stops it', async () => {
+    const app = await launchSignedIn(server);
+    await expectService(app, true);
+    await press(app, 'Profile');
+    await press(app, /battery/i);
+    expect(tray.batterySettingsOpened).toBe(1);
+    await press(app, /Online/, 'switch');
+    await expectService(app, false);
+
+    await press(app, 'Back');
+    await press(app, 'Availability', 'switch');
+    await expectService(app, true);
+
+    phone.system.setState('background');
+    tray.service = null;
+    phone.system.setState('active');
+    await expectService(app, true);
+
+    await press(app, 'Availability', 'switch');
+    await expectService(app, false);
+    expect((await app.company.readAgent(app.agent)).availability).toBe(
+      'offline',
+    );
+  });
+}

@@ -1,0 +1,25 @@
+import { wordingOf } from './wording.js';
+
+const TASKS = {
+  open: { reference: 'A-1', status: 'assigned' },
+  cancelled: { reference: 'A-1', status: 'cancelled' },
+  completed: { reference: 'A-1', status: 'completed' },
+  lost: { reference: 'A-1', reassigned: true },
+};
+
+test.each([
+  ['reassigned', 'open', [], 'New task: A-1'],
+  ['reassigned', 'lost', [], 'Task reassigned: A-1'],
+  ['edited', 'open', ['lat', 'lng'], 'Destination changed: A-1'],
+  ['edited', 'open', ['remarks'], 'Task updated: A-1'],
+  ['assigned', 'cancelled', [], undefined],
+  ['assigned', 'lost', [], undefined],
+  ['edited', 'completed', ['address'], undefined],
+  ['cancelled', 'lost', [], undefined],
+])(
+  '%s, for a task now %s (%j), is told as %s',
+  (kind, state, changedFields, title) => {
+    const event = { kind, actor: 'admin', task: TASKS[state], changedFields };
+    expect(wordingOf(event, { destinationChanged: true })?.title).toBe(title);
+  },
+);
