@@ -104,11 +104,13 @@ test('missed events follow in order, once each, before any new one', async () =>
   );
 });
 
-test('a Last-Event-ID from the future loses no new event, and nonsense is refused', async () => {
+test('a blank or future Last-Event-ID gives only new events, and nonsense is refused', async () => {
   const { company, agent, task } = await server.withTask();
-  const stream = await open(agent, 999);
+  const streams = [await open(agent, ''), await open(agent, 999)];
   await company.cancel(task);
-  assert.equal((await stream.next('task')).data.kind, 'cancelled');
+  for (const stream of streams) {
+    assert.equal((await stream.next('task')).data.kind, 'cancelled');
+  }
   await answers(agent.get('/events', { 'last-event-id': 'soon' }), 'invalid');
 });
 

@@ -12,7 +12,12 @@ const EVENTS = {
   response: { 200: z.string().describe('Server-sent events') },
 };
 const resumeHeaders = z.looseObject({
-  'last-event-id': wholeNumberText(0, Number.MAX_SAFE_INTEGER).optional(),
+  'last-event-id': z
+    .preprocess(
+      text => text || undefined,
+      wholeNumberText(0, Number.MAX_SAFE_INTEGER).optional(),
+    )
+    .optional(),
 });
 
 export const liveRoutes = (app, services) => {

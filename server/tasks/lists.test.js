@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addCompany } from '../testing/index.js';
 import {
@@ -175,4 +176,27 @@ test('search finds a reference, name, phone or address as people type them', asy
     [await found('muller'), await found('demir')],
     [[], [task.id]],
   );
+});
+
+test('text that thousands of tasks share still finds the newest', async () => {
+  const company = await addCompany(server);
+  const first = await company.addTask({ senderName: 'Popular Florist' });
+  await server.app.services.database.write(async trx => {
+    const row = await trx
+      .selectFrom('tasks')
+      .selectAll()
+      .where('id', '=', first.id)
+      .executeTakeFirst();
+    for (let batch = 0; batch < 10; batch += 1) {
+      const copies = Array.from({ length: 510 }, () => ({
+        ...row,
+        id: randomUUID(),
+      }));
+      await trx.insertInto('tasks').values(copies).execute();
+    }
+  });
+  const newest = await company.addTask({ senderName: 'Popular Florist' });
+  await company.addTask();
+  const { body } = await company.admin.get('/admin/tasks?q=florist&limit=1');
+  assert.deepEqual([idsOf(body.tasks), body.hasMore], [[newest.id], true]);
 });
