@@ -36,10 +36,14 @@ export const password = limited(
 );
 
 export const id = z.guid('Must be a UUID').toLowerCase();
-export const time = z.iso.datetime({
-  offset: true,
-  error: 'Must be an ISO 8601 time with a zone',
-});
+// At either end of the calendar, a zone can push a time out of it in UTC.
+export const time = z.iso
+  .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
+  .refine(
+    value =>
+      !/^(0000|9999)/.test(value) || /^\d/.test(new Date(value).toJSON()),
+    'That year is out of range',
+  );
 export const count = z.int('Must be a whole number').min(0);
 export const version = z.int('Must be a whole number').min(1);
 export const availability = z.enum(['online', 'offline']);
