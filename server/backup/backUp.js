@@ -38,10 +38,14 @@ export const backUp = async (storage, folder) => {
 
     // Written last: a folder without it is an unfinished backup.
     const manifest = { format: BACKUP_FORMAT, version, takenAt, photos };
-    await writeFile(join(folder, MANIFEST), JSON.stringify(manifest, null, 2), {
-      mode: 0o600,
-      flush: true,
-    });
+    await writeFile(
+      join(folder, MANIFEST),
+      `${JSON.stringify(manifest, null, 2)}\n`,
+      {
+        mode: 0o600,
+        flush: true,
+      },
+    );
     return manifest;
   });
 };
