@@ -3,7 +3,7 @@ import pg from 'pg';
 import Cursor from 'pg-cursor';
 import { collectAnnouncements } from './announcements.js';
 import { CHANNEL, createListener } from './postgresListener.js';
-import { searchTextContains } from './textSearch.js';
+import { tasksContaining } from './textSearch.js';
 
 const SCHEMA_LOCK = 0x666c6565;
 
@@ -16,6 +16,8 @@ export const openPostgres = (connectionString, news) => {
     connectionString,
     types,
     keepAlive: true,
+    // The system's own wait is two hours, in which a cut LISTEN hears nothing.
+    keepAliveInitialDelayMillis: 10_000,
     connectionTimeoutMillis: 10_000,
   };
   const pool = new pg.Pool(settings);
@@ -50,9 +52,7 @@ export const openPostgres = (connectionString, news) => {
     lockSchema: trx =>
       sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
     listen: listener.start,
-    tasksContaining: async text => ({
-      query: db.selectFrom('tasks').where(searchTextContains(text)),
-    }),
+    searchTasks: (text, pageOf) => pageOf(tasksContaining(db, text)),
     close: async () => {
       await listener.stop();
       await db.destroy();
