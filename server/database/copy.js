@@ -10,7 +10,13 @@ const ROWS_PER_INSERT = 500;
 const copyTable = async (table, from, to) => {
   const rows = [];
   const insert = () => to.insertInto(table).values(rows.splice(0)).execute();
-  const all = from.selectFrom(table).selectAll();
+  const all = from
+    .selectFrom(table)
+    .selectAll()
+    // SQLite's text index takes the tasks that it got last for the newest.
+    .$if(table === 'tasks', tasks =>
+      tasks.orderBy('companyId').orderBy('createdAt').orderBy('number'),
+    );
   for await (const row of all.stream(ROWS_PER_INSERT)) {
     if (rows.push(row) === ROWS_PER_INSERT) {
       await insert();

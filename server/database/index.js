@@ -9,7 +9,8 @@ import { migrate } from './migrate.js';
  *   slowDb          the same, for a read that must not hold up other requests
  *   read(work)      several reads from one snapshot
  *   write(work)     one transaction, on disk when the promise resolves
- *   tasksContaining(text)   the start of a query over the text index
+ *   searchTasks(text, pageOf)   gives pageOf(query), where the query is over
+ *                   the tasks that hold the text, and the page is newest first
  *   listen()        starts `news`, which emits 'message' for all that any
  *                   process announces, and 'gap' if some may have been missed
  *

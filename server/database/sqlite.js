@@ -1,13 +1,10 @@
 import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, sql, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { connect } from './sqliteConnection.js';
 import { createGroupCommit } from './sqliteGroupCommit.js';
+import { searchTasks } from './sqliteTextSearch.js';
 import { createThreadDriver } from './sqliteThreadDriver.js';
-import { searchTextContains } from './textSearch.js';
-
-const TRIGRAM_LENGTH = 3;
-const MOST_INDEX_MATCHES = 5000;
 
 export const sqlitePath = dataDir => join(dataDir, 'fleet-field.db');
 
@@ -27,31 +24,6 @@ const kyselyOn = (database, overrides) =>
       ...overrides,
     }),
   });
-
-// Rare text is found through the index. Common text is found sooner by
-// reading the newest tasks until the page is full.
-const tasksContaining = async (db, text) => {
-  const scan = db.selectFrom('tasks').where(searchTextContains(text));
-  if (Array.from(text).length < TRIGRAM_LENGTH) {
-    return { query: scan };
-  }
-  const { rows } = await sql`
-    select "taskId" from "taskText"
-    join "taskTextKeys" on "taskTextKeys"."id" = "taskText".rowid
-    where "taskText" match ${`"${text.replaceAll('"', '""')}"`}
-    limit ${MOST_INDEX_MATCHES}`.execute(db);
-  if (rows.length === MOST_INDEX_MATCHES) {
-    return { query: scan };
-  }
-  const ids = JSON.stringify(rows.map(row => row.taskId));
-  return {
-    // A cross join makes SQLite start from the matches.
-    query: db
-      .selectFrom(sql`json_each(${ids})`.as('found'))
-      .crossJoin('tasks')
-      .whereRef('tasks.id', '=', 'found.value'),
-  };
-};
 
 export const openSqlite = (dataDir, news) => {
   const path = sqlitePath(dataDir);
@@ -87,7 +59,7 @@ export const openSqlite = (dataDir, news) => {
     write: commits.write,
     lockSchema: async () => {},
     listen: async () => {},
-    tasksContaining: text => tasksContaining(slowDb, text),
+    searchTasks: (text, pageOf) => searchTasks(slowDb, text, pageOf),
     close: async () => {
       await commits.finish();
       await slowDb.destroy();

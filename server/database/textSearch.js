@@ -1,4 +1,8 @@
 import { sql } from 'kysely';
 
-export const searchTextContains = text =>
-  sql`"tasks"."searchText" like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+export const tasksContaining = (db, text) =>
+  db
+    .selectFrom('tasks')
+    .where(
+      sql`"tasks"."searchText" like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+    );

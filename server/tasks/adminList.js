@@ -26,20 +26,21 @@ const heldBy = agentId => query => {
 // The page is chosen apart from loading it, so that a slow search runs where
 // it holds nothing up.
 export const listTasks = async (database, companyId, filters) => {
-  const { query } = filters.q
-    ? await database.tasksContaining(searchTermOf(filters.q))
-    : { query: database.slowDb.selectFrom('tasks') };
-  const { rows: chosen, ...paging } = await readPage(
-    query
-      .select('tasks.id')
-      .where('companyId', '=', companyId)
-      .$call(withStatus(filters.status))
-      .$call(heldBy(filters.agentId))
-      .$call(within('createdAt', filters))
-      .orderBy('createdAt', 'desc')
-      .orderBy('number', 'desc'),
-    filters,
-  );
+  const pageOf = tasks =>
+    readPage(
+      tasks
+        .select('tasks.id')
+        .where('companyId', '=', companyId)
+        .$call(withStatus(filters.status))
+        .$call(heldBy(filters.agentId))
+        .$call(within('createdAt', filters))
+        .orderBy('createdAt', 'desc')
+        .orderBy('number', 'desc'),
+      filters,
+    );
+  const { rows: chosen, ...paging } = await (filters.q
+    ? database.searchTasks(searchTermOf(filters.q), pageOf)
+    : pageOf(database.slowDb.selectFrom('tasks')));
   const ids = chosen.map(row => row.id);
   if (ids.length === 0) {
     return { tasks: [], ...paging };

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
 
+// Padded, so that every character starts a trigram.
+const INDEXED_TEXT = 'new."searchText" || char(10, 10)';
+
 const STATEMENTS = {
   postgres: [
     'create extension if not exists pg_trgm',
@@ -10,13 +13,14 @@ const STATEMENTS = {
     'create table "taskTextKeys" ("id" integer primary key, "taskId" text not null unique)',
     `create virtual table "taskText" using fts5(
       "text", content='', contentless_delete=1, tokenize='trigram case_sensitive 1')`,
+    'create virtual table "taskTextTrigrams" using fts5vocab("taskText", instance)',
     `create trigger "taskTextInsert" after insert on "tasks" begin
       insert into "taskTextKeys" ("taskId") values (new."id");
-      insert into "taskText" (rowid, "text") values (last_insert_rowid(), new."searchText");
+      insert into "taskText" (rowid, "text") values (last_insert_rowid(), ${INDEXED_TEXT});
     end`,
     `create trigger "taskTextUpdate" after update of "searchText" on "tasks"
     when new."searchText" <> old."searchText" begin
-      update "taskText" set "text" = new."searchText"
+      update "taskText" set "text" = ${INDEXED_TEXT}
       where rowid = (select "id" from "taskTextKeys" where "taskId" = new."id");
     end`,
   ],
