@@ -47,6 +47,12 @@ for (const [colorScheme, viewport] of [
       await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(
         0,
       );
+      // Checks a button's colours under the pointer too.
+      await page
+        .getByRole('main')
+        .locator('.mantine-Button-root')
+        .first()
+        .hover();
       await expectAccessible(page);
       const overflowing = await page
         .locator('html, [role=region]')

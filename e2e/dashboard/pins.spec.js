@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { runCli } from '../../server/testing/index.js';
 import {
   button,
   card,
@@ -111,4 +113,37 @@ test('a pin is not saved onto an address that someone changed meanwhile', async 
   await expect(page.getByRole('alert')).toContainText(
     'Address is now: 9 Quay Road',
   );
+});
+
+test('map links, plus codes and an imported file each name their source', async ({
+  dashboard: page,
+  company,
+  server,
+}, testInfo) => {
+  const file = testInfo.outputPath('addresses.csv');
+  await writeFile(
+    file,
+    'address;latitude;longitude\n7 Rue Léon;48,8871;2,3536\n',
+  );
+  const importing = [
+    'addresses',
+    'import',
+    file,
+    '--admin-email',
+    company.email,
+  ];
+  expect((await runCli(server, importing)).code).toBe(0);
+
+  await link(page, 'New task').click();
+  for (const [typed, suggestion] of Object.entries({
+    'https://www.google.com/maps/place/X/@51.4,-0.2,17z/data=!3d51.5034!4d-0.1276':
+      'From the map link · 51.5034, -0.1276',
+    '8FVC9G8F+6X': 'From the plus code · 47.3655625, 8.5249375',
+    '7 rue leon': 'From your address file · 48.8871, 2.3536',
+  })) {
+    await fill(page, { 'Find a pin': typed });
+    await expect(page.getByText(suggestion)).toBeVisible();
+  }
+  await fill(page, { 'Find a pin': '17 rue leon' });
+  await expect(page.getByText('No saved address matches')).toBeVisible();
 });

@@ -159,6 +159,10 @@ test('of two tabs on one field, the stale save is refused and its text stays', a
     'Remarks is now: Side door',
   );
   await expect(field(second, 'Remarks')).toHaveValue('Back door');
+  // The second half of a slow double click lands on the button that overrides.
+  await button(second, 'Replace with mine').hover();
+  await second.mouse.down({ clickCount: 2 });
+  await second.mouse.up({ clickCount: 2 });
   await saveTask(third);
   expect(await savedTasks(company)).toMatchObject([{ remarks: 'Side door' }]);
 

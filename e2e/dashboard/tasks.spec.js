@@ -115,7 +115,9 @@ test('work done on a reassigned, then cancelled task is kept as late work', asyn
   await expect(card(page, 'Job')).toContainText('Ben Okafor');
   await button(page, 'Cancel task').click();
   await button(dialog, 'Cancel task').click();
-  await expect(card(page, 'History')).toContainText('Cancelled');
+  await expect(card(page, 'History')).toContainText(
+    /Assigned to Ana Silva.*Reassigned to Ben Okafor.*Cancelled/,
+  );
 
   await phone.upload(task);
   await phone.complete(task, { note: 'Handed over at the gate' });
@@ -146,7 +148,7 @@ test('a delivery made before a correction arrived shows the old address', async 
   await phone.complete(task);
 
   await openSection(page, 'Tasks');
-  await expect(row(page, 'JOB-1')).toContainText(/Completed.*Old address/);
+  await expect(row(page, 'JOB-1')).toContainText('CompletedOld address');
   await link(page, 'JOB-1').click();
   await expect(page.getByText('Old address: 4 Mill Lane')).toBeVisible();
   await expect(card(page, 'Recipient')).toContainText('40 Mill Lane');

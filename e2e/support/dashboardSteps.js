@@ -29,8 +29,10 @@ export const fill = async (scope, values) => {
 };
 
 export const chooseAgent = async (page, name) => {
-  await page.getByRole('combobox', { name: 'Agent' }).click();
+  const select = page.getByRole('combobox', { name: 'Agent' });
+  await select.click();
   await page.getByRole('option', { name }).click();
+  await expect(select).toHaveValue(name);
 };
 
 export const passwordOnCard = page =>

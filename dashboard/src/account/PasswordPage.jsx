@@ -21,7 +21,10 @@ const PasswordPage = () => {
   };
   return (
     <Box maw={480} mx="auto">
-      <Page title="Change password" lead="Your other browsers are signed out.">
+      <Page
+        title="Change password"
+        lead="This signs you out of your other browsers."
+      >
         <Box className="card" p="lg">
           {isChanged ? (
             <Notice tone="success" title="Password changed">

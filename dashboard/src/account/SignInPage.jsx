@@ -16,7 +16,7 @@ const SignInPage = () => {
   return (
     <EntryCard
       title="Sign in to the dashboard"
-      lead="For company admins. Agents sign in on the phone app."
+      lead="For company admins. Agents use the phone app."
       footer="Forgot your password? Whoever runs this server can reset it."
     >
       {isFirstStart && (

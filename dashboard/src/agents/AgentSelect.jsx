@@ -11,7 +11,17 @@ const GROUPS = {
   Disabled: agent => !agent.active,
 };
 
-const asGiven = ({ options }) => options;
+const optionOf = agent => ({ value: agent.id, label: agent.name, agent });
+
+const groupsOf = agents =>
+  Object.entries(GROUPS).map(([group, belongs]) => {
+    const members = agents.filter(belongs);
+    const hidden = members.length - SHOWN_PER_GROUP;
+    return {
+      group: hidden > 0 ? `${group} (type to find ${hidden} more)` : group,
+      items: members.slice(0, SHOWN_PER_GROUP).map(optionOf),
+    };
+  });
 
 const Option = ({ option: { label, agent } }) => (
   <div style={{ minWidth: 0 }}>
@@ -27,29 +37,13 @@ const Option = ({ option: { label, agent } }) => (
 // Picks an agent, Online ones first. `first` is an option to put above them.
 export const AgentSelect = ({ value, first, withDisabled, ...select }) => {
   const { data: agents = [] } = useAgents();
-  const [search, setSearch] = useState('');
-  const chosen = agents.find(agent => agent.id === value);
-  const typed = [chosen?.name, first?.label].includes(search) ? '' : search;
-  const matches = searchAgents(agents, typed);
-
-  const groups = Object.entries(GROUPS).map(([group, belongs]) => {
-    const members = matches.filter(
-      agent => belongs(agent) && (agent.active || withDisabled),
-    );
-    const shown = new Set(members.slice(0, SHOWN_PER_GROUP));
-    if (chosen && !typed && belongs(chosen)) {
-      shown.add(chosen);
-    }
-    const hidden = members.length - shown.size;
-    return {
-      group: hidden > 0 ? `${group} (type to find ${hidden} more)` : group,
-      items: [...shown].map(agent => ({
-        value: agent.id,
-        label: agent.name,
-        agent,
-      })),
-    };
-  });
+  const [typed, setTyped] = useState('');
+  const groups = groupsOf(
+    searchAgents(agents, typed).filter(agent => agent.active || withDisabled),
+  );
+  // The chosen agent's name must be known even when they are not among these.
+  const offered = groups.flatMap(({ items }) => items.map(item => item.value));
+  const known = agents.filter(({ id }) => id === value || offered.includes(id));
 
   return (
     <Select
@@ -58,13 +52,14 @@ export const AgentSelect = ({ value, first, withDisabled, ...select }) => {
       selectFirstOptionOnChange={typed !== ''}
       allowDeselect={false}
       value={value}
-      data={first && !typed ? [first, ...groups] : groups}
-      filter={asGiven}
-      searchValue={search}
-      onSearchChange={setSearch}
+      data={[first, ...known.map(optionOf)]}
+      filter={() => (typed ? groups : [first, ...groups])}
+      onInput={({ target }) => setTyped(target.value)}
+      onDropdownClose={() => setTyped('')}
       onFocus={({ target }) => target.select()}
       renderOption={Option}
       maxDropdownHeight={320}
+      comboboxProps={{ shadow: 'md', keepMounted: false }}
       nothingFoundMessage="No agent matches"
       clearButtonProps={{ 'aria-label': 'Clear the agent' }}
       {...select}

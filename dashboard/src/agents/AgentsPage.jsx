@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { Plus, Users } from 'lucide-react';
 import { memo, useState } from 'react';
 import { Link } from 'wouter';
@@ -33,10 +33,10 @@ const AgentRow = memo(({ agent, now }) => (
       )}
     </td>
     <td>
-      <Group gap={4}>
+      <div className="chips">
         <AvailabilityChip agent={agent} />
         <WaitingChip agent={agent} />
-      </Group>
+      </div>
     </td>
     <td>
       <LastHeard agent={agent} now={now} />

@@ -1,4 +1,3 @@
-import { Stack } from '@mantine/core';
 import { memo } from 'react';
 import { Link } from 'wouter';
 import {
@@ -37,7 +36,7 @@ export const BoardRow = memo(({ agent, now, onSetOffline }) => (
       )}
     </th>
     <td>
-      <Stack gap={4} align="flex-start">
+      <div className="lines">
         <AvailabilityChip agent={agent} />
         {agent.availabilityChangedAt && (
           <div className="note">
@@ -45,13 +44,13 @@ export const BoardRow = memo(({ agent, now, onSetOffline }) => (
           </div>
         )}
         <LongShiftChip agent={agent} now={now} />
-      </Stack>
+      </div>
     </td>
     <td>
-      <Stack gap={4} align="flex-start">
+      <div className="lines">
         <LastHeard agent={agent} now={now} />
         <WaitingChip agent={agent} />
-      </Stack>
+      </div>
     </td>
     <td>
       <HeldTasks agent={agent} limit={TASKS_SHOWN} />

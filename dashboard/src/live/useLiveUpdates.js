@@ -1,7 +1,7 @@
 import { useDocumentVisibility, useNetwork } from '@mantine/hooks';
 import { useEffect, useState } from 'react';
 import { AGENTS_KEY, refreshAgentRecords, storeAgents } from '../api/agents.js';
-import { ADMIN_KEY, queryClient, switchAdmin } from '../api/queryClient.js';
+import { queryClient, switchAdmin } from '../api/queryClient.js';
 import { refreshTasks, TASKS_KEY } from '../api/tasks.js';
 import { followAdminStream } from './adminStream.js';
 import { createBatcher } from './batcher.js';
@@ -30,9 +30,8 @@ const createBatchers = () => ({
 
 // Loads begun before the stream opened may lack what happened in between.
 const reloadAll = async () => {
-  const data = { predicate: ({ queryKey }) => queryKey[0] !== ADMIN_KEY[0] };
-  await queryClient.cancelQueries(data, { revert: false, silent: true });
-  await queryClient.invalidateQueries(data);
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
 };
 
 // Gives 'connecting', 'live' or 'dropped'.

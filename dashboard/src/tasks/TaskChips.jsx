@@ -17,10 +17,15 @@ const STATUS_LOOKS = {
   completed: { tone: 'success', icon: CircleCheck },
   cancelled: { tone: 'danger', icon: Ban },
 };
+
+// Once the agent has completed a task, nothing depends on its reaching them.
+export const isAwaitingPhone = task =>
+  task.notOnPhone && task.status !== 'completed';
+
 const FLAGS = [
-  { field: 'notOnPhone', label: 'Not on the phone yet', icon: CloudOff },
-  { field: 'hasLateWork', label: 'Late work', icon: History },
-  { field: 'staleLocation', label: 'Old address', icon: MapPinOff },
+  { has: isAwaitingPhone, label: 'Not on the phone yet', icon: CloudOff },
+  { has: task => task.hasLateWork, label: 'Late work', icon: History },
+  { has: task => task.staleLocation, label: 'Old address', icon: MapPinOff },
 ];
 
 export const StatusChip = ({ task }) =>
@@ -33,7 +38,7 @@ export const StatusChip = ({ task }) =>
   );
 
 export const FlagChips = ({ task }) =>
-  FLAGS.filter(({ field }) => task[field]).map(({ label, icon }) => (
+  FLAGS.filter(({ has }) => has(task)).map(({ label, icon }) => (
     <Chip key={label} tone="warning" icon={icon}>
       {label}
     </Chip>

@@ -1,4 +1,4 @@
-import { Button, Group } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { ClipboardList, SearchX } from 'lucide-react';
 import { memo } from 'react';
 import { Link } from 'wouter';
@@ -39,10 +39,10 @@ const TaskRow = memo(({ task, href }) => (
       <bdi className="clamped">{task.agentName ?? '–'}</bdi>
     </td>
     <td>
-      <Group gap={4}>
+      <div className="chips">
         <StatusChip task={task} />
         <FlagChips task={task} />
-      </Group>
+      </div>
     </td>
   </tr>
 ));

@@ -31,11 +31,13 @@ a:not([class]) {
 }
 
 .mantine-Input-input:focus-within {
-  border-color: var(--primary);
-  box-shadow: 0 0 0 1px var(--primary);
+  border-color: var(--ring, var(--primary));
+  box-shadow: 0 0 0 1px var(--ring, var(--primary));
 }
 
 .mantine-Input-wrapper[data-error] .mantine-Input-input {
+  --ring: var(--danger);
+
   border-color: var(--danger);
 }
 
@@ -66,11 +68,27 @@ a:not([class]) {
 .mantine-Menu-dropdown,
 .mantine-Select-dropdown {
   background: var(--card);
-  border-color: var(--border);
+  border-color: var(--fieldBorder);
 }
 
 .mantine-Menu-item {
   min-height: 44px;
+}
+
+.mantine-Menu-item:is(:hover, :focus),
+.mantine-Select-option:hover {
+  background: var(--neutralTint);
+}
+
+.mantine-Select-option[data-combobox-selected] {
+  background: var(--primaryTint);
+  color: var(--text);
+  outline: 2px solid var(--primary);
+  outline-offset: -2px;
+}
+
+.mantine-ComboboxChevron-chevron {
+  color: var(--mutedText);
 }
 
 .typed {

@@ -107,6 +107,11 @@ main.page {
   box-shadow: 0 -2px 8px -2px var(--shadow);
 }
 
+/* These stay in view, so focusing them must not scroll the page. */
+:is(.header, .form-foot) :is(a, button) {
+  scroll-margin-block: -128px;
+}
+
 .form-foot > .notice {
   margin-block: 12px;
 }
@@ -174,6 +179,20 @@ main.page {
 
 .table tbody tr:has(.row-link):hover {
   background: var(--page);
+}
+
+/* For table cells, where there are too many for Group and Stack to be quick. */
+.chips,
+.lines {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 8px;
+  align-items: center;
+}
+
+.lines {
+  flex-flow: column;
+  align-items: flex-start;
 }
 
 .name-link {

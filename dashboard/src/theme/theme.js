@@ -10,6 +10,8 @@ const variablesOf = palette => ({
     Object.entries(palette).map(([name, color]) => [`--${name}`, color]),
   ),
   '--neutral': palette.mutedText,
+  // The tone that Mantine gives its own small buttons.
+  '--gray': palette.mutedText,
   '--mantine-color-body': palette.card,
   '--mantine-color-text': palette.text,
   '--mantine-color-dimmed': palette.mutedText,
@@ -67,12 +69,13 @@ export const theme = createTheme({
   cursorType: 'pointer',
   respectReducedMotion: true,
   components: {
-    Button: field,
+    // Without a named variant, Mantine ignores the resolver's hover colour.
+    Button: defaults({ size: 'md', variant: 'filled' }),
     TextInput: field,
     Textarea: field,
     PasswordInput: defaults({ size: 'md', visibilityToggleFocusable: true }),
     NativeSelect: field,
-    Select: defaults({ size: 'md', comboboxProps: { shadow: 'md' } }),
+    Select: field,
     Checkbox: defaults({ size: 'md', radius: 4, iconColor: 'var(--card)' }),
     InputWrapper: defaults({
       inputWrapperOrder: ['label', 'input', 'error', 'description'],

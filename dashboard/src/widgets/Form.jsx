@@ -60,9 +60,13 @@ export const Field = ({ as: Input, name, onBlur, ...input }) => {
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...input}
+      description={!fieldState.error && input.description}
     />
   );
 };
+
+// A quick refusal must not let the rest of a double click answer it.
+const ignoreSecondClick = event => event.detail > 1 && event.preventDefault();
 
 export const FormActions = ({ label, tone, onCancel }) => {
   const { errors, isSubmitting } = useFormContext().formState;
@@ -75,7 +79,12 @@ export const FormActions = ({ label, tone, onCancel }) => {
             Cancel
           </Button>
         )}
-        <Button type="submit" color={tone} loading={isSubmitting}>
+        <Button
+          type="submit"
+          color={tone}
+          loading={isSubmitting}
+          onClick={ignoreSecondClick}
+        >
           {label}
         </Button>
       </Group>

@@ -1,7 +1,13 @@
 import { Button, Group, Text } from '@mantine/core';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { useDeferredValue } from 'react';
 
 export const ROWS_PER_PAGE = 20;
+
+// Rows are drawn in the background, so they never hold up a click's answer.
+const Body = ({ children }) => (
+  <tbody>{useDeferredValue(children, null)}</tbody>
+);
 
 // `columns` maps each heading to its width.
 export const Table = ({ label, columns, children }) => (
@@ -16,7 +22,7 @@ export const Table = ({ label, columns, children }) => (
           ))}
         </tr>
       </thead>
-      <tbody>{children}</tbody>
+      <Body>{children}</Body>
     </table>
   </div>
 );

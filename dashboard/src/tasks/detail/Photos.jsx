@@ -26,7 +26,8 @@ export const Photos = ({ photos, kind }) => {
               bg="var(--page)"
               mb={4}
             />
-            <div className="note">{captionOf(photo)}</div>
+            <div className="note clamped">{photo.agentName}</div>
+            <div className="note">{formatTime(photo.takenAt)}</div>
           </UnstyledButton>
         );
       })}

@@ -102,9 +102,11 @@ const TaskDetail = ({ task }) => (
     <div className="columns">
       <Stack>
         {task.hasLateWork && <LateWorkCard lateWork={task.lateWork} />}
+        {(task.startedAt || task.photos.length > 0) && (
+          <ProofCard task={task} />
+        )}
         <RecipientCard task={task} />
         <SenderCard task={task} />
-        <ProofCard task={task} />
       </Stack>
       <Stack>
         <JobCard task={task} />

@@ -2,6 +2,7 @@ import { formatPin } from '../../../../contract/navigationLinks.js';
 import { LOCATION_FIELDS } from '../../../../contract/taskStates.js';
 import { Notice } from '../../widgets/Notice.jsx';
 import { taskBefore } from '../describeFields.js';
+import { isAwaitingPhone } from '../TaskChips.jsx';
 
 const movesTask = ({ kind, changedFields }) =>
   kind === 'edited' &&
@@ -33,7 +34,7 @@ export const TaskWarnings = ({ task }) => (
         ))}
       </Notice>
     )}
-    {task.notOnPhone && (
+    {isAwaitingPhone(task) && (
       <Notice tone="warning" title="Not on the phone yet">
         The agent’s phone has not confirmed the latest change. It gets it when
         the app is next open with signal. Call them if it cannot wait.

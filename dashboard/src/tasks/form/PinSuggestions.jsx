@@ -56,7 +56,7 @@ export const PinSuggestions = ({ text, ...choosing }) => {
   }
   const outcome = error ? (error.fields?.q ?? error.message) : data?.hint;
   return (
-    <Text size="sm" c="dimmed" mih="2lh" role="status">
+    <Text size="sm" c="dimmed" role="status">
       {(settled === text && outcome) || 'Looking for a pin…'}
     </Text>
   );
