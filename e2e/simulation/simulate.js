@@ -41,6 +41,7 @@ const main = async () => {
     },
   });
   const days = [];
+  const expected = values.seed ? 1 : Number(values.days);
   const onDay = day => {
     days.push(day);
     describeFailures([day]).forEach(line => console.log(line));
@@ -55,7 +56,7 @@ const main = async () => {
     );
   } else {
     const seeds = Array.from(
-      { length: Number(values.days) },
+      { length: expected },
       (_, index) => Number(values.first) + index,
     );
     await runInWorkers(seeds, Number(values.workers), onDay);
@@ -68,7 +69,12 @@ const main = async () => {
   if (rare.length > 0) {
     console.log(`On fewer than one day in twenty: ${rare.join(', ')}`);
   }
-  process.exitCode = failed + rare.length > 0 ? 1 : 0;
+  // A worker that waits for ever on nothing ends without a word.
+  const isWhole = days.length === expected;
+  if (!isWhole) {
+    console.log(`Only ${days.length} of ${values.days} days came to an end`);
+  }
+  process.exitCode = isWhole && failed + rare.length === 0 ? 0 : 1;
 };
 
 if (isMainThread) {

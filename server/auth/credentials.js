@@ -1,4 +1,5 @@
 import { ApiError } from '../http/errors.js';
+import { networkOf } from '../http/networkOf.js';
 import {
   clearFailures,
   recordFailure,
@@ -21,7 +22,10 @@ export const withPassword = async (
   { kind, name, password, address },
   then,
 ) => {
-  const attempt = { account: accountOf(kind, name), address };
+  const attempt = {
+    account: accountOf(kind, name),
+    address: networkOf(address),
+  };
   const holderIn = db =>
     db.selectFrom(kind.table).selectAll().where(kind.nameColumn, '=', name);
 

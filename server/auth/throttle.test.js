@@ -8,7 +8,10 @@ const server = serverForTests();
 const { clock } = server;
 
 // The addresses are only claimed in a header, from the documentation range.
-const from = host => client(server, { 'x-forwarded-for': `192.0.2.${host}` });
+const from = host =>
+  client(server, {
+    'x-forwarded-for': typeof host === 'number' ? `192.0.2.${host}` : host,
+  });
 const login = (host, { loginId, password }) =>
   from(host).post('/auth/login', { loginId, password });
 const guess = (host, { loginId }) =>
@@ -30,6 +33,17 @@ test('after 10 failures from one address the waits grow, to a cap', async () => 
     await fail(1, 1, agent);
   }
   await answers(login(2, agent), 200);
+});
+
+test('an IPv6 address counts by its /64, and a mapped one as IPv4', async () => {
+  const agent = await newAgent();
+  await times(10, index => fail(1, `2001:db8:0:1::${index}`, agent));
+  await answers(login('2001:DB8:0:1:ffff:0:0:1', agent), 429);
+  await answers(login('2001:db8:0:2::1', agent), 200);
+
+  await fail(10, '::ffff:192.0.2.11', agent);
+  await answers(login(11, agent), 429);
+  await answers(login('::ffff:192.0.2.12', agent), 200);
 });
 
 test('signing in starts the count again', async () => {

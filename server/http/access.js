@@ -1,6 +1,7 @@
 import { authenticateAdmin } from '../admins/sessions.js';
 import { authenticateAgent } from '../auth/sessions.js';
 import { ApiError } from './errors.js';
+import { networkOf } from './networkOf.js';
 import { createRequestRate } from './requestRate.js';
 
 const READS = ['GET', 'HEAD'];
@@ -39,10 +40,10 @@ export const guardRoutes = (app, services, routeTable) => {
     // A browser may hold both, and then the app's token is what counts.
     agentOrAdmin: request =>
       request.headers.authorization ? agent(request) : admin(request),
-    signedOutAgent: async request => count(request.ip),
+    signedOutAgent: async request => count(networkOf(request.ip)),
     signedOutAdmin: async request => {
       refuseForeignOrigin(request);
-      count(request.ip);
+      count(networkOf(request.ip));
     },
     anyone: async () => {},
   };

@@ -18,6 +18,7 @@ export const changePassword = (client, data) =>
     method: 'PUT',
     url: '/agent/password',
     data,
+    isTriedOnce: true,
     accept: noContent,
   }));
 

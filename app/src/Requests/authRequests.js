@@ -10,6 +10,7 @@ export const logIn = (http, data) =>
     method: 'POST',
     url: '/auth/login',
     data,
+    isTriedOnce: true,
     accept: json(loginReply),
   });
 

@@ -4,7 +4,7 @@ import { readFailure } from './readFailure.js';
 import { cancelled, unreachable } from './RequestFailure.js';
 import { watchRequest } from './watchRequest.js';
 
-const REQUEST_SILENCE_MS = 15_000;
+export const REQUEST_SILENCE_MS = 15_000;
 const STREAM_SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
 
 const parseJson = text => {
@@ -25,11 +25,12 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
   });
   let link = new AbortController();
 
-  const exchange = async ({ silenceMs, signals = [], isProbe }, perform) => {
+  const exchange = async (options, perform) => {
+    const { silenceMs, signals = [], isProbe, isTriedOnce } = options;
     const watch = watchRequest({
       clock,
       silenceMs,
-      signals: [link.signal, ...signals],
+      signals: isTriedOnce ? signals : [link.signal, ...signals],
     });
     const outcome = await perform(watch).catch(() => ({
       failure: unreachable(),
@@ -51,18 +52,27 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
   };
 
   // `accept(response)` gives the result, or undefined for a reply it rejects.
-  const send = ({ accept, signals, isProbe, onSent, ...config }) =>
+  // `replyMs` is how long an upload may be silent once it counts as all sent.
+  const send = ({
+    accept,
+    signals,
+    isProbe,
+    isTriedOnce,
+    onSent,
+    replyMs,
+    ...config
+  }) =>
     exchange(
-      { silenceMs: REQUEST_SILENCE_MS, signals, isProbe },
+      { silenceMs: REQUEST_SILENCE_MS, signals, isProbe, isTriedOnce },
       async watch => {
         const response = await instance.request({
           ...config,
           signal: watch.signal,
-          onDownloadProgress: watch.progressed,
+          onDownloadProgress: () => watch.progressed(),
           onUploadProgress:
             onSent &&
             (event => {
-              watch.progressed();
+              watch.progressed(event.progress === 1 ? replyMs : undefined);
               onSent(event.progress ?? 0);
             }),
         });
@@ -97,6 +107,7 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
     send,
     stream,
     // Requests begun on a dead link would otherwise hang until they time out.
+    // One that `isTriedOnce` is left to finish, since nothing would repeat it.
     abandonPending: () => {
       const dead = link;
       link = new AbortController();

@@ -8,7 +8,7 @@ import { repeatable, timesOf } from './queuedItems.js';
 export const uploadPhoto = (
   client,
   photo,
-  { photoFiles, clock, signal, onSent },
+  { photoFiles, clock, signal, onSent, replyMs },
 ) =>
   client.send(async () => ({
     method: 'POST',
@@ -20,6 +20,7 @@ export const uploadPhoto = (
     }),
     signal,
     onSent,
+    replyMs,
     accept: json(photoReply),
   }));
 

@@ -13,9 +13,9 @@ export const watchRequest = ({ clock, silenceMs, signals }) => {
 
   return {
     signal: controller.signal,
-    progressed: () => {
+    progressed: (nextWithinMs = silenceMs) => {
       clock.clearTimeout(timer);
-      timer = isOver ? undefined : clock.setTimeout(abort, silenceMs);
+      timer = isOver ? undefined : clock.setTimeout(abort, nextWithinMs);
     },
     release: () => {
       isOver = true;

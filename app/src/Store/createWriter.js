@@ -1,6 +1,8 @@
 import { cancelled } from '../Requests/RequestFailure.js';
 import { savingChanged } from './activitySlice.js';
 import { createSerial } from './createSerial.js';
+import { removeKeys } from './documents.js';
+import { QueueFullError } from './storedQueue.js';
 import { storeWork } from './storedWork.js';
 import { workSaved } from './workActions.js';
 import { nextWork } from './workReducer.js';
@@ -29,14 +31,15 @@ export const createWriter = ({ store, device, agentId }) => {
     try {
       forgotten = await storeWork(device.storage, agentId, before, after);
     } catch (cause) {
+      if (cause instanceof QueueFullError) {
+        throw cause;
+      }
       noteOutcome(true);
       throw new Error(CANNOT_SAVE, { cause });
     }
     store.dispatch(workSaved(after));
     noteOutcome(false);
-    if (forgotten.length > 0) {
-      await device.storage.removeMany(forgotten).catch(device.reportError);
-    }
+    await removeKeys(device.storage, forgotten).catch(device.reportError);
   };
 
   return {

@@ -44,3 +44,21 @@ export const KEYS = {
 
 export const keysUnder = async (storage, prefix) =>
   (await storage.getAllKeys()).filter(key => key.startsWith(prefix));
+
+// Before Android 12, SQLite refuses a query that names over 999 keys.
+const KEYS_AT_ONCE = 500;
+const inBatches = (keys, call) =>
+  Promise.all(
+    Array.from({ length: Math.ceil(keys.length / KEYS_AT_ONCE) }, (_, index) =>
+      call(keys.slice(index * KEYS_AT_ONCE, (index + 1) * KEYS_AT_ONCE)),
+    ),
+  );
+
+export const readTextsUnder = async (storage, prefix) => {
+  const keys = await keysUnder(storage, prefix);
+  const batches = await inBatches(keys, batch => storage.getMany(batch));
+  return Object.assign({}, ...batches);
+};
+
+export const removeKeys = (storage, keys) =>
+  inBatches(keys, batch => storage.removeMany(batch));

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { decode, encode, KEYS, keysUnder, readText } from './documents.js';
+import { decode, encode, KEYS, readText, readTextsUnder } from './documents.js';
 import { emptyQueue } from './queueRules.js';
 
 const item = z.looseObject({
@@ -56,8 +56,30 @@ export const loadQueue = async (device, agentId) => {
 
 export const countWaiting = queue => queue.actions.length + queue.photos.length;
 
+// Android stores a row of over 2 MB but cannot read it back. This is some
+// 4,000 items, and leaves room for a refusal on each.
+const MOST_QUEUE_BYTES = 1_300_000;
+
+export class QueueFullError extends Error {
+  constructor() {
+    super(
+      'This phone cannot hold more unsent work. Find a connection and let it sync.',
+    );
+    this.name = 'QueueFullError';
+  }
+}
+
+export const encodeQueue = (queue, before) => {
+  const text = encode(queue);
+  const hasGrown = countWaiting(queue) > countWaiting(before);
+  if (hasGrown && new TextEncoder().encode(text).length > MOST_QUEUE_BYTES) {
+    throw new QueueFullError();
+  }
+  return text;
+};
+
 export const holdsUnsentWork = async storage => {
-  const texts = await storage.getMany(await keysUnder(storage, KEYS.queues));
+  const texts = await readTextsUnder(storage, KEYS.queues);
   return Object.values(texts)
     .map(parseQueue)
     .some(queue => !queue || countWaiting(queue) > 0);

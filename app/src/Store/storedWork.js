@@ -1,6 +1,14 @@
-import { decode, encode, KEYS, keysUnder, readText } from './documents.js';
+import {
+  decode,
+  encode,
+  KEYS,
+  keysUnder,
+  readText,
+  readTextsUnder,
+  removeKeys,
+} from './documents.js';
 import { freshSaved } from './savedRules.js';
-import { loadQueue } from './storedQueue.js';
+import { encodeQueue, loadQueue } from './storedQueue.js';
 
 const DEFAULT_PREFERENCES = {
   navigationApp: null,
@@ -13,13 +21,14 @@ const DEFAULT_PREFERENCES = {
 };
 
 export const dropSavedState = async storage =>
-  storage.removeMany(await keysUnder(storage, KEYS.allSaved));
+  removeKeys(storage, await keysUnder(storage, KEYS.allSaved));
 
 // The server has all of this, so if any part is damaged it is fetched again.
 const loadSaved = async (storage, agent) => {
   const summaryKey = KEYS.saved(agent.id);
-  const { [summaryKey]: summaryText, ...taskTexts } = await storage.getMany(
-    await keysUnder(storage, summaryKey),
+  const { [summaryKey]: summaryText, ...taskTexts } = await readTextsUnder(
+    storage,
+    summaryKey,
   );
   const summary = decode(summaryText);
   const entries = Object.values(taskTexts).map(decode);
@@ -47,10 +56,11 @@ export const loadWork = async (device, agent) => ({
 export const storeWork = async (storage, agentId, before, after) => {
   const texts = {};
   const forgotten = [];
-  for (const part of ['queue', 'preferences']) {
-    if (after[part] !== before[part]) {
-      texts[KEYS[part](agentId)] = encode(after[part]);
-    }
+  if (after.queue !== before.queue) {
+    texts[KEYS.queue(agentId)] = encodeQueue(after.queue, before.queue);
+  }
+  if (after.preferences !== before.preferences) {
+    texts[KEYS.preferences(agentId)] = encode(after.preferences);
   }
   if (after.saved !== before.saved) {
     const { entries, ...summary } = after.saved;

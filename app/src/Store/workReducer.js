@@ -71,11 +71,7 @@ const CHANGES = {
         ? { refusal: null, uploadState: 'pending' }
         : { refusal: null },
     ),
-  [work.actionDiscarded.type]: ({ queue }, id) => {
-    if (queue.actions.some(action => action.id === id && action.refusal)) {
-      removeItem(queue, id);
-    }
-  },
+  [work.actionDiscarded.type]: ({ queue }, id) => removeItem(queue, id),
   [work.uploadFailed.type]: ({ queue }, id) =>
     changeItem(queue, id, () => ({ uploadState: 'failed' })),
   [work.failedUploadsRetried.type]: ({ queue }) =>

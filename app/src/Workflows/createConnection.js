@@ -60,17 +60,21 @@ export const createConnection = ({ device, clock, store }) => {
   const onDoubt = () => isReachable() !== false && !probing && watcher.wake();
   const http = createHttp({ device, clock, onHeard, onDoubt });
 
-  const tryNow = () => {
-    if (isReachable() === false) {
-      timesAbandoned += 1;
-      http.abandonPending();
-      watcher.wake();
-    }
+  const startOver = () => {
+    timesAbandoned += 1;
+    http.abandonPending();
+    watcher.wake();
     chances.emit({ isNewLink: true });
   };
 
+  const tryNow = () =>
+    isReachable() === false ? startOver() : chances.emit({ isNewLink: true });
+
   const unsubscribes = [
-    device.onSignal(isConnected => (isConnected ? tryNow() : watcher.wake())),
+    // A short gap ends before any request has timed out, yet it broke them all.
+    device.onSignal(isConnected =>
+      isConnected ? startOver() : watcher.wake(),
+    ),
     device.onForeground(tryNow),
   ];
 

@@ -19,7 +19,9 @@ const findings = async (world, task) => {
       ].map(withBytes),
     ),
     starts: [
-      ...events.filter(event => event.kind === 'started'),
+      ...events
+        .filter(event => event.kind === 'started')
+        .map(({ actorId }) => ({ agentId: actorId })),
       ...lateWork.actions.filter(action => action.kind === 'start'),
     ],
     hasLateWork: lateWork.actions.length + lateWork.photos.length > 0,
@@ -66,11 +68,18 @@ const checkTask = (day, task, found, fail) => {
       fail('never lost', 'a removed photo is still proof');
     }
   }
-  if (found.starts.length > deeds('start').length) {
-    fail('never doubled', 'start');
-  }
-  if (found.starts.length === 0 && deeds('start').some(deed => deed.isSaved)) {
-    fail('never lost', 'start');
+  for (const agent of day.agents) {
+    const isTheirs = ({ agentId }) => agentId === agent.id;
+    const made = deeds('start').filter(isTheirs);
+    const { length: recorded } = found.starts.filter(isTheirs);
+    if (recorded > made.length) {
+      fail(
+        made.length > 0 ? 'never doubled' : 'never as someone else',
+        'start',
+      );
+    } else if (recorded === 0 && made.some(deed => deed.isSaved)) {
+      fail('never lost', 'start');
+    }
   }
   const hasRival = day.takenAway.has(task.id) || day.world.phones.length > 1;
   if (found.hasLateWork && !hasRival) {

@@ -7,6 +7,8 @@ import {
 
 const PROGRESS = { assigned: 0, in_progress: 1, completed: 2, cancelled: 2 };
 
+const wasRemoved = (day, id) => day.ledger.some(deed => deed.photoId === id);
+
 const jumpsBack = (day, before, now) => {
   if (now.version < before.version) {
     return 'its version fell';
@@ -18,9 +20,8 @@ const jumpsBack = (day, before, now) => {
   if (PROGRESS[now.status] < PROGRESS[before.status]) {
     return `it went from ${before.status} to ${now.status}`;
   }
-  const wasRemoved = id => day.ledger.some(deed => deed.photoId === id);
   const isGone = photo =>
-    !now.photos.some(({ id }) => id === photo.id) && !wasRemoved(photo.id);
+    !now.photos.some(({ id }) => id === photo.id) && !wasRemoved(day, photo.id);
   return PROGRESS[now.status] < 2 && before.photos?.some(isGone)
     ? 'a photo vanished'
     : null;
@@ -80,10 +81,13 @@ export const checkClaims = async (day, phone) => {
     const isTrue =
       truth.version > view.version ||
       (truth.version === view.version && truth.status === view.status);
-    if (!isTrue) {
+    const held = [...truth.photos, ...truth.lateWork.photos];
+    const isOnlyShown = ({ id }) =>
+      !held.some(photo => photo.id === id) && !wasRemoved(day, id);
+    if (!isTrue || view.photos.some(isOnlyShown)) {
       day.violations.push({
         check: 'the screen never claims more than the server has',
-        detail: `${view.reference} shows ${view.status}, and is ${truth.status}`,
+        detail: `${view.reference} shows ${view.status} with ${view.photos.length} photos, and is ${truth.status} with ${held.length}`,
       });
     }
   }

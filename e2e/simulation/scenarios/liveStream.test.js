@@ -102,3 +102,22 @@ scenario('one event changes one card', async s => {
   assert.notEqual(s.view(s.task), before[0]);
   assert.equal(s.view(s.other), before[1]);
 });
+
+scenario('a stream that is cut as soon as it opens backs off', async s => {
+  for (let seconds = 0; seconds < 300; seconds += 1) {
+    s.phone.link.cutStreams();
+    await s.world.pass(1);
+  }
+  const opened = s.phone.link.sent(/events/).length;
+  assert.ok(opened < 30, `it was opened ${opened} times`);
+});
+
+scenario('a stream that has lasted is reopened at once', async s => {
+  for (let round = 0; round < 8; round += 1) {
+    await s.world.pass(60);
+    s.phone.link.cutStreams();
+    await s.world.edit(s.task, { remarks: `Round ${round}` });
+    await s.world.pass(2);
+    assert.equal(s.view(s.task).remarks, `Round ${round}`);
+  }
+});

@@ -156,3 +156,64 @@ scenario(
     assert.equal(s.phone.files.size, 0);
   }),
 );
+
+scenario(
+  'a photo gets through a link too slow to answer it within 15 s',
+  started(async s => {
+    s.phone.link.inject('slow upload', { times: 99, only: /photos/ });
+    await s.addPhoto(s.task);
+    await s.tap('complete', s.view(s.task), '');
+    await s.world.pass(300);
+    assert.deepEqual(s.waiting(), []);
+  }),
+);
+
+scenario(
+  'uploads cut off by one tunnel after another spend no retries',
+  started(async s => {
+    s.phone.link.inject('lost request', { times: 4, only: /photos/ });
+    const { id } = await s.addPhoto(s.task);
+    for (let tunnels = 0; tunnels < 4; tunnels += 1) {
+      await s.world.clock.runUntil(() => uploads(s).length > tunnels, 60_000);
+      s.phone.setSignal(false);
+      await s.world.pass(2);
+      await s.reconnect(1);
+    }
+    await s.world.pass(1);
+    assert.deepEqual(await proofIds(s), [id]);
+  }),
+);
+
+scenario(
+  'Confirm waits for a photo that is still being resized',
+  started(async s => {
+    await s.addPhoto(s.task);
+    await s.world.pass(2);
+    s.phone.resizeMs = 2000;
+    const { uri } = s.world.takePhoto(s.phone);
+    const adding = s.phone.session().addPhoto(s.view(s.task), uri);
+    await s.tap('complete', s.view(s.task), '');
+    await s.phone.finish(adding);
+    await s.world.pass(5);
+    assert.equal((await proofIds(s)).length, 2);
+  }),
+);
+
+scenario(
+  'a full phone does not upload the same photos over and over',
+  started(async s => {
+    s.phone.setSignal(false);
+    for (let count = 0; count < 5; count += 1) {
+      await s.addPhoto(s.task);
+    }
+    s.phone.isFull = true;
+    await s.reconnect(600);
+    const arrived = uploads(s).filter(({ status }) => status === 201);
+    assert.equal(arrived.length, 5);
+
+    s.phone.isFull = false;
+    await s.world.pass(31);
+    assert.deepEqual(s.waiting(), []);
+    assert.ok(s.phone.errors.splice(0).length > 0);
+  }),
+);

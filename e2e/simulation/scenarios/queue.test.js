@@ -145,6 +145,14 @@ scenario('Confirm tapped five times is one action', async s => {
   assert.equal(s.phone.link.sent(/complete/).length, 1);
 });
 
+scenario('a further Confirm once the first has synced is none', async s => {
+  await s.deliver(s.task);
+  await s.world.pass(5);
+  await s.tap('complete', s.view(s.task), 'Left with the porter');
+  await s.world.pass(5);
+  assert.equal((await s.world.readTask(s.task)).hasLateWork, false);
+});
+
 for (const condition of ['silent', ...Object.keys(MADE_UP)]) {
   scenario(`${condition}: work stays queued, and nobody is out`, async s => {
     s.phone.link.setCondition(condition);
@@ -229,6 +237,10 @@ scenario('a refused action waits for Retry or Discard, alone', async s => {
   assert.equal(tries(), 2);
   await s.tap('discard', refused.id);
   assert.deepEqual(s.waiting(), []);
+
+  await s.deliver(s.task);
+  await s.world.pass(5);
+  assert.equal((await s.world.readTask(s.task)).status, 'completed');
 });
 
 scenario('an action that was not refused cannot be discarded', async s => {

@@ -243,3 +243,14 @@ scenario('a changed password is no longer temporary', async s => {
   await s.world.pass(3);
   assert.equal(s.phone.select(selectAgent).passwordIsTemporary, false);
 });
+
+scenario('a sign-in is not cut short by a return to the front', async s => {
+  await s.phone.signOut();
+  s.phone.setSignal(false);
+  await s.world.pass(1);
+  s.phone.link.setCondition('good');
+  const signingIn = s.phone.runtime.account.signIn(s.agent);
+  s.world.clock.setTimeout(s.phone.foreground, 10);
+  await s.phone.finish(signingIn);
+  assert.ok(s.phone.session());
+});

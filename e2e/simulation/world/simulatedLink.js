@@ -1,6 +1,7 @@
 import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
 
 const LATE_MS = 40_000;
+const SLOW_UPLOAD_MS = 40_000;
 const REPLY_DELAYS = {
   'late reply': draw => draw * 14_000,
   'held reply': () => 10_000,
@@ -28,7 +29,7 @@ export const MADE_UP = {
 
 // A phone's way to the server. Its `condition` holds until changed: good, down,
 // silent, or a name in MADE_UP. A fault from `inject` hits single requests: one
-// of those, or lost/late/doubled request, or lost/late/held reply.
+// of those, or lost/late/doubled request, lost/late/held reply, or slow upload.
 export const createLink = ({ clock, server, count }) => {
   const streams = new Set();
   const faults = [];
@@ -46,7 +47,7 @@ export const createLink = ({ clock, server, count }) => {
     return fault.kind;
   };
 
-  const carry = (request, { onReply, onError }) => {
+  const carry = (request, { onReply, onError, onSent }) => {
     const fault = takeFault(request);
     link.requests.push(Object.assign(request, { at: clock.now(), fault }));
     count(fault);
@@ -69,6 +70,10 @@ export const createLink = ({ clock, server, count }) => {
       clock.setTimeout(onError, 5);
     } else if (MADE_UP[fault]) {
       answer(MADE_UP[fault]);
+    } else if (fault === 'slow upload') {
+      // Progress counts bytes given to the system, whose buffer takes a whole photo.
+      clock.setTimeout(() => onSent({ progress: 1 }), 5);
+      deliver(SLOW_UPLOAD_MS, answer);
     } else if (fault === 'late request') {
       deliver(clock.random() * LATE_MS, answer);
     } else if (fault !== 'lost request' && fault !== 'silent') {
@@ -99,7 +104,11 @@ export const createLink = ({ clock, server, count }) => {
         const line = `${method} ${url}`;
         carry(
           { line, method, url, params, headers: headers.toJSON(), data },
-          { onReply: reply => onReply({ ...reply, config }), onError },
+          {
+            onReply: reply => onReply({ ...reply, config }),
+            onError,
+            onSent: config.onUploadProgress,
+          },
         );
       });
 

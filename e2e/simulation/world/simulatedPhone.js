@@ -7,6 +7,21 @@ import { createNotifier } from './simulatedNotifier.js';
 const DISK_MS = 2;
 const NEVER = new Promise(() => {});
 
+// Android's SQLite stores a row of any size, but cannot read a large one back,
+// and before Android 12 a query can name only so many keys.
+const readable = text => {
+  if (text && Buffer.byteLength(text) > 2_000_000) {
+    throw new Error('Row too big to fit into CursorWindow');
+  }
+  return text ?? null;
+};
+const queryable = keys => {
+  if (keys.length > 999) {
+    throw new Error('Too many SQL variables');
+  }
+  return keys;
+};
+
 // The real app, less its screens, on a phone whose disk, clock and link can
 // fail. What it stored outlives a kill; nothing else does.
 export const createPhone = world => {
@@ -20,6 +35,7 @@ export const createPhone = world => {
     errors: [],
     clockOffsetMs: 0,
     isFull: false,
+    resizeMs: 0,
     isKeychainLocked: false,
     writesBeforeKill: null,
     onChange: createListeners(),
@@ -70,12 +86,16 @@ export const createPhone = world => {
       storage: {
         getAllKeys: slowly(() => [...disk.keys()]),
         getMany: slowly(keys =>
-          Object.fromEntries(keys.map(key => [key, disk.get(key) ?? null])),
+          Object.fromEntries(
+            queryable(keys).map(key => [key, readable(disk.get(key))]),
+          ),
         ),
         setMany: writing(texts =>
           Object.entries(texts).forEach(entry => disk.set(...entry)),
         ),
-        removeMany: removing(keys => keys.forEach(key => disk.delete(key))),
+        removeMany: removing(keys =>
+          queryable(keys).forEach(key => disk.delete(key)),
+        ),
       },
       secrets: {
         read: slowly(name => {
@@ -88,7 +108,12 @@ export const createPhone = world => {
         remove: removing(name => keychain.delete(name)),
       },
       photoFiles: {
-        keep: writing((uri, name) => files.set(name, phone.gallery.get(uri))),
+        keep: async (uri, name) => {
+          await new Promise(resolve =>
+            clock.setTimeout(resolve, phone.resizeMs),
+          );
+          await writing(() => files.set(name, phone.gallery.get(uri)))();
+        },
         exists: slowly(name => files.has(name)),
         list: slowly(() => [...files.keys()]),
         remove: removing(name => files.delete(name)),

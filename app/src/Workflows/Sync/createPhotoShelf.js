@@ -58,6 +58,7 @@ export const createPhotoShelf = ({ device, store, agentId }) => {
         ? device.photoFiles.uriOf(fileName)
         : null;
     },
+    afterKeeping: inTurn,
     // The store must hold this agent's work until the last sweep is over.
     close: () => inTurn(() => {}),
   };

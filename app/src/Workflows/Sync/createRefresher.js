@@ -40,7 +40,10 @@ export const createRefresher = ({ clock, store, client, writer }) => {
     await writer.save(listReceived({ list, at: clock.now() }));
     // Was it cancelled, reassigned, or completed on another phone?
     for (const taskId of selectMissingTaskIds(store.getState())) {
-      await loadTask(taskId);
+      // The stream, or another refresh, may have told by now.
+      if (saved().entries[taskId]?.isMissing) {
+        await loadTask(taskId);
+      }
     }
   };
 

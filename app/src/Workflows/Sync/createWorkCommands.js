@@ -1,5 +1,6 @@
 import { LIMITS } from '../../../../contract/limits.js';
 import { noteForm } from '../../../../contract/taskSchemas.js';
+import { findItem } from '../../Store/queueRules.js';
 import {
   selectAvailability,
   selectQueue,
@@ -8,6 +9,9 @@ import {
 import * as work from '../../Store/workActions.js';
 
 const TOO_MANY_PHOTOS = `A task can have ${LIMITS.photosPerTask} photos at most. Remove one first.`;
+
+const stepOf = ({ kind, taskId, assignmentId }) =>
+  `${kind}/${taskId}/${assignmentId}`;
 
 // What the agent can do. Each resolves once it is on disk, and rejects with a
 // message to show. `task` is the task as the screen showed it at the tap: if
@@ -30,18 +34,21 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
   const enqueueUnless = (isDone, action) =>
     writer.save(state => (isDone(state) ? null : work.actionQueued(action)));
 
-  const enqueueStep = (kind, task, statusesAfter, payload) =>
-    enqueueUnless(
+  // Repeated taps make one action, even if the first has been sent already.
+  // A step that the agent's other phone took first is still sent, so that the
+  // server keeps its time and note.
+  const stepsTaken = new Set();
+  const enqueueStep = async (kind, task, payload) => {
+    const action = newAction(kind, task, payload);
+    const step = stepOf(action);
+    await enqueueUnless(
       state =>
-        statusesAfter.includes(selectTask(state, task.id)?.status) ||
-        selectQueue(state).actions.some(
-          action =>
-            action.kind === kind &&
-            action.taskId === task.id &&
-            action.assignmentId === task.assignmentId,
-        ),
-      newAction(kind, task, payload),
+        stepsTaken.has(step) ||
+        selectQueue(state).actions.some(queued => stepOf(queued) === step),
+      action,
     );
+    stepsTaken.add(step);
+  };
 
   // Sent even for a photo that is still queued: its upload may have landed.
   const removal = (task, photoId) =>
@@ -53,11 +60,14 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
         state => selectAvailability(state).availability === availability,
         newAction('availability', null, { availability }),
       ),
-    start: task => enqueueStep('start', task, ['in_progress', 'completed']),
-    complete: async (task, note) =>
-      enqueueStep('complete', task, ['completed'], {
-        note: noteForm.parse({ note }).note ?? null,
-      }),
+    start: task => enqueueStep('start', task),
+    // A photo that is still being resized is part of the proof.
+    complete: (task, note) =>
+      shelf.afterKeeping(() =>
+        enqueueStep('complete', task, {
+          note: noteForm.parse({ note }).note ?? null,
+        }),
+      ),
     addPhoto: (task, sourceUri, { replaces } = {}) => {
       const photo = newItem(task);
       return shelf.keep(sourceUri, photo.id, fileName =>
@@ -84,7 +94,15 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
         removal(task, photoId),
       ),
     retry: itemId => writer.save(work.itemRetried(itemId)),
-    discard: actionId => writer.save(work.actionDiscarded(actionId)),
+    discard: actionId =>
+      writer.save(state => {
+        const action = findItem(selectQueue(state), actionId);
+        if (!action?.kind || !action.refusal) {
+          return null;
+        }
+        stepsTaken.delete(stepOf(action));
+        return work.actionDiscarded(actionId);
+      }),
     dismissNotice: noticeId => writer.save(work.noticeDismissed(noticeId)),
     dismissCard: taskId => writer.save(work.cardDismissed(taskId)),
     markSeen: task =>

@@ -1,3 +1,4 @@
+import { HEARTBEAT_SECONDS } from '../../../../contract/limits.js';
 import { listenToEvents } from '../../Requests/eventRequests.js';
 import { unreachable } from '../../Requests/RequestFailure.js';
 import { selectSaved } from '../../Store/selectors.js';
@@ -16,6 +17,7 @@ export const startLiveStream = context => {
     const controller = new AbortController();
     current = controller;
     let isOpen = false;
+    let lasting;
     let characters = 0;
     let saving = Promise.resolve();
 
@@ -27,7 +29,6 @@ export const startLiveStream = context => {
         messages
           .filter(({ position }) => position > cursor)
           .forEach(({ event }) => onTaskEvent(event));
-        succeeded();
       });
       saving.catch(() => controller.abort());
     };
@@ -40,6 +41,8 @@ export const startLiveStream = context => {
         save(messages);
         if (!isOpen) {
           isOpen = true;
+          // Opening is no success: some proxies cut every stream at once.
+          lasting = clock.setTimeout(succeeded, HEARTBEAT_SECONDS * 1000);
           onOpen();
         }
       },
@@ -49,7 +52,10 @@ export const startLiveStream = context => {
           controller.abort();
         }
       },
-    }).finally(() => saving);
+    }).finally(() => {
+      clock.clearTimeout(lasting);
+      return saving;
+    });
     // The server closes it on a restart and when the session ends.
     throw unreachable();
   };

@@ -4,8 +4,8 @@ import { sendTaskStep } from '../../Requests/taskRequests.js';
 import { actionStruggled } from '../../Store/activitySlice.js';
 import { selectQueue } from '../../Store/selectors.js';
 import { itemAnswered, itemRefused } from '../../Store/workActions.js';
-import { backoffMs, createLoop } from '../Timing/createLoop.js';
-import { createRests } from '../Timing/createRests.js';
+import { createBench } from '../Timing/createBench.js';
+import { createLoop } from '../Timing/createLoop.js';
 import { nextAction } from './sendingOrder.js';
 
 const REQUESTS = {
@@ -19,13 +19,15 @@ const FAULTS_BEFORE_PASSING = 3;
 // Sends queued actions one at a time, with no limit on tries.
 export const startSender = ({ device, clock, store, client, writer }) => {
   const faults = new Map();
-  const rests = createRests(clock, () => loop.wake());
-  const next = () => nextAction(selectQueue(store.getState()), rests.has);
+  const bench = createBench(clock, () => loop.wake());
+  const next = () => nextAction(selectQueue(store.getState()), bench.has);
 
   const settle = async (action, change) => {
     await writer.save(change);
     if (faults.delete(action.id)) {
       store.dispatch(actionStruggled({ id: action.id, message: null }));
+      // The server has recovered, perhaps for the others too.
+      bench.clear();
     }
   };
 
@@ -45,7 +47,7 @@ export const startSender = ({ device, clock, store, client, writer }) => {
       faults.set(id, (faults.get(id) ?? 0) + 1);
       if (faults.get(id) >= FAULTS_BEFORE_PASSING) {
         store.dispatch(actionStruggled({ id, message }));
-        return rests.begin(id, backoffMs(clock, faults.get(id)));
+        return bench.add(id, faults.get(id));
       }
     }
     throw failure;
@@ -68,11 +70,11 @@ export const startSender = ({ device, clock, store, client, writer }) => {
   return {
     queueChanged: loop.wake,
     tryNow: () => {
-      rests.endAll();
+      bench.clear();
       loop.wake();
     },
     stop: () => {
-      rests.endAll();
+      bench.clear();
       loop.stop();
     },
   };

@@ -1,3 +1,4 @@
+import { REQUEST_SILENCE_MS } from '../../Requests/createHttp.js';
 import { uploadPhoto } from '../../Requests/photoRequests.js';
 import { uploadProgressed } from '../../Store/activitySlice.js';
 import { selectQueue } from '../../Store/selectors.js';
@@ -14,6 +15,7 @@ import { photosReadyToSend } from './sendingOrder.js';
 const UPLOADS_AT_ONCE = 2;
 const RETRY_WAITS_MS = [2000, 8000, 30_000];
 const LONGEST_WAIT_MS = RETRY_WAITS_MS[RETRY_WAITS_MS.length - 1];
+const LONGEST_REPLY_MS = 120_000;
 const FILE_MISSING = {
   code: 'file_missing',
   message: 'This photo is no longer on the phone. Take it again.',
@@ -28,6 +30,12 @@ export const startUploader = context => {
   const report = reportUnexpected(device);
   // Set while the server is away, so that the rest of a backlog is not tried in vain.
   const pause = createRests(clock, () => fill());
+  // Outcomes that a full phone could not save, kept so as not to upload again.
+  const unsaved = new Map();
+  // Progress counts bytes given to the system, whose buffer can take a whole
+  // photo. On a slow link the silence after that is long, so this learns to wait.
+  let replyMs = REQUEST_SILENCE_MS;
+  let chances = 0;
   let isStopped = false;
 
   const showPercent = (id, percent) => {
@@ -37,62 +45,74 @@ export const startUploader = context => {
     }
   };
 
+  // This and the next give the change to save, if there is one.
   const send = async (photo, signal) => {
     const { id } = photo;
     if (!(await device.photoFiles.exists(photo.fileName))) {
-      return writer.save(itemRefused({ id, refusal: FILE_MISSING }));
+      return itemRefused({ id, refusal: FILE_MISSING });
     }
     const reply = await uploadPhoto(client, photo, {
       photoFiles: device.photoFiles,
       clock,
       signal,
+      replyMs,
       onSent: fraction =>
         uploads.has(id) && showPercent(id, Math.floor(fraction * 20) * 5),
     });
     // Late on a completed task means the agent's other phone was first.
     const isConflict = reply.late && reply.task.status !== 'completed';
-    return writer.save(
-      itemAnswered({ item: photo, reply, isConflict, at: clock.now() }),
-    );
+    return itemAnswered({ item: photo, reply, isConflict, at: clock.now() });
   };
 
-  const handleFailure = async ({ id }, failure) => {
+  const handleFailure = async ({ id }, failure, chancesBefore) => {
     const { kind, code, message } = failure;
     report(failure);
     if (kind === 'cancelled') {
-      return;
+      return null;
     }
     if (kind === 'refused') {
-      await writer.save(itemRefused({ id, refusal: { code, message } }));
-      return;
+      return itemRefused({ id, refusal: { code, message } });
     }
-    const isLinkInDoubt = kind && !failure.reply;
-    if (isLinkInDoubt && !(await connection.check())) {
-      pause.begin('link', LONGEST_WAIT_MS);
-      return;
+    if (kind && !failure.reply) {
+      if (!(await connection.check())) {
+        pause.begin('link', LONGEST_WAIT_MS);
+        return null;
+      }
+      // It was begun before a reconnect, so the link was at fault.
+      if (chances > chancesBefore) {
+        return null;
+      }
+      replyMs = Math.min(2 * replyMs, LONGEST_REPLY_MS);
     }
     const spent = retriesSpent.get(id) ?? 0;
-    if (spent < RETRY_WAITS_MS.length) {
-      retriesSpent.set(id, spent + 1);
-      const asked = (failure.retryAfterSeconds ?? 0) * 1000;
-      rests.begin(id, Math.max(RETRY_WAITS_MS[spent], asked));
-    } else {
+    if (spent === RETRY_WAITS_MS.length) {
       retriesSpent.delete(id);
-      await writer.save(uploadFailed(id));
+      return uploadFailed(id);
     }
+    retriesSpent.set(id, spent + 1);
+    const asked = (failure.retryAfterSeconds ?? 0) * 1000;
+    rests.begin(id, Math.max(RETRY_WAITS_MS[spent], asked));
+    return null;
   };
 
   const upload = async photo => {
+    const { id } = photo;
+    const chancesBefore = chances;
     const controller = new AbortController();
-    uploads.set(photo.id, controller);
-    await send(photo, controller.signal)
-      .catch(failure => handleFailure(photo, failure))
-      .catch(error => {
-        report(error);
-        rests.begin(photo.id, LONGEST_WAIT_MS);
-      });
-    uploads.delete(photo.id);
-    showPercent(photo.id, null);
+    uploads.set(id, controller);
+    const change =
+      unsaved.get(id) ??
+      (await send(photo, controller.signal).catch(failure =>
+        handleFailure(photo, failure, chancesBefore),
+      ));
+    unsaved.delete(id);
+    await writer.save(change).catch(error => {
+      report(error);
+      unsaved.set(id, change);
+      rests.begin(id, LONGEST_WAIT_MS);
+    });
+    uploads.delete(id);
+    showPercent(id, null);
     fill();
   };
 
@@ -119,6 +139,7 @@ export const startUploader = context => {
   return {
     queueChanged: fill,
     tryNow: () => {
+      chances += 1;
       rests.endAll();
       pause.endAll();
       writer.save(failedUploadsRetried()).catch(report);
