@@ -19,7 +19,6 @@ import {
   cardOf,
   deliver,
   openApp,
-  PHONE,
 } from '../app/testing/phone.js';
 import config from '../playwright.config.js';
 import { createBrowserGuard } from '../support/browserGuard.js';
@@ -109,7 +108,7 @@ test('the installed command runs the main job in a browser', async t => {
   const agent = { name: 'Ana Silva', loginId: '+447400123456' };
   agent.password = await addAgent(dashboard, agent);
 
-  const phone = await newPage(PHONE);
+  const phone = await newPage({ viewport: { width: 390, height: 844 } });
   await openApp(phone, agent);
   await availability(phone).click();
   await dashboard.goto('/dashboard/');
