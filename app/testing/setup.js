@@ -24,6 +24,15 @@ jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
   Commands: { hotspotUpdate() {}, setPressed() {} },
 }));
 
+// On a phone this ref has the scroll methods too. The preset's gives nothing.
+jest.mock('react-native/Libraries/Components/ScrollView/ScrollView', () => {
+  const preset = jest.requireActual(
+    '@react-native/jest-preset/jest/mocks/ScrollView',
+  );
+  preset.default.prototype.getNativeScrollRef.mockReturnThis();
+  return preset;
+});
+
 // React Navigation's stack sets off this notice at every launch.
 const { warn } = console;
 console.warn = (...args) =>
@@ -32,8 +41,12 @@ console.warn = (...args) =>
 resetPhone();
 startProcess();
 
+// A screen that crashes is caught by the error boundary, and only logged.
+const loggedErrors = jest.spyOn(console, 'error');
+
 afterEach(async () => {
   await closeApp();
   phone.network.dropConnections();
   resetPhone();
+  expect(loggedErrors.mock.calls.splice(0)).toEqual([]);
 });
