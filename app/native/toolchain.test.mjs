@@ -1,30 +1,21 @@
 // The steps of a phone build that need neither Xcode nor the Android SDK.
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
-import { mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
-import { promisify } from 'node:util';
 import { hasFirebase } from './firebase.js';
 import { APP, inApp, missing, readJson } from './testing/projectFiles.mjs';
-
-const MODULES = inApp('../node_modules');
-const CLI = path.join(MODULES, 'react-native/cli.js');
-const HERMESC = path.join(
+import {
+  buildRelease,
+  CLI,
+  MAX_BYTECODE_BYTES,
   MODULES,
-  'hermes-compiler/hermesc',
-  { linux: 'linux64-bin', darwin: 'osx-bin' }[process.platform],
-  'hermesc',
-);
-const MAX_BYTECODE_BYTES = 6_000_000;
+  node,
+} from './testing/releaseBundle.mjs';
 
 const output = await mkdtemp(path.join(tmpdir(), 'fleet-field-native-'));
 after(() => rm(output, { recursive: true }));
-
-const run = (file, args) =>
-  promisify(execFile)(file, args, { cwd: APP, maxBuffer: 2 ** 26 });
-const node = (...args) => run(process.execPath, args);
 
 const isFirebase = name => name.startsWith('@react-native-firebase/');
 const dependencies = Object.keys(readJson('package.json').dependencies);
@@ -56,21 +47,7 @@ for (const platform of ['android', 'ios']) {
   });
 
   test(`${platform}: the release bundle builds and compiles to Hermes bytecode`, async t => {
-    const [bundle, map, bytecode] = ['js', 'map', 'hbc'].map(ending =>
-      path.join(output, `${platform}.${ending}`),
-    );
-    await node(
-      ...[CLI, 'bundle', '--platform', platform, '--entry-file', 'index.js'],
-      ...['--dev', 'false', '--minify', 'false', '--max-workers', '2'],
-      ...['--bundle-output', bundle, '--sourcemap-output', map],
-    );
-    // With the flags that Gradle gives it.
-    await run(HERMESC, [
-      ...['-w', '-emit-binary', '-O', '-output-source-map'],
-      ...['-out', bytecode, bundle],
-    ]);
-
-    const { size } = await stat(bytecode);
+    const { size, map } = await buildRelease(platform, output);
     t.diagnostic(`${platform} bytecode: ${(size / 1e6).toFixed(2)} MB`);
     assert.ok(size < MAX_BYTECODE_BYTES, `${size} bytes of bytecode`);
     const { sources } = JSON.parse(await readFile(map));
