@@ -4,6 +4,8 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
+  // Reads a CommonJS library's default export as Metro does.
+  legacy: { inconsistentCjsInterop: true },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: ['.web.js', '.mjs', '.js', '.json'],
@@ -16,6 +18,10 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
+      // The library does not declare it, which would keep all of its controls.
+      treeshake: {
+        moduleSideEffects: [{ test: /@rneui/, sideEffects: false }],
+      },
       checks: { moduleLevelDirective: false },
     },
   },

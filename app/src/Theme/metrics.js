@@ -12,6 +12,7 @@ export const TYPE_SCALE = {
   body: { weight: 'regular', fontSize: 16, lineHeight: 22 },
   label: { weight: 'semiBold', fontSize: 14, lineHeight: 20 },
   small: { weight: 'regular', fontSize: 14, lineHeight: 20 },
+  caption: { weight: 'regular', fontSize: 13, lineHeight: 18 },
   tag: { weight: 'semiBold', fontSize: 13, lineHeight: 18 },
 };
 

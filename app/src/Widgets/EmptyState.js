@@ -1,9 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { PILL, SPACE, TONES } from '../Theme/metrics.js';
+import { SPACE } from '../Theme/metrics.js';
 import { usePalette } from '../Theme/theme.js';
 import { Button } from './Button.js';
-import { useTints } from './Chip.js';
-import { Icon } from './Icon.js';
+import { IconDisc } from './IconDisc.js';
 import { Text } from './Text.js';
 
 const styles = StyleSheet.create({
@@ -15,7 +14,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.xl + SPACE.m,
   },
-  disc: { padding: SPACE.l, marginBottom: SPACE.s, borderRadius: PILL },
+  title: { marginTop: SPACE.s },
   words: { textAlign: 'center', maxWidth: 300 },
   actions: { marginTop: SPACE.s, gap: SPACE.s, minWidth: 220 },
   loading: { padding: SPACE.xl },
@@ -30,10 +29,8 @@ export const EmptyState = ({
   children,
 }) => (
   <View style={styles.state}>
-    <View style={[styles.disc, useTints()[tone]]}>
-      <Icon name={icon} color={TONES[tone].ink} size={40} />
-    </View>
-    <Text variant="heading" style={styles.words}>
+    <IconDisc icon={icon} tone={tone} size={88} />
+    <Text variant="heading" style={[styles.words, styles.title]}>
       {title}
     </Text>
     {text && (

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
 import { HEADER_TEXT } from './Header.js';
@@ -9,31 +9,27 @@ const useStyles = themedStyles(palette => ({
   track: {
     flexDirection: 'row',
     borderRadius: RADIUS + 2,
-    backgroundColor: palette.neutralTint,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
   },
   segment: { flex: 1, minHeight: TARGET, padding: SPACE.xs },
   face: {
     flex: 1,
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.s,
     borderRadius: RADIUS - 1,
   },
-  selected: {
-    backgroundColor: palette.card,
-    boxShadow: `0 1px 3px ${palette.shadow}`,
-  },
+  selected: { backgroundColor: palette.primaryTint },
 }));
 
-// Each segment is { label, count? }, and is known by its label.
 export const SegmentedControl = ({ segments, selected, onSelect }) => {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
-      {segments.map(({ label, count }) => {
+      {segments.map(label => {
         const isSelected = label === selected;
-        const color = isSelected ? 'primary' : 'mutedText';
+
         return (
           <Touchable
             key={label}
@@ -44,14 +40,13 @@ export const SegmentedControl = ({ segments, selected, onSelect }) => {
             style={styles.segment}
           >
             <View style={[styles.face, isSelected && styles.selected]}>
-              <Text variant="strong" color={color} {...HEADER_TEXT}>
+              <Text
+                variant={isSelected ? 'strong' : 'body'}
+                color={isSelected ? 'primary' : 'mutedText'}
+                {...HEADER_TEXT}
+              >
                 {label}
               </Text>
-              {count > 0 && (
-                <Text color={color} {...HEADER_TEXT}>
-                  {count}
-                </Text>
-              )}
             </View>
           </Touchable>
         );

@@ -1,11 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { MESSAGES } from '../../../contract/messages.js';
+
 import { useSession } from '../Hooks/runtime.js';
-import {
-  useCannotSave,
-  useHasNoConnection,
-  useNotices,
-} from '../Hooks/useSync.js';
+import { useCannotSave, useNotices } from '../Hooks/useSync.js';
 import { Banner } from './Banner.js';
 import { attempt } from './Toast.js';
 
@@ -17,7 +13,7 @@ const Notice = ({ notice: { id, kind, message, reference } }) => {
       title={message}
       text={
         kind === 'taskChanged' &&
-        `${reference}: your change was not applied, but your admin can see what you did.`
+        `${reference}: not applied, but your admin can see what you did.`
       }
       dismissLabel="Dismiss message"
       onDismiss={() => attempt(session.dismissNotice(id))}
@@ -28,20 +24,11 @@ const Notice = ({ notice: { id, kind, message, reference } }) => {
 // What sync has to tell the agent. With `taskId`, only that task's notice.
 // A covered screen shows none, so that each is announced once.
 export const SyncBanners = ({ taskId }) => {
-  const hasNoConnection = useHasNoConnection();
   const cannotSave = useCannotSave();
   const notices = useNotices().filter(({ id }) => !taskId || id === taskId);
   return (
     useIsFocused() && (
       <>
-        {hasNoConnection && (
-          <Banner
-            tone="warning"
-            icon="cloud-offline"
-            title={MESSAGES.noConnection}
-            text={MESSAGES.showingSaved}
-          />
-        )}
         {cannotSave && (
           <Banner
             tone="danger"

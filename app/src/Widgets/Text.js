@@ -11,7 +11,10 @@ export const typeStyle = variant => {
 const tableOf = (keys, valueOf) =>
   Object.fromEntries(Object.keys(keys).map(key => [key, valueOf(key)]));
 
-const useVariants = themedStyles(() => tableOf(TYPE_SCALE, typeStyle));
+// In a browser, one long word would otherwise push its neighbours off the row.
+const useVariants = themedStyles(() =>
+  tableOf(TYPE_SCALE, variant => ({ ...typeStyle(variant), minWidth: 0 })),
+);
 const useColors = themedStyles(palette =>
   tableOf(palette, key => ({ color: palette[key] })),
 );

@@ -8,6 +8,7 @@ import { Banner } from './Banner.js';
 const useStyles = themedStyles(palette => ({
   toast: {
     alignSelf: 'stretch',
+    pointerEvents: 'none',
     marginHorizontal: SPACE.s,
     borderRadius: RADIUS,
     boxShadow: `0 4px 16px ${palette.shadow}`,
@@ -31,12 +32,11 @@ export const showToast = (text, tone = 'success') =>
     text1: text,
     props: { tone },
     visibilityTime: tone === 'danger' ? 6000 : 2500,
-    onPress: Toast.hide,
   });
 
-// Toasts sit just under the header, so that its buttons stay within reach.
+// Taps pass through a toast to the header that it covers.
 export const ToastHost = () => (
-  <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + 64} />
+  <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + SPACE.xs} />
 );
 
 // Resolves to whether `work` succeeded, having told the agent if it did not.

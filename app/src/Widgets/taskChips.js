@@ -2,7 +2,7 @@ import { MESSAGES } from '../../../contract/messages.js';
 import { STATUS_LABELS } from '../../../contract/taskStates.js';
 
 const STATUS_LOOKS = {
-  assigned: { tone: 'neutral', icon: 'ellipse-outline' },
+  assigned: { tone: 'neutral', icon: 'person' },
   in_progress: { tone: 'primary', icon: 'play' },
   completed: { tone: 'success', icon: 'checkmark-circle' },
   cancelled: { tone: 'danger', icon: 'close-circle' },
@@ -32,4 +32,4 @@ export const statusChipOf = ({ status }) => ({
 });
 
 export const syncChipOf = ({ hasProblem, isPending }) =>
-  hasProblem ? FAILED : isPending && PENDING;
+  hasProblem ? { ...FAILED, label: 'Not sent' } : isPending && PENDING;

@@ -38,14 +38,16 @@ export const CompleteScreen = ({ navigation, route }) => {
   );
   useEffect(() => {
     if (isSaved) {
-      showToast('Saved. Your admin gets it as soon as it syncs.');
       navigation.popToTop();
     }
   }, [isSaved, navigation]);
 
-  const confirm = handleSubmit(async ({ note }) =>
-    setSaved(await attempt(session.complete(task, note))),
-  );
+  const confirm = handleSubmit(async ({ note }) => {
+    if (await attempt(session.complete(task, note))) {
+      showToast(isOvertaken ? 'Saved for your admin' : 'Task moved to History');
+      setSaved(true);
+    }
+  });
 
   return (
     <FormPage

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
 import { useRuntime } from '../../Hooks/runtime.js';
 import { useAgent } from '../../Hooks/useAccount.js';
-import { Avatar } from '../../Widgets/Avatar.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card, Divider } from '../../Widgets/Card.js';
 import { Fact, IconLine } from '../../Widgets/Facts.js';
 import { Header } from '../../Widgets/Header.js';
+import { IconDisc } from '../../Widgets/IconDisc.js';
 import { Page, PageBody, PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { Text } from '../../Widgets/Text.js';
@@ -21,7 +21,7 @@ export const ProfileScreen = ({ navigation }) => {
       <PageBody>
         <Card>
           <Row>
-            <Avatar large name={name} />
+            <IconDisc icon="person" size={56} />
             <View style={inRow.fill}>
               <Text variant="title">{name}</Text>
               <Text color="mutedText">{companyName}</Text>

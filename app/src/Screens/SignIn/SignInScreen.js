@@ -63,6 +63,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
 
   const signIn = handleSubmit(values => {
     setFailure(null);
+    setForgotten(false);
     return account.signIn(values).then(Keyboard.dismiss, setFailure);
   });
 
@@ -72,7 +73,11 @@ export const SignInScreen = ({ linkedLoginId }) => {
       header={<HeaderGround />}
       footer={
         <>
-          <RefusalBanner failure={failure} />
+          {hasForgotten ? (
+            <Banner title={MESSAGES.forgotPassword} />
+          ) : (
+            <RefusalBanner failure={failure} />
+          )}
           <Button
             title="Sign in"
             busy={formState.isSubmitting}
@@ -121,7 +126,6 @@ export const SignInScreen = ({ linkedLoginId }) => {
             Forgot password
           </Text>
         </Touchable>
-        {hasForgotten && <Banner text={MESSAGES.forgotPassword} />}
       </Card>
     </FormPage>
   );

@@ -4,6 +4,7 @@ import { useLastSyncAt, useWaitingItems } from '../../Hooks/useSync.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
+import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
@@ -40,6 +41,7 @@ export const SyncScreen = () => {
   return (
     <Page>
       <Header title="Sync" />
+      <ConnectionStrip />
       <FlashList
         tabIndex={0}
         data={[...failed, ...items.filter(item => !item.problem)]}

@@ -4,8 +4,8 @@ import { useUploadPercent } from '../../Hooks/useSync.js';
 import { PILL, SPACE } from '../../Theme/metrics.js';
 import { usePalette } from '../../Theme/theme.js';
 import { Card } from '../../Widgets/Card.js';
-import { Chip, useTints } from '../../Widgets/Chip.js';
-import { Icon } from '../../Widgets/Icon.js';
+import { Chip } from '../../Widgets/Chip.js';
+import { IconDisc } from '../../Widgets/IconDisc.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { PENDING } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
@@ -14,24 +14,24 @@ import { describeItem } from './describeItem.js';
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: SPACE.s },
-  disc: { padding: 10, borderRadius: PILL },
+
   progress: { borderRadius: PILL },
 });
 
 export const WaitingItem = ({ item }) => {
   const palette = usePalette();
   const percent = useUploadPercent(item.id);
-  const { title, icon } = describeItem(item);
+  const { title, action, icon } = describeItem(item);
   return (
     <Card style={styles.card}>
       <Row>
-        <View style={[styles.disc, useTints().primary]}>
-          <Icon name={icon} color="primary" />
-        </View>
+        <IconDisc icon={icon} size={40} />
         <View style={inRow.fill}>
-          <Text variant="strong">{title}</Text>
+          <Text variant="strong">{action}</Text>
           <Text variant="small" color="mutedText">
-            {formatTime(item.createdAt)}
+            {[item.reference, formatTime(item.createdAt)]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         <View>

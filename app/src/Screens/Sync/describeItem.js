@@ -1,16 +1,18 @@
 const KINDS = {
-  start: { title: 'Start', icon: 'play' },
-  complete: { title: 'Completion', icon: 'checkmark-circle' },
-  photo: { title: 'Photo', icon: 'image' },
-  removePhoto: { title: 'Photo removal', icon: 'trash' },
-};
-const AVAILABILITY = {
-  online: { title: 'Going Online', icon: 'toggle' },
-  offline: { title: 'Going Offline', icon: 'toggle-outline' },
+  start: { action: 'Start', icon: 'play' },
+  complete: { action: 'Completion', icon: 'checkmark-circle' },
+  photo: { action: 'Photo', icon: 'image' },
+  removePhoto: { action: 'Photo removal', icon: 'trash' },
+  online: { action: 'Going Online', icon: 'toggle' },
+  offline: { action: 'Going Offline', icon: 'moon' },
 };
 
-// What the agent calls a queued action or photo.
-export const describeItem = ({ kind, payload, reference }) =>
-  kind === 'availability'
-    ? AVAILABILITY[payload.availability]
-    : { ...KINDS[kind], title: `${KINDS[kind].title} of ${reference}` };
+// What the agent calls a queued action or photo. `title` also names its task.
+export const describeItem = ({ kind, payload, reference }) => {
+  const { action, icon } = KINDS[payload?.availability ?? kind];
+  return {
+    action,
+    icon,
+    title: reference ? `${action} of ${reference}` : action,
+  };
+};

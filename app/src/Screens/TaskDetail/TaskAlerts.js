@@ -37,8 +37,10 @@ export const TaskAlerts = ({ task }) => {
       <SyncBanners taskId={task.id} />
       {task.status === 'cancelled' && (
         <Banner
-          tone="neutral"
-          text="Your admin called this task off. There is nothing more to do."
+          tone="danger"
+          icon="close-circle"
+          title="Your admin called this task off"
+          text="There is nothing more to do."
         />
       )}
     </>

@@ -3,11 +3,13 @@ import { useRefresh, useTask } from '../../Hooks/useTasks.js';
 import { useToday } from '../../Hooks/useToday.js';
 import { useVisit } from '../../Hooks/useVisit.js';
 import { Button } from '../../Widgets/Button.js';
+import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageBody } from '../../Widgets/Page.js';
 import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
+import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
 import { ProofCard } from '../Proof/ProofCard.js';
 import { WaitingCount } from '../Sync/WaitingCount.js';
 import { ChangeHistory } from './ChangeHistory.js';
@@ -23,10 +25,16 @@ import {
 const OwnTask = ({ task }) => {
   const today = useToday();
   const { refresh } = useRefresh();
+  const urgent = [
+    task.destinationChanged,
+    task.hasProblem,
+    task.status === 'cancelled',
+  ];
+  const page = useScrollToNews(urgent.filter(Boolean).length);
   useVisit(task);
   return (
     <>
-      <PageBody refreshControl={<RefreshPull refresh={refresh} />}>
+      <PageBody ref={page} refreshControl={<RefreshPull refresh={refresh} />}>
         <TaskAlerts task={task} />
         <RecipientCard task={task} today={today} />
         <RemarksCard task={task} />
@@ -62,6 +70,7 @@ export const TaskDetailScreen = ({ navigation, route }) => {
   return (
     <Page>
       <Header title={task?.reference ?? 'Task'} aside={<WaitingCount />} />
+      <ConnectionStrip />
       {task && !isTaken && <OwnTask task={task} />}
       {isTaken && (
         <TakenTask taskId={taskId} onLeave={() => navigation.popToTop()} />

@@ -62,21 +62,18 @@ export const TaskCard = memo(({ task, today }) => {
       ? DESTINATION_CHANGED
       : task.changedFields.length > 0 && UPDATED,
   ].filter(Boolean);
-  const address = oneLine(task.address);
+
   const times = [
     formatWindow(task, today),
     task.completedAt && `Done ${formatTime(task.completedAt, today)}`,
   ]
     .filter(Boolean)
     .join(' · ');
-  const spoken = [task.reference, task.recipientName, address, times];
 
   return (
     <Card style={styles.card}>
       <Touchable
-        label={[...spoken, ...[status, ...marks].map(chip => chip.label)].join(
-          ', ',
-        )}
+        testID="task-card"
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         style={styles.face}
       >
@@ -95,7 +92,7 @@ export const TaskCard = memo(({ task, today }) => {
           {task.recipientName}
         </Text>
         <IconLine icon="location-outline" numberOfLines={2}>
-          {address}
+          {oneLine(task.address)}
         </IconLine>
         <IconLine icon="time-outline" color="mutedText">
           {times}

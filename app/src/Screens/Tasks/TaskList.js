@@ -1,16 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotices } from '../../Hooks/useSync.js';
 import { useToday } from '../../Hooks/useToday.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
+import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
 
 // A task that arrives at the top must be seen, not scrolled past.
 const FOLLOW_THE_TOP = { disabled: true };
 
 const styles = StyleSheet.create({
-  header: { gap: SPACE.s, paddingTop: SPACE.xs },
+  header: { gap: 12, paddingTop: SPACE.xs },
   gap: { height: 12 },
   lastInHeader: { height: 0 },
 });
@@ -25,6 +27,7 @@ export const TaskList = ({ header, refresh, ...list }) => {
   };
   return (
     <FlashList
+      ref={useScrollToNews(useNotices().length)}
       extraData={useToday()}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}

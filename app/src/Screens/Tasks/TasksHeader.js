@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAgent } from '../../Hooks/useAccount.js';
 import { SPACE } from '../../Theme/metrics.js';
-import { Avatar } from '../../Widgets/Avatar.js';
 import { HEADER_TEXT, HeaderGround } from '../../Widgets/Header.js';
+import { IconDisc } from '../../Widgets/IconDisc.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { Text } from '../../Widgets/Text.js';
 import { Touchable } from '../../Widgets/Touchable.js';
@@ -40,7 +40,7 @@ export const TasksHeader = memo(() => {
             onPress={() => navigation.navigate('Profile')}
             style={styles.profile}
           >
-            <Avatar name={name} />
+            <IconDisc icon="person" size={40} />
           </Touchable>
         </Row>
         <AvailabilitySwitch />

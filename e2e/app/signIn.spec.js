@@ -1,0 +1,264 @@
+import { client } from '../../server/testing/index.js';
+import {
+  availability,
+  button,
+  cardOf,
+  expect,
+  expectAllSent,
+  field,
+  goBack,
+  loseSignal,
+  openApp,
+  openTask,
+  portalPage,
+  regainSignal,
+  signIn,
+  signOut,
+  submitSignIn,
+  tapRepeatedly,
+  test,
+  text,
+} from './testing/phone.js';
+
+test('each fault is told beside its field, and nothing is sent', async ({
+  page,
+}) => {
+  const sent = [];
+  page.on(
+    'request',
+    request => request.method() === 'POST' && sent.push(request.url()),
+  );
+  await page.goto('/app/');
+  await submitSignIn(page, { loginId: '07400 123456', password: 'short' });
+  await expect(field(page, 'Login ID')).toHaveAccessibleDescription(
+    /Start with \+ and the country code/,
+  );
+  await expect(field(page, 'Password')).toHaveAccessibleDescription(
+    'Use 8 or more characters',
+  );
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(field(page, 'Login ID')).toBeFocused();
+  expect(sent).toEqual([]);
+
+  await expect(field(page, 'Password')).toHaveAttribute('type', 'password');
+  await button(page, 'Show password').click();
+  await expect(field(page, 'Password')).toHaveJSProperty('type', 'text');
+  await button(page, 'Forgot password').click();
+  await expect(
+    text(page, 'Ask your company admin to reset your password.'),
+  ).toBeVisible();
+});
+
+test('no signal, a captive portal or a 5xx is never shown as a wrong password', async ({
+  page,
+  agent,
+}) => {
+  const SERVER_FAULT = 'The server has a problem. Try again in a moment.';
+  await page.goto('/app/');
+  for (const [answer, message] of [
+    [route => route.abort(), 'No connection'],
+    [route => route.fulfill(portalPage(502)), SERVER_FAULT],
+    [route => route.fulfill(portalPage(200)), 'No connection'],
+    [route => route.fulfill(portalPage(503)), SERVER_FAULT],
+    [route => route.fulfill(portalPage(401)), 'No connection'],
+    [route => route.fulfill(portalPage(500)), SERVER_FAULT],
+    [route => route.fulfill(portalPage(403)), 'No connection'],
+  ]) {
+    await page.route('**/auth/login', answer, { times: 1 });
+    await submitSignIn(page, agent);
+    await expect(text(page, message)).toBeVisible();
+  }
+  await expect(field(page, 'Password')).toHaveValue(agent.password);
+  await field(page, 'Password').press('Enter');
+  await expect(availability(page)).toBeVisible();
+});
+
+test('Sign in makes one request however often it is tapped', async ({
+  page,
+  agent,
+  company,
+}) => {
+  await page.goto('/app/');
+  await field(page, 'Login ID').fill(agent.loginId);
+  await field(page, 'Password').fill(agent.password);
+  await tapRepeatedly(button(page, 'Sign in'), 5);
+  await expect(text(page, /^No tasks assigned/)).toBeVisible();
+  const { body } = await company.admin.get(
+    `/admin/agents/${agent.id}/sessions`,
+  );
+  expect(body.sessions).toHaveLength(1);
+});
+
+test('a throttled agent is told how long to wait, and when the wait is over', async ({
+  page,
+  agent,
+  server,
+}) => {
+  for (let failure = 0; failure < 10; failure += 1) {
+    await client(server).post('/auth/login', {
+      loginId: agent.loginId,
+      password: 'not the password',
+    });
+  }
+  await page.clock.install();
+  await page.goto('/app/');
+  await submitSignIn(page, agent);
+  await expect(page.getByRole('alert')).toHaveText(
+    /Too many triesWait \d+ seconds, then try again/,
+  );
+  await page.clock.fastForward(30_000);
+  await expect(text(page, 'You can try again now')).toBeVisible();
+});
+
+test('a disabled agent is out at once, and is told so again at Sign-in', async ({
+  page,
+  agent,
+  company,
+}) => {
+  await openApp(page, agent);
+  await company.admin.patch(`/admin/agents/${agent.id}`, { active: false });
+  await expect(page.getByRole('status')).toContainText(
+    'Your account is disabled',
+  );
+  await submitSignIn(page, agent);
+  await expect(page.getByRole('alert')).toContainText(
+    'Your account is disabled',
+  );
+});
+
+test('a reset session says why and what waits, which goes out once the agent is back', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await loseSignal(page);
+  await button(page, 'Start').click();
+  await expect(text(page, 'Pending')).toBeVisible();
+  const reset = await company.admin.post(
+    `/admin/agents/${agent.id}/password`,
+    {},
+  );
+
+  await regainSignal(page);
+  await expect(page.getByRole('status')).toHaveText(
+    /password.*1 change waiting/,
+  );
+  await signIn(page, { ...agent, password: reset.body.password });
+  await expect(cardOf(page, task)).toContainText('In progress');
+  await expectAllSent(page);
+  expect((await company.readTask(task)).status).toBe('in_progress');
+});
+
+test('Sign out forces Offline and remembers the login ID, but not the password', async ({
+  page,
+  agent,
+  company,
+}) => {
+  const onServer = async () => (await company.readAgent(agent)).availability;
+  await openApp(page, agent);
+  await availability(page).click();
+  await expect.poll(onServer).toBe('online');
+  await button(page, 'Profile').click();
+  for (const fact of [
+    agent.name,
+    agent.loginId,
+    company.companyName,
+    /^\d+\.\d+\.\d+$/,
+  ]) {
+    await expect(text(page, fact)).toBeVisible();
+  }
+
+  await button(page, 'Sign out').click();
+  await expect.poll(onServer).toBe('offline');
+  await page.reload();
+  await expect(field(page, 'Login ID')).toHaveValue(agent.loginId);
+  await expect(field(page, 'Password')).toHaveValue('');
+});
+
+test('on a shared phone, unsent work is warned of, kept, and hidden from the next agent', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign({ reference: 'PRIVATE-1' });
+  const nextAgent = await company.addAgent({ name: 'Chen Wei' });
+  const status = async () => (await company.readTask(task)).status;
+  await openTask(page, agent, task);
+  await loseSignal(page);
+  await button(page, 'Start').click();
+  await goBack(page);
+
+  await signOut(page);
+  await expect(
+    page.getByRole('dialog', { name: '1 change not sent yet' }),
+  ).toBeVisible();
+  await button(page, 'Stay signed in').click();
+  await button(page, 'Sign out').click();
+  await button(page, 'Sign out anyway').click();
+  await expect(text(page, /^This phone holds unsent work/)).toBeVisible();
+  await expect(page.locator('body')).not.toContainText('PRIVATE-1');
+
+  await regainSignal(page);
+  await signIn(page, nextAgent);
+  await expect(text(page, /^No tasks assigned/)).toBeVisible();
+  await expectAllSent(page);
+  await signOut(page);
+  await expect(text(page, /^This phone holds unsent work/)).toBeVisible();
+  expect(await status()).toBe('assigned');
+
+  await signIn(page, agent);
+  await expect.poll(status).toBe('in_progress');
+});
+
+test('the invitation to change a temporary password can be put off, or taken up', async ({
+  page,
+  agent,
+}) => {
+  const invitation = text(page, 'Your password is temporary');
+  const save = async (current, chosen) => {
+    await field(page, 'Current password').fill(current);
+    await field(page, 'New password').fill(chosen);
+    await button(page, 'Save password').click();
+  };
+  await openApp(page, agent);
+  await button(page, 'Not now').click();
+  await expect(invitation).toHaveCount(0);
+  await signOut(page);
+  await signIn(page, agent);
+
+  await button(page, 'Change password').click();
+  await save('not the password', 'otter lantern marble');
+  await expect(field(page, 'Current password')).toHaveAttribute(
+    'aria-invalid',
+    'true',
+  );
+  await save(agent.password, 'password123');
+  await expect(field(page, 'New password')).toHaveAccessibleDescription(
+    /common/,
+  );
+  await save(agent.password, 'otter lantern marble');
+  await expect(availability(page)).toBeVisible();
+  await expect(invitation).toHaveCount(0);
+
+  await signOut(page);
+  await signIn(page, { ...agent, password: 'otter lantern marble' });
+});
+
+test('a second tab waits for the first to close', async ({
+  page,
+  context,
+  agent,
+}) => {
+  await openApp(page, agent);
+  const second = await context.newPage();
+  await second.goto('/app/');
+  await expect(
+    text(second, 'Fleet Field is open in another tab'),
+  ).toBeVisible();
+  await page.close();
+  await expect(availability(second)).toBeVisible();
+});

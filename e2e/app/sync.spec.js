@@ -1,0 +1,234 @@
+import { jpeg } from '../../server/testing/index.js';
+import {
+  addPhotos,
+  availability,
+  button,
+  cardOf,
+  chooseFromGallery,
+  deliver,
+  expect,
+  expectAllSent,
+  expectWaiting,
+  field,
+  goBack,
+  loseSignal,
+  openApp,
+  openTask,
+  plainPhoto,
+  portalPage,
+  prepareDelivery,
+  regainSignal,
+  tab,
+  tapRepeatedly,
+  test,
+  text,
+  waitingCount,
+} from './testing/phone.js';
+
+const API = url => !url.pathname.startsWith('/app/');
+const refusal = (status, code, message) => route =>
+  route.fulfill({ status, json: { code, message } });
+
+test('the switch moves with no signal, says that it is not confirmed, and hides no task', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openApp(page, agent);
+  await expect(cardOf(page, task)).toBeVisible();
+  await loseSignal(page);
+  await availability(page).click();
+  await expect(availability(page)).toBeChecked();
+  await expect(availability(page)).toHaveAccessibleDescription(
+    'Not confirmed yet',
+  );
+
+  await regainSignal(page);
+  await expect(availability(page)).toHaveAccessibleDescription(/^Confirmed/);
+  await company.admin.put(`/admin/agents/${agent.id}/availability`, {
+    availability: 'offline',
+  });
+  await expect(availability(page)).not.toBeChecked();
+  await expect(cardOf(page, task)).toBeVisible();
+});
+
+test('Confirm tapped five times makes one action, which the Sync screen lists and sends', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign({ reference: 'JOB-1' });
+  await openTask(page, agent, task);
+  await page.route(API, route => route.fulfill(portalPage(200)));
+  await prepareDelivery(page);
+  await tapRepeatedly(button(page, 'Confirm'), 5);
+  await expectWaiting(page, '3 changes waiting');
+
+  await waitingCount(page).click();
+  await expect(text(page, 'No connection')).toBeVisible();
+  await expect(text(page, /^(Start|Photo|Completion)$/)).toHaveText([
+    'Start',
+    'Photo',
+    'Completion',
+  ]);
+  await expect(text(page, /^JOB-1 · \d\d:\d\d$/)).toHaveCount(3);
+  await expect(text(page, /^Last synced \d\d:\d\d$/)).toBeVisible();
+
+  await page.unroute(API);
+  await button(page, 'Sync now').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  const { events, photos } = await company.readTask(task);
+  expect(events.map(({ kind }) => kind)).toEqual([
+    'created',
+    'assigned',
+    'started',
+    'completed',
+  ]);
+  expect(photos).toHaveLength(1);
+});
+
+test('the Sync screen shows an upload in progress', async ({
+  page,
+  context,
+  agent,
+  assign,
+}) => {
+  await openTask(page, agent, await assign({ reference: 'JOB-1' }));
+  await button(page, 'Start').click();
+  const network = await context.newCDPSession(page);
+  const limitUploads = uploadThroughput =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  await network.send('Network.enable');
+  await limitUploads(12_000);
+  await addPhotos(page, [await jpeg({ width: 1200, height: 900 })]);
+  await waitingCount(page).click();
+  await expect(
+    page.getByRole('progressbar', { name: 'Uploading: Photo of JOB-1' }),
+  ).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
+  await limitUploads(-1);
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+});
+
+test('a refused action stays with its reason, and can be retried, or discarded after a question', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const [first, second] = [await assign(), await assign()];
+  await page.route(
+    '**/start',
+    refusal(400, 'invalid', 'The server cannot take this'),
+    { times: 2 },
+  );
+  await openTask(page, agent, first);
+  await button(page, 'Start').click();
+  await expect(page.getByRole('alert')).toContainText(
+    'The server cannot take this',
+  );
+  await button(page, 'Discard').click();
+  await button(page, 'Cancel').click();
+  await expectWaiting(page, '1 change waiting, needs attention');
+  await button(page, 'Discard').click();
+  await button(page, 'Discard change').click();
+  await expect(button(page, 'Start')).toBeEnabled();
+  await goBack(page);
+
+  await cardOf(page, second).click();
+  await button(page, 'Start').click();
+  await goBack(page);
+  await expect(cardOf(page, second)).toContainText('Not sent');
+  await waitingCount(page).click();
+  await button(page, 'Retry').click();
+  await expect(text(page, 'Everything is sent')).toBeVisible();
+  expect((await company.readTask(first)).status).toBe('assigned');
+  expect((await company.readTask(second)).status).toBe('in_progress');
+});
+
+test('a refused photo can be retaken while Complete is pending', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await page.route(
+    '**/photos',
+    refusal(415, 'unsupported_type', 'Not a JPEG'),
+    { times: 1 },
+  );
+  await openTask(page, agent, task);
+  await deliver(page);
+  await tab(page, 'History').click();
+  await cardOf(page, task).click();
+  await expect(button(page, 'Photo 1, Failed')).toBeVisible();
+
+  await button(page, 'Retake').click();
+  await chooseFromGallery(page, [await plainPhoto('navy')]);
+  await expect(button(page, 'Photo 1, Sent')).toBeVisible();
+  await expectAllSent(page);
+  expect(await company.readTask(task)).toMatchObject({
+    status: 'completed',
+    photos: [expect.anything()],
+  });
+});
+
+test('with no signal, a cold start opens the saved tasks, their detail and History', async ({
+  page,
+  company,
+}) => {
+  const agent = await company.signedInAgent();
+  const done = await agent.deliver(
+    await company.addTask({ agentId: agent.id }),
+  );
+  const open = await company.addTask({
+    agentId: agent.id,
+    remarks: 'Ring twice',
+  });
+  await openApp(page, agent);
+  await tab(page, 'History').click();
+  await expect(cardOf(page, done)).toBeVisible();
+
+  // A phone has the app itself with no signal; a browser must still fetch it.
+  await page.route(API, route => route.abort());
+  await page.reload();
+  await expect(
+    text(page, 'Showing saved tasks. Changes will sync.'),
+  ).toBeVisible();
+  await cardOf(page, open).click();
+  await expect(text(page, 'Ring twice')).toBeVisible();
+  await goBack(page);
+  await tab(page, 'History').click();
+  await expect(cardOf(page, done)).toBeVisible();
+});
+
+test('a task reassigned during Confirm keeps the note and photo as late work', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await prepareDelivery(page);
+  await field(page, 'Note').fill('Already delivered');
+  await company.assign(task, await company.addAgent());
+  await expect(text(page, 'This task was changed by your admin')).toBeVisible();
+
+  await button(page, 'Confirm').click();
+  await expect(text(page, /^No tasks assigned/)).toBeVisible();
+  await expectAllSent(page);
+  const { lateWork } = await company.readTask(task);
+  expect(lateWork.actions).toContainEqual(
+    expect.objectContaining({ kind: 'complete', note: 'Already delivered' }),
+  );
+  expect(lateWork.photos).toHaveLength(1);
+});

@@ -1,0 +1,217 @@
+import {
+  button,
+  cardOf,
+  expect,
+  expectAllSent,
+  field,
+  goBack,
+  openApp,
+  openTask,
+  prepareDelivery,
+  tab,
+  test,
+  text,
+} from './testing/phone.js';
+
+test('a card and its detail show every field, with windows in the phone’s zone', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  const task = await assign({
+    reference: 'JOB-1',
+    recipientName: '<b>Ben</b> Okafor',
+    recipientPhone: '+44 7700 900123',
+    address: 'Flat 4\n12 High Street',
+    lat: 53.7997,
+    lng: -1.5492,
+    senderName: 'Northside Pharmacy',
+    senderPhone: '+44 113 496 0000',
+    senderAddress: '3 Kirkgate',
+    remarks: 'Keep upright',
+    windowStart: '2031-07-01T13:00:00Z',
+    windowEnd: '2031-07-01T15:30:00Z',
+  });
+  await page.clock.install({ time: new Date('2031-06-30T22:55:00Z') });
+  await openApp(page, agent);
+  await expect(cardOf(page, task)).toHaveAccessibleName(
+    'JOB-1 Assigned <b>Ben</b> Okafor Flat 4, 12 High Street Tomorrow, 14:00 – 16:30',
+  );
+  await page.clock.fastForward('06:00');
+  await expect(cardOf(page, task)).toHaveAccessibleName(
+    /Street 14:00 – 16:30$/,
+  );
+
+  await cardOf(page, task).click();
+  const {
+    recipientName,
+    recipientPhone,
+    senderName,
+    senderPhone,
+    senderAddress,
+    remarks,
+  } = task;
+  for (const shown of [
+    recipientName,
+    recipientPhone,
+    senderName,
+    senderPhone,
+    senderAddress,
+    remarks,
+    'Flat 4 12 High Street',
+    '53.7997, -1.5492',
+    '14:00 – 16:30',
+    'Assigned',
+  ]) {
+    await expect(text(page, shown)).toBeVisible();
+  }
+  await expect(page.getByRole('listitem')).toHaveText([
+    /^Task assigned/,
+    /^Task created/,
+  ]);
+  await expect(button(page, 'Call recipient')).toBeVisible();
+  await expect(button(page, 'Call sender')).toBeVisible();
+  await expect(button(page, 'Add photo')).toHaveCount(0);
+});
+
+test('an edit made while the app was closed is marked until it has been seen', async ({
+  page,
+  agent,
+  assign,
+  edit,
+}) => {
+  const task = await assign({ remarks: 'Ring twice' });
+  await openApp(page, agent);
+  await expect(cardOf(page, task)).toBeVisible();
+  await page.goto('about:blank');
+  await edit(task, { remarks: null, recipientPhone: '+44 7700 900123' });
+
+  await page.goto('/app/');
+  await expect(cardOf(page, task)).toContainText('Task updated');
+  await cardOf(page, task).click();
+  await expect(page.getByTestId(/^updated-/)).toHaveText([
+    /\+44 7700 900123/,
+    /No remarks/,
+  ]);
+  await goBack(page);
+  await expect(cardOf(page, task)).not.toContainText('Task updated');
+  await cardOf(page, task).click();
+  await expect(button(page, 'Start')).toBeVisible();
+  await expect(page.getByTestId(/^updated-/)).toHaveCount(0);
+});
+
+test('a destination changed after setting off is brought into view, with Navigate again', async ({
+  page,
+  agent,
+  assign,
+  edit,
+  caughtLinks,
+}) => {
+  const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
+  await openTask(page, agent, task);
+  await button(page, 'Start').click();
+  await text(page, 'Task started').scrollIntoViewIfNeeded();
+
+  await edit(task, { address: '14 Low Road' });
+  await expect(text(page, 'Destination changed')).toBeInViewport();
+  await goBack(page);
+  await expect(cardOf(page, task)).toContainText('Destination changed');
+  await button(page, 'Navigate again').click();
+  await button(page, 'Waze').click();
+  await expect
+    .poll(() => caughtLinks)
+    .toEqual([expect.stringContaining('14%20Low%20Road')]);
+  await expect(cardOf(page, task)).not.toContainText('Destination changed');
+});
+
+test('an open task that is reassigned says so, and leaves the list', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await company.assign(task, null);
+  await expect(text(page, 'This task is no longer yours')).toBeVisible();
+  await expect(text(page, task.address)).toHaveCount(0);
+  await button(page, 'Back to tasks').click();
+  await expect(text(page, /^No tasks assigned/)).toBeVisible();
+});
+
+test('a note holds 500 characters, and is not lost without a question', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  const longest = '📦'.repeat(500);
+  await openTask(page, agent, task);
+  await prepareDelivery(page);
+  await field(page, 'Note').fill(`${longest}!`);
+  await button(page, 'Confirm').click();
+  await expect(field(page, 'Note')).toHaveAccessibleDescription(
+    'Use 500 characters or fewer',
+  );
+  await goBack(page);
+  await button(page, 'Keep writing').click();
+  await expect(field(page, 'Note')).toHaveValue(`${longest}!`);
+  await goBack(page);
+  await button(page, 'Discard note').click();
+
+  await button(page, 'Complete').click();
+  await field(page, 'Note').fill(longest);
+  await button(page, 'Confirm').click();
+  await expectAllSent(page);
+  expect((await company.readTask(task)).completionNote).toBe(longest);
+
+  await tab(page, 'History').click();
+  await cardOf(page, task).click();
+  await expect(button(page, 'Photo 1, Sent')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^(Start|Add photo|Complete|Remove)/ }),
+  ).toHaveCount(0);
+});
+
+test('a live event redraws only its own card', async ({
+  page,
+  agent,
+  assign,
+  edit,
+}) => {
+  const tasks = [await assign(), await assign(), await assign()];
+  // React reports each commit to its developer tools, here with the text of
+  // the buttons that were given new props.
+  await page.addInitScript(() => {
+    const propsSeen = new WeakSet();
+    window.redrawn = [];
+    const visit = fiber => {
+      for (; fiber; fiber = fiber.sibling) {
+        const props = fiber.memoizedProps;
+        if (fiber.type === 'button' && !propsSeen.has(props)) {
+          propsSeen.add(props);
+          window.redrawn.push(fiber.stateNode.textContent);
+        }
+        visit(fiber.child);
+      }
+    };
+    window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      inject: () => 1,
+      onCommitFiberRoot: (_, root) => visit(root.current),
+    };
+  });
+  await openApp(page, agent);
+  // A card that slides under the pointer would be redrawn for its hover.
+  await page.mouse.move(0, 0);
+  await edit(tasks[0], { recipientName: 'Settled' });
+  await expect(cardOf(page, tasks[0])).toContainText('Settled');
+  await page.evaluate(() => (window.redrawn = []));
+
+  await edit(tasks[1], { recipientName: 'Priya Nair' });
+  await expect(cardOf(page, tasks[1])).toContainText('Priya Nair');
+  expect(await page.evaluate(() => window.redrawn)).toEqual([
+    expect.stringContaining('Priya Nair'),
+  ]);
+});
