@@ -47,7 +47,10 @@ export const STAGES = {
     summary: 'node',
     command: () => nodeTest(testsIn(DEPLOYMENT)),
   },
-  native: { command: () => ['npm', 'run', 'check:native', '-w', 'app'] },
+  native: {
+    summary: 'node',
+    command: () => ['npm', 'run', 'check:native', '-w', 'app'],
+  },
   postgres: {
     programs: ['postgres'],
     after: 'build',

@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import { startCluster } from './postgres.js';
-import { provide } from './programs.js';
+import { installMissing, settingsFor } from './programs.js';
 import { STAGES } from './stages.js';
 import { tally } from './tally.js';
 
@@ -34,7 +34,7 @@ const execute = async ([command, ...words], settings) => {
 const attempt = async ({ command, programs = [], onCluster }) => {
   let cluster;
   try {
-    const settings = provide(programs);
+    const settings = settingsFor(programs);
     cluster = onCluster ? await startCluster() : undefined;
     return await execute(command(), {
       ...settings,
@@ -98,7 +98,9 @@ const stagesFor = named => {
 };
 
 process.chdir(join(import.meta.dirname, '..'));
-const results = [...(await runStages(stagesFor(process.argv.slice(2))))];
+const chosen = stagesFor(process.argv.slice(2));
+installMissing(chosen.flatMap(name => STAGES[name].programs ?? []));
+const results = [...(await runStages(chosen))];
 const sum = kind => results.reduce((count, [, one]) => count + one[kind], 0);
 const failedStages = results.filter(([, { failed }]) => failed > 0);
 if (failedStages.length > 0) {
