@@ -76,7 +76,7 @@ scenario('with the stream blocked, a pull gives the same screens', async s => {
 scenario('an old list moves no task, photo or switch back', async s => {
   await s.world.edit(s.other, { remarks: 'Old' });
   s.phone.link.inject('held reply', { only: /status=active/ });
-  const pull = s.phone.session().refresh();
+  s.phone.foreground();
   await s.world.pass(0.5);
   await s.tap('start', s.view(s.task));
   await s.addPhoto(s.task);
@@ -90,7 +90,7 @@ scenario('an old list moves no task, photo or switch back', async s => {
       .join();
   const screens = new Set([shown()]);
   s.phone.onChange.add(() => screens.add(shown()));
-  await s.phone.finish(pull);
+  await s.world.pass(10);
   assert.deepEqual([...screens], ['A in_progress 1']);
 });
 

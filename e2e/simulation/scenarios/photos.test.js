@@ -161,10 +161,14 @@ scenario(
   'a photo gets through a link too slow to answer it within 15 s',
   started(async s => {
     s.phone.link.inject('slow upload', { times: 99, only: /photos/ });
-    await s.addPhoto(s.task);
+    const { id } = await s.addPhoto(s.task);
     await s.tap('complete', s.view(s.task), '');
+    await s.world.pass(1);
+    const percents = () => s.phone.state().activity.uploadPercent;
+    assert.deepEqual(percents(), { [id]: 100 });
+    assert.equal(s.view(s.task).photos[0].uploadState, 'pending');
     await s.world.pass(300);
-    assert.deepEqual(s.waiting(), []);
+    assert.deepEqual([s.waiting(), percents()], [[], {}]);
   }),
 );
 
@@ -215,5 +219,19 @@ scenario(
     await s.world.pass(31);
     assert.deepEqual(s.waiting(), []);
     assert.ok(s.phone.errors.splice(0).length > 0);
+  }),
+);
+
+scenario(
+  'a 429 holds back all photos for as long as it asks, and fails none',
+  started(async s => {
+    s.phone.link.inject('server 429', { times: 20, only: /photos/ });
+    for (let count = 0; count < 5; count += 1) {
+      await s.addPhoto(s.task);
+    }
+    await s.world.pass(4);
+    assert.equal(uploads(s).length, 2);
+    await s.world.pass(120);
+    assert.equal((await proofIds(s)).length, 5);
   }),
 );

@@ -86,10 +86,11 @@ for (const fault of [
 scenario('new tokens are saved before they are used', async s => {
   await s.world.pass(EXPIRY_SECONDS);
   s.phone.isFull = true;
-  await assert.rejects(s.tap('refresh'));
+  await assert.rejects(s.tap('syncNow'));
   const { tokens } = JSON.parse(s.phone.keychain.get('session')).data;
   const used = s.phone.link.sent(/tasks/).map(r => r.headers.Authorization);
   assert.deepEqual([...new Set(used)], [`Bearer ${tokens.accessToken}`]);
+  assert.ok(s.phone.errors.splice(0).length > 0);
 });
 
 const ENDINGS = {

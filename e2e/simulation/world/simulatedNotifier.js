@@ -4,7 +4,6 @@ export const createNotifier = () => {
   return {
     shown,
     requestPermission: async () => true,
-    isAllowed: async () => true,
     show: async notification => {
       shown.push(notification);
     },

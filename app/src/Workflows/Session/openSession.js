@@ -46,7 +46,6 @@ export const openSession = ({ record, vault, onEnded, ...shared }) => {
     key: record.key,
     agentId,
     notifications,
-    refresh: sync.catchUp,
     loadTask: refresher.loadTask,
     loadHistory: refresher.loadHistory,
     syncNow: () => {

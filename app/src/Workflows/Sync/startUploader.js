@@ -28,7 +28,7 @@ export const startUploader = context => {
   const retriesSpent = new Map();
   const rests = createRests(clock, () => fill());
   const report = reportUnexpected(device);
-  // Set while the server is away, so that the rest of a backlog is not tried in vain.
+  // Set while the server is away or busy, so that the rest of a backlog is not tried in vain.
   const pause = createRests(clock, () => fill());
   // Outcomes that a full phone could not save, kept so as not to upload again.
   const unsaved = new Map();
@@ -73,6 +73,11 @@ export const startUploader = context => {
     if (kind === 'refused') {
       return itemRefused({ id, refusal: { code, message } });
     }
+    if (kind === 'throttled') {
+      const askedMs = failure.retryAfterSeconds * 1000;
+      pause.begin('link', Math.max(askedMs, RETRY_WAITS_MS[0]));
+      return null;
+    }
     if (kind && !failure.reply) {
       if (!(await connection.check())) {
         pause.begin('link', LONGEST_WAIT_MS);
@@ -90,8 +95,7 @@ export const startUploader = context => {
       return uploadFailed(id);
     }
     retriesSpent.set(id, spent + 1);
-    const asked = (failure.retryAfterSeconds ?? 0) * 1000;
-    rests.begin(id, Math.max(RETRY_WAITS_MS[spent], asked));
+    rests.begin(id, RETRY_WAITS_MS[spent]);
     return null;
   };
 
