@@ -18,3 +18,11 @@ body {
   display: flex;
   height: 100%;
 }
+
+/* The navigator takes a covered screen out of the layout. A list would then
+   measure its rows as empty, draw them all, and lose its place. */
+#root [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}

@@ -31,7 +31,9 @@ export const availability = page =>
   page.getByRole('switch', { name: 'Availability' });
 
 export const cardOf = (page, { reference }) =>
-  page.getByRole('button', { name: `${reference} ` });
+  page
+    .getByRole('button', { name: reference })
+    .filter({ has: text(page, reference) });
 
 export const waitingCount = page =>
   page.getByRole('button', { name: /^Sync, / });
