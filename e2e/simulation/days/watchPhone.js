@@ -7,7 +7,9 @@ import {
 
 const PROGRESS = { assigned: 0, in_progress: 1, completed: 2, cancelled: 2 };
 
-const wasRemoved = (day, id) => day.ledger.some(deed => deed.photoId === id);
+const wasRemoved = (day, id) =>
+  day.ledger.some(deed => deed.photoId === id) ||
+  day.givenUp.some(item => item.id === id);
 
 const jumpsBack = (day, before, now) => {
   if (now.version < before.version) {
