@@ -20,7 +20,7 @@ test(`${KILLS} kill -9 lose nothing acknowledged and leave no half photo`, async
   try {
     for (let kill = 0; kill < KILLS; kill += 1) {
       await run.progress(1 + (kill % 7));
-      await server.restart('SIGKILL');
+      await run.killAndRestart(server);
     }
   } finally {
     await run.finish();

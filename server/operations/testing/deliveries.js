@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { bodyOf, client, jpeg, photoForm } from '../../testing/index.js';
 import { eventually } from './support.js';
+
+const RETRY_MS = 25;
 
 /**
  * Delivers task after task until finish(). Like a phone, it repeats a request
@@ -12,23 +15,34 @@ export const keepDelivering = ({ servers, company, agent, drivers }) => {
   const run = { acknowledged: 0, interrupted: 0, faults: [], deliveries: [] };
   let isFinishing = false;
   let turn = 0;
+  let outage;
 
-  const send = async ({ headers }, path, body) => {
-    const key = { 'idempotency-key': randomUUID() };
-    const reply = await eventually(async () => {
-      const server = servers[turn++ % servers.length];
-      const answer = await client(server, headers)
-        .post(path, body, key)
-        .catch(error => {
-          run.interrupted += Number(error.cause?.code !== 'ECONNREFUSED');
-          throw error;
-        });
-      if (answer.status >= 500) {
-        run.faults.push(answer.body.code);
-        throw new Error(answer.body.message);
-      }
-      return answer;
-    });
+  const attempt = async (headers, path, body) => {
+    await outage;
+    const server = servers[turn++ % servers.length];
+    const answer = await client(server, headers)
+      .post(path, body)
+      .catch(error => {
+        run.interrupted += Number(error.cause?.code !== 'ECONNREFUSED');
+        throw error;
+      });
+    if (answer.status >= 500) {
+      run.faults.push(answer.body.code);
+      throw new Error(answer.body.message);
+    }
+    return answer;
+  };
+
+  const send = async (caller, path, body) => {
+    const headers = { ...caller.headers, 'idempotency-key': randomUUID() };
+    const once = () => attempt(headers, path, body);
+    // One request may be cut off time after time, so until the trouble is over
+    // only progress() has a deadline.
+    let reply;
+    while (!reply && !isFinishing) {
+      reply = await once().catch(() => setTimeout(RETRY_MS));
+    }
+    reply ??= await eventually(once);
     run.acknowledged += 1;
     return bodyOf(reply);
   };
@@ -55,6 +69,12 @@ export const keepDelivering = ({ servers, company, agent, drivers }) => {
     }),
   );
 
+  // It comes back on a new port, since another test may take the old one.
+  run.killAndRestart = server => {
+    server.port = 0;
+    outage = server.restart('SIGKILL');
+    return outage;
+  };
   run.progress = count => {
     const goal = run.acknowledged + count;
     return eventually(() => assert.ok(run.acknowledged >= goal));
