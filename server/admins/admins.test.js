@@ -82,3 +82,9 @@ test('an admin changes their password, which ends their other sessions', async (
   await assert.rejects(signInAdmin(server, company), /bad_credentials/);
   await signInAdmin(server, { ...company, password: newPassword });
 });
+
+test('signing in again ends the session that the browser held', async () => {
+  const { admin, email, password } = await addCompany(server);
+  await answers(admin.post('/admin/login', { email, password }), 200);
+  await answers(admin.get('/admin/me'), 'unauthorized');
+});

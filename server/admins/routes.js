@@ -32,7 +32,17 @@ export const adminAccountRoutes = (app, services) => {
     return { id, email, companyId, companyName, appDownloadUrl };
   };
 
-  const welcome = (reply, { admin, token }) => {
+  const endSessionOf = async request => {
+    const admin = await findAdmin(services, request);
+    if (admin) {
+      await database.write(trx =>
+        endAdminSessions(trx, admin, { only: admin.sessionId }),
+      );
+    }
+  };
+
+  const welcome = async (reply, { admin, token }) => {
+    await endSessionOf(reply.request);
     reply.log.info(
       { req: reply.request, adminId: admin.id },
       'admin signed in',
@@ -84,12 +94,7 @@ export const adminAccountRoutes = (app, services) => {
     '/admin/logout',
     forSignedOutAdmin('Sign out', { response: noContent }),
     async (request, reply) => {
-      const admin = await findAdmin(services, request);
-      if (admin) {
-        await database.write(trx =>
-          endAdminSessions(trx, admin, { only: admin.sessionId }),
-        );
-      }
+      await endSessionOf(request);
       setSessionCookie(reply.code(204), null);
     },
   );

@@ -39,6 +39,10 @@ test('a photo is served as uploaded, to its agent and their admin', async () => 
     const { body, headers } = await viewer.get(photo.storageUrl);
     assert.ok(bytes.equals(body));
     assert.equal(headers.get('content-type'), 'image/jpeg');
+    assert.equal(
+      headers.get('cache-control'),
+      viewer === agent ? 'no-store' : 'private, no-cache',
+    );
     await answers(
       viewer.get(photo.storageUrl, { 'if-none-match': headers.get('etag') }),
       304,

@@ -105,8 +105,12 @@ export const photoRoutes = (app, services) => {
     async (request, reply) => {
       const fileId = request.params.id;
       await requireViewer(database.db, fileId, request);
-      // A cached copy may be shown only after asking, which checks the viewer.
-      setEtag(reply, fileId).header('cache-control', 'private, no-cache');
+      // A browser may show its copy only after asking, which checks the viewer.
+      // A phone keeps none, since its HTTP cache would outlive the session.
+      setEtag(reply, fileId).header(
+        'cache-control',
+        request.agent ? 'no-store' : 'private, no-cache',
+      );
       if (callerHas(request, fileId)) {
         return reply.code(304).send();
       }

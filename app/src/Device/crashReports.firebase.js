@@ -7,12 +7,20 @@ import {
 const crashlytics = getCrashlytics();
 
 // A message can quote a name or an address, so only the kind and frames go.
-export const reportError = error => {
+const withoutMessage = error => {
   const report = new Error(error?.name ?? 'Error');
   const frames = String(error?.stack)
     .replace(error?.message, '')
     .split('\n')
     .filter(line => /^\s+at /.test(line));
   report.stack = [report.message, ...frames].join('\n');
-  recordError(crashlytics, report);
+  return report;
 };
+
+const reportUncaught = ErrorUtils.getGlobalHandler();
+ErrorUtils.setGlobalHandler((error, isFatal) =>
+  reportUncaught(withoutMessage(error), isFatal),
+);
+
+export const reportError = error =>
+  recordError(crashlytics, withoutMessage(error));
