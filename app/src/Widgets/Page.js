@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -26,17 +26,23 @@ const useStyles = themedStyles(palette => ({
 const useFooterInset = () =>
   Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
 
+// A new screen's header and footer answer the tap, and its body follows.
+const AfterFirstFrame = ({ children }) =>
+  useDeferredValue(true, false) && children;
+
 export const Page = ({ children }) => (
   <View style={useStyles().page}>{children}</View>
 );
 
 // Focusable, so that a keyboard can scroll a page that has no button.
-export const PageBody = ({ style, ...props }) => (
+export const PageBody = ({ style, children, ...props }) => (
   <ScrollView
     tabIndex={0}
     contentContainerStyle={[useStyles().content, style]}
     {...props}
-  />
+  >
+    <AfterFirstFrame>{children}</AfterFirstFrame>
+  </ScrollView>
 );
 
 export const PageFooter = props => (
@@ -59,7 +65,7 @@ export const FormPage = ({ header, footer, style, children }) => {
         bottomOffset={footerHeight + SPACE.xl}
         contentContainerStyle={[styles.content, style]}
       >
-        {children}
+        <AfterFirstFrame>{children}</AfterFirstFrame>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={offset}>
         <PageFooter

@@ -13,7 +13,7 @@ const Notice = ({ notice: { id, kind, message, reference } }) => {
       title={message}
       text={
         kind === 'taskChanged' &&
-        `${reference}: not applied, but your admin can see what you did.`
+        `Your work on ${reference} was not applied, but your admin can see it.`
       }
       dismissLabel="Dismiss message"
       onDismiss={() => attempt(session.dismissNotice(id))}

@@ -36,7 +36,7 @@ export const showToast = (text, tone = 'success') =>
 
 // Taps pass through a toast to the header that it covers.
 export const ToastHost = () => (
-  <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + SPACE.xs} />
+  <Toast config={LOOKS} topOffset={useSafeAreaInsets().top + SPACE.s} />
 );
 
 // Resolves to whether `work` succeeded, having told the agent if it did not.

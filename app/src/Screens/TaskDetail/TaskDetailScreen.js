@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { isLost } from '../../../../contract/taskStates.js';
 import { useRefresh, useTask } from '../../Hooks/useTasks.js';
 import { useToday } from '../../Hooks/useToday.js';
@@ -32,8 +31,7 @@ const OwnTask = ({ task }) => {
     task.status === 'cancelled',
   ];
   const page = useScrollToNews(urgent.filter(Boolean).length);
-  // The top of the page answers the tap, and the rest follows a frame later.
-  const showsRest = useDeferredValue(true, false);
+
   useVisit(task);
   return (
     <>
@@ -42,12 +40,8 @@ const OwnTask = ({ task }) => {
         <RecipientCard task={task} today={today} />
         <RemarksCard task={task} />
         <CompletionCard task={task} today={today} />
-        {showsRest && (
-          <>
-            <ProofCard task={task} /> <SenderCard task={task} />{' '}
-            <ChangeHistory events={task.events} />
-          </>
-        )}
+        <ProofCard task={task} /> <SenderCard task={task} />{' '}
+        <ChangeHistory events={task.events} />
       </PageBody>
       <TaskActions task={task} />
     </>
