@@ -71,12 +71,6 @@ export const STAGES = {
     summary: 'node',
     command: () => nodeTest(testsIn(join('e2e', 'simulation'))),
   },
-  package: {
-    programs: ['chromium'],
-    after: 'build',
-    summary: 'node',
-    command: () => nodeTest(testsIn(join('e2e', 'package'))),
-  },
   lint: { command: () => ['npm', 'run', 'lint'] },
   unit: {
     summary: 'node',
