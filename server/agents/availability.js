@@ -43,10 +43,26 @@ const choose = async (trx, agent, choice, now) => {
 
 export const standingOf = ({ availability, seq }) => ({ availability, seq });
 
-export const chooseAsAgent = (trx, agent, choice, now) => {
+// A phone sends its queue in order across its sessions, which says more than
+// times from a clock that may have jumped.
+const followsOnSamePhone = async (trx, agent, { by }) => {
+  if (by < agent.availabilityChosenBy) {
+    return false;
+  }
+  const [one, other] = await trx
+    .selectFrom('sessions')
+    .select('deviceId')
+    .where('agentId', '=', agent.id)
+    .where('number', 'in', [by, agent.availabilityChosenBy])
+    .execute();
+  return Boolean(one.deviceId) && one.deviceId === other?.deviceId;
+};
+
+export const chooseAsAgent = async (trx, agent, choice, now) => {
   const isOutranked =
     choice.by !== agent.availabilityChosenBy &&
-    choice.at < agent.availabilityChosenAt;
+    choice.at < agent.availabilityChosenAt &&
+    !(await followsOnSamePhone(trx, agent, choice));
   return isOutranked ? standingOf(agent) : choose(trx, agent, choice, now);
 };
 

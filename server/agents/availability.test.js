@@ -68,6 +68,17 @@ test('a late or concurrent repeat has no effect, and reports what stands', async
   assert.equal((await changes()).length, 2);
 });
 
+test("a phone's new session follows its old one, whatever its clock says", async () => {
+  const { phone: agent } = await setUp();
+  const signInOn = id => signInAgent(server, agent, { id });
+  const [old, renewed] = [await signInOn('van'), await signInOn('van')];
+  await old.setAvailability('online');
+  const another = await signInOn('depot');
+  await stands(another.setAvailability('offline', madeAgo(HOUR)), 'online');
+  await stands(renewed.setAvailability('offline', madeAgo(HOUR)), 'offline');
+  await stands(old.setAvailability('online', madeAgo(MINUTE)), 'offline');
+});
+
 test("a change does not override another session's later one", async () => {
   const { phone } = await setUp();
   const second = await signInAgent(server, phone);
