@@ -6,6 +6,10 @@ import { createGroupCommit } from './sqliteGroupCommit.js';
 import { searchTasks } from './sqliteTextSearch.js';
 import { createThreadDriver } from './sqliteThreadDriver.js';
 
+// Busy pages are rewritten many times between checkpoints, and copied once.
+const PAGES_PER_CHECKPOINT = 8000;
+const READING_CACHE_KB = 4000;
+
 export const sqlitePath = dataDir => join(dataDir, 'fleet-field.db');
 
 class Compiler extends SqliteQueryCompiler {
@@ -40,12 +44,17 @@ export const openSqlite = (dataDir, news) => {
   writing.native.pragma('journal_mode = WAL');
   writing.native.pragma('synchronous = FULL');
   writing.native.pragma('foreign_keys = ON');
+  // Each write's savepoint keeps a journal, which would spill to a file.
+  writing.native.pragma('temp_store = MEMORY');
+  writing.native.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   // Waiting for another process is the group commit's job: this would block.
   writing.native.pragma('busy_timeout = 0');
   const commits = createGroupCommit(writing, kyselyOn(writing), news);
 
   // Readers have their own connection, so they never see an uncommitted write.
   const reading = connect(path, { readonly: true });
+  // Every commit empties this cache, so a large one only holds memory.
+  reading.native.pragma(`cache_size = -${READING_CACHE_KB}`);
   const db = kyselyOn(reading);
   const slowDb = kyselyOn(null, {
     createDriver: () => createThreadDriver(path),

@@ -1,4 +1,4 @@
-import { couldBePostcode, isNumber } from './addressWords.js';
+import { couldBePostcode, isNumber, namesNoHouse } from './addressWords.js';
 
 // One side may write as up to this many words what the other writes as one.
 const MOST_JOINED = 3;
@@ -86,9 +86,8 @@ export const partMatch = (typed, stored) => {
   const isPart = typed.words.every(word =>
     isNumber(word) ? stored.words.includes(word) : text.includes(word),
   );
-  const namesNoHouse = typed.numbers.every(couldBePostcode);
   return (
     fileMatch(typed, stored) ||
-    Number(isPart && (namesNoHouse || isSameHouse(typed, stored)))
+    Number(isPart && (namesNoHouse(typed) || isSameHouse(typed, stored)))
   );
 };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { fileMatch, partMatch } from './addressMatch.js';
 import { ADDRESS_FILE, EARLIER_TASK } from './addressTable.js';
-import { isNumber, readAddress } from './addressWords.js';
+import { isNumber, namesNoHouse, readAddress } from './addressWords.js';
 
 const MOST_CANDIDATES = 60;
 const MOST_WORDS = 12;
@@ -61,17 +61,17 @@ export const findAddresses = async (db, companyId, text) => {
       ? typed.line.filter(isNumber).slice(0, MOST_NUMBERS)
       : [''];
 
-  const search = async (source, match, isByPart) => {
+  const search = async (source, match, isAnyHouse) => {
     const all = addressesOf(db, companyId, source);
     const sameNumber = all.where('houseNumber', 'in', numbers);
-    const whole = await withAllWords(isByPart ? all : sameNumber, words);
+    const whole = await withAllWords(isAnyHouse ? all : sameNumber, words);
     const found = matching(whole, typed, match);
     return found.length > 0
       ? found
       : matching(await withMostWords(sameNumber, words), typed, match);
   };
   return [
-    ...(await search(EARLIER_TASK, partMatch, true)),
+    ...(await search(EARLIER_TASK, partMatch, namesNoHouse(typed))),
     ...(await search(ADDRESS_FILE, fileMatch, false)),
   ];
 };

@@ -61,6 +61,7 @@ const wordsOf = part =>
 export const isNumber = word => HOUSE_NUMBER.test(word);
 
 export const couldBePostcode = word => /^\d{4}/.test(word);
+export const namesNoHouse = ({ numbers }) => numbers.every(couldBePostcode);
 
 const withoutUnit = words =>
   words.filter(

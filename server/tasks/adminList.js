@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { readPage, within } from '../database/paging.js';
 import { loadTasks } from './rows.js';
@@ -23,6 +24,13 @@ const heldBy = agentId => query => {
     : query.where('agentId', '=', agentId);
 };
 
+// Few of an agent's tasks are not completed, and those are best found by agent
+// and status. The expression keeps the company's indexes from being chosen.
+const companyColumnFor = ({ agentId, status }) =>
+  agentId && status && status !== 'completed'
+    ? sql`("companyId" || '')`
+    : 'companyId';
+
 // The page is chosen apart from loading it, so that a slow search runs where
 // it holds nothing up.
 export const listTasks = async (database, companyId, filters) => {
@@ -30,7 +38,7 @@ export const listTasks = async (database, companyId, filters) => {
     readPage(
       tasks
         .select('tasks.id')
-        .where('companyId', '=', companyId)
+        .where(companyColumnFor(filters), '=', companyId)
         .$call(withStatus(filters.status))
         .$call(heldBy(filters.agentId))
         .$call(within('createdAt', filters))

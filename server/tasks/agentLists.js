@@ -29,19 +29,22 @@ export const createActiveLists = database => {
     sizeCalculation: list => list.body.bytes.length,
   });
 
-  const build = async agentId => {
-    const list = await database.read(async db => {
-      const seq = await readSeq(db, agentId);
-      const tasks = await viewsOf(db, await activeRows(db, { agentId }));
-      return { seq, body: jsonBody({ tasks, seq }) };
-    });
-    lists.set(agentId, list);
-    return list;
-  };
+  const read = agentId =>
+    database.read(async db => ({
+      tasks: await viewsOf(db, await activeRows(db, { agentId })),
+      seq: await readSeq(db, agentId),
+    }));
 
-  return agent => {
-    const list = lists.get(agent.id);
-    return list?.seq === agent.seq ? list : build(agent.id);
+  // Only the form that was asked for is kept: gzipped is a fifth of the size.
+  return async (agent, mayCompress) => {
+    const key = `${agent.id} ${mayCompress}`;
+    let list = lists.get(key);
+    if (list?.seq !== agent.seq) {
+      const fresh = await read(agent.id);
+      list = { seq: fresh.seq, body: await jsonBody(fresh, mayCompress) };
+      lists.set(key, list);
+    }
+    return list;
   };
 };
 

@@ -8,7 +8,7 @@ import {
   taskReply,
 } from '../../contract/taskSchemas.js';
 import { callerHas, setEtag } from '../http/etags.js';
-import { jsonBody, sendJsonBody } from '../http/jsonBody.js';
+import { jsonBody, sendJsonBody, takesGzip } from '../http/jsonBody.js';
 import { forAgent } from '../http/routeOptions.js';
 import {
   idParams,
@@ -38,8 +38,8 @@ export const taskRoutes = (app, { database, now }) => {
       if (callerHas(request, tagAt(agent.seq))) {
         return setEtag(reply, tagAt(agent.seq)).code(304).send();
       }
-      const { seq, body } = await activeListOf(agent);
-      return sendJsonBody(request, setEtag(reply, tagAt(seq)), body);
+      const { seq, body } = await activeListOf(agent, takesGzip(request));
+      return sendJsonBody(setEtag(reply, tagAt(seq)), body);
     },
   );
 
@@ -53,7 +53,7 @@ export const taskRoutes = (app, { database, now }) => {
       const history = await database.read(db =>
         readHistory(db, request.agent.id, request.query),
       );
-      return sendJsonBody(request, reply, jsonBody(history));
+      return sendJsonBody(reply, await jsonBody(history, takesGzip(request)));
     },
   );
 
