@@ -16,9 +16,10 @@ const optionOf = agent => ({ value: agent.id, label: agent.name, agent });
 const groupsOf = agents =>
   Object.entries(GROUPS).map(([group, belongs]) => {
     const members = agents.filter(belongs);
-    const hidden = members.length - SHOWN_PER_GROUP;
+    const hasMore = members.length > SHOWN_PER_GROUP;
     return {
-      group: hidden > 0 ? `${group} (type to find ${hidden} more)` : group,
+      // No count: a new heading rebuilds its options, and a click on one is lost.
+      group: hasMore ? `${group} (type to find more)` : group,
       items: members.slice(0, SHOWN_PER_GROUP).map(optionOf),
     };
   });
