@@ -1,19 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as z from 'zod';
+import { asciiDigit } from './digits.js';
 import { LIMITS } from './limits.js';
 
-const DIGIT = /\p{Nd}/u;
 const email = z.email();
-
-// Unicode lays out each script's digits as a run from zero to nine.
-export const asciiDigit = digit => {
-  const codePoint = digit.codePointAt(0);
-  let first = codePoint;
-  while (DIGIT.test(String.fromCodePoint(first - 1))) {
-    first -= 1;
-  }
-  return String((codePoint - first) % 10);
-};
 
 const readEmail = text =>
   email.safeParse(text).success

@@ -6,13 +6,15 @@ const COLUMN_OF_HEADING = new Map(
   Object.entries({
     lat: 'lat latitude',
     lng: 'lon lng long longitude',
-    address: 'address fulladdress streetaddress',
-    number: 'number housenumber',
+    address: 'address fulladdress streetaddress address1 addressline1',
+    secondLine: 'address2 addressline2',
+    house: 'housenumber houseno streetnumber streetno',
+    number: 'number',
     street: 'street streetname',
     unit: 'unit',
-    city: 'city town',
+    city: 'city town towncity citytown',
     region: 'region state',
-    postcode: 'postcode postalcode zip zipcode',
+    postcode: 'postcode postalcode zip zipcode zippostalcode',
   }).flatMap(([column, names]) => names.split(' ').map(name => [name, column])),
 );
 
@@ -40,8 +42,18 @@ export const readHeader = cells => {
   };
 };
 
-const labelOf = ({ address, number, street, unit, city, region, postcode }) => {
-  const line = address || (street && `${number ?? ''} ${street}`);
+// Beside a whole address, a column named only "number" may be an order's.
+const firstLineOf = ({ address, house, number, street }) => {
+  if (!address) {
+    return street && `${house || number || ''} ${street}`;
+  }
+  const lacksHouse =
+    house && !` ${address} `.replaceAll(',', ' ').includes(` ${house} `);
+  return lacksHouse ? `${house} ${address}` : address;
+};
+
+const labelOf = ({ secondLine, unit, city, region, postcode, ...row }) => {
+  const line = firstLineOf(row);
   if (!line) {
     return '';
   }
@@ -49,7 +61,7 @@ const labelOf = ({ address, number, street, unit, city, region, postcode }) => {
   const afterStreet = line.toLowerCase().split(/[,\n]/).slice(1).join();
   return [
     line,
-    ...[flat, city, region, postcode].filter(
+    ...[secondLine, flat, city, region, postcode].filter(
       part => part && !afterStreet.includes(part.toLowerCase()),
     ),
   ]

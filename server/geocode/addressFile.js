@@ -7,7 +7,7 @@ const SEPARATORS = [',', ';', '\t', '|'];
 const MOST_LINES_ABOVE_HEADER = 50;
 const LONGEST_ROW = 64 * 1024;
 
-export class AddressFileError extends Error {}
+class AddressFileError extends Error {}
 
 // Each row with the line that it starts on. Blank rows are left out.
 async function* rowsOf(path, delimiter) {

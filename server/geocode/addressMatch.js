@@ -1,7 +1,15 @@
-import { couldBePostcode, isNumber, namesNoHouse } from './addressWords.js';
+import {
+  couldBePostcode,
+  isCompassPoint,
+  isKindOfStreet,
+  isNumber,
+  namesNoHouse,
+} from './addressWords.js';
 
 // One side may write as up to this many words what the other writes as one.
 const MOST_JOINED = 3;
+// Letters that may come before a street's name, as in "ul. Żółta 4".
+const LONGEST_PREFIX = 2;
 
 const joinedFrom = (words, start) =>
   words
@@ -32,12 +40,17 @@ const hasWholePhrase = (words, phrase) =>
     );
   });
 
+const isOnNumberedStreet = ({ line, numbers }) =>
+  numbers.length > 1 ||
+  line.some(
+    word => isNumber(word) && !couldBePostcode(word) && !numbers.includes(word),
+  );
+
 // On a numbered street ("12 Route 66", "Calle 18 #63-64") only the order of
 // the words tells the house from the street.
 const isSameHouse = (typed, stored) => {
   const { line, numbers } = stored;
-  const others = line.filter(word => isNumber(word) && !couldBePostcode(word));
-  if (others.every(word => numbers.includes(word)) && numbers.length < 2) {
+  if (!isOnNumberedStreet(stored)) {
     return String(typed.numbers) === String(numbers);
   }
   const numberLast = [...line.slice(numbers.length), ...numbers];
@@ -57,6 +70,47 @@ const streetAndTown = ({ parts, line }) => {
   return [...before, ...named.slice(0, line.length > 0 ? 1 : 2).flat()];
 };
 
+const isName = word => !isNumber(word) && !isKindOfStreet(word);
+
+// "3 Oxford Street" has only words of "3 High Street, Oxford".
+const namesAnotherStreet = (typed, { line }) =>
+  typed.line.some(isKindOfStreet) &&
+  line.some(isName) &&
+  !typed.words.some(word => isName(word) && line.join('').includes(word));
+
+// The street's name stands beside the number, which it does not in
+// "4 Hyde Park Road" for Park Road, or in "Gate 4, 9 Park Road".
+const isNumberOnStreet = ({ parts, line, numbers }, stored) => {
+  const name = stored.line.find(word => !isNumber(word));
+  if (!name || isOnNumberedStreet(stored)) {
+    return true;
+  }
+  const partAt = parts.indexOf(line);
+  const at = line.indexOf(numbers[0]);
+  const after = [...line.slice(at + 1), ...parts.slice(partAt + 1).flat()];
+  const before = at > 0 ? line.slice(0, at) : (parts[partAt - 1] ?? []);
+  const lead = before.join('').indexOf(name);
+  return (
+    after.join('').startsWith(name) || (lead >= 0 && lead <= LONGEST_PREFIX)
+  );
+};
+
+const postcodesOf = ({ words, numbers }) =>
+  words.filter(word => /^\d{5,}$/.test(word) && !numbers.includes(word));
+
+// Words that the stored address lacks can make it another place.
+const mayOverlookTheRest = (typed, stored) => {
+  const [given, known] = [postcodesOf(typed), postcodesOf(stored)];
+  return (
+    allAppearIn(streetAndTown(stored), typed.words) &&
+    isNumberOnStreet(typed, stored) &&
+    allAppearIn(typed.line.filter(isCompassPoint), stored.words) &&
+    (given.length === 0 ||
+      known.length === 0 ||
+      given.some(code => known.includes(code)))
+  );
+};
+
 const isStartOf = (typed, stored) => {
   const last = typed.words.at(-1);
   return (
@@ -68,13 +122,13 @@ const isStartOf = (typed, stored) => {
 
 // How well an address of a file answers what was typed. Zero is no match.
 export const fileMatch = (typed, stored) => {
-  if (!isSameHouse(typed, stored)) {
+  if (!isSameHouse(typed, stored) || namesAnotherStreet(typed, stored)) {
     return 0;
   }
   if (allAppearIn(typed.words, stored.words)) {
     return 3;
   }
-  if (allAppearIn(streetAndTown(stored), typed.words)) {
+  if (mayOverlookTheRest(typed, stored)) {
     return 2;
   }
   return isStartOf(typed, stored) ? 1 : 0;
@@ -88,6 +142,10 @@ export const partMatch = (typed, stored) => {
   );
   return (
     fileMatch(typed, stored) ||
-    Number(isPart && (namesNoHouse(typed) || isSameHouse(typed, stored)))
+    Number(
+      isPart &&
+        !namesAnotherStreet(typed, stored) &&
+        (namesNoHouse(typed) || isSameHouse(typed, stored)),
+    )
   );
 };

@@ -1,22 +1,4 @@
-import { plainText } from './plainText.js';
-
-// Accents of Latin, Greek and Cyrillic, and the optional vowels of Hebrew and
-// Arabic. The marks of other scripts are letters in their own right.
-const ACCENTS = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
-const UNACCENTED = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  þ: 'th',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ς: 'σ',
-};
-const SPECIAL_LETTER = new RegExp(`[${Object.keys(UNACCENTED).join('')}]`, 'g');
+import { foldText } from '../../contract/plainText.js';
 
 // "St" may be either of two words, so all three get one spelling.
 const SPELLINGS = new Map(
@@ -37,28 +19,46 @@ const SPELLINGS = new Map(
 
 const HOUSE_NUMBER = /^\d{1,8}(?:\p{L}|bis|ter)?$/u;
 // "12 A" is 12A, but "12 N Main St" and "12 O Connell St" are number 12.
-const LOOSE_SUFFIX = /\b(\d{1,4}) (bis|ter|(?![nswo])[a-zа-я])(?= |$)/gu;
+const LOOSE_SUFFIX = /\b(\d{1,4}) (bis|ter|(?![nswo]|e )[a-zа-я])(?= |$)/gu;
 // Scripts without spaces put the number straight against the street.
 const SCRIPT_EDGE = /(?<=\d)(?=\p{Lo})|(?<=\p{Lo})(?=\d)/gu;
 
-const fold = text =>
-  plainText(text.replace(/['’‘`´ʼºª°]/g, ''))
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(ACCENTS, '')
-    .normalize('NFC')
-    .replace(SPECIAL_LETTER, letter => UNACCENTED[letter])
-    .replace(SCRIPT_EDGE, ' ');
+const NUMBER_SIGN = /(?<=^| )(?:no|nr|num|number) (?=\d)/g;
+const COMPASS = new Map(
+  Object.entries({
+    n: 'north',
+    s: 'south',
+    e: 'east',
+    w: 'west',
+    ne: 'northeast',
+    nw: 'northwest',
+    se: 'southeast',
+    sw: 'southwest',
+  }),
+);
+const COMPASS_POINTS = new Set(COMPASS.values());
+const KINDS = new Set(SPELLINGS.values());
+const INDOORS = /^(?:floor|level|room|office) \S*\d\S*$/;
+
+export const isCompassPoint = word => COMPASS_POINTS.has(word);
+export const isKindOfStreet = word => KINDS.has(word) && word !== 'unit';
+export const isNumber = word => HOUSE_NUMBER.test(word);
+
+// A letter is a compass point only in "12 N Main St" and "Main St N".
+const withCompassPoints = (word, at, words) =>
+  ((isNumber(words[at - 1]) || isKindOfStreet(words[at - 1])) &&
+    COMPASS.get(word)) ||
+  word;
 
 const wordsOf = part =>
   (part.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [])
     .join(' ')
+    .replace(NUMBER_SIGN, '')
     .replace(LOOSE_SUFFIX, '$1$2')
     .split(' ')
     .filter(Boolean)
-    .map(word => SPELLINGS.get(word) ?? word.replace(/str$/, 'strasse'));
-
-export const isNumber = word => HOUSE_NUMBER.test(word);
+    .map(word => SPELLINGS.get(word) ?? word.replace(/str$/, 'strasse'))
+    .map(withCompassPoints);
 
 export const couldBePostcode = word => /^\d{4}/.test(word);
 export const namesNoHouse = ({ numbers }) => numbers.every(couldBePostcode);
@@ -88,14 +88,17 @@ const firstNumbers = (words, isFirstPart) => {
 
 // An address as it is compared, whatever its case, accents and punctuation:
 //   words    all of them, in order
-//   parts    the words between commas, without any flat or unit
+//   parts    the words between commas, without any flat, floor or room
 //   line     the part that holds the house number
 //   numbers  that house number: ['12a'], ['63', '64'] or []
 export const readAddress = text => {
-  const allParts = fold(text.replace(/[\r\n]+/g, ','))
+  const allParts = foldText(text.replace(/[\r\n]+/g, ','))
+    .replace(SCRIPT_EDGE, ' ')
     .split(/[,;،、]/)
     .map(wordsOf);
-  const parts = allParts.map(withoutUnit).filter(part => part.length > 0);
+  const parts = allParts
+    .map(withoutUnit)
+    .filter(part => part.length > 0 && !INDOORS.test(part.join(' ')));
   const numbered = parts.map((part, at) => firstNumbers(part, at === 0));
   const at = numbered.findIndex(numbers => numbers.length > 0);
   return {

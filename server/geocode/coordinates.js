@@ -1,5 +1,5 @@
 import { taskFaults } from '../../contract/adminSchemas.js';
-import { plainText } from './plainText.js';
+import { plainText } from '../../contract/plainText.js';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 const ANGLE = new RegExp(
@@ -9,8 +9,12 @@ const ANGLE = new RegExp(
     String.raw` ?(?<after>[NSEW])?$`,
 );
 const ONLY_COORDINATE_CHARACTERS = /^[\d NSEW.,;:/°'"+-]+$/;
-const LABELLED =
-  /^LAT(?:ITUDE)? ?[:=]? ?(.+?)[ ,;]+(?:LONGITUDE|LONG?|LNG) ?[:=]? ?(.+)$/;
+const WRAPPING =
+  /^(?:GPS|COORD(?:INATE)?S|LOCATION|PIN)?[:([{@ ]*|[)\]} .,;]+$/g;
+const LAT = '"?LAT(?:ITUDE)?"? ?[:=]? ?(?<lat>.+?)';
+const LNG = '"?(?:LONGITUDE|LONG?|LNG)"? ?[:=]? ?(?<lng>.+?)';
+const LAT_FIRST = new RegExp(`^${LAT}[ ,;/]+${LNG}$`);
+const LNG_FIRST = new RegExp(`^${LNG}[ ,;/]+${LAT}$`);
 const LONGEST_PAIR = 100;
 const EXAMPLE = 'such as 51.5034, -0.1276';
 
@@ -64,8 +68,9 @@ const rounded = degrees => Math.round(degrees * 1e8) / 1e8 + 0;
 // Gives { pin } or { hint }.
 export const checkedPin = (lat, lng) => {
   if (Math.abs(lat) > 90) {
+    const fitsSwapped = Math.abs(lat) <= 180 && Math.abs(lng) <= 90;
     return {
-      hint: 'Latitude must be between -90 and 90. Are the two swapped?',
+      hint: `Latitude must be between -90 and 90.${fitsSwapped ? ' Are the two swapped?' : ''}`,
     };
   }
   if (Math.abs(lng) > 180) {
@@ -104,8 +109,12 @@ const readingsOf = text => {
 // Gives { pin }, { hint }, or null when the text is not about coordinates.
 export const readCoordinates = typed => {
   const text = tidy(typed)
-    .replace(/^[([@ ]+|[)\] .]+$/g, '')
-    .replace(LABELLED, '$1;$2');
+    .replace(/^"(.*)"$|^'(.*)'$/, '$1$2')
+    .replace(WRAPPING, '')
+    .replace(/NORTH|SOUTH|EAST|WEST/g, side => side[0])
+    .replace(/(?<=^|[ +-])\.(?=\d)/g, '0.')
+    .replace(LAT_FIRST, '$<lat>;$<lng>')
+    .replace(LNG_FIRST, '$<lat>;$<lng>');
   if (
     text.length > LONGEST_PAIR ||
     !ONLY_COORDINATE_CHARACTERS.test(text) ||

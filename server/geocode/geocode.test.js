@@ -34,6 +34,7 @@ const CITY = [
   '-74.0701,4.6501,63-64,Carrera 18,,Bogotá,,,',
   '-77.0301,38.8901,1600,Pennsylvania Ave,,,,,',
   '31.2301,30.0401,15,شارع التحرير,,القاهرة,,,',
+  '-73.9601,40.7501,14,E 34th St,,New York,,NY,10016',
   '-1.5407,53.8007,,Rose Cottage,,Otley,,,LS21 1AA',
 ];
 const HIGH_12 = '12 HIGH STREET, LEEDS, LS1 4AB';
@@ -56,6 +57,21 @@ const FOUND = {
   '1600 Pennsylvania Avenue, Washington': ['1600 Pennsylvania Ave'],
   '١٥ شارع التحرير': ['15 شارع التحرير, القاهرة'],
   'rose cottage': ['Rose Cottage, Otley, LS21 1AA'],
+  'No. 12 High Street': [HIGH_12],
+  'Room 120, 12 High Street, Leeds': [HIGH_12],
+  'Acme Ltd 12 High Street, Leeds': [HIGH_12],
+  '12, High Street, Leeds, UK': [HIGH_12],
+  '12 LS1 4AB': [HIGH_12],
+  'Hauptstraße, Nr. 9, Köln, Deutschland': ['9 Hauptstraße, Köln, 50667'],
+  '14 East 34th Street': ['14 E 34th St, New York, NY, 10016'],
+  '14 W 34th St, New York': [],
+  '14 E 34th St, New York, MO 64644': [],
+  'Gate 12, 13 High Street, Leeds': [],
+  '#12, 13 High Street, Leeds': [],
+  '12 Old High Street, Leeds': [],
+  '12 High Street North, Leeds': [],
+  '12 Leeds Street': [],
+  'Alte Hauptstraße 9, Köln': [],
   '1 High Street, Leeds': [],
   '13 High Street, Leeds': [],
   '12B High Street, Leeds': [],
@@ -71,7 +87,7 @@ const FOUND = {
 
 test('addresses of an imported file', async t => {
   const company = await addCompany(server);
-  assert.match((await importFile(company, CITY)).stdout, /New addresses: 15\./);
+  assert.match((await importFile(company, CITY)).stdout, /New addresses: 16\./);
 
   for (const [typed, labels] of Object.entries(FOUND)) {
     await t.test(JSON.stringify(typed), async () =>
@@ -87,7 +103,7 @@ test('addresses of an imported file', async t => {
   );
   await t.test('importing twice doubles nothing', async () => {
     const { stdout } = await importFile(company, CITY);
-    assert.match(stdout, /New addresses: 0\. Already known: 15\..* all: 15\./);
+    assert.match(stdout, /New addresses: 0\. Already known: 16\..* all: 16\./);
   });
   await t.test('another company finds none of them', async () =>
     assert.deepEqual(await labelsFor(await addCompany(server), HIGH_12), []),
@@ -145,8 +161,15 @@ test('part of an address that the company pinned finds its latest pin', async ()
       ],
     });
   }
+  await company.addTask({ address: 'Building 5, Palm Way', lat: 25, lng: 55 });
+  assert.deepEqual(await labelsFor(company, 'Building 7, Palm Way'), []);
   assert.deepEqual(await labelsFor(company, '芝公園'), ['東京都港区芝公園4']);
-  for (const other of ['221 Baker Street', '21B Baker', '9 Baker Street']) {
+  for (const other of [
+    '221B London Street',
+    '221 Baker Street',
+    '21B Baker',
+    '9 Baker Street',
+  ]) {
     assert.deepEqual(await labelsFor(company, other), []);
   }
   assert.deepEqual(await labelsFor(await addCompany(server), 'baker'), []);
@@ -163,6 +186,7 @@ test('pasted places name their source, and nothing sure gives a hint', async () 
     ['51,5034; -0,1276', 'coordinates', 51.5034],
     ['geo:51.5034,-0.1276', 'link', 51.5034],
     ['8FVC9G8F+6X', 'plus_code', 47.3655625],
+    ['https://plus.codes/8FVC9G8F%2B6X', 'plus_code', 47.3655625],
   ]) {
     const { results, hint } = await lookUp(company, text);
     assert.deepEqual(

@@ -4,13 +4,14 @@ const LINK =
   /\b(?:(?:https?|waze|maps|comgooglemaps(?:url)?):\/\/|geo:|(?:www\.|maps\.)?(?:google\.[a-z.]+\/|waze\.com\/|apple(?:\.com)?\/|(?:app\.)?goo\.gl\/))(?:, (?=[-\d])|[^\s<>])*/i;
 const SHORT_LINK =
   /^https?:\/\/(?:(?:maps\.app\.)?goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p|(?:\w+\.)?waze\.com\/ul(?=\/h))\//;
+const PLUS_CODE_LINK = /^https?:\/\/plus\.codes\//;
 const HOW_TO_PIN =
   'Right-click or long-press the door on the map, copy its coordinates, and paste those.';
 
-// A value such as "loc:51.5,-0.12 (Depot)".
+// A value such as "loc:51.5,-0.12 (Depot)" or "Depot@51.5,-0.12".
 const pinIn = value => {
   const read = readCoordinates(
-    (value ?? '').replace(/^(?:loc:|ll\.)|\(.*\)$/g, ''),
+    (value ?? '').replace(/^(?:loc:|ll\.|.*@)|\(.*\)$/g, ''),
   );
   return read?.pin ? read : null;
 };
@@ -26,9 +27,10 @@ const unescaped = text =>
 const googlePin = url => {
   const [, kind, rest = ''] =
     /\/maps\/(place|search|dir)\/(.*)/.exec(url.pathname) ?? [];
+  // An empty place is a route's end that has not been chosen yet.
   const places = rest
+    .replace(/(?:^|\/)(?:(?:@|data=|am=).*)?$/, '')
     .split('/')
-    .filter(segment => segment && !/^(?:@|data=|am=)/.test(segment))
     .map(unescaped);
   // Earlier marks in a link belong to the search that led to the place.
   const mark = Array.from(
@@ -41,7 +43,7 @@ const googlePin = url => {
   }
   return (
     pinInParameters(url, ['destination', 'daddr', 'query', 'q']) ??
-    pinIn(kind === 'dir' ? places.at(-1) : places[0])
+    pinIn(kind === 'dir' ? places.slice(1).at(-1) : places[0])
   );
 };
 
@@ -72,11 +74,13 @@ const MAPS = [
   },
 ];
 
-// Gives { pin, label }, { hint }, or null when the text holds no link.
+// Gives { pin, label }, { hint }, or null when the text holds no map's link.
 // The link is only ever read, never fetched.
 export const readMapLink = text => {
-  const link = LINK.exec(text)?.[0].replaceAll('&amp;', '&');
-  if (!link) {
+  const link = LINK.exec(text)?.[0]
+    .replaceAll('&amp;', '&')
+    .replace(/["'”’»!?]+[.,]?$/, '');
+  if (!link || PLUS_CODE_LINK.test(link)) {
     return null;
   }
   const url = URL.parse(/^[a-z]+:/i.test(link) ? link : `https://${link}`);

@@ -1,6 +1,6 @@
 import { OpenLocationCode } from 'open-location-code';
+import { plainText } from '../../contract/plainText.js';
 import { checkedPin } from './coordinates.js';
-import { plainText } from './plainText.js';
 
 const plusCodes = new OpenLocationCode();
 const METRES_PER_DEGREE = 111_000;
@@ -10,6 +10,7 @@ const DOOR_METRES = 20;
 export const readPlusCode = text => {
   const code = plainText(text)
     .toUpperCase()
+    .replaceAll('%2B', '+')
     .split(/[^\p{L}\d+]+/u)
     .find(word => word.indexOf('+') >= 4 && plusCodes.isValid(word));
   if (!code) {

@@ -207,6 +207,32 @@ test('text that thousands of tasks share still finds the newest', async () => {
   assert.deepEqual(idsOf(old.body.tasks), [cancelled.id]);
 });
 
+test('search ignores apostrophes, special letters and how a phone was written', async () => {
+  const company = await addCompany(server);
+  const task = await company.addTask({
+    recipientName: 'Łukasz O’Brien',
+    recipientPhone: '07400 123456',
+    senderPhone: '+44 (0)7400 999888',
+    address: 'Große Straße 1, Søby',
+  });
+  await company.addTask();
+  for (const q of [
+    "lukasz o'brien",
+    'obrien',
+    'grosse strasse',
+    'soby',
+    '+44 7400 123456',
+    '+447400999888',
+    '٠٧٤٠٠١٢٣٤٥٦',
+    `#${task.reference}`,
+  ]) {
+    const { body } = await company.admin.get(
+      `/admin/tasks?${new URLSearchParams({ q })}`,
+    );
+    assert.deepEqual(idsOf(body.tasks), [task.id], q);
+  }
+});
+
 test('one or two characters are found anywhere, even at the very end', async () => {
   const company = await addCompany(server);
   const inside = await company.addTask({ recipientName: 'Пётр "Жуков"' });

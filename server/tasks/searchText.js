@@ -1,3 +1,7 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { readLoginId } from '../../contract/loginId.js';
+import { searchable } from '../../contract/plainText.js';
+
 const SEARCHED_FIELDS = [
   'reference',
   'senderName',
@@ -8,16 +12,14 @@ const SEARCHED_FIELDS = [
   'address',
 ];
 
-// Case, accents, spacing and the punctuation of phones and addresses all go.
-const fold = text =>
-  text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]|[\s\p{Cf}\p{Pd}().,/+]/gu, '');
-
 export const searchTextOf = task =>
-  SEARCHED_FIELDS.map(field => fold(task[field] ?? '')).join('\n');
+  SEARCHED_FIELDS.map(field => searchable(task[field] ?? '')).join('\n');
 
-// A phone number is found by its national form too, without the leading 0.
-export const searchTermOf = typed =>
-  fold(typed).replace(/^0{1,2}(?=\d{7,}$)/, '') || typed;
+// A phone number is found by the digits that every way of writing it has:
+// those after the country code or the leading 0.
+export const searchTermOf = typed => {
+  const { loginId } = readLoginId(typed);
+  return loginId?.startsWith('+')
+    ? parsePhoneNumberFromString(loginId).nationalNumber
+    : searchable(typed).replace(/^0{1,2}(?=\d{7,}$)/, '') || typed;
+};

@@ -1,13 +1,18 @@
+import { CHECK_IN_SECONDS } from '../../../contract/limits.js';
+import { searchable } from '../../../contract/plainText.js';
 import { HOUR } from '../time.js';
-import { searchable } from '../words.js';
 
 export const LONG_SHIFT_HOURS = 12;
+const QUIET_AFTER_MS = 5 * CHECK_IN_SECONDS * 1000;
 
 export const isOnline = agent => agent.availability === 'online';
 
 export const isOnLongShift = (agent, now) =>
   isOnline(agent) &&
   now - new Date(agent.availabilityChangedAt) > LONG_SHIFT_HOURS * HOUR;
+
+export const isQuiet = (agent, now) =>
+  isOnline(agent) && now - new Date(agent.lastSeenAt) > QUIET_AFTER_MS;
 
 export const onlineFirst = agents => [
   ...agents.filter(isOnline),

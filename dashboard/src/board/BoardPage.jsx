@@ -4,7 +4,7 @@ import { Users } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'wouter';
 import { SetOfflineDialog } from '../agents/AgentDialogs.jsx';
-import { onlineFirst } from '../agents/agentState.js';
+import { isQuiet, onlineFirst } from '../agents/agentState.js';
 import { AgentTable } from '../agents/AgentTable.jsx';
 import { QUIET_PHONES } from '../agents/LastHeard.jsx';
 import { useAgents } from '../api/agents.js';
@@ -77,7 +77,9 @@ const Board = ({ agents, aside, onSetOffline }) => {
               />
             )}
           </div>
-          {agents.length > 0 && <div className="note">{QUIET_PHONES}</div>}
+          {agents.some(agent => isQuiet(agent, now)) && (
+            <div className="note">{QUIET_PHONES}</div>
+          )}
         </Stack>
         {aside}
       </div>
