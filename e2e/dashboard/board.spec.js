@@ -52,10 +52,11 @@ test('a long, quiet shift is pointed out, and the admin can end it', async ({
   await page.clock.install();
   await page.reload();
   await expect(ana).toContainText('Just now');
-  await expect(ana).not.toContainText('Quiet');
+  await expect(page.getByRole('main')).not.toContainText('Quiet');
 
   await page.clock.fastForward('11:50:00');
   await expect(ana).toContainText(/11 h \d+ min ago.*may be in the background/);
+  await expect(page.getByText('Quiet does not mean off work')).toBeVisible();
   await expect(ana).not.toContainText('Over 12 hours');
   await page.clock.fastForward('00:15:00');
   await expect(ana).toContainText('Over 12 hours');
@@ -69,6 +70,28 @@ test('a long, quiet shift is pointed out, and the admin can end it', async ({
   await expect(
     card(page, 'Online and Offline times').getByRole('listitem'),
   ).toHaveText([/^Offline.*set by an admin/, /^Online.*For /]);
+});
+
+test('every Online and Offline time can be read, however many', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await company.signedInAgent();
+  for (let count = 0; count < 101; count += 1) {
+    await phone.setAvailability(count % 2 ? 'offline' : 'online');
+  }
+  await page.goto(`/dashboard/agents/${phone.id}`);
+  const times = card(page, 'Online and Offline times');
+  for (const count of [20, 40, 60, 80, 100]) {
+    await expect(times.getByRole('listitem')).toHaveCount(count);
+    await button(times, 'Show earlier').click();
+  }
+  await expect(times.getByRole('listitem')).toHaveCount(101);
+  await expect(button(times, 'Show earlier')).toBeHidden();
+
+  await phone.setAvailability('offline');
+  await expect(times.getByRole('listitem')).toHaveCount(102);
+  await expect(times.getByText('Until now')).toHaveCount(1);
 });
 
 test('an unassigned task is handed out from the board', async ({

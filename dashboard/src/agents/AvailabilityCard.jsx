@@ -1,12 +1,9 @@
 import { Box, Button, Group, Text } from '@mantine/core';
-import { useState } from 'react';
 import { useAvailabilityChanges } from '../api/agents.js';
 import { formatDuration, formatShortTime, formatTime } from '../time.js';
 import { Card } from '../widgets/Card.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { AvailabilityChip } from './AgentChips.jsx';
-
-const SHOWN_AT_A_TIME = 10;
 
 const Change = ({ change, next }) => (
   <Group component="li" wrap="nowrap" align="flex-start" gap="sm">
@@ -28,21 +25,22 @@ const Change = ({ change, next }) => (
 );
 
 export const AvailabilityCard = ({ agentId }) => {
-  const [shown, setShown] = useState(SHOWN_AT_A_TIME);
+  const query = useAvailabilityChanges(agentId);
   const list = changes =>
     changes.length === 0 ? (
       <Text c="dimmed">Has not been Online yet.</Text>
     ) : (
       <>
         <ol className="rows">
-          {changes.slice(0, shown).map((change, index) => (
+          {changes.map((change, index) => (
             <Change key={index} change={change} next={changes[index - 1]} />
           ))}
         </ol>
-        {changes.length > shown && (
+        {query.hasNextPage && (
           <Button
             variant="subtle"
-            onClick={() => setShown(shown + SHOWN_AT_A_TIME)}
+            loading={query.isFetchingNextPage}
+            onClick={() => query.fetchNextPage()}
           >
             Show earlier
           </Button>
@@ -51,7 +49,7 @@ export const AvailabilityCard = ({ agentId }) => {
     );
   return (
     <Card title="Online and Offline times">
-      <Loaded query={useAvailabilityChanges(agentId)}>{list}</Loaded>
+      <Loaded query={query}>{list}</Loaded>
     </Card>
   );
 };

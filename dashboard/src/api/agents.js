@@ -1,5 +1,6 @@
-import { useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
 import { byName } from '../words.js';
 import { queryClient } from './queryClient.js';
 import { request } from './request.js';
@@ -47,16 +48,24 @@ export const refreshAgentRecords = ids =>
     predicate: ({ queryKey }) => ids.includes(queryKey[1]),
   });
 
-const useAgentRecords = (id, path, field) =>
+export const usePhones = id =>
   useQuery({
-    queryKey: ['agent', id, path],
-    queryFn: async () => (await request('GET', `/agents/${id}/${path}`))[field],
+    queryKey: ['agent', id, 'sessions'],
+    queryFn: async () =>
+      (await request('GET', `/agents/${id}/sessions`)).sessions,
   });
 
-export const usePhones = id => useAgentRecords(id, 'sessions', 'sessions');
-
 export const useAvailabilityChanges = id =>
-  useAgentRecords(id, 'availability', 'changes');
+  useInfiniteQuery({
+    queryKey: ['agent', id, 'availability'],
+    queryFn: ({ pageParam: page }) =>
+      request('GET', `/agents/${id}/availability`, {
+        query: { page, limit: DEFAULT_PAGE_SIZE },
+      }),
+    initialPageParam: 1,
+    getNextPageParam: ({ page, hasMore }) => (hasMore ? page + 1 : null),
+    select: ({ pages }) => pages.flatMap(({ changes }) => changes),
+  });
 
 export const addAgent = async body => {
   const issued = await request('POST', '/agents', { body });
