@@ -38,7 +38,11 @@ export const password = limited(
 export const id = z.guid('Must be a UUID').toLowerCase();
 // At either end of the calendar, a zone can push a time out of it in UTC.
 export const time = z.iso
-  .datetime({ offset: true, error: 'Must be an ISO 8601 time with a zone' })
+  .datetime({
+    offset: true,
+    error:
+      'Must be a time with seconds and a zone, such as 2026-03-02T14:30:00Z',
+  })
   .refine(
     value =>
       !/^(0000|9999)/.test(value) || /^\d/.test(new Date(value).toJSON()),

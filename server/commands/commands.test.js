@@ -12,7 +12,12 @@ import { answers, refusesFields, times } from '../testing/suite.js';
 let server;
 before(async () => {
   server = await spawnServer({
-    env: { FLEET_FIELD_APP_DOWNLOAD_URL: 'https://example.com/app' },
+    env: {
+      FLEET_FIELD_APP_DOWNLOAD_URL: 'https://example.com/app',
+      // Each would stop the server from starting if it were read.
+      FLEET_FIELD_HOST: '',
+      FLEET_FIELD_ACCESS_TOKEN_SECONDS: '',
+    },
   });
 });
 after(() => server.stop());

@@ -4,10 +4,11 @@ import { adminEmail } from '../../contract/adminSchemas.js';
 import { usingDatabase } from '../database/index.js';
 
 // --database-url can also be given as FLEET_FIELD_DATABASE_URL, and so on.
+// A variable left empty, as in a template of settings, counts as not set.
 export const option = (flags, description) => {
   const built = new Option(flags, description);
-  const name = built.name().toUpperCase().replaceAll('-', '_');
-  return built.env(`FLEET_FIELD_${name}`);
+  const name = `FLEET_FIELD_${built.name().toUpperCase().replaceAll('-', '_')}`;
+  return process.env[name] === '' ? built : built.env(name);
 };
 
 // Turns a zod schema into a parser of an option's value.

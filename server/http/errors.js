@@ -48,7 +48,10 @@ const explain = error => {
     return new ApiError('too_large', `The request is over ${limit}`);
   }
   if (error.statusCode === 415) {
-    return new ApiError('unsupported_type', 'Send the body as JSON');
+    return new ApiError(
+      'unsupported_type',
+      'Send the body as JSON, or a photo as multipart/form-data',
+    );
   }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return invalid({ request: 'Could not be read' });
