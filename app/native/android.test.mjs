@@ -62,6 +62,10 @@ test('a sign-in link reaches the one running activity', () => {
   assert.equal(activity['android:launchMode'], 'singleTask');
 });
 
+test('a phone stays upright, as on iOS, since the fixed header and footer need its height', () => {
+  assert.equal(activity['android:screenOrientation'], 'portrait');
+});
+
 test('the service is declared with the type that the app starts it with', () => {
   const [service] = application.service;
   assert.equal(service['android:name'], 'app.notifee.core.ForegroundService');

@@ -37,7 +37,27 @@ test('LSApplicationQueriesSchemes holds each scheme that the Navigate sheet asks
 
 test('a sign-in link reaches React Native', () => {
   assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, [APP_SCHEME]);
-  assert.match(read(SOURCES, 'AppDelegate.swift'), /RCTLinkingManager\.app/);
+  const swift = read(SOURCES, 'AppDelegate.swift');
+  assert.match(swift, /launchOptions\[\.url] = /);
+  assert.match(swift, /openURLContexts[^}]+RCTLinkingManager\.application/);
+});
+
+test('a scene makes the window, and no pod targets an iOS that Xcode refuses', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const swift = read(SOURCES, 'AppDelegate.swift');
+  assert.deepEqual(
+    captures(swift, /class (\w+):.*UIWindowSceneDelegate/g).map(
+      name => `$(PRODUCT_MODULE_NAME).${name}`,
+    ),
+    [scene.UISceneDelegateClassName],
+  );
+  assert.deepEqual(captures(swift, /UIWindow\((\w+):/g), ['windowScene']);
+  assert.match(
+    read('ios/Podfile'),
+    /DEPLOYMENT_TARGET'] = min_ios_version_supported/,
+  );
 });
 
 test('each permission has a usage text, and plain HTTP stays off', () => {

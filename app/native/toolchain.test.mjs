@@ -54,5 +54,13 @@ for (const platform of ['android', 'ios']) {
     const holds = pattern => sources.some(source => pattern.test(source));
     assert.equal(holds(/@react-native-firebase/), hasFirebase(platform));
     assert.equal(holds(/Device\/\w+\.web\.js/), false);
+    // The sheet library installs an older copy, which has no native half here.
+    const libraries = new Set(
+      sources.map(
+        source => /.*node_modules\/react-native[^/]*/.exec(source)?.[0],
+      ),
+    );
+    const worklets = [...libraries].filter(name => name?.endsWith('-worklets'));
+    assert.deepEqual(worklets, [path.join(MODULES, 'react-native-worklets')]);
   });
 }

@@ -2,7 +2,6 @@
 // Use one without a fontWeight, or Android falls back to the system's font.
 export const fonts = {
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
 };

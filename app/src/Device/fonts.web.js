@@ -1,6 +1,5 @@
 import icons from '@react-native-vector-icons/ionicons/fonts/Ionicons.ttf';
 import bold from '../../assets/fonts/Inter-Bold.ttf';
-import medium from '../../assets/fonts/Inter-Medium.ttf';
 import regular from '../../assets/fonts/Inter-Regular.ttf';
 import semiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 
@@ -20,7 +19,6 @@ declare('Ionicons', icons, 'block');
 
 export const fonts = {
   regular: textFont('Inter-Regular', regular),
-  medium: textFont('Inter-Medium', medium),
   semiBold: textFont('Inter-SemiBold', semiBold),
   bold: textFont('Inter-Bold', bold),
 };
