@@ -111,6 +111,58 @@ test('a screen that crashes offers a way back, with the queue intact', async () 
   expect((await app.company.readTask(app.tasks[0])).status).toBe('in_progress');
 });
 
+test('a task that cannot be drawn is not reopened by the way back', async () => {
+  const first = await launchSignedIn(server, { ...TASK, lat: 53.8, lng: -1.5 });
+  await press(first, /JOB-1/);
+  await press(first, 'Navigate');
+  await press(first, 'Waze');
+  await first.waitFor(() =>
+    expect([...phone.storage.items.values()].join()).toMatch(
+      /"navigationApp":"waze"/,
+    ),
+  );
+
+  const quiet = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  jest.doMock('./Hooks/useVisit.js', () => ({
+    useVisit() {
+      throw new Error('This task cannot be drawn');
+    },
+  }));
+  const app = await launchApp(server);
+  jest.dontMock('./Hooks/useVisit.js');
+  await press(app, 'Back to tasks');
+  await app.screen.findByRole('switch', { name: 'Availability' });
+  expect(logged.mock.calls.splice(0)).toHaveLength(1);
+  quiet.mockRestore();
+});
+
+test('photos still on their way from the gallery are proof, though the agent hurries on', async () => {
+  const app = await launchSignedIn(server, TASK);
+  await press(app, /JOB-1/);
+  await press(app, 'Start');
+  await press(app, 'Add photo');
+  await press(app, 'Take photo');
+  await app.screen.findByText('Proof photos · 1 of 5');
+
+  let handOver;
+  phone.camera.handOver = new Promise(resolve => (handOver = resolve));
+  const photo = await plainPhoto();
+  phone.camera.gallery = [photo, Buffer.from('not a photo'), photo, photo];
+  await press(app, 'Choose from gallery');
+  await press(app, 'Done');
+  await press(app, 'Complete');
+  await press(app, 'Adding photos');
+  handOver();
+  await app.screen.findByText(/^This photo could not be saved/);
+  await press(app, 'Confirm');
+
+  await app.waitFor(async () => {
+    const { status, photos } = await app.company.readTask(app.tasks[0]);
+    expect([status, photos.length]).toEqual(['completed', 4]);
+  });
+});
+
 test('a cancelled gallery changes nothing, and a full one stops at 5 photos', async () => {
   const app = await launchSignedIn(server, TASK);
   await press(app, /JOB-1/);

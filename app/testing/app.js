@@ -89,5 +89,16 @@ export const launchSignedIn = async (server, ...tasks) => {
   return { ...app, company, agent, addTask, tasks: added };
 };
 
-export const press = async ({ screen, user }, name, role = 'button') =>
-  user.press(await screen.findByRole(role, { name }));
+// A phone cannot draw text outside a Text, though Jest and browsers can.
+const looseTextIn = node =>
+  typeof node === 'string'
+    ? [node]
+    : node.type === 'Text'
+      ? []
+      : node.children.flatMap(looseTextIn);
+
+export const press = async ({ screen, user }, name, role = 'button') => {
+  const target = await screen.findByRole(role, { name });
+  expect(looseTextIn(screen.root)).toEqual([]);
+  await user.press(target);
+};

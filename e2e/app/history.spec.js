@@ -3,6 +3,7 @@ import {
   button,
   cardOf,
   expect,
+  loseSignal,
   openApp,
   tab,
   test,
@@ -74,4 +75,41 @@ test('History tells being empty from failing to load', async ({
   // The app also tries again by itself, and may get there first.
   await button(page, 'Try again').evaluateAll(found => found[0]?.click());
   await expect(text(page, 'No completed tasks yet.')).toBeVisible();
+});
+
+test('with no signal, a short History does not hint at older tasks', async ({
+  page,
+  company,
+}) => {
+  const agent = await company.signedInAgent();
+  await agent.deliver(await company.addTask({ agentId: agent.id }));
+  await openApp(page, agent);
+  await tab(page, 'History').click();
+  await expect(text(page, '1 task in all')).toBeVisible();
+  await tab(page, 'Active').click();
+  await loseSignal(page);
+  const failed = page.waitForEvent('requestfailed', request =>
+    request.url().includes('/history'),
+  );
+  await tab(page, 'History').click();
+  await failed;
+  await expect(text(page, '1 task in all')).toBeVisible();
+  await expect(button(page, 'Try again')).toBeHidden();
+});
+
+test('on a slow link, the saved page of a long History is not called all of it', async ({
+  page,
+  company,
+}) => {
+  const agent = await company.signedInAgent();
+  for (let count = 0; count < 21; count += 1) {
+    await agent.deliver(await company.addTask({ agentId: agent.id }));
+  }
+  const saving = page.waitForResponse(/tasks\/history/);
+  await openApp(page, agent);
+  await (await saving).finished();
+  await page.route(/tasks\/history/, () => {});
+  await tab(page, 'History').click();
+  await expect(page.getByLabel('Loading older tasks')).toBeAttached();
+  await expect(page.getByText(/in all$/)).toHaveCount(0);
 });

@@ -262,3 +262,15 @@ test('a second tab waits for the first to close', async ({
   await page.close();
   await expect(availability(second)).toBeVisible();
 });
+
+test('a browser that blocks storage is told so, and not sent to another tab', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    navigator.locks.request = () =>
+      Promise.reject(new DOMException('Blocked', 'SecurityError'));
+  });
+  await page.goto('/app/');
+  await expect(page.getByText(/storage is not full or blocked/)).toBeVisible();
+  await expect(button(page, 'Try again')).toBeVisible();
+});

@@ -34,12 +34,18 @@ describe('a kept photo', () => {
     expect(kept).toMatchObject({ format: 'jpeg', width: 300 });
   });
 
-  test('fits in 1 MB however noisy, leaving no drafts behind', async () => {
+  test('fits in 1 MB however noisy, leaving no drafts or source behind', async () => {
     const raw = { width: 1600, height: 1600, channels: 3 };
     const noise = sharp(randomBytes(1600 * 1600 * 3), { raw });
     const kept = await keep(await noise.jpeg({ quality: 100 }).toBuffer());
     expect(kept.length).toBeLessThanOrEqual(1024 * 1024);
-    expect(phone.files.items.size).toBe(2);
+    expect(phone.files.items.size).toBe(1);
+  });
+
+  test('leaves a source alone that is not a temporary copy', async () => {
+    phone.files.items.set('/Pictures/own.jpg', await plainPhoto());
+    await photoFiles.keep('file:///Pictures/own.jpg', 'a.jpg');
+    expect(phone.files.items.has('/Pictures/own.jpg')).toBe(true);
   });
 
   test('is listed until removed, and removing twice is fine', async () => {

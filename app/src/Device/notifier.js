@@ -1,6 +1,7 @@
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
@@ -41,6 +42,8 @@ const display = async ({ title, body, android, ...rest }, channel) =>
             smallIcon: 'ic_notification',
             color: lightPalette.header,
             onlyAlertOnce: true,
+            // Otherwise a long address is cut off.
+            style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
             // Without this a tap does nothing.
             pressAction: { id: 'default', launchActivity: 'default' },
             ...android,

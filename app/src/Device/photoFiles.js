@@ -1,12 +1,15 @@
 import ImageResizer from '@bam.tech/react-native-image-resizer';
 import {
+  CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
   mkdir,
   moveFile,
   readdir,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import { reportError } from './crashReports.js';
 import {
   encodeToFit,
   formOf,
@@ -44,6 +47,16 @@ const removeIfPresent = async path => {
   }
 };
 
+// The camera and the picker hand over a full-size copy, location and all, and
+// never remove it. A file anywhere else is the agent's own.
+const removeCopy = async uri => {
+  const path = uri.replace(/^file:\/\//, '');
+  const isIn = folder => path.includes(folder.replace(/^\/private/, ''));
+  if ([CachesDirectoryPath, TemporaryDirectoryPath].some(isIn)) {
+    await unlink(path);
+  }
+};
+
 export const photoFiles = {
   async keep(sourceUri, fileName) {
     const photo = await encodeToFit(
@@ -52,6 +65,7 @@ export const photoFiles = {
     );
     await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
     await moveFile(photo.path, pathOf(fileName));
+    await removeCopy(sourceUri).catch(reportError);
   },
   exists: fileName => exists(pathOf(fileName)),
   remove: fileName => removeIfPresent(pathOf(fileName)),

@@ -18,6 +18,8 @@ const remember = (fileName, blob) =>
 export const photosLoaded = onlyTab.then(async () => {
   (await entries(database)).forEach(entry => remember(...entry));
 });
+// The first read of storage meets this failure too, and shows it.
+photosLoaded.catch(console.warn);
 
 // Drawing applies the orientation tag and leaves all metadata behind.
 const drawToSize = async sourceUri => {

@@ -63,21 +63,19 @@ export const useHistory = ({ firstDay, lastDay }) => {
     return [...byId.values()].sort(newestFirst);
   }, [fetched, saved, from, to]);
 
-  // The saved page answers alone when it is all the history there is, or all that is asked for.
-  const isKnown =
-    Boolean(data) ||
-    (hasSavedPage && (saved.length < DEFAULT_PAGE_SIZE || !(from || to)));
+  // A saved page that is not full is all the history there is.
+  const isWhole = data
+    ? !query.hasNextPage
+    : hasSavedPage && saved.length < DEFAULT_PAGE_SIZE;
 
   return {
     tasks,
-    isLoading: !isKnown && query.isFetching,
-    isKnown,
+    isWhole,
+    isLoading: query.isFetching,
     error: query.error,
-    hasMore: query.hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
     loadMore: () =>
       query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
     refresh: refetch,
-    isRefreshing: query.isRefetching,
+    retry: () => (query.hasNextPage ? query.fetchNextPage() : refetch()),
   };
 };

@@ -4,7 +4,7 @@ import { useSession } from './runtime.js';
 // `uri` is the phone's own file if it has one, and else the server's copy.
 export const usePhotoUri = photo => {
   const session = useSession();
-  const { data, isPending, isError, refetch } = useQuery({
+  const { data, isPending, refetch } = useQuery({
     queryKey: [session?.key, 'photo', photo.id],
     queryFn: () => session.photoUri(photo),
     // A download never changes, but a file is swept once its task closes.
@@ -14,7 +14,6 @@ export const usePhotoUri = photo => {
   return {
     uri: data ?? null,
     isLoading: isPending,
-    isUnavailable: isError || data === null,
     retry: refetch,
   };
 };

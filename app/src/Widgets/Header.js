@@ -46,6 +46,7 @@ export const Header = ({ title, aside }) => {
           color="onHeader"
           style={styles.title}
           {...HEADER_TEXT}
+          numberOfLines={2}
         >
           {title}
         </Text>

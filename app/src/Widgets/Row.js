@@ -9,7 +9,7 @@ export const inRow = StyleSheet.create({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  wrapping: { flexWrap: 'wrap', gap: SPACE.s },
+  wrapping: { flexWrap: 'wrap', maxWidth: '100%', gap: SPACE.s },
 });
 
 // With `wrap`, what large text pushes off the line moves to the next.

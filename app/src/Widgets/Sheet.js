@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { nameDialog } from '../Device/nameDialog';
 import { SPACE } from '../Theme/metrics.js';
@@ -35,7 +35,11 @@ export const Sheet = ({ title, onClose, children }) => {
   useEffect(() => {
     latestOnClose.current = onClose;
   });
-  useEffect(() => sheet.current.show(), []);
+  useEffect(() => {
+    // The library makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    sheet.current.show();
+  }, []);
   const name = useCallback(view => nameDialog(view, title), [title]);
 
   return (
@@ -71,18 +75,12 @@ export const ConfirmSheet = ({
   text,
   confirmTitle,
   cancelTitle = 'Cancel',
-  busy,
   onConfirm,
   onClose,
 }) => (
   <Sheet title={title} onClose={onClose}>
     <Text>{text}</Text>
-    <Button
-      kind="danger"
-      title={confirmTitle}
-      busy={busy}
-      onPress={onConfirm}
-    />
+    <Button kind="danger" title={confirmTitle} onPress={onConfirm} />
     <Button kind="plain" title={cancelTitle} onPress={onClose} />
   </Sheet>
 );

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-
 import { useSession } from '../Hooks/runtime.js';
 import { useCannotSave, useNotices } from '../Hooks/useSync.js';
 import { Banner } from './Banner.js';

@@ -8,6 +8,7 @@ export const plainPhoto = (width = 640, height = 480) =>
 //   answer    what the agent says when asked for the camera
 //   scene     the bytes that a capture gives, or null for a plain photo
 //   gallery   the bytes of each photo that the agent picks; none is Cancel
+//   handOver  a promise that the gallery waits for, as for photos in the cloud
 export const createCamera = phone => {
   const camera = {
     reset: () =>
@@ -17,6 +18,7 @@ export const createCamera = phone => {
         refusals: 0,
         scene: null,
         gallery: [],
+        handOver: null,
       }),
 
     connect() {
@@ -54,7 +56,8 @@ export const createCamera = phone => {
     },
   };
 
-  const launchImageLibrary = (_options, done) => {
+  const launchImageLibrary = async (_options, done) => {
+    await camera.handOver;
     const assets = camera.gallery.map(bytes => ({
       uri: `file://${phone.files.addTemporary(bytes)}`,
     }));

@@ -45,6 +45,7 @@ export const createFiles = phone => {
     getConstants: () => ({
       DocumentDirectoryPath: DOCUMENTS,
       CachesDirectoryPath: CACHES,
+      TemporaryDirectoryPath: CACHES,
     }),
     exists: async file => files.items.has(file) || files.folders.has(file),
     async mkdir(folder) {

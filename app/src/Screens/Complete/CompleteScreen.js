@@ -8,6 +8,7 @@ import { LIMITS } from '../../../../contract/limits.js';
 import { noteForm } from '../../../../contract/taskSchemas.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
+import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { IconLine } from '../../Widgets/Facts.js';
@@ -24,6 +25,7 @@ import { ProofCard } from '../Proof/ProofCard.js';
 export const CompleteScreen = ({ navigation, route }) => {
   const session = useSession();
   const { task, isOvertaken } = useHeldTask(route.params.task);
+  const isAddingPhotos = useIsAddingPhotos(task);
   const [isSaved, setSaved] = useState(false);
   const [wayOut, setWayOut] = useState(null);
   const { control, formState, handleSubmit } = useForm({
@@ -54,9 +56,9 @@ export const CompleteScreen = ({ navigation, route }) => {
       header={<Header title="Complete task" />}
       footer={
         <Button
-          title="Confirm"
+          title={isAddingPhotos ? 'Adding photos' : 'Confirm'}
           icon="checkmark-circle"
-          busy={formState.isSubmitting || isSaved}
+          busy={isAddingPhotos || formState.isSubmitting || isSaved}
           disabled={task.photos.length === 0}
           onPress={confirm}
         />

@@ -21,11 +21,10 @@ const renderCard = ({ item, extraData }) => (
 const keyOf = task => task.id;
 
 const NoRows = ({ history, isFiltered }) => {
-  if (history.isLoading) {
-    return <Loading label="Loading history" />;
-  }
-  if (!history.isKnown) {
-    return (
+  if (!history.isWhole) {
+    return history.isLoading ? (
+      <Loading label="Loading history" />
+    ) : (
       <LoadFailed
         title="History could not be loaded"
         error={history.error}
@@ -45,28 +44,24 @@ const NoRows = ({ history, isFiltered }) => {
 };
 
 const EndOfRows = ({ history }) => {
-  if (history.isLoading || history.isLoadingMore) {
-    return <Loading label="Loading older tasks" />;
-  }
   const note = text => (
     <Text variant="small" color="mutedText" style={styles.end}>
       {text}
     </Text>
   );
-  if (history.error) {
-    return (
-      <>
-        {note('There may be older tasks. They need a connection to load.')}
-        <Button
-          kind="secondary"
-          title="Try again"
-          onPress={history.hasMore ? history.loadMore : history.refresh}
-        />
-      </>
-    );
+  if (history.isWhole) {
+    return note(`${countOf(history.tasks.length, 'task')} in all`);
+  }
+  if (history.isLoading) {
+    return <Loading label="Loading older tasks" />;
   }
   return (
-    !history.hasMore && note(`${countOf(history.tasks.length, 'task')} in all`)
+    history.error && (
+      <>
+        {note('There may be older tasks. They need a connection to load.')}
+        <Button kind="secondary" title="Try again" onPress={history.retry} />
+      </>
+    )
   );
 };
 

@@ -15,8 +15,8 @@ const setRequest = next => {
   changes.emit();
 };
 
-// Gives `open({ taskId })`, which takes `to: 'sender'` for the sender's address.
-export const useNavigateSheet = () => setRequest;
+// Takes `{ taskId }`, with `to: 'sender'` for the sender's address.
+export const openNavigateSheet = setRequest;
 export const closeNavigateSheet = () => setRequest(null);
 
 // Reads the task itself, so an edit made while it is open changes the route.

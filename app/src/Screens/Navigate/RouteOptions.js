@@ -17,7 +17,7 @@ const MODE_ICONS = {
 const styles = StyleSheet.create({
   options: { gap: SPACE.s, marginTop: SPACE.xs },
   modes: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  mode: { flexGrow: 1, flexBasis: '45%' },
+  mode: { flexGrow: 1, minWidth: '45%' },
 });
 
 export const RouteOptions = ({ options }) => {

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { LIMITS } from '../../../../contract/limits.js';
 import { pickFromGallery } from '../../Device/gallery';
-import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
+import { usePhotoIntake } from '../../Hooks/usePhotoIntake.js';
 import { Button } from '../../Widgets/Button.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
@@ -18,9 +18,9 @@ const NOT_TAKEN = 'The photo could not be taken. Try again.';
 // The camera stays open for the next shot. The gallery, where several can be
 // chosen at once, and a retake both lead straight back.
 export const ProofScreen = ({ navigation, route }) => {
-  const session = useSession();
   const { replaces } = route.params;
   const { task, isOvertaken } = useHeldTask(route.params.task);
+  const addPhotos = usePhotoIntake(task, { replaces });
   const [busyWith, setBusyWith] = useState(null);
   const room = replaces ? 1 : LIMITS.photosPerTask - task.photos.length;
 
@@ -29,11 +29,8 @@ export const ProofScreen = ({ navigation, route }) => {
   const addFrom = async (source, getUris) => {
     setBusyWith(source);
     const add = async () => {
-      const uris = await getUris();
-      for (const uri of uris) {
-        await session.addPhoto(task, uri, { replaces });
-      }
-      if (uris.length > 0 && (replaces || source === 'gallery')) {
+      const count = await addPhotos(getUris);
+      if (count > 0 && (replaces || source === 'gallery')) {
         leave();
       }
     };

@@ -12,7 +12,7 @@ import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { Field, PasswordField, VERBATIM } from '../../Widgets/Field.js';
-import { HeaderGround } from '../../Widgets/Header.js';
+import { HEADER_TEXT, HeaderGround } from '../../Widgets/Header.js';
 import { FormPage } from '../../Widgets/Page.js';
 import { RefusalBanner } from '../../Widgets/RefusalBanner.js';
 import { Text } from '../../Widgets/Text.js';
@@ -22,10 +22,9 @@ import { LastSession } from './LastSession.js';
 const OVERLAP = 56;
 
 const useStyles = themedStyles(palette => ({
-  page: { padding: 0, paddingBottom: SPACE.m },
+  page: { padding: 0, paddingBottom: SPACE.xs },
   brand: {
     flexGrow: 1,
-    maxHeight: 340,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
@@ -36,6 +35,8 @@ const useStyles = themedStyles(palette => ({
   logo: { width: 80, height: 80, marginBottom: SPACE.s, borderRadius: 18 },
   centred: { textAlign: 'center' },
   card: { marginTop: -OVERLAP - 12, marginHorizontal: SPACE.m, gap: SPACE.m },
+  // Shares a tall screen's spare height with the brand.
+  spare: { flexGrow: 1 },
   forgot: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
@@ -88,7 +89,12 @@ export const SignInScreen = ({ linkedLoginId }) => {
     >
       <View style={styles.brand}>
         <Image aria-hidden alt="" source={logo} style={styles.logo} />
-        <Text role="heading" variant="display" color="onHeader">
+        <Text
+          role="heading"
+          variant="display"
+          color="onHeader"
+          {...HEADER_TEXT}
+        >
           Fleet Field
         </Text>
         <Text color="onHeaderMuted" style={styles.centred}>
@@ -127,6 +133,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
           </Text>
         </Touchable>
       </Card>
+      <View style={styles.spare} />
     </FormPage>
   );
 };

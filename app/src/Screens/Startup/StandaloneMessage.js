@@ -1,16 +1,15 @@
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { HeaderGround } from '../../Widgets/Header.js';
-import { Page, PageBody } from '../../Widgets/Page.js';
+import { Page, PageBody, PageFooter } from '../../Widgets/Page.js';
 
-const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });
-
-// A whole screen for the times when the navigator cannot be shown.
-export const StandaloneMessage = props => (
+// A whole screen for the times when the navigator cannot be shown. Children
+// are the way out, which stays in view however large the text is.
+export const StandaloneMessage = ({ children, ...message }) => (
   <Page>
     <HeaderGround />
-    <PageBody style={styles.centred}>
-      <EmptyState {...props} />
+    <PageBody>
+      <EmptyState {...message} />
     </PageBody>
+    {children && <PageFooter>{children}</PageFooter>}
   </Page>
 );

@@ -23,7 +23,7 @@ export const StartupScreen = () => {
     <StandaloneMessage
       icon="folder-open-outline"
       tone="warning"
-      title="Saved data cannot be opened"
+      title="Fleet Field cannot start"
       text={problem}
     >
       <Button title="Try again" onPress={account.start} />

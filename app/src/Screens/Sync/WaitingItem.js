@@ -14,7 +14,6 @@ import { describeItem } from './describeItem.js';
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: SPACE.s },
-
   progress: { borderRadius: PILL },
 });
 
@@ -26,21 +25,23 @@ export const WaitingItem = ({ item }) => {
     <Card style={styles.card}>
       <Row>
         <IconDisc icon={icon} size={40} />
-        <View style={inRow.fill}>
-          <Text variant="strong">{action}</Text>
-          <Text variant="small" color="mutedText">
-            {[item.reference, formatTime(item.createdAt)]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </View>
-        <View>
-          {percent === null ? (
-            <Chip {...PENDING} />
-          ) : (
-            <Chip tone="primary" icon="arrow-up" label={`${percent}%`} />
-          )}
-        </View>
+        <Row wrap style={inRow.fill}>
+          <View style={inRow.share}>
+            <Text variant="strong">{action}</Text>
+            <Text variant="small" color="mutedText">
+              {[item.reference, formatTime(item.createdAt)]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </View>
+          <View>
+            {percent === null ? (
+              <Chip {...PENDING} />
+            ) : (
+              <Chip tone="primary" icon="arrow-up" label={`${percent}%`} />
+            )}
+          </View>
+        </Row>
       </Row>
       {percent !== null && (
         <LinearProgress

@@ -4,13 +4,12 @@ import { Button } from '../../Widgets/Button.js';
 import { PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { attempt } from '../../Widgets/Toast.js';
-import { useNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 
 // The next step is the one solid button: Start, then Add photo, then Complete.
 export const TaskActions = ({ task }) => {
   const navigation = useNavigation();
   const session = useSession();
-  const openNavigate = useNavigateSheet();
   const isInProgress = task.status === 'in_progress';
 
   return (
@@ -20,7 +19,7 @@ export const TaskActions = ({ task }) => {
           kind="secondary"
           title="Navigate"
           icon="navigate"
-          onPress={() => openNavigate({ taskId: task.id })}
+          onPress={() => openNavigateSheet({ taskId: task.id })}
           style={inRow.share}
         />
         {isInProgress && (

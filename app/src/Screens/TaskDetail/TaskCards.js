@@ -14,7 +14,7 @@ import { Row, inRow } from '../../Widgets/Row.js';
 import { statusChipOf, syncChipOf } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
 import { formatTime, formatWindow } from '../../Widgets/wording.js';
-import { useNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 import { Contact } from './Contact.js';
 import { Highlight, hasChanged } from './Highlight.js';
 
@@ -98,37 +98,33 @@ export const CompletionCard = ({ task, today }) =>
     </Card>
   );
 
-export const SenderCard = ({ task }) => {
-  const openNavigate = useNavigateSheet();
-  return (
-    isWorthShowing(task, SENDER_FIELDS) && (
-      <Card title="Sender">
-        <Contact task={task} party="sender" />
-        {isWorthShowing(task, ['senderAddress']) && (
-          <>
-            <Divider />
-            <Highlight task={task} fields={['senderAddress']}>
-              <Row>
-                <View style={inRow.fill}>
-                  <IconLine selectable icon="business-outline">
-                    {task.senderAddress ?? 'No address'}
-                  </IconLine>
-                </View>
-                {task.senderAddress && (
-                  <IconButton
-                    tinted
-                    icon="navigate"
-                    label="Directions to sender"
-                    onPress={() =>
-                      openNavigate({ taskId: task.id, to: 'sender' })
-                    }
-                  />
-                )}
-              </Row>
-            </Highlight>
-          </>
-        )}
-      </Card>
-    )
+export const SenderCard = ({ task }) =>
+  isWorthShowing(task, SENDER_FIELDS) && (
+    <Card title="Sender">
+      <Contact task={task} party="sender" />
+      {isWorthShowing(task, ['senderAddress']) && (
+        <>
+          <Divider />
+          <Highlight task={task} fields={['senderAddress']}>
+            <Row>
+              <View style={inRow.fill}>
+                <IconLine selectable icon="business-outline">
+                  {task.senderAddress ?? 'No address'}
+                </IconLine>
+              </View>
+              {task.senderAddress && (
+                <IconButton
+                  tinted
+                  icon="navigate"
+                  label="Directions to sender"
+                  onPress={() =>
+                    openNavigateSheet({ taskId: task.id, to: 'sender' })
+                  }
+                />
+              )}
+            </Row>
+          </Highlight>
+        </>
+      )}
+    </Card>
   );
-};

@@ -40,7 +40,8 @@ const OwnTask = ({ task }) => {
         <RecipientCard task={task} today={today} />
         <RemarksCard task={task} />
         <CompletionCard task={task} today={today} />
-        <ProofCard task={task} /> <SenderCard task={task} />{' '}
+        <ProofCard task={task} />
+        <SenderCard task={task} />
         <ChangeHistory events={task.events} />
       </PageBody>
       <TaskActions task={task} />

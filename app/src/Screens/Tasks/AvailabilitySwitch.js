@@ -73,6 +73,7 @@ export const AvailabilitySwitch = () => {
               color={noteColor}
               style={inRow.fill}
               {...HEADER_TEXT}
+              numberOfLines={2}
             >
               {note}
             </Text>

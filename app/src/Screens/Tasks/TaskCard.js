@@ -18,7 +18,7 @@ import { Text } from '../../Widgets/Text.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { Touchable } from '../../Widgets/Touchable.js';
 import { formatTime, formatWindow, oneLine } from '../../Widgets/wording.js';
-import { useNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
@@ -30,17 +30,14 @@ const styles = StyleSheet.create({
 
 const ACTION = { compact: true, kind: 'secondary', style: styles.action };
 
-const NavigateButton = ({ task }) => {
-  const openNavigate = useNavigateSheet();
-  return (
-    <Button
-      {...ACTION}
-      title={task.destinationChanged ? 'Navigate again' : 'Navigate'}
-      icon="navigate"
-      onPress={() => openNavigate({ taskId: task.id })}
-    />
-  );
-};
+const NavigateButton = ({ task }) => (
+  <Button
+    {...ACTION}
+    title={task.destinationChanged ? 'Navigate again' : 'Navigate'}
+    icon="navigate"
+    onPress={() => openNavigateSheet({ taskId: task.id })}
+  />
+);
 
 const DismissButton = ({ task }) => {
   const session = useSession();
@@ -77,12 +74,12 @@ export const TaskCard = memo(({ task, today }) => {
         onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
         style={styles.face}
       >
-        <Row>
+        <Row wrap>
           <Text
             variant="label"
             color="mutedText"
             numberOfLines={2}
-            style={[inRow.fill, styles.start]}
+            style={[inRow.share, styles.start]}
           >
             {task.reference}
           </Text>

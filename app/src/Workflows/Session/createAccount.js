@@ -25,7 +25,7 @@ import { openSession } from './openSession.js';
 import { countUnsentWork } from './sendWaiting.js';
 
 const CANNOT_OPEN =
-  'Fleet Field could not open its saved data. Nothing was changed. Free some storage space and try again.';
+  'Its saved data could not be opened, and was not changed. Check that storage is not full or blocked, then try again or restart the app.';
 
 // Who is signed in on this phone. Sessions begin and end one at a time.
 export const createAccount = ({ queryClient, ...shared }) => {

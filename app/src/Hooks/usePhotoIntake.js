@@ -1,0 +1,25 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useSession } from './runtime.js';
+
+const keyOf = task => ['photoIntake', task.id];
+
+// Gives `add(getUris)`, which queues what the camera or gallery gives and
+// resolves to how many that was. It carries on if the agent leaves the screen.
+export const usePhotoIntake = (task, { replaces }) => {
+  const session = useSession();
+  return useMutation({
+    mutationKey: keyOf(task),
+    mutationFn: async getUris => {
+      const uris = await getUris();
+      // All take their turn at once, so one bad file loses none of the others.
+      await Promise.all(
+        uris.map(uri => session.addPhoto(task, uri, { replaces })),
+      );
+      return uris.length;
+    },
+  }).mutateAsync;
+};
+
+// A gallery can take many seconds to hand over its photos after it has closed.
+export const useIsAddingPhotos = task =>
+  useIsMutating({ mutationKey: keyOf(task) }) > 0;
