@@ -67,7 +67,7 @@ const HALF_SURROGATE = /[\ud800-\udfff]/gu;
 const CHARACTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\p{M}|[\u{1f3fb}-\u{1f3ff}]|\u200d[^]){0,16}/gu;
 
-const oneLine = address =>
+export const oneLine = address =>
   address
     .replace(HALF_SURROGATE, '\ufffd')
     .split(LINE_BREAK)

@@ -11,7 +11,7 @@ export const formatDate = (time, now = Date.now()) =>
     moment(time).isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY',
   );
 
-export const formatDay = (time, now = Date.now()) => {
+const formatDay = (time, now = Date.now()) => {
   const daysAhead = moment(time)
     .startOf('day')
     .diff(moment(now).startOf('day'), 'days');
@@ -44,5 +44,3 @@ export const formatWait = seconds =>
   seconds < 90
     ? countOf(seconds, 'second')
     : countOf(Math.ceil(seconds / 60), 'minute');
-
-export const oneLine = text => text.replace(/,?\s*\n\s*/g, ', ');

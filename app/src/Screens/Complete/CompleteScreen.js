@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { countCharacters } from '../../../../contract/fields.js';
 import { LIMITS } from '../../../../contract/limits.js';
+import { oneLine } from '../../../../contract/navigationLinks.js';
 import { noteForm } from '../../../../contract/taskSchemas.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
@@ -18,7 +19,6 @@ import { FormPage } from '../../Widgets/Page.js';
 import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
-import { oneLine } from '../../Widgets/wording.js';
 import { OvertakenBanner } from '../Proof/OvertakenBanner.js';
 import { ProofCard } from '../Proof/ProofCard.js';
 

@@ -1,10 +1,10 @@
+import { oneLine } from '../../../../contract/navigationLinks.js';
 import { useWaitingItems } from '../../Hooks/useSync.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
 import { inRow } from '../../Widgets/Row.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { DESTINATION_CHANGED } from '../../Widgets/taskChips.js';
-import { oneLine } from '../../Widgets/wording.js';
 import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 import { FailedItem } from '../Sync/FailedItem.js';
 

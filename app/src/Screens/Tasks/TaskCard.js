@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { oneLine } from '../../../../contract/navigationLinks.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
@@ -17,7 +18,7 @@ import {
 import { Text } from '../../Widgets/Text.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { Touchable } from '../../Widgets/Touchable.js';
-import { formatTime, formatWindow, oneLine } from '../../Widgets/wording.js';
+import { formatTime, formatWindow } from '../../Widgets/wording.js';
 import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 
 const styles = StyleSheet.create({
