@@ -59,8 +59,6 @@ export const availabilityChangesReply = z.object({
 export const managedTask = task.extend({
   createdAt: time,
   agentName: text,
-  // The agent's seq at the last change by an admin.
-  agentSeq: count,
   notOnPhone: z.boolean(),
   hasLateWork: z.boolean(),
   staleLocation: z.boolean(),
@@ -79,6 +77,7 @@ export const managedTasksReply = z.object({
 
 const doneBy = { agentId: id, agentName: z.string() };
 export const managedTaskDetail = managedTask.extend({
+  stillOnPhoneOf: z.array(z.object(doneBy)),
   lateWork: z.object({
     actions: z.array(
       z.object({

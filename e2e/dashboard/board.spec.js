@@ -94,6 +94,15 @@ test('every Online and Offline time can be read, however many', async ({
   await expect(times.getByText('Until now')).toHaveCount(1);
 });
 
+test('agents are listed as people count, also when added live', async ({
+  dashboard: page,
+  company,
+}) => {
+  await company.addAgent({ name: 'Van 10' });
+  await company.addAgent({ name: 'Van 2' });
+  await expect(page.getByRole('rowheader')).toHaveText(['Van 2', 'Van 10']);
+});
+
 test('an unassigned task is handed out from the board', async ({
   dashboard: page,
   company,

@@ -68,6 +68,21 @@ test('the list is paged and filtered, with filters and the open task in the URL'
   );
 });
 
+test('a task that was taken away says so until the old phone has heard', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company, { name: 'Ana Silva' });
+  const task = await phone.receiveTask();
+  await phone.checkIn();
+  await page.goto(`/dashboard/tasks/${task.id}`);
+  await company.assign(task, null);
+  const warning = page.getByText('Ana Silva may still be on the way');
+  await expect(warning).toBeVisible();
+  await phone.checkIn();
+  await expect(warning).toBeHidden();
+});
+
 test('an open task shows progress, proof and late-received times as they come', async ({
   dashboard: page,
   company,

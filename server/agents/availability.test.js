@@ -131,6 +131,31 @@ test("a late sign-out leaves a newer session's choice, whichever arrives first",
   await stands(third.setAvailability('online', madeAgo(5 * MINUTE)), 'online');
 });
 
+test('a task names former holders whose phones have not heard that they lost it', async () => {
+  const { company, agent, task } = await server.withTask();
+  const unaware = async () =>
+    (await company.readTask(task)).stillOnPhoneOf.map(one => one.agentId);
+  const catchUp = async () =>
+    agent.post('/agent/check-in', {
+      waiting: 0,
+      seq: (await agent.get('/agent')).body.seq,
+    });
+
+  await catchUp();
+  await company.assign(task, null);
+  assert.deepEqual(await unaware(), [agent.id]);
+  await catchUp();
+  await company.addTask({ agentId: agent.id });
+  assert.deepEqual(await unaware(), []);
+
+  await company.assign(task, agent);
+  assert.deepEqual(await unaware(), []);
+  await company.assign(task, await company.addAgent());
+  assert.deepEqual(await unaware(), [agent.id]);
+  await signOut(agent);
+  assert.deepEqual(await unaware(), []);
+});
+
 test('going Offline hides no task', async () => {
   const { agent } = await server.withTask();
   await agent.setAvailability('online');

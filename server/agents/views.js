@@ -1,3 +1,4 @@
+import { byName } from '../../contract/agentOrder.js';
 import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { prepared } from '../database/prepared.js';
 import { toIso } from '../times.js';
@@ -65,13 +66,10 @@ const managedById = prepared((db, $) =>
 const managedByCompany = prepared((db, $) =>
   selectManaged(db).where('companyId', '=', $.companyId),
 );
-const byName = new Intl.Collator('en', { numeric: true });
 
 // An agent as their company's admins see them.
 export const readManagedAgent = async (db, id) =>
   managedView((await managedById(db, { id }))[0]);
 
 export const readManagedAgents = async (db, companyId) =>
-  (await managedByCompany(db, { companyId }))
-    .map(managedView)
-    .sort((a, b) => byName.compare(a.name, b.name));
+  (await managedByCompany(db, { companyId })).map(managedView).sort(byName);

@@ -18,6 +18,7 @@ import { cancelTask, createTask, editTask } from './adminActions.js';
 import { listTasks, UNASSIGNED } from './adminList.js';
 import { assignTask } from './assignment.js';
 import { byAdmin } from './changes.js';
+import { readUnawareHolders } from './formerHolders.js';
 import { readLateWork } from './lateWork.js';
 import { findTask, lockTask } from './rows.js';
 import { taskClosed } from './standing.js';
@@ -72,7 +73,11 @@ export const taskManagementRoutes = (app, { database, now }) => {
       database.read(async db => {
         const task = await findTask(db, taskInPath(request));
         const view = await managedView(db, task);
-        return { ...view, lateWork: await readLateWork(db, task) };
+        return {
+          ...view,
+          lateWork: await readLateWork(db, task),
+          stillOnPhoneOf: await readUnawareHolders(db, task),
+        };
       }),
   );
 

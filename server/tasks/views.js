@@ -71,7 +71,6 @@ export const managedViews = async (db, tasks) => {
     return Object.assign(taskView(task, managedEventView), {
       createdAt: toIso(task.createdAt),
       agentName: agent?.name ?? null,
-      agentSeq: task.adminChangeSeq,
       notOnPhone: Boolean(agent) && task.adminChangeSeq > agent.syncedSeq,
       hasLateWork: Boolean(task.hasLateWork),
       staleLocation: Boolean(task.staleLocation),

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { byName } from '../../../contract/agentOrder.js';
 import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
-import { byName } from '../words.js';
 import { queryClient } from './queryClient.js';
 import { request } from './request.js';
 
@@ -10,7 +10,7 @@ export const AGENTS_KEY = ['agents'];
 // All of the company's agents by name. The live stream keeps them current.
 const agentsQuery = {
   queryKey: AGENTS_KEY,
-  queryFn: async () => (await request('GET', '/agents')).agents.sort(byName),
+  queryFn: async () => (await request('GET', '/agents')).agents,
   staleTime: Infinity,
   structuralSharing: false,
 };

@@ -24,7 +24,9 @@ export const refreshTasks = (changed, checkedInAgents = []) => {
   const holders = new Set(changed.map(task => task.agentId ?? 'none'));
   const checkedIn = new Set(checkedInAgents.map(agent => agent.id));
   const isOutdated = task =>
-    ids.has(task.id) || (task.notOnPhone && checkedIn.has(task.agentId));
+    ids.has(task.id) ||
+    (task.notOnPhone && checkedIn.has(task.agentId)) ||
+    task.stillOnPhoneOf?.some(({ agentId }) => checkedIn.has(agentId));
   const mayHaveGained = ({ agentId }) =>
     agentId ? holders.has(agentId) : ids.size > 0;
   return queryClient.invalidateQueries({

@@ -40,5 +40,15 @@ export const TaskWarnings = ({ task }) => (
         the app is next open with signal. Call them if it cannot wait.
       </Notice>
     )}
+    {task.stillOnPhoneOf.map(({ agentId, agentName }) => (
+      <Notice
+        key={agentId}
+        tone="warning"
+        title={`${agentName} may still be on the way`}
+      >
+        Their phone has not confirmed that this task was taken from them. Call
+        them if it cannot wait.
+      </Notice>
+    ))}
   </>
 );
