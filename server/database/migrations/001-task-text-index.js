@@ -13,6 +13,9 @@ const STATEMENTS = {
     'create table "taskTextKeys" ("id" integer primary key, "taskId" text not null unique)',
     `create virtual table "taskText" using fts5(
       "text", content='', contentless_delete=1, tokenize='trigram case_sensitive 1')`,
+    // Every 64th new task pays for merging a set number of the index's pages.
+    // Small pages keep that pause short.
+    `insert into "taskText" ("taskText", rank) values ('pgsz', 500)`,
     'create virtual table "taskTextTrigrams" using fts5vocab("taskText", instance)',
     `create trigger "taskTextInsert" after insert on "tasks" begin
       insert into "taskTextKeys" ("taskId") values (new."id");
