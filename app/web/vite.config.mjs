@@ -22,6 +22,14 @@ export default defineConfig(({ mode }) => ({
       treeshake: {
         moduleSideEffects: [{ test: /@rneui/, sideEffects: false }],
       },
+      // A file for each large library: the browser parses them side by side,
+      // and an exception caught at start-up makes it parse only its own again.
+      output: {
+        codeSplitting: {
+          minSize: 20_000,
+          groups: [{ name: id => /node_modules\/@?([^/]+)/.exec(id)?.[1] }],
+        },
+      },
       checks: { moduleLevelDirective: false },
     },
   },

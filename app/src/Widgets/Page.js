@@ -27,7 +27,7 @@ const useFooterInset = () =>
   Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
 
 // A new screen's header and footer answer the tap, and its body follows.
-const AfterFirstFrame = ({ children }) =>
+export const AfterFirstFrame = ({ children }) =>
   useDeferredValue(true, false) && children;
 
 export const Page = ({ children }) => (
