@@ -29,10 +29,14 @@ export const createConnection = ({ device, clock, store }) => {
   const probe = async () => {
     const heardBefore = timesHeard;
     const abandonedBefore = timesAbandoned;
-    // Its outcome is read from timesHeard, which any other reply raises too.
-    await probeServer(http).catch(() => {});
-    const isThere = timesHeard > heardBefore;
-    if (!isThere && timesAbandoned > abandonedBefore) {
+    const isThere = await probeServer(http).then(
+      () => true,
+      failure => Boolean(failure.reply),
+    );
+    // Another reply meanwhile may be the link's last, or the probe was unlucky.
+    const isUnsure =
+      timesHeard > heardBefore || timesAbandoned > abandonedBefore;
+    if (!isThere && isUnsure) {
       return probe();
     }
     if (!isThere && isReachable() !== false) {

@@ -121,3 +121,13 @@ scenario('a stream that has lasted is reopened at once', async s => {
     assert.equal(s.view(s.task).remarks, `Round ${round}`);
   }
 });
+
+scenario('a last event as the signal goes does not hide its loss', async s => {
+  s.phone.link.inject('lost request', { only: /health/ });
+  s.phone.reportSignal(false);
+  await s.world.edit(s.task, { remarks: 'Just in time' });
+  await s.world.pass(2);
+  s.phone.link.setCondition('silent');
+  await s.world.pass(29);
+  assert.equal(s.phone.state().activity.isReachable, false);
+});
