@@ -26,7 +26,7 @@ const useStyles = themedStyles(palette => ({
 const useFooterInset = () =>
   Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
 
-// A new screen's header and footer answer the tap, and its body follows.
+// A new screen's header answers the tap, and the rest follows.
 export const AfterFirstFrame = ({ children }) =>
   useDeferredValue(true, false) && children;
 
@@ -60,20 +60,22 @@ export const FormPage = ({ header, footer, style, children }) => {
   return (
     <Page>
       {header}
-      <KeyboardAwareScrollView
-        keyboardShouldPersistTaps="handled"
-        bottomOffset={footerHeight + SPACE.xl}
-        contentContainerStyle={[styles.content, style]}
-      >
-        <AfterFirstFrame>{children}</AfterFirstFrame>
-      </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={offset}>
-        <PageFooter
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+      <AfterFirstFrame>
+        <KeyboardAwareScrollView
+          keyboardShouldPersistTaps="handled"
+          bottomOffset={footerHeight + SPACE.xl}
+          contentContainerStyle={[styles.content, style]}
         >
-          {footer}
-        </PageFooter>
-      </KeyboardStickyView>
+          {children}
+        </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={offset}>
+          <PageFooter
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </PageFooter>
+        </KeyboardStickyView>
+      </AfterFirstFrame>
     </Page>
   );
 };

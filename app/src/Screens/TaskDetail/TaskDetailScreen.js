@@ -6,7 +6,7 @@ import { Button } from '../../Widgets/Button.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
-import { Page, PageBody } from '../../Widgets/Page.js';
+import { AfterFirstFrame, Page, PageBody } from '../../Widgets/Page.js';
 import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
@@ -72,7 +72,11 @@ export const TaskDetailScreen = ({ navigation, route }) => {
     <Page>
       <Header title={task?.reference ?? 'Task'} aside={<WaitingCount />} />
       <ConnectionStrip />
-      {task && !isTaken && <OwnTask task={task} />}
+      {task && !isTaken && (
+        <AfterFirstFrame>
+          <OwnTask task={task} />
+        </AfterFirstFrame>
+      )}
       {isTaken && (
         <TakenTask taskId={taskId} onLeave={() => navigation.popToTop()} />
       )}
