@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import moment from 'moment';
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
 import { selectCompletedTasks, selectSaved } from '../Store/selectors.js';
@@ -50,6 +50,18 @@ export const useHistory = ({ firstDay, lastDay }) => {
     }
   }, [confirmedIds, refetch]);
 
+  // The agent can reach the end of the saved rows while a page is still loading.
+  const [wantsMore, setWantsMore] = useState(false);
+  const { isFetching, hasNextPage, fetchNextPage } = query;
+  useEffect(() => {
+    if (wantsMore && !isFetching) {
+      setWantsMore(false);
+      if (hasNextPage) {
+        fetchNextPage();
+      }
+    }
+  }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
+
   const fetched = useMemo(
     () => data?.pages.flatMap(page => page.tasks.map(viewUnsavedTask)) ?? [],
     [data],
@@ -65,17 +77,16 @@ export const useHistory = ({ firstDay, lastDay }) => {
 
   // A saved page that is not full is all the history there is.
   const isWhole = data
-    ? !query.hasNextPage
+    ? !hasNextPage
     : hasSavedPage && saved.length < DEFAULT_PAGE_SIZE;
 
   return {
     tasks,
     isWhole,
-    isLoading: query.isFetching,
+    isLoading: isFetching,
     error: query.error,
-    loadMore: () =>
-      query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+    loadMore: () => setWantsMore(!query.isFetchingNextPage),
     refresh: refetch,
-    retry: () => (query.hasNextPage ? query.fetchNextPage() : refetch()),
+    retry: () => (hasNextPage ? fetchNextPage() : refetch()),
   };
 };
