@@ -268,10 +268,12 @@ test('12. History: of 25 completed tasks, 20 show and the rest load on scroll', 
     }).toPass({ intervals: [100] });
 
   await expect(cardOf(page, { reference: 'JOB-25' })).toBeVisible();
-  await scrollTo('JOB-6');
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading older tasks' }),
-  ).toBeVisible();
+  // The last row is drawn a screen or more before it is reached.
+  const older = page.getByRole('progressbar', { name: 'Loading older tasks' });
+  await expect(async () => {
+    await scrollTo('JOB-6');
+    expect(await older.isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
   expect([...seen]).toEqual(references.slice(0, 20));
 
   sendSecondPage();
