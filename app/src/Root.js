@@ -1,12 +1,12 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
   SafeAreaProvider,
   initialWindowMetrics,
 } from 'react-native-safe-area-context';
 import { device } from './Device/index.js';
+import { KeyboardProvider } from './Device/keyboard';
+import { GestureRoot } from './Device/sheets';
 import { RuntimeProvider } from './Hooks/runtime.js';
 import { Routes } from './Routes.js';
 import { CrashScreen } from './Screens/Startup/CrashScreen.js';
@@ -18,7 +18,7 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 // The runtime is outside the error boundary, so sync outlives a screen's crash.
 export const App = ({ runtime }) => (
-  <GestureHandlerRootView style={styles.fill}>
+  <GestureRoot style={styles.fill}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <PaletteProvider>
@@ -35,7 +35,7 @@ export const App = ({ runtime }) => (
         </PaletteProvider>
       </KeyboardProvider>
     </SafeAreaProvider>
-  </GestureHandlerRootView>
+  </GestureRoot>
 );
 
 // Android can mount the root again in a process that is still syncing.

@@ -1,10 +1,10 @@
 import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+} from '../Device/keyboard';
 import { SPACE } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
 

@@ -1,7 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
-import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
-import { nameDialog } from '../Device/nameDialog';
+import { ActionSheet, nameDialog, SheetScrollView } from '../Device/sheets';
 import { SPACE } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
 import { Button, IconButton } from './Button.js';
@@ -64,7 +63,9 @@ export const Sheet = ({ title, onClose, children }) => {
           onPress={() => onClose()}
         />
       </View>
-      <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+      <SheetScrollView contentContainerStyle={styles.body}>
+        {children}
+      </SheetScrollView>
     </ActionSheet>
   );
 };

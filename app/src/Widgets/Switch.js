@@ -1,8 +1,5 @@
-import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform, View } from 'react-native';
 import { PILL, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
 import { Text } from './Text.js';
@@ -10,6 +7,7 @@ import { Touchable } from './Touchable.js';
 
 const KNOB = 26;
 const TRAVEL = 24;
+const SLIDE = { duration: 140, useNativeDriver: Platform.OS !== 'web' };
 
 const useStyles = themedStyles(palette => ({
   track: {
@@ -39,14 +37,12 @@ const useStyles = themedStyles(palette => ({
 // Only the picture of a switch: the whole row around it takes the tap.
 export const SwitchTrack = ({ value, onStyle }) => {
   const styles = useStyles();
-  const slide = useAnimatedStyle(
-    () => ({
-      transform: [
-        { translateX: withTiming(value ? TRAVEL : 0, { duration: 140 }) },
-      ],
-    }),
-    [value],
-  );
+  const toValue = value ? TRAVEL : 0;
+  const [translateX] = useState(() => new Animated.Value(toValue));
+  useEffect(() => {
+    Animated.timing(translateX, { ...SLIDE, toValue }).start();
+  }, [translateX, toValue]);
+  const slide = { transform: [{ translateX }] };
   return (
     <View style={[styles.track, value && (onStyle ?? styles.trackOn)]}>
       <Animated.View style={[styles.knob, slide]} />
