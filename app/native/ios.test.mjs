@@ -60,6 +60,22 @@ test('a scene makes the window, and no pod targets an iOS that Xcode refuses', (
   );
 });
 
+test('with frameworks, which Firebase needs, React Native is built from source', () => {
+  const prebuiltParts = captures(
+    read('../node_modules/react-native/scripts/react_native_pods.rb'),
+    /ENV\['(RCT_USE_\w+)'] == '0' \? '0' : '1'/g,
+  );
+  const [withFrameworks] = captures(
+    read('ios/Podfile'),
+    /use_frameworks!(.+?)^end/gms,
+  );
+  assert.ok(prebuiltParts.includes('RCT_USE_PREBUILT_RNCORE'));
+  assert.deepEqual(
+    captures(withFrameworks, /ENV\['(\w+)'] = '0'/g).sort(),
+    prebuiltParts.sort(),
+  );
+});
+
 test('each permission has a usage text, and plain HTTP stays off', () => {
   for (const use of ['Camera', 'PhotoLibrary', 'LocationWhenInUse']) {
     assert.match(info[`NS${use}UsageDescription`], /^Fleet Field \w/);
