@@ -62,6 +62,16 @@ test('a sign-in link reaches the one running activity', () => {
   assert.equal(activity['android:launchMode'], 'singleTask');
 });
 
+test('a restored activity forgets the tap or link that first opened it, and keeps a new one', () => {
+  const kotlin = read(SOURCES, 'MainActivity.kt');
+  assert.match(kotlin, /isFromRecents = .+LAUNCHED_FROM_HISTORY/);
+  assert.match(
+    kotlin,
+    /savedInstanceState != null \|\| isFromRecents\) {\s+setIntent\(Intent\(/,
+  );
+  assert.match(kotlin, /onNewIntent\(intent: Intent\) {\s+setIntent\(intent\)/);
+});
+
 test('a phone stays upright, as on iOS, since the fixed header and footer need its height', () => {
   assert.equal(activity['android:screenOrientation'], 'portrait');
 });
