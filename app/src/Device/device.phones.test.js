@@ -71,6 +71,17 @@ test('a first refusal of the camera is a no, and the settings can undo it', asyn
   expect(await requestCameraAccess()).toBe(true);
 });
 
+test('news still shows for an agent who never clears the tray', async () => {
+  const ids = Array.from({ length: 60 }, (_, index) => `change-${index}`);
+  const data = { agentId: 'agent' };
+  await device.notifier.requestPermission();
+  for (const id of ids) {
+    await device.notifier.show({ id, title: 'New task', body: 'Leeds', data });
+  }
+  const shown = phone.notifications.shown.map(({ id }) => id);
+  expect(shown.slice(-15)).toEqual(ids.slice(-15));
+});
+
 test('a secret stays on this device, and a keychain fault is not "none"', async () => {
   await secrets.write('session', 'token');
   expect(await secrets.read('session')).toBe('token');

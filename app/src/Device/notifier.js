@@ -14,6 +14,7 @@ const isAndroid = Platform.OS === 'android';
 const taps = createTapInbox();
 let endServiceTask;
 
+const MOST_IN_TRAY = 15;
 const TASKS_CHANNEL = {
   id: 'tasks',
   name: 'New and changed tasks',
@@ -52,6 +53,19 @@ const display = async ({ title, body, android, ...rest }, channel) =>
       : { ios: { sound: 'default' } }),
   });
 
+const clear = id => notifee.cancelDisplayedNotification(id);
+
+// Android silently drops an app's new notifications once it has too many in
+// the tray: 50, or on some phones 20.
+const makeRoom = async () => {
+  const newestFirst = (await notifee.getDisplayedNotifications())
+    .filter(({ notification }) => notification.data?.agentId)
+    .sort((a, b) => b.date - a.date);
+  await Promise.all(
+    newestFirst.slice(MOST_IN_TRAY - 1).map(({ id }) => clear(id)),
+  );
+};
+
 const isAllowedBy = ({ authorizationStatus }) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
@@ -76,8 +90,13 @@ export const registerNotificationHandlers = () => {
 export const notifier = {
   requestPermission: () => notifee.requestPermission().then(isAllowedBy),
   isAllowed: () => notifee.getNotificationSettings().then(isAllowedBy),
-  show: notification => display(notification, TASKS_CHANNEL),
-  clear: id => notifee.cancelDisplayedNotification(id),
+  async show(notification) {
+    if (isAndroid) {
+      await makeRoom().catch(reportError);
+    }
+    await display(notification, TASKS_CHANNEL);
+  },
+  clear,
   clearAll: () => notifee.cancelDisplayedNotifications(),
   onTap: taps.listen,
 

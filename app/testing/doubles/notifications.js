@@ -1,6 +1,7 @@
 const EVENT = 'app.notifee.notification-event';
 const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const PRESS = 1;
+const FULL_ANDROID_TRAY = 20;
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 
 // Notifee's native half.
@@ -76,16 +77,25 @@ export const createNotifications = phone => {
     },
     async displayNotification(notification) {
       const { android } = notification;
-      const hasChannel =
+      const hasPlace =
         phone.platform === 'ios' ||
-        notifications.channels.has(android.channelId);
+        (notifications.channels.has(android.channelId) &&
+          notifications.shown.length < FULL_ANDROID_TRAY);
       if (android?.asForegroundService) {
         startService(notification);
-      } else if (hasChannel && notifications.permission === AUTHORIZED) {
+      } else if (hasPlace && notifications.permission === AUTHORIZED) {
         remove(notification.id);
         notifications.shown.push(notification);
       }
     },
+    getDisplayedNotifications: async () =>
+      [notifications.service, ...notifications.shown]
+        .filter(Boolean)
+        .map((notification, order) => ({
+          id: notification.id,
+          date: String(order),
+          notification,
+        })),
     cancelDisplayedNotification: async id => remove(id),
     cancelAllNotificationsWithIds: async ids => ids.forEach(remove),
     async cancelDisplayedNotifications() {
