@@ -66,8 +66,10 @@ const makeRoom = async () => {
   );
 };
 
-const isAllowedBy = ({ authorizationStatus }) =>
-  authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+// Android's status is for the whole app, and one channel can still be off.
+const isAllowedBy = async ({ authorizationStatus }) =>
+  authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
+  !(await notifee.isChannelBlocked(TASKS_CHANNEL.id));
 
 // Called from index.js, since Android can run these with no screen open.
 export const registerNotificationHandlers = () => {

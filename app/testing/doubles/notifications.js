@@ -6,6 +6,7 @@ const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 
 // Notifee's native half.
 //   answer    what the agent says when asked for permission
+//   blocked   the ids of the Android channels that the agent turned off
 //   shown     the notifications in the tray
 //   service   the notification of Android's running service, or null
 //   tap(n)    a tap on one, by the route that the app's state gives it
@@ -24,6 +25,7 @@ export const createNotifications = phone => {
         answer: true,
         shown: [],
         channels: new Set(),
+        blocked: [],
         service: null,
         launchedBy: null,
         batteryRestricted: true,
@@ -75,6 +77,7 @@ export const createNotifications = phone => {
     async createChannel({ id }) {
       notifications.channels.add(id);
     },
+    isChannelBlocked: async id => notifications.blocked.includes(id),
     async displayNotification(notification) {
       const { android } = notification;
       const hasPlace =

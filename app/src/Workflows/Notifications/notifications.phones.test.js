@@ -143,6 +143,14 @@ test('the phone is registered, trying again until the server has it', async () =
 });
 
 if (isAndroid) {
+  test('with only the tasks channel turned off, Profile offers the settings too', async () => {
+    tray.blocked = ['tasks'];
+    const app = await launchSignedIn(server);
+    await press(app, 'Profile');
+    await press(app, 'Allow notifications');
+    await app.waitFor(() => expect(phone.system.settingsOpened).toBe(1));
+  });
+
   test('the service can be limited to Online hours, and returns if Android stops it', async () => {
     const app = await launchSignedIn(server);
     await expectService(app, true);
