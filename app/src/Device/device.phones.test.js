@@ -117,6 +117,13 @@ test.each([
   expect(phone.system.opened).toEqual([url]);
 });
 
+test('a call fails on a device that cannot place one, but not by being cancelled', async () => {
+  phone.system.confirmsCall = false;
+  await expect(links.call('07400 123456')).resolves.toBeUndefined();
+  phone.system.schemes = [];
+  await expect(links.call('07400 123456')).rejects.toThrow('Unable to open');
+});
+
 test('text with no number in it is not dialled', async () => {
   await expect(links.call('ask at reception')).rejects.toThrow('no number');
 });

@@ -1,8 +1,12 @@
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { dialableNumber } from './dialableNumber.js';
-import { open } from './linking';
+import { canOpen, open } from './linking';
 
 export { canOpen, copyText, open, openSettings } from './linking';
+
+// iOS asks before it calls, and reports Cancel as a failure to open.
+const wasCancelled = async url =>
+  Platform.OS === 'ios' && canOpen(url).catch(() => false);
 
 // Rejects when nothing here can place a call, as on a tablet.
 export const call = async phone => {
@@ -10,7 +14,14 @@ export const call = async phone => {
   if (!number) {
     throw new Error('There is no number to call');
   }
-  await open(`tel:${number}`);
+  const url = `tel:${number}`;
+  try {
+    await open(url);
+  } catch (error) {
+    if (!(await wasCancelled(url))) {
+      throw error;
+    }
+  }
 };
 
 // The link that started the app, then each one that arrives.

@@ -2,6 +2,7 @@
 // only ever recorded.
 //   schemes         the URL schemes that some installed app answers
 //   opened          each URL that was handed over
+//   confirmsCall    what the agent says when iOS asks whether to call
 //   pickedDate      the day chosen in Android's dialog; null is Cancel
 export const createSystem = phone => {
   let listeners;
@@ -19,6 +20,7 @@ export const createSystem = phone => {
         schemes: ['https', 'tel'],
         detectionFails: false,
         opened: [],
+        confirmsCall: true,
         settingsOpened: 0,
         initialUrl: null,
         clipboard: '',
@@ -56,7 +58,8 @@ export const createSystem = phone => {
       return isAnswered(url);
     },
     async openURL(url) {
-      if (!isAnswered(url)) {
+      const asksFirst = phone.platform === 'ios' && url.startsWith('tel:');
+      if (!isAnswered(url) || (asksFirst && !system.confirmsCall)) {
         throw new Error(`Unable to open URL: ${url}`);
       }
       system.opened.push(url);
