@@ -149,6 +149,17 @@ test('every path that Gradle names exists', () => {
   assert.deepEqual(missing([...required, 'android/gradlew']), []);
 });
 
+test("a release stops without https or the user's own key, and never takes the debug key", () => {
+  assert.match(
+    appGradle,
+    /"preReleaseBuild"\) {\s+task.dependsOn\(checkRelease\)/,
+  );
+  const [check] = captures(appGradle, /^def checkRelease = (.+?)^}/gms);
+  assert.match(check, /native\/checkRelease\.js/);
+  assert.match(check, /if \(!releaseKeystore\) {\s+throw /);
+  assert.deepEqual(captures(appGradle, /signingConfigs\.(\w+)/g), ['release']);
+});
+
 test('each font is among the assets under its family name', () => {
   const [assets] = captures(appGradle, /assets\.srcDir\(file\("(.+)"\)\)/g);
   const files = Object.values(fonts).map(family =>

@@ -45,6 +45,18 @@ export const closeApp = async () => {
   }
 };
 
+// A swipe from Android's Recents, while the service keeps the process alive.
+export const closeScreens = async () => {
+  phone.system.setState('background');
+  await running.library.cleanupAsync();
+};
+
+export const openScreens = async () => {
+  const { library, Root } = running;
+  await library.renderAsync(require('react').createElement(Root));
+  return { ...library, user: library.userEvent.setup() };
+};
+
 // Starts the app afresh from index.js, killing the one before. Gives the
 // testing library for this launch: { screen, user, waitFor, within, act... }.
 export const launchApp = async ({ url }) => {
@@ -66,9 +78,8 @@ export const launchApp = async ({ url }) => {
   const { AppRegistry } = require('react-native');
   const registered = jest.spyOn(AppRegistry, 'registerComponent');
   require('../index.js');
-  const Root = registered.mock.calls[0][1]();
-  await library.renderAsync(require('react').createElement(Root));
-  return { ...library, user: library.userEvent.setup() };
+  running.Root = registered.mock.calls[0][1]();
+  return openScreens();
 };
 
 export const signIn = async ({ screen, user }, { loginId, password }) => {

@@ -52,7 +52,21 @@ export const createNotifications = phone => {
       phone.system.setState('active');
     },
 
-    connect: () => ({ NotifeeApiModule: nativeModule }),
+    // iOS gives an app with scenes no launch options, so Notifee has no initial
+    // notification there. The tap comes as an event once the app is running.
+    connect(process) {
+      if (phone.platform === 'ios' && notifications.launchedBy) {
+        const detail = takeLaunchTap();
+        setImmediate(() => process.emit(EVENT, { type: PRESS, detail }));
+      }
+      return { NotifeeApiModule: nativeModule };
+    },
+  };
+
+  const takeLaunchTap = () => {
+    const { launchedBy } = notifications;
+    notifications.launchedBy = null;
+    return launchedBy;
   };
 
   const startService = notification => {
@@ -107,11 +121,7 @@ export const createNotifications = phone => {
     async stopForegroundService() {
       notifications.service = null;
     },
-    async getInitialNotification() {
-      const initial = notifications.launchedBy;
-      notifications.launchedBy = null;
-      return initial;
-    },
+    getInitialNotification: async () => takeLaunchTap(),
     isBatteryOptimizationEnabled: async () => notifications.batteryRestricted,
     async openBatteryOptimizationSettings() {
       notifications.batterySettingsOpened += 1;

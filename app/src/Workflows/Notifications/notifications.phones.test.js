@@ -1,7 +1,9 @@
 import {
   closeApp,
+  closeScreens,
   launchApp,
   launchSignedIn,
+  openScreens,
   press,
   signIn,
   withServer,
@@ -143,6 +145,20 @@ test('the phone is registered, trying again until the server has it', async () =
 });
 
 if (isAndroid) {
+  test('swiped away, the app still tells of a task, and a tap opens it in the same session', async () => {
+    const first = await launchSignedIn(server);
+    await expectService(first, true);
+    await closeScreens();
+    await first.addTask({ reference: 'E-1' });
+    await expectTitles(first, 'New task: E-1');
+
+    tray.tap(tray.shown[0]);
+    await expectDetail(await openScreens(), 'E-1');
+    expect(
+      phone.network.requests.filter(({ url }) => url.endsWith('/devices')),
+    ).toHaveLength(1);
+  });
+
   test('with only the tasks channel turned off, Profile offers the settings too', async () => {
     tray.blocked = ['tasks'];
     const app = await launchSignedIn(server);
