@@ -2,6 +2,7 @@ import { ERROR_STATUS } from '../../contract/errors.js';
 import { LIMITS } from '../../contract/limits.js';
 import { isDiskFull, isUnreachable } from '../database/faults.js';
 import { SECOND } from '../times.js';
+import { sendEarly } from './earlyReply.js';
 
 // A refusal to show the caller. `details` go into the reply beside the message.
 export class ApiError extends Error {
@@ -72,8 +73,8 @@ export const sendError = (error, request, reply) => {
   if (details?.retryAfter) {
     reply.header('retry-after', details.retryAfter);
   }
-  reply
-    .code(status)
-    .type('application/json')
-    .send(JSON.stringify({ code, message, ...details }));
+  sendEarly(
+    reply.code(status).type('application/json; charset=utf-8'),
+    JSON.stringify({ code, message, ...details }),
+  );
 };

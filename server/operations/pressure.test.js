@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { stat } from 'node:fs/promises';
 import { get } from 'node:http';
+import { connect } from 'node:net';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { LIMITS } from '../../contract/limits.js';
 import { photosDir } from '../photos/files.js';
 import { DEFAULT_SETTINGS } from '../settings.js';
-import { addCompany, jpeg, startServer } from '../testing/index.js';
+import { addCompany, jpeg, photoForm, startServer } from '../testing/index.js';
 import { answers, times } from '../testing/suite.js';
 import { MINUTE } from '../times.js';
 import { halfUpload } from './testing/slowUpload.js';
@@ -72,6 +74,45 @@ test('an unfinished upload waits on disk, not in memory, and goes with its calle
   );
   upload.hangUp();
   await eventually(async () => assert.deepEqual(await photoSizes(server), []));
+});
+
+test('an oversized upload is refused before it has all arrived', async t => {
+  const { server, agent, task } = await setUp(t);
+  const bytes = Buffer.concat([await jpeg()], 3 * LIMITS.photoBytes);
+  const upload = await halfUpload(server, agent, task, bytes);
+  assert.equal((await upload.outcome).status, 413);
+  assert.deepEqual(await photoSizes(server), []);
+  upload.hangUp();
+});
+
+// As nginx calls: one request to a connection, sent whole before any reading.
+const sendThenRead = async (server, path, headers, body) => {
+  const head = Object.entries({
+    ...headers,
+    host: '127.0.0.1',
+    connection: 'close',
+    'content-length': body.length,
+  }).map(([name, value]) => `${name}: ${value}\r\n`);
+  const socket = connect(server.port, '127.0.0.1');
+  socket.write(`POST ${path} HTTP/1.1\r\n${head.join('')}\r\n`);
+  socket.write(body);
+  await once(socket, 'drain');
+  return JSON.parse((await text(socket)).split('\r\n\r\n')[1]);
+};
+
+test('a refusal reaches a caller who was still sending', async t => {
+  const { server, agent, task } = await setUp(t);
+  const form = new Response(photoForm(Buffer.alloc(5 * LIMITS.photoBytes)));
+  const body = Buffer.from(await form.arrayBuffer());
+  const asForm = Object.fromEntries(form.headers);
+  const photos = `/tasks/${task.id}/photos`;
+  for (const [path, headers, code] of [
+    [photos, { ...asForm, authorization: 'Bearer expired' }, 'unauthorized'],
+    [photos, { ...asForm, ...agent.headers }, 'too_large'],
+    ['/auth/login', { 'content-type': 'application/json' }, 'too_large'],
+  ]) {
+    assert.equal((await sendThenRead(server, path, headers, body)).code, code);
+  }
 });
 
 test('a stalled upload is dropped, and leaves nothing', async t => {

@@ -28,11 +28,9 @@ const upload = async ({ database, dataDir, now }, request) => {
 
   // The phone's times describe when it began to send, however long that takes.
   const arrivedAt = now();
-  const fields = await receivePhoto(request, dataDir, fileId).catch(error => {
-    // Reading the rest lets the phone finish sending, and so hear the refusal.
-    request.raw.unpipe().resume();
-    return discardAndThrow(error);
-  });
+  const fields = await receivePhoto(request, dataDir, fileId).catch(
+    discardAndThrow,
+  );
   const details = {
     ...fields,
     agent,

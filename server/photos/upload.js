@@ -43,10 +43,7 @@ const readParts = async (request, save) => {
     if (part.type === 'field') {
       fields[part.fieldname] = part.value;
     } else if (part.fieldname === 'photo') {
-      await save(part.file);
-      if (part.file.truncated) {
-        throw tooLarge();
-      }
+      await save(part.file.once('limit', () => part.file.destroy(tooLarge())));
       hasPhoto = true;
     } else {
       throw noPhoto();
