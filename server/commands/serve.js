@@ -62,14 +62,13 @@ const serve = async options => {
   });
 
   const stopCleanUp = scheduleCleanUp(app.services, app.log);
-  const stop = () => {
-    stopCleanUp();
-    return app.close();
-  };
   try {
     const setupPath = await issueSetupPath(app.services);
     const url = await app.listen({ port, host, backlog: CONNECTION_BACKLOG });
-    process.once('SIGTERM', stop).once('SIGINT', stop);
+    // npm passes a signal on, so it can arrive twice.
+    const toldToStop = new Promise(resolve =>
+      process.on('SIGTERM', resolve).on('SIGINT', resolve),
+    );
     console.log(
       [
         `Fleet Field is listening on ${url}`,
@@ -83,11 +82,14 @@ const serve = async options => {
           : []),
       ].join('\n'),
     );
+    await toldToStop;
   } catch (error) {
-    await stop();
     throw error.code === 'EADDRINUSE'
       ? new Error(`Port ${port} is in use. Choose another with --port`)
       : error;
+  } finally {
+    stopCleanUp();
+    await app.close();
   }
 };
 

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 import { photosDir } from '../photos/files.js';
 import { addCompany, bodyOf, jpeg, spawnServer } from '../testing/index.js';
 import { halfUpload } from './testing/slowUpload.js';
 import { eventually, filesIn, owned } from './testing/support.js';
 
-test('SIGTERM finishes requests, closes streams and exits cleanly', async t => {
+test('SIGTERM, even twice, finishes requests, closes all else and exits cleanly', async t => {
   const server = await owned(t, spawnServer());
   const company = await addCompany(server);
   const agent = await company.signedInAgent();
@@ -14,6 +16,7 @@ test('SIGTERM finishes requests, closes streams and exits cleanly', async t => {
     await agent.events('/events'),
     await company.admin.events('/admin/events'),
   ];
+  const unusedClosed = once(connect(server.port, '127.0.0.1'), 'close');
   const bytes = await jpeg({ width: 640, height: 480 });
   const upload = await halfUpload(server, agent, task, bytes);
   await eventually(async () =>
@@ -22,6 +25,8 @@ test('SIGTERM finishes requests, closes streams and exits cleanly', async t => {
 
   const halting = server.halt('SIGTERM');
   await Promise.all(streams.map(stream => stream.ended()));
+  await unusedClosed;
+  server.child.kill('SIGTERM');
   upload.sendRest();
   const { status, body } = await upload.outcome;
   assert.equal(status, 201);
