@@ -20,6 +20,13 @@ const serviceRoutes = app => {
     }),
     () => ({ service: 'fleet-field', version }),
   );
+  app.head(
+    '/health',
+    forAnyone('Whether the server is up, as uptime monitors ask it', {
+      response: { 200: z.null().describe('Up') },
+    }),
+    (request, reply) => reply.send(),
+  );
   app.get(
     '/openapi.json',
     forAnyone('This description', { response: { 200: z.looseObject({}) } }),

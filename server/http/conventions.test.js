@@ -13,7 +13,8 @@ const server = serverForTests({ webRoot });
 const anyone = client(server);
 const JSON_TYPE = { 'content-type': 'application/json' };
 
-test('/health names the service', async () => {
+test('/health names the service, and answers HEAD', async () => {
+  await answers(anyone.call('HEAD', '/health'), 200);
   assert.equal(
     (await answers(anyone.get('/health'), 200)).service,
     'fleet-field',
@@ -75,6 +76,8 @@ test('a web build is served once built, with its own routes, caching and policy'
   writeFileSync(join(webRoot, 'dashboard', 'private.txt'), 'outside the build');
 
   assert.equal((await anyone.get('/')).headers.get('location'), '/dashboard/');
+  await answers(anyone.call('HEAD', '/'), 302);
+  await answers(anyone.call('HEAD', '/dashboard/'), 200);
   const page = await anyone.get('/dashboard/tasks/12?status=active');
   assert.equal(String(page.body), 'the page');
   assert.equal(page.headers.get('cache-control'), 'no-cache');

@@ -9,6 +9,7 @@ const server = serverForTests();
 const OPEN_ROUTES = [
   'GET /admin/setup',
   'GET /health',
+  'HEAD /health',
   'GET /openapi.json',
   'POST /admin/login',
   'POST /admin/logout',

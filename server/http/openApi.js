@@ -31,6 +31,7 @@ const transform = ({ schema, route, ...rest }) =>
 export const describeRoutes = app =>
   app.register(swagger, {
     transform,
+    exposeHeadRoutes: true,
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Fleet Field', version },

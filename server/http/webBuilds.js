@@ -7,6 +7,9 @@ import { ApiError } from './errors.js';
 
 export const PACKAGE_ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
+// Uptime monitors and link previews ask for a page with HEAD.
+const WITH_HEAD = { exposeHeadRoute: true };
+
 const SELF = "'self'";
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -48,7 +51,7 @@ const serveBuild = async (app, { root }) => {
   });
 
   // A path that names no file is one of the page's own routes.
-  app.get('/*', (request, reply) => {
+  app.get('/*', WITH_HEAD, (request, reply) => {
     const path = request.params['*'];
     if (/\.\w+$/.test(path)) {
       return reply.sendFile(path);
@@ -61,9 +64,11 @@ const serveBuild = async (app, { root }) => {
 };
 
 export const serveWebBuilds = (app, webRoot) => {
-  app.get('/', (request, reply) => reply.redirect('/dashboard/'));
+  app.get('/', WITH_HEAD, (request, reply) => reply.redirect('/dashboard/'));
   for (const name of ['dashboard', 'app']) {
-    app.get(`/${name}`, (request, reply) => reply.redirect(`/${name}/`));
+    app.get(`/${name}`, WITH_HEAD, (request, reply) =>
+      reply.redirect(`/${name}/`),
+    );
     app.register(serveBuild, {
       prefix: `/${name}`,
       root: join(webRoot, name, 'dist'),

@@ -129,7 +129,7 @@ const badInputsOf = ({ method, schema }) => [
       return value.map(spoilt => [{ [name]: spoilt }]);
     }),
   ),
-  ...(method === 'GET' ? [] : [badBody, badBody]).map(body =>
+  ...(['GET', 'HEAD'].includes(method) ? [] : [badBody, badBody]).map(body =>
     body.map(raw => [{}, raw]),
   ),
 ];
