@@ -3,6 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { dictionary } from '@zxcvbn-ts/language-common';
 import pLimit from 'p-limit';
 import { invalid, unavailable } from '../http/errors.js';
+import { isCommon } from './commonPasswords.js';
 
 // OWASP's settings for Argon2id, which is the library's default algorithm.
 const OWASP_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -11,7 +12,6 @@ const HASHES_AT_ONCE = 2;
 const MOST_WAITING = 2000;
 const WORDS_IN_PASSWORD = 4;
 
-const COMMON = new Set(dictionary['passwords-common']);
 const SHORT_WORDS = dictionary['diceware-common'].filter(word =>
   /^[a-z]{4,5}$/.test(word),
 );
@@ -22,9 +22,6 @@ export const generatePassword = () =>
     { length: WORDS_IN_PASSWORD },
     () => SHORT_WORDS[randomInt(SHORT_WORDS.length)],
   ).join('-');
-
-const isCommon = password =>
-  COMMON.has(password.toLowerCase()) || new Set(password).size === 1;
 
 export const createPasswords = (cost = OWASP_COST) => {
   const limit = pLimit(HASHES_AT_ONCE);

@@ -82,7 +82,8 @@ test('a password is never trimmed or changed in case', async () => {
 test('a password is 8 to 128 characters, and not a common one, wherever it is set', async () => {
   const company = await addCompany(server);
   const { admin } = company;
-  const agent = await company.signedInAgent({ password: '🚚🛵'.repeat(64) });
+  const agent = await company.signedInAgent({ password: '🚚'.repeat(128) });
+  await company.addAgent({ password: 'x'.repeat(128) });
   const setters = [
     [
       'password',
@@ -120,6 +121,10 @@ test('a password is 8 to 128 characters, and not a common one, wherever it is se
     ['ab'.repeat(64) + 'c']: /128/,
     Password1: /too common/,
     12345678: /too common/,
+    987654321: /too common/,
+    Abcdefgh: /too common/,
+    12341234: /too common/,
+    '00000000': /too common/,
   };
   for (const [field, set] of setters) {
     for (const [password, reason] of Object.entries(reasons)) {
