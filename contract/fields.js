@@ -36,20 +36,31 @@ export const password = limited(
 );
 
 export const id = z.guid('Must be a UUID').toLowerCase();
-// At either end of the calendar, a zone can push a time out of it in UTC.
-export const time = z.iso
-  .datetime({
-    offset: true,
-    error:
-      'Must be a time with seconds and a zone, such as 2026-03-02T14:30:00Z',
-  })
+const zoned = {
+  offset: true,
+  abort: true,
+  error: 'Must be a time with a zone, such as 2026-03-02T14:30:00Z',
+};
+export const time = z
+  .union(
+    [
+      z.iso.datetime(zoned),
+      z.iso.datetime({ ...zoned, precision: z.TimePrecision.Minute }),
+    ],
+    zoned.error,
+  )
+  // At either end of the calendar, a zone can push a time out of it in UTC.
   .refine(
     value =>
       !/^(0000|9999)/.test(value) || /^\d/.test(new Date(value).toJSON()),
     'That year is out of range',
   );
-export const count = z.int('Must be a whole number').min(0);
-export const version = z.int('Must be a whole number').min(1);
+export const count = z
+  .int('Must be a whole number')
+  .min(0, 'Must be 0 or more');
+export const version = z
+  .int('Must be a whole number')
+  .min(1, 'Must be 1 or more');
 export const availability = z.enum(['online', 'offline']);
 
 // Both come from the phone's clock; the server uses only their difference.

@@ -54,17 +54,18 @@ test('every field comes back as it was sent, with times in UTC', async () => {
     lat: 0,
     lng: 0.0000001,
     remarks: 'r'.repeat(2000),
-    windowEnd: '2027-03-01T10:00:00.000Z',
   };
   const { agent, task } = await server.withTask({
     ...fields,
     windowStart: '2027-03-01T14:30:00.125+05:30',
+    windowEnd: '2027-03-01T11:00+01:00',
   });
   const { body } = await agent.get(`/tasks/${task.id}`);
   assert.deepEqual(body, {
     ...body,
     ...fields,
     windowStart: '2027-03-01T09:00:00.125Z',
+    windowEnd: '2027-03-01T10:00:00.000Z',
   });
 });
 
