@@ -13,7 +13,6 @@ import {
   passwordResetBody,
 } from '../../contract/adminSchemas.js';
 import { id } from '../../contract/fields.js';
-import { LIMITS } from '../../contract/limits.js';
 import { forAdmin } from '../http/routeOptions.js';
 import { idParams, noContent, pageQuery } from '../http/validation.js';
 import { setOfflineAsAdmin } from './availability.js';
@@ -137,7 +136,7 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
     '/admin/agents/:id/availability',
     forAdmin("An agent's Online and Offline times, newest first", {
       params: idParams,
-      querystring: pageQuery(LIMITS.pageSize),
+      querystring: pageQuery,
       response: { 200: availabilityChangesReply },
     }),
     async request => {

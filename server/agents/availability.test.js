@@ -52,6 +52,19 @@ test('each real change raises seq and is listed, newest first, with both times',
   assert.deepEqual([availabilityChangedAt, seq], [clock.iso(-MINUTE), 2]);
 });
 
+test('the list of changes comes whole, unless a limit is given', async () => {
+  const { phone, company, changes } = await setUp();
+  for (let shift = 0; shift < 51; shift += 1) {
+    await phone.setAvailability('online');
+    await phone.setAvailability('offline');
+  }
+  assert.equal((await changes()).length, 102);
+  const { body } = await company.admin.get(
+    `/admin/agents/${phone.id}/availability?page=2&limit=50`,
+  );
+  assert.deepEqual([body.changes.length, body.hasMore], [50, true]);
+});
+
 test("a session's changes apply in the order they arrive, whatever their times", async () => {
   const { phone } = await setUp();
   await stands(phone.setAvailability('online'), 'online');

@@ -1,6 +1,14 @@
 import { fromIso } from '../times.js';
 
+// Without a limit, the first page holds everything.
 export const readPage = async (query, { page, limit }) => {
+  if (!limit) {
+    return {
+      rows: page > 1 ? [] : await query.execute(),
+      page,
+      hasMore: false,
+    };
+  }
   const rows = await query
     .limit(limit + 1)
     .offset((page - 1) * limit)

@@ -58,12 +58,13 @@ export const idParams = z.object({ id });
 export const notModified = { 304: z.null().describe('Unchanged') };
 export const noContent = { 204: z.null().describe('Done') };
 
-export const pageQuery = (defaultLimit = DEFAULT_PAGE_SIZE) =>
-  z.object({
-    page: wholeNumberText(1, MOST_PAGES).default(1),
-    limit: wholeNumberText(1, LIMITS.pageSize).default(defaultLimit),
-  });
-export const periodQuery = pageQuery().extend({
+const pageSize = wholeNumberText(1, LIMITS.pageSize);
+export const pageQuery = z.object({
+  page: wholeNumberText(1, MOST_PAGES).default(1),
+  limit: pageSize.optional(),
+});
+export const periodQuery = pageQuery.extend({
+  limit: pageSize.default(DEFAULT_PAGE_SIZE),
   from: time.optional(),
   to: time.optional(),
 });
