@@ -38,7 +38,7 @@ const degrees = max =>
     .max(max, `Must be between -${max} and ${max}`)
     .nullish();
 
-export const taskFields = z.object({
+const taskFields = z.object({
   reference: optionalText(LIMITS.name),
   senderName: optionalText(LIMITS.name),
   senderPhone: optionalText(LIMITS.name),

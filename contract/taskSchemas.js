@@ -49,7 +49,7 @@ export const task = z.object({
 });
 
 // All that an agent may see of a task that was taken from them.
-export const lostTask = z.object({
+const lostTask = z.object({
   id,
   reference: z.string(),
   version,

@@ -5,13 +5,13 @@ import { needsSetup } from '../admins/firstStart.js';
 import { saveAsSqlite } from '../database/copy.js';
 import { usingDatabase } from '../database/index.js';
 import { sqlitePath } from '../database/sqlite.js';
+import { syncToDisk } from '../photos/files.js';
 import { version } from '../version.js';
 import {
   BACKUP_FORMAT,
   copyPhotos,
   fillEmptyFolder,
   MANIFEST,
-  syncToDisk,
 } from './folders.js';
 
 const nothingToBackUp = () =>

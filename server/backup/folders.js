@@ -1,17 +1,12 @@
 import { constants } from 'node:fs';
-import { chmod, copyFile, mkdir, open, readdir, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, readdir, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
-import { photoPath, photosDir } from '../photos/files.js';
+import { photoPath, photosDir, syncToDisk } from '../photos/files.js';
 
 export const MANIFEST = 'backup.json';
 export const BACKUP_FORMAT = 1;
 const COPIES_AT_ONCE = 8;
-
-export const syncToDisk = async path => {
-  const handle = await open(path);
-  await handle.sync().finally(() => handle.close());
-};
 
 export const copyPrivately = async (from, to) => {
   await mkdir(dirname(to), { recursive: true, mode: 0o700 });

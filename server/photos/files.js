@@ -18,12 +18,12 @@ const withFile = async (path, flags, work) => {
   }
 };
 
-const sync = path => withFile(path, 'r', file => file.sync());
+export const syncToDisk = path => withFile(path, 'r', file => file.sync());
 
 export const writePartial = async (dataDir, fileId, stream) => {
   const path = partialPath(dataDir, fileId);
   if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) {
-    await Promise.all([sync(photosDir(dataDir)), sync(dataDir)]);
+    await Promise.all([syncToDisk(photosDir(dataDir)), syncToDisk(dataDir)]);
   }
   await withFile(path, 'wx', file => file.writeFile(stream));
 };
@@ -36,9 +36,9 @@ export const readStart = (path, length) =>
 
 export const keepPhoto = async (dataDir, fileId) => {
   const path = photoPath(dataDir, fileId);
-  await sync(partialPath(dataDir, fileId));
+  await syncToDisk(partialPath(dataDir, fileId));
   await rename(partialPath(dataDir, fileId), path);
-  await sync(dirname(path));
+  await syncToDisk(dirname(path));
 };
 
 export const discardPhoto = (dataDir, fileId) =>
