@@ -2,8 +2,9 @@ import { taskFaults } from '../../contract/adminSchemas.js';
 import { plainText } from '../../contract/plainText.js';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+// A sign touches its number: the dash of "48.85 - 2.29" may only part the two.
 const ANGLE = new RegExp(
-  String.raw`^(?<before>[NSEW])? ?(?<sign>[+-])? ?(?<degrees>${NUMBER})` +
+  String.raw`^(?<before>[NSEW])? ?(?<sign>[+-])?(?<degrees>${NUMBER})` +
     String.raw`(?:(?: ?[°:] ?| )(?<minutes>${NUMBER})` +
     String.raw`(?:(?: ?[':] ?| )(?<seconds>${NUMBER})(?: ?")?|(?: ?')?)|(?: ?°)?)` +
     String.raw` ?(?<after>[NSEW])?$`,

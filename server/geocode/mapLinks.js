@@ -5,6 +5,9 @@ const LINK =
 const SHORT_LINK =
   /^https?:\/\/(?:(?:maps\.app\.)?goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p|(?:\w+\.)?waze\.com\/ul(?=\/h))\//;
 const PLUS_CODE_LINK = /^https?:\/\/plus\.codes\//;
+// Gmail, Docs and Calendar wrap the links that they show.
+const WRAPPED_LINK = /^https:\/\/www\.google\.com\/url\?/;
+const CUT_SHORT = /(?:…|\.\.\.)$/;
 const HOW_TO_PIN =
   'Right-click or long-press the door on the map, copy its coordinates, and paste those.';
 
@@ -47,6 +50,15 @@ const googlePin = url => {
   );
 };
 
+// With a search in `q`, the coordinates before it only say where to look.
+const geoPin = url => {
+  const numbers = unescaped(url.pathname).split(';')[0].split(',');
+  // A third number is the altitude. A fourth means decimal commas.
+  const pair =
+    numbers.length > 3 ? numbers.join() : numbers.slice(0, 2).join(';');
+  return pinIn(url.searchParams.get('q') || pair);
+};
+
 const MAPS = [
   {
     name: 'Google Maps',
@@ -68,9 +80,7 @@ const MAPS = [
   {
     name: 'geo:',
     matches: /^geo:/,
-    read: url =>
-      pinInParameters(url, ['q']) ??
-      pinIn(unescaped(url.pathname).split(/[,;]/, 2).join(';')),
+    read: geoPin,
   },
 ];
 
@@ -88,6 +98,12 @@ export const readMapLink = text => {
     return {
       hint: 'A short link holds no coordinates. Open it, then paste the full link from the address bar, or the coordinates.',
     };
+  }
+  if (CUT_SHORT.test(link)) {
+    return { hint: 'That link is cut short. Copy the whole of it.' };
+  }
+  if (WRAPPED_LINK.test(url?.href)) {
+    return readMapLink(url.searchParams.get('q') ?? '');
   }
   const map = url && MAPS.find(({ matches }) => matches.test(url.href));
   if (!map) {
