@@ -71,6 +71,10 @@ const labelOf = ({ secondLine, unit, city, region, postcode, ...row }) => {
     .trim();
 };
 
+// A spreadsheet may save house number 1600 as 1600.0 or 1,600.
+const withoutNumberFormat = cell =>
+  cell.replace(/^(?:(\d{1,2})[.,\s](\d{3})|(\d+))(?:[.,]0+)?$/, '$1$2$3');
+
 const shown = cell => JSON.stringify(cell.slice(0, 40));
 
 // Gives { label, lat, lng } or { problem }.
@@ -85,9 +89,11 @@ export const readRow = (cells, columns) => {
     return { problem: 'A quote is not closed, so several lines run together.' };
   }
   const row = { lat: '', lng: '' };
-  // A column of numbers with gaps is often exported as 12.0.
   cells.forEach((cell, at) => {
-    row[columns[at]] = cell.replace(/^(\d+)[.,]0+$/, '$1');
+    const column = columns[at];
+    row[column] = ['lat', 'lng'].includes(column)
+      ? cell
+      : withoutNumberFormat(cell);
   });
   const label = labelOf(row);
   if (!/[\p{L}\p{N}]/u.test(label)) {

@@ -49,6 +49,17 @@ for (const [name, content] of Object.entries(SAVED_AS)) {
   });
 }
 
+test('a house number and a postcode lose their thousands separator', async () => {
+  for (const mark of [',', '.', '\u00a0']) {
+    assert.deepEqual(
+      await read(
+        `lon;lat;number;street;zip\n1.250;47.900;1${mark}600;Main St;20${mark}500`,
+      ),
+      [{ line: 2, label: '1600 Main St, 20500', lat: 47.9, lng: 1.25 }],
+    );
+  }
+});
+
 const REFUSED = [
   ['', /No header was found/],
   ['1 Main St,47.9,1.25\n', /No header was found/],
