@@ -10,6 +10,14 @@ import {
 const MOST_JOINED = 3;
 // Letters that may come before a street's name, as in "ul. Żółta 4".
 const LONGEST_PREFIX = 2;
+// What tells two towns of one name apart, or two districts of a town.
+const AREA_CODES = [
+  /^\d{4,}$/,
+  // The first half of a British or Canadian postcode.
+  /^[a-z]{1,2}\d[a-z\d]?(?=(?:\d[a-z][a-z\d])?$)/,
+  // A state, which "UK" and "US" are not.
+  /^(?!uk|us)[a-z]{2}$/,
+];
 
 const joinedFrom = (words, start) =>
   words
@@ -72,11 +80,23 @@ const streetAndTown = ({ parts, line }) => {
 
 const isName = word => !isNumber(word) && !isKindOfStreet(word);
 
+// The words from the house number up to one such as Street or Road.
+const streetOf = ({ line, numbers }) => {
+  const after = line.slice(line.indexOf(numbers[0]) + numbers.length);
+  const words = after.length > 0 ? after : line;
+  const end = words.findIndex((word, at) => at > 0 && isKindOfStreet(word));
+  return words.slice(0, end + 1);
+};
+
 // "3 Oxford Street" has only words of "3 High Street, Oxford".
-const namesAnotherStreet = (typed, { line }) =>
-  typed.line.some(isKindOfStreet) &&
-  line.some(isName) &&
-  !typed.words.some(word => isName(word) && line.join('').includes(word));
+const namesAnotherStreet = (typed, { line, parts }) => {
+  const street = streetOf(typed);
+  return (
+    line.some(isName) &&
+    !parts.flat().join('').includes(street.join('')) &&
+    !street.filter(isName).every(word => line.join('').includes(word))
+  );
+};
 
 // The street's name stands beside the number, which it does not in
 // "4 Hyde Park Road" for Park Road, or in "Gate 4, 9 Park Road".
@@ -95,21 +115,30 @@ const isNumberOnStreet = ({ parts, line, numbers }, stored) => {
   );
 };
 
-const postcodesOf = ({ words, numbers }) =>
-  words.filter(word => /^\d{5,}$/.test(word) && !numbers.includes(word));
+const codesOf = ({ parts, numbers }, pattern) =>
+  parts
+    .flat()
+    .filter(word => !numbers.includes(word))
+    .flatMap(word => pattern.exec(word) ?? []);
+
+const disagree = (given, known) =>
+  given.length > 0 &&
+  known.length > 0 &&
+  !given.some(word => known.includes(word));
 
 // Words that the stored address lacks can make it another place.
-const mayOverlookTheRest = (typed, stored) => {
-  const [given, known] = [postcodesOf(typed), postcodesOf(stored)];
-  return (
-    allAppearIn(streetAndTown(stored), typed.words) &&
-    isNumberOnStreet(typed, stored) &&
-    allAppearIn(typed.line.filter(isCompassPoint), stored.words) &&
-    (given.length === 0 ||
-      known.length === 0 ||
-      given.some(code => known.includes(code)))
-  );
-};
+const mayOverlookTheRest = (typed, stored) =>
+  allAppearIn(streetAndTown(stored), typed.words) &&
+  isNumberOnStreet(typed, stored) &&
+  allAppearIn(
+    typed.line.filter(word => isCompassPoint(word) || isKindOfStreet(word)),
+    stored.words,
+  ) &&
+  !AREA_CODES.some(code =>
+    disagree(codesOf(typed, code), codesOf(stored, code)),
+  ) &&
+  // With no house number, as on a trading estate, the unit is the house.
+  (stored.numbers.length > 0 || !disagree(typed.units, stored.units));
 
 const isStartOf = (typed, stored) => {
   const last = typed.words.at(-1);

@@ -13,6 +13,12 @@ const SPELLINGS = new Map(
     court: 'ct',
     square: 'sq',
     highway: 'hwy',
+    parkway: 'pkwy',
+    circle: 'cir',
+    close: 'cl',
+    crescent: 'cres',
+    gardens: 'gdns',
+    terrace: 'tce',
     unit: 'flat apt apartment suite',
   }).flatMap(([word, others]) => others.split(' ').map(other => [other, word])),
 );
@@ -63,11 +69,11 @@ const wordsOf = part =>
 export const couldBePostcode = word => /^\d{4}/.test(word);
 export const namesNoHouse = ({ numbers }) => numbers.every(couldBePostcode);
 
+const isUnit = (word, at, words) =>
+  words[at - 1] === 'unit' && /\d|^.$/.test(word);
+
 const withoutUnit = words =>
-  words.filter(
-    (word, at) =>
-      word !== 'unit' && !(words[at - 1] === 'unit' && /\d|^.$/.test(word)),
-  );
+  words.filter((word, at) => word !== 'unit' && !isUnit(word, at, words));
 
 // A long number is a house's in "1600 Broadway" and in "Depot, 1600 Main St",
 // and a postcode in "Rathaus, 10115 Berlin" and "Town Hall, Salem OR 97301".
@@ -91,6 +97,7 @@ const firstNumbers = (words, isFirstPart) => {
 //   parts    the words between commas, without any flat, floor or room
 //   line     the part that holds the house number
 //   numbers  that house number: ['12a'], ['63', '64'] or []
+//   units    the number or letter of any flat or unit
 export const readAddress = text => {
   const allParts = foldText(text.replace(/[\r\n]+/g, ','))
     .replace(SCRIPT_EDGE, ' ')
@@ -106,6 +113,7 @@ export const readAddress = text => {
     parts,
     line: parts[at] ?? [],
     numbers: numbered[at] ?? [],
+    units: allParts.flatMap(part => part.filter(isUnit)),
   };
 };
 

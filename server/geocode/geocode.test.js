@@ -64,6 +64,13 @@ const FOUND = {
   '12 LS1 4AB': [HIGH_12],
   'Hauptstraße, Nr. 9, Köln, Deutschland': ['9 Hauptstraße, Köln, 50667'],
   '14 East 34th Street': ['14 E 34th St, New York, NY, 10016'],
+  '14 E 34th St, New York, NY 10016-4312, US': [
+    '14 E 34th St, New York, NY, 10016',
+  ],
+  '12 High Street, Leeds, LS14AB, UK, 07700 900123': [HIGH_12],
+  '12 High Street, Yeadon, Leeds, LS19 7PP': [],
+  '14 E 34th St, New York, MO': [],
+  '12 High Street Close, Leeds': [],
   '14 W 34th St, New York': [],
   '14 E 34th St, New York, MO 64644': [],
   'Gate 12, 13 High Street, Leeds': [],
@@ -178,6 +185,32 @@ test('part of an address that the company pinned finds its latest pin', async ()
   assert.equal((await lookUp(company, 'baker')).results[0].lat, 51.6);
   await bodyOf(company.edit(moved, { lat: null, lng: null }));
   assert.deepEqual(await labelsFor(company, 'baker'), []);
+});
+
+test('another unit, postcode or street is another place', async () => {
+  const company = await addCompany(server);
+  for (const [address, same, other] of [
+    [
+      'Unit 5, Mill Park, Leeds',
+      'Unit 5 Mill Park Leeds UK',
+      'Unit 7, Mill Park, Leeds',
+    ],
+    ['Gasse 5, 1010 Wien', 'Gasse 5, Wien, Austria', 'Gasse 5, 1140 Wien'],
+    ['6 Rose House, Elm Road, Hull', '6 Rose House Elm Road', '6 Hull Road'],
+    ['4 York Road, Bath', '4 York Rd Bath', '4 Bath Road, York'],
+  ]) {
+    await company.addTask({ address, lat: 50, lng: 1 });
+    assert.deepEqual(await labelsFor(company, same), [address]);
+    assert.deepEqual(await labelsFor(company, other), []);
+  }
+});
+
+test('an address that was corrected gives up the pin that the task kept', async () => {
+  const company = await addCompany(server);
+  const pin = { lat: 53.8, lng: -1.54 };
+  const task = await company.addTask({ address: '4 Mill Lane', ...pin });
+  await bodyOf(company.edit(task, { address: '40 Mill Lane', ...pin }));
+  assert.deepEqual(await labelsFor(company, 'mill lane'), ['40 Mill Lane']);
 });
 
 test('pasted places name their source, and nothing sure gives a hint', async () => {
