@@ -2,7 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { QRCodeSVG } from 'qrcode.react';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { client } from '../../server/testing/index.js';
+import { addCompany, client, spawnServer } from '../../server/testing/index.js';
 import { addPhone } from '../support/agentPhone.js';
 import {
   button,
@@ -74,6 +74,26 @@ test('a new agent gets a card to copy or print, whose password signs in', async 
   await link(page, 'Ana Silva').click();
   await expect(card(page, 'Account')).toContainText(loginId);
   await expect(page.getByText(password)).toHaveCount(0);
+});
+
+test('the card says where to get the app, if the server knows', async ({
+  page,
+}) => {
+  const appUrl = 'https://harbour.example/app';
+  const server = await spawnServer({ args: ['--app-download-url', appUrl] });
+  try {
+    const { email, password, addAgent } = await addCompany(server);
+    const agent = await addAgent();
+    await page.request.post(`${server.url}/admin/login`, {
+      data: { email, password },
+    });
+    await page.goto(`${server.url}/dashboard/agents/${agent.id}`);
+    await button(page, 'Reset password').click();
+    await button(page.getByRole('dialog'), 'Reset password').click();
+    await expect(card(page, 'Sign-in card')).toContainText(appUrl);
+  } finally {
+    await server.stop();
+  }
 });
 
 test('a taken login ID and a common password are refused at their fields', async ({

@@ -116,6 +116,19 @@ test('an unassigned task is handed out from the board', async ({
   await expect(card(page, 'Unassigned')).toContainText('No task is waiting');
 });
 
+test('the Assign dialog says when another admin got there first', async ({
+  dashboard: page,
+  company,
+}) => {
+  const agent = await company.addAgent({ name: 'Ana Silva' });
+  const task = await company.addTask({ reference: 'JOB-1' });
+  await button(card(page, 'Unassigned'), 'Assign JOB-1').click();
+  await company.assign(task, agent);
+  await expect(page.getByRole('dialog')).toContainText(
+    'Ana Silva has this task now',
+  );
+});
+
 test('a dropped stream is announced, and what was missed arrives afterwards', async ({
   dashboard: page,
   company,

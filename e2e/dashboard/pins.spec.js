@@ -113,6 +113,15 @@ test('a pin is not saved onto an address that someone changed meanwhile', async 
   await expect(page.getByRole('alert')).toContainText(
     'Address is now: 9 Quay Road',
   );
+  expect(await company.readTask({ id })).toMatchObject({
+    address: '9 Quay Road',
+    lat: null,
+  });
+
+  await button(page, 'Replace with mine').click();
+  await expect(card(page, 'Recipient')).toContainText(
+    '4 Mill LanePin51.5034, -0.1276',
+  );
 });
 
 test('map links, plus codes and an imported file each name their source', async ({

@@ -17,6 +17,18 @@ const MINIMAL = { 'Recipient name': 'Nora Quinn', Address: '4 Mill Lane' };
 const savedTasks = async company =>
   (await company.admin.get('/admin/tasks')).body.tasks;
 
+const saveAndLoseReply = async page => {
+  await link(page, 'New task').click();
+  await fill(page, MINIMAL);
+  await page.route(
+    '**/admin/tasks',
+    route => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('No connection');
+};
+
 test.describe('in a zone far from UTC', () => {
   test.use({ timezoneId: 'America/New_York' });
 
@@ -93,19 +105,25 @@ test('saving again after a lost reply makes one task, as last typed', async ({
   dashboard: page,
   company,
 }) => {
-  await link(page, 'New task').click();
-  await fill(page, MINIMAL);
-  await page.route(
-    '**/admin/tasks',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
-  await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toContainText('No connection');
+  await saveAndLoseReply(page);
   await fill(page, { Remarks: 'Typed after the failure' });
   await saveTask(page);
   expect(await savedTasks(company)).toMatchObject([
     { remarks: 'Typed after the failure' },
+  ]);
+});
+
+test('another job typed over the draft of a lost reply leaves the first alone', async ({
+  dashboard: page,
+  company,
+}) => {
+  await saveAndLoseReply(page);
+  await page.reload();
+  await fill(page, { 'Recipient name': 'Sam Lee', Address: '9 Quay Road' });
+  await saveTask(page);
+  expect(await savedTasks(company)).toMatchObject([
+    { recipientName: 'Sam Lee', address: '9 Quay Road' },
+    { recipientName: 'Nora Quinn', address: '4 Mill Lane' },
   ]);
 });
 
@@ -175,6 +193,22 @@ test('of two tabs on one field, the stale save is refused and its text stays', a
       windowStart: task.windowStart,
     },
   ]);
+});
+
+test('Replace with mine overrides only the edits that were shown', async ({
+  dashboard: page,
+  company,
+}) => {
+  const task = await company.addTask();
+  await page.goto(`/dashboard/tasks/${task.id}/edit`);
+  await fill(page, { Remarks: 'Back door' });
+  await company.edit(task, { remarks: 'Side door', address: '9 Quay Road' });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Side door');
+
+  await fill(page, { Address: `Flat 2, ${task.address}` });
+  await button(page, 'Replace with mine').click();
+  await expect(page.getByRole('alert')).toContainText('9 Quay Road');
 });
 
 test('typing survives leaving and reloading, until it is discarded', async ({

@@ -68,6 +68,21 @@ test('the list is paged and filtered, with filters and the open task in the URL'
   );
 });
 
+test('a page left open overnight stops calling yesterday today', async ({
+  dashboard: page,
+  company,
+}) => {
+  const task = await company.addTask({ windowStart: '2031-07-01T21:00:00Z' });
+  await page.clock.install();
+  for (const path of ['', 'tasks', `tasks/${task.id}`]) {
+    await page.clock.setSystemTime('2031-07-01T22:50:00Z');
+    await page.goto(`/dashboard/${path}`);
+    await expect(page.getByText('Today, 22:00 or later')).toBeVisible();
+    await page.clock.fastForward('20:00');
+    await expect(page.getByText('1 Jul, 22:00 or later')).toBeVisible();
+  }
+});
+
 test('a task that was taken away says so until the old phone has heard', async ({
   dashboard: page,
   company,
@@ -116,7 +131,7 @@ test('work done on a reassigned, then cancelled task is kept as late work', asyn
   dashboard: page,
   company,
 }) => {
-  const phone = await addPhone(company, { name: 'Ana Silva' });
+  const phone = await addPhone(company, { name: 'Ana Silva', online: false });
   await addPhone(company, { name: 'Ben Okafor' });
   const task = await phone.receiveTask({ reference: 'JOB-1' });
   await phone.start(task);
@@ -125,6 +140,8 @@ test('work done on a reassigned, then cancelled task is kept as late work', asyn
 
   await button(page, 'Reassign').click();
   await expect(dialog).toContainText('Ana Silva has started this task');
+  await expect(dialog.getByRole('combobox')).toHaveValue('Ana Silva');
+  await expect(dialog).not.toContainText('Assign anyway');
   await chooseAgent(page, 'Ben Okafor');
   await button(dialog, 'Reassign').click();
   await expect(card(page, 'Job')).toContainText('Ben Okafor');

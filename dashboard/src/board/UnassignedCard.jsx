@@ -6,6 +6,7 @@ import { AssignDialog } from '../tasks/AssignDialog.jsx';
 import { formatWindow } from '../time.js';
 import { Card } from '../widgets/Card.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
+import { useDayChange } from '../widgets/useNow.js';
 
 const UNASSIGNED = { agentId: 'none', status: 'active' };
 const TASKS_SHOWN = 6;
@@ -31,6 +32,7 @@ const WaitingTask = ({ task, onAssign }) => (
 );
 
 export const UnassignedCard = () => {
+  useDayChange();
   const [assigning, setAssigning] = useState(null);
   const list = ({ tasks, hasMore }) =>
     tasks.length === 0 ? (

@@ -8,7 +8,7 @@ import { Notice } from '../widgets/Notice.jsx';
 const NOBODY = { value: 'none', label: 'Nobody for now' };
 
 // The `agentId` and `override` fields of the surrounding form.
-export const AssigneeFields = props => {
+export const AssigneeFields = ({ holderId, ...props }) => {
   const agentId = useController({ name: 'agentId' });
   const override = useController({ name: 'override' });
   const agent = useAgent(agentId.field.value).data;
@@ -28,7 +28,7 @@ export const AssigneeFields = props => {
         error={agentId.fieldState.error?.message}
         {...props}
       />
-      {agent && (!isOnline(agent) || refusal) && (
+      {agent && agent.id !== holderId && (!isOnline(agent) || refusal) && (
         <Notice tone="warning" title={`${agent.name} is Offline`}>
           They may not see the task until they start work.
           <Checkbox

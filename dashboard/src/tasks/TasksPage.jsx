@@ -8,6 +8,7 @@ import { Empty } from '../widgets/Empty.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { Page } from '../widgets/Page.jsx';
 import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
+import { useDayChange } from '../widgets/useNow.js';
 import { useUrlFilters } from '../widgets/useUrlFilters.js';
 import { NewTaskButton } from './NewTaskButton.jsx';
 import { FlagChips, StatusChip } from './TaskChips.jsx';
@@ -22,30 +23,33 @@ const COLUMNS = {
   Status: 192,
 };
 
-const TaskRow = memo(({ task, href }) => (
-  <tr>
-    <th scope="row">
-      <Link href={href} className="name-link row-link">
-        <span className="clamped">{task.reference}</span>
-      </Link>
-      <div className="note">{formatTime(task.createdAt)}</div>
-    </th>
-    <td>
-      <bdi className="clamped">{task.recipientName}</bdi>
-      <bdi className="clamped note">{task.address}</bdi>
-    </td>
-    <td>{formatWindow(task)}</td>
-    <td>
-      <bdi className="clamped">{task.agentName ?? '–'}</bdi>
-    </td>
-    <td>
-      <div className="chips">
-        <StatusChip task={task} />
-        <FlagChips task={task} />
-      </div>
-    </td>
-  </tr>
-));
+const TaskRow = memo(({ task, href }) => {
+  useDayChange();
+  return (
+    <tr>
+      <th scope="row">
+        <Link href={href} className="name-link row-link">
+          <span className="clamped">{task.reference}</span>
+        </Link>
+        <div className="note">{formatTime(task.createdAt)}</div>
+      </th>
+      <td>
+        <bdi className="clamped">{task.recipientName}</bdi>
+        <bdi className="clamped note">{task.address}</bdi>
+      </td>
+      <td>{formatWindow(task)}</td>
+      <td>
+        <bdi className="clamped">{task.agentName ?? '–'}</bdi>
+      </td>
+      <td>
+        <div className="chips">
+          <StatusChip task={task} />
+          <FlagChips task={task} />
+        </div>
+      </td>
+    </tr>
+  );
+});
 
 const NoTasks = ({ isFiltered, onClear }) =>
   isFiltered ? (

@@ -10,6 +10,7 @@ import { Card } from '../../widgets/Card.jsx';
 import { Fact, Facts } from '../../widgets/Facts.jsx';
 import { Loaded } from '../../widgets/Loaded.jsx';
 import { Page } from '../../widgets/Page.jsx';
+import { useDayChange } from '../../widgets/useNow.js';
 import { NavigationLinks } from '../NavigationLinks.jsx';
 import { StatusChip } from '../TaskChips.jsx';
 import { useWithFilters } from '../useWithFilters.js';
@@ -116,10 +117,13 @@ const TaskDetail = ({ task }) => (
   </Page>
 );
 
-const TaskPage = ({ params }) => (
-  <Loaded query={useTask(params.id)}>
-    {task => <TaskDetail task={task} />}
-  </Loaded>
-);
+const TaskPage = ({ params }) => {
+  useDayChange();
+  return (
+    <Loaded query={useTask(params.id)}>
+      {task => <TaskDetail task={task} />}
+    </Loaded>
+  );
+};
 
 export default TaskPage;

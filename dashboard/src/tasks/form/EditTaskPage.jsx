@@ -22,11 +22,16 @@ const ClashNotice = ({ clash }) => (
   </Notice>
 );
 
+const isPartOf = (clash, shown) =>
+  Object.keys(clash.fields).every(
+    field => field in shown.fields && clash.task[field] === shown.task[field],
+  );
+
 const EditTask = ({ task }) => {
   const draft = useDraftForm({
     name: task.id,
-    createBasis: () => ({ ...task, events: undefined }),
-    valuesOfBasis: valuesOf,
+    basis: { ...task, events: undefined },
+    values: valuesOf(task),
   });
   const [clash, setClash] = useState(null);
 
@@ -35,14 +40,17 @@ const EditTask = ({ task }) => {
     if (Object.keys(changes).length === 0) {
       return task;
     }
-    // Only an admin who has been shown the other edit can save over it.
-    const baseVersion = (clash?.task ?? draft.basis).version;
-    return editTask(task.id, { ...changes, baseVersion }).catch(error => {
-      if (error.code !== 'stale_edit') {
-        throw error;
-      }
-      setClash(error);
-    });
+    const saveOver = ({ version: baseVersion }) =>
+      editTask(task.id, { ...changes, baseVersion }).catch(error => {
+        if (error.code !== 'stale_edit') {
+          throw error;
+        }
+        // Only an admin who has been shown the other edit can save over it.
+        return clash && isPartOf(error, clash)
+          ? saveOver(error.task)
+          : setClash(error);
+      });
+    return saveOver(draft.basis);
   };
 
   return (

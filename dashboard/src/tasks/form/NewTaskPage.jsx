@@ -5,10 +5,18 @@ import { TaskForm } from './TaskForm.jsx';
 import { changesSince, valuesOf } from './taskValues.js';
 import { useDraftForm } from './useDraftForm.js';
 
+const isAnotherJob = (body, task) =>
+  body.recipientName !== task.recipientName && body.address !== task.address;
+
 // After a lost reply the server answers with the task from the first try, so
-// whatever was typed since then is applied to it.
-const saveNewTask = async (body, key) => {
-  const task = await createTask(body, key);
+// whatever was typed since then is applied to it, unless it is another job.
+const saveNewTask = async (body, form) => {
+  const create = () => createTask(body, form.getValues('key'));
+  let task = await create();
+  if (isAnotherJob(body, task)) {
+    form.setValue('key', crypto.randomUUID());
+    task = await create();
+  }
   const reference = body.reference ?? task.reference;
   const changes = changesSince(task, { ...body, reference });
   if (Object.keys(changes).length > 0) {
@@ -24,8 +32,12 @@ const saveNewTask = async (body, key) => {
 const NewTaskPage = () => {
   const draft = useDraftForm({
     name: 'new',
-    createBasis: () => ({ key: crypto.randomUUID() }),
-    valuesOfBasis: () => ({ ...valuesOf(), agentId: null, override: false }),
+    values: {
+      ...valuesOf(),
+      agentId: null,
+      override: false,
+      key: crypto.randomUUID(),
+    },
   });
   return (
     <Page title="New task">
@@ -34,7 +46,7 @@ const NewTaskPage = () => {
         cancelPath="/tasks"
         referenceHint="Generated if left empty"
         assignee={<AssigneeFields />}
-        onSave={body => saveNewTask(body, draft.basis.key)}
+        onSave={body => saveNewTask(body, draft.form)}
       />
     </Page>
   );

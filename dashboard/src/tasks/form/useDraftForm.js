@@ -6,14 +6,11 @@ import { resolveTask } from './taskValues.js';
 
 // A task form whose typing outlives a reload, a look at another page and an
 // ended session. `basis` is whatever the typing started from, kept with it.
-export const useDraftForm = ({ name, createBasis, valuesOfBasis }) => {
+export const useDraftForm = ({ name, ...fresh }) => {
   const key = `draft:${useAdmin().data?.id}:${name}`;
   const [draft] = useState(() => readSessionStorageValue({ key }));
-  const [basis] = useState(() => draft?.basis ?? createBasis());
-  const form = useForm({
-    resolver: resolveTask,
-    defaultValues: draft?.values ?? valuesOfBasis(basis),
-  });
+  const [{ basis, values: defaultValues }] = useState(draft ?? fresh);
+  const form = useForm({ resolver: resolveTask, defaultValues });
 
   useEffect(
     () =>
