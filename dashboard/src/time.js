@@ -2,15 +2,14 @@ const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-const CLOCK = { hour: 'numeric', minute: '2-digit' };
 const DATE = { day: 'numeric', month: 'short' };
-const [today, thisYear, anyYear] = [
-  CLOCK,
-  { ...DATE, ...CLOCK },
-  { ...DATE, ...CLOCK, year: 'numeric' },
+const [clock, thisYear, anyYear] = [
+  { timeStyle: 'short' },
+  DATE,
+  { ...DATE, year: 'numeric' },
 ].map(options => new Intl.DateTimeFormat(undefined, options));
 
-export const timeZone = today.resolvedOptions().timeZone.replaceAll('_', ' ');
+export const timeZone = clock.resolvedOptions().timeZone.replaceAll('_', ' ');
 
 const isSameDay = (a, b) => a.toDateString() === b.toDateString();
 
@@ -19,10 +18,10 @@ export const formatShortTime = time => {
   const date = new Date(time);
   const now = new Date();
   if (isSameDay(date, now)) {
-    return today.format(date);
+    return clock.format(date);
   }
-  const format = date.getFullYear() === now.getFullYear() ? thisYear : anyYear;
-  return format.format(date);
+  const day = date.getFullYear() === now.getFullYear() ? thisYear : anyYear;
+  return `${day.format(date)}, ${clock.format(date)}`;
 };
 
 export const formatTime = time =>
@@ -33,7 +32,7 @@ export const formatWindow = ({ windowStart, windowEnd }) => {
   if (windowStart && windowEnd) {
     const end = new Date(windowEnd);
     const until = isSameDay(new Date(windowStart), end)
-      ? today.format(end)
+      ? clock.format(end)
       : formatTime(end);
     return `${formatTime(windowStart)} – ${until}`;
   }

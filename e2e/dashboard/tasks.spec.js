@@ -72,14 +72,14 @@ test('a page left open overnight stops calling yesterday today', async ({
   dashboard: page,
   company,
 }) => {
-  const task = await company.addTask({ windowStart: '2031-07-01T21:00:00Z' });
+  const task = await company.addTask({ windowStart: '2031-07-01T02:00:00Z' });
   await page.clock.install();
   for (const path of ['', 'tasks', `tasks/${task.id}`]) {
     await page.clock.setSystemTime('2031-07-01T22:50:00Z');
     await page.goto(`/dashboard/${path}`);
-    await expect(page.getByText('Today, 22:00 or later')).toBeVisible();
+    await expect(page.getByText('Today, 03:00 or later')).toBeVisible();
     await page.clock.fastForward('20:00');
-    await expect(page.getByText('1 Jul, 22:00 or later')).toBeVisible();
+    await expect(page.getByText('1 Jul, 03:00 or later')).toBeVisible();
   }
 });
 

@@ -17,8 +17,6 @@ export const heading = page => page.getByRole('heading', { level: 1 });
 export const row = (page, text) =>
   page.getByRole('row').filter({ hasText: text });
 
-export const boardRow = row;
-
 export const openSection = (page, name) =>
   link(page.getByRole('navigation'), name).click();
 

@@ -8,7 +8,7 @@
 
 @media (width < 1100px) {
   .task-filters {
-    grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(max(150px, 22%), 1fr));
   }
 
   .task-filters > :first-child {

@@ -23,6 +23,10 @@ a:not([class]) {
   font-size: 0.9375rem;
 }
 
+.mantine-Button-root[data-variant='subtle']:disabled {
+  background: none;
+}
+
 .mantine-Input-input {
   min-height: 44px;
   background: var(--card);
@@ -105,6 +109,7 @@ a:not([class]) {
   display: -webkit-box;
   overflow: hidden;
   overflow-wrap: anywhere;
+  text-align: left;
   -webkit-box-orient: vertical;
   -webkit-line-clamp: 2;
 }

@@ -85,14 +85,14 @@ main.page {
 
 .columns {
   display: grid;
-  grid-template-columns: minmax(0, 1fr) var(--side, 400px);
+  grid-template-columns: minmax(0, 1fr) min(var(--side, 400px), 35%);
   gap: 16px;
   align-items: start;
 }
 
 .field-row {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(var(--least, 220px), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(220px, 1fr));
   gap: 16px;
   align-items: start;
 }
@@ -148,7 +148,7 @@ main.page {
 
 .table {
   width: 100%;
-  min-width: 660px;
+  min-width: 640px;
   border-collapse: collapse;
   table-layout: fixed;
   font-size: 0.9375rem;
@@ -219,7 +219,7 @@ main.page {
   inset: 0;
 }
 
-@media (width < 1100px) {
+@media (width < 1024px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }

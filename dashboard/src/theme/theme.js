@@ -59,7 +59,6 @@ export const theme = createTheme({
     sizes: {
       h1: { fontSize: '1.625rem' },
       h2: { fontSize: '1.0625rem', fontWeight: '600' },
-      h3: { fontSize: '0.875rem', fontWeight: '600' },
     },
   },
   colors: { primary: colorsTuple(lightPalette.primary) },

@@ -5,7 +5,7 @@ export const Fact = ({ label, children }) =>
     <>
       <dt>{label}</dt>
       <dd className="typed">
-        <bdi>{children}</bdi>
+        {typeof children === 'string' ? <bdi>{children}</bdi> : children}
       </dd>
     </>
   ) : null;

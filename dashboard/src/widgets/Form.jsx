@@ -68,7 +68,7 @@ export const Field = ({ as: Input, name, onBlur, ...input }) => {
 // A quick refusal must not let the rest of a double click answer it.
 const ignoreSecondClick = event => event.detail > 1 && event.preventDefault();
 
-export const FormActions = ({ label, tone, onCancel }) => {
+export const FormActions = ({ label, onCancel }) => {
   const { errors, isSubmitting } = useFormContext().formState;
   return (
     <>
@@ -81,7 +81,6 @@ export const FormActions = ({ label, tone, onCancel }) => {
         )}
         <Button
           type="submit"
-          color={tone}
           loading={isSubmitting}
           onClick={ignoreSecondClick}
         >

@@ -68,7 +68,7 @@ const SenderCard = ({ task: { senderName, senderPhone, senderAddress } }) =>
         <Fact label="Phone">{senderPhone}</Fact>
         {senderAddress && (
           <Fact label="Address">
-            {senderAddress}
+            <bdi>{senderAddress}</bdi>
             <NavigationLinks place={{ address: senderAddress }} />
           </Fact>
         )}
@@ -106,13 +106,11 @@ const TaskDetail = ({ task }) => (
         {(task.startedAt || task.photos.length > 0) && (
           <ProofCard task={task} />
         )}
+        <JobCard task={task} />
         <RecipientCard task={task} />
         <SenderCard task={task} />
       </Stack>
-      <Stack>
-        <JobCard task={task} />
-        <HistoryCard task={task} />
-      </Stack>
+      <HistoryCard task={task} />
     </div>
   </Page>
 );

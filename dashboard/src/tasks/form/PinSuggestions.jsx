@@ -14,6 +14,7 @@ const SOURCES = {
 
 const Suggestion = ({ result, address, onChoose }) => {
   const { origin, isAddress } = SOURCES[result.source];
+  const offersAddress = isAddress && result.label !== address;
   return (
     <Group component="li" gap={8}>
       <Box flex="1 1 200px" className="typed">
@@ -22,16 +23,20 @@ const Suggestion = ({ result, address, onChoose }) => {
           {origin} · {formatPin(result)}
         </div>
       </Box>
-      {isAddress && result.label !== address && (
+      {offersAddress && (
         <Button
-          variant="light"
+          variant="outline"
           px="sm"
           onClick={() => onChoose(result, result.label)}
         >
           Use address and pin
         </Button>
       )}
-      <Button variant="light" px="sm" onClick={() => onChoose(result, address)}>
+      <Button
+        variant={offersAddress ? 'subtle' : 'outline'}
+        px="sm"
+        onClick={() => onChoose(result, address)}
+      >
         Use pin
       </Button>
     </Group>
@@ -47,11 +52,11 @@ export const PinSuggestions = ({ text, ...choosing }) => {
   }
   if (settled === text && data?.results.length > 0) {
     return (
-      <ul className="rows" aria-label="Suggested pins">
+      <Box component="ul" className="rows" pt={8} aria-label="Suggested pins">
         {data.results.map((result, index) => (
           <Suggestion key={index} result={result} {...choosing} />
         ))}
-      </ul>
+      </Box>
     );
   }
   const outcome = error ? (error.fields?.q ?? error.message) : data?.hint;
