@@ -7,9 +7,12 @@ const MOST_CANDIDATES = 60;
 const MOST_WORDS = 12;
 const MOST_NUMBERS = 4;
 const FEWEST_CHARACTERS = 2;
+// The text index can only find words of three characters or more.
+const INDEXED_WORD = /.{3}/u;
 
 // Words hold only letters and digits, so nothing in them needs escaping.
 const keyHas = word => sql`"searchKey" like ${`%${word}%`}`;
+const keyHasAll = words => sql.join(words.map(keyHas), sql` and `);
 
 const addressesOf = (db, companyId, source) =>
   db
@@ -21,7 +24,7 @@ const addressesOf = (db, companyId, source) =>
 
 const withAllWords = (query, words) =>
   query
-    .where(({ and }) => and(words.map(keyHas)))
+    .where(keyHasAll(words))
     .orderBy(sql`length("searchKey")`)
     .execute();
 
@@ -39,6 +42,24 @@ const withMostWords = (query, words) =>
     )
     .orderBy(sql`length("searchKey")`)
     .execute();
+
+// Unsorted, so that a common word costs no more than a rare one.
+const pinnedAtOtherHouses = (db, companyId, words, numbers) => {
+  const pinned = addressesOf(db, companyId, EARLIER_TASK);
+  const wanted = query =>
+    query.where(keyHasAll(words)).where('houseNumber', 'not in', numbers);
+  if (!words.some(word => INDEXED_WORD.test(word))) {
+    return wanted(pinned).execute();
+  }
+  const keys = wanted(db.selectFrom('pinnedText'))
+    .select(['houseNumber', 'searchKey'])
+    .where('companyId', '=', companyId)
+    .limit(MOST_CANDIDATES);
+  return withAllWords(
+    pinned.where(sql`("houseNumber", "searchKey")`, 'in', keys),
+    words,
+  );
+};
 
 const matching = (rows, typed, match) =>
   rows
@@ -61,17 +82,20 @@ export const findAddresses = async (db, companyId, text) => {
       ? typed.line.filter(isNumber).slice(0, MOST_NUMBERS)
       : [''];
 
-  const search = async (source, match, isAnyHouse) => {
+  const search = async (source, match, others = []) => {
     const all = addressesOf(db, companyId, source);
     const sameNumber = all.where('houseNumber', 'in', numbers);
-    const whole = await withAllWords(isAnyHouse ? all : sameNumber, words);
-    const found = matching(whole, typed, match);
+    const whole = await withAllWords(sameNumber, words);
+    const found = matching([...whole, ...others], typed, match);
     return found.length > 0
       ? found
       : matching(await withMostWords(sameNumber, words), typed, match);
   };
+  const otherHouses = namesNoHouse(typed)
+    ? await pinnedAtOtherHouses(db, companyId, words, numbers)
+    : [];
   return [
-    ...(await search(EARLIER_TASK, partMatch, namesNoHouse(typed))),
-    ...(await search(ADDRESS_FILE, fileMatch, false)),
+    ...(await search(EARLIER_TASK, partMatch, otherHouses)),
+    ...(await search(ADDRESS_FILE, fileMatch)),
   ];
 };

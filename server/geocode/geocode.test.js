@@ -170,7 +170,9 @@ test('part of an address that the company pinned finds its latest pin', async ()
   }
   await company.addTask({ address: 'Building 5, Palm Way', lat: 25, lng: 55 });
   assert.deepEqual(await labelsFor(company, 'Building 7, Palm Way'), []);
-  assert.deepEqual(await labelsFor(company, '芝公園'), ['東京都港区芝公園4']);
+  for (const part of ['芝公園', '港区', '港区 芝公園']) {
+    assert.deepEqual(await labelsFor(company, part), ['東京都港区芝公園4']);
+  }
   for (const other of [
     '221B London Street',
     '221 Baker Street',
