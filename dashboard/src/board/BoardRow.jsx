@@ -13,8 +13,8 @@ import { formatShortTime } from '../time.js';
 const TASKS_SHOWN = 3;
 
 export const BOARD_COLUMNS = {
-  Agent: '20%',
-  Availability: 168,
+  Agent: '19%',
+  Availability: 148,
   'Last heard': 180,
   'Active tasks': undefined,
 };
