@@ -145,10 +145,10 @@ test('a backup copies every table of the schema', async t => {
   const tables = await usingDatabase(storage, ({ db }) =>
     db.introspection.getTables(),
   );
-  // The text index is rebuilt from the tasks.
+  // The text indexes are rebuilt from the tasks and addresses.
   const stored = tables
     .map(({ name }) => name)
-    .filter(name => !/^(migrations$|taskText)/.test(name));
+    .filter(name => !/^(migrations$|taskText|pinnedText)/.test(name));
   assert.deepEqual(stored.sort(), TABLES.toSorted());
 });
 

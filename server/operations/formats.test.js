@@ -30,7 +30,7 @@ test('data in the first format opens, reads as it did, and can be worked on', as
       email: 'dispatch@example.com',
       password: 'a long admin passphrase',
     });
-    const { tasks, photos, search, pins } = await seenBy(admin);
+    const { tasks, photos, search, pins, earlierPins } = await seenBy(admin);
     assert.deepEqual(
       tasks.map(task => [task.reference, task.status, task.agentName]),
       [
@@ -49,6 +49,7 @@ test('data in the first format opens, reads as it did, and can be worked on', as
     assert.equal(tasks[2].lateWork.actions[0].kind, 'start');
     assert.equal(photos.length, 3);
     assert.equal(pins.results[0].lat, 50.1);
+    assert.equal(earlierPins.results[0].lat, lat);
 
     const agent = await signInAgent(server, {
       loginId: '+447400123456',

@@ -71,5 +71,6 @@ export const seenBy = async admin => {
     agents: await read('/admin/agents'),
     search: await read('/admin/tasks?q=orléans'),
     pins: await read('/admin/geocode?q=3 Quay Road'),
+    earlierPins: await read('/admin/geocode?q=église'),
   };
 };
