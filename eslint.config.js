@@ -45,13 +45,17 @@ export default [
       parserOptions: { ecmaFeatures: { jsx: true } },
     },
     plugins: { 'import-x': importX },
-    settings: { 'import-x/resolver-next': [createNodeResolver()] },
+    settings: {
+      'import-x/resolver-next': [createNodeResolver()],
+      'import-x/ignore': ['node_modules'],
+    },
     rules: {
       'no-unused-vars': [
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
       'react/react-in-jsx-scope': 'off',
+      'import-x/named': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
