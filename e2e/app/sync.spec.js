@@ -222,6 +222,8 @@ test('a task reassigned during Confirm keeps the note and photo as late work', a
   await field(page, 'Note').fill('Already delivered');
   await company.assign(task, await company.addAgent());
   await expect(text(page, 'This task was changed by your admin')).toBeVisible();
+  await goBack(page);
+  await button(page, 'Keep writing').click();
 
   await button(page, 'Confirm').click();
   await expect(text(page, /^No tasks assigned/)).toBeVisible();

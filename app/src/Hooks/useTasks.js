@@ -4,6 +4,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { isActive } from '../../../contract/taskStates.js';
 import {
   selectActiveTasks,
+  selectPreferences,
   selectSaved,
   selectTask,
 } from '../Store/selectors.js';
@@ -54,6 +55,9 @@ export const useTask = taskId => {
   const task = saved ?? fetched;
   return { task, error: task === undefined ? error : null, retry: refetch };
 };
+
+export const useNoteDraft = taskId =>
+  useSelector(state => selectPreferences(state).noteDrafts?.[taskId] ?? '');
 
 // The open task that the agent left for a navigation app, until forgetReturn().
 export const useTaskToReturnTo = () =>

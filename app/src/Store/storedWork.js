@@ -18,6 +18,8 @@ const DEFAULT_PREFERENCES = {
   backgroundOnlyWhileOnline: false,
   // The key of the session in which the invitation was dismissed.
   passwordInviteDismissedIn: null,
+  // Completion notes that are typed but not confirmed, by task id.
+  noteDrafts: {},
 };
 
 export const dropSavedState = async storage =>

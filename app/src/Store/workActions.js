@@ -24,6 +24,7 @@ export const changesSeen = createAction('work/changesSeen');
 export const cardDismissed = createAction('work/cardDismissed');
 export const agentSetOff = createAction('work/agentSetOff');
 export const agentReturned = createAction('work/agentReturned');
+export const noteDrafted = createAction('work/noteDrafted');
 export const preferencesChanged = createAction('work/preferencesChanged');
 
 // Dispatched by the writer alone, once the new work is on disk.

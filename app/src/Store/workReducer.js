@@ -1,4 +1,5 @@
 import { createReducer, original } from '@reduxjs/toolkit';
+import { isActive } from '../../../contract/taskStates.js';
 import {
   addAction,
   addPhoto,
@@ -28,9 +29,17 @@ const changeItem = (queue, id, change) => {
   }
 };
 
+const dropSpentDrafts = ({ noteDrafts }, { entries }) =>
+  Object.keys(noteDrafts)
+    .filter(taskId => !entries[taskId] || !isActive(entries[taskId].task))
+    .forEach(taskId => delete noteDrafts[taskId]);
+
 const CHANGES = {
-  [work.actionQueued.type]: ({ queue, saved }, action) => {
+  [work.actionQueued.type]: ({ queue, saved, preferences }, action) => {
     addAction(queue, action, original(queue).actions);
+    if (action.kind === 'complete') {
+      delete preferences.noteDrafts[action.taskId];
+    }
     if (action.kind === 'start') {
       changeEntry(saved, action.taskId, entry => {
         entry.headedTo ??= destinationKey(entry.task);
@@ -87,9 +96,10 @@ const CHANGES = {
     queue.notices = queue.notices.filter(notice => notice.id !== id);
   },
 
-  [work.listReceived.type]: ({ queue, saved }, { list, at }) => {
+  [work.listReceived.type]: ({ queue, saved, preferences }, { list, at }) => {
     if (list) {
       receiveList(saved, list);
+      dropSpentDrafts(preferences, saved);
       prune(saved, queue);
     }
     saved.lastSyncAt = at;
@@ -146,6 +156,9 @@ const CHANGES = {
     }),
   [work.agentReturned.type]: ({ saved }) => {
     saved.returnToTaskId = null;
+  },
+  [work.noteDrafted.type]: ({ preferences }, { taskId, note }) => {
+    preferences.noteDrafts[taskId] = note;
   },
   [work.preferencesChanged.type]: ({ preferences }, changes) => {
     Object.assign(preferences, changes);

@@ -5,6 +5,7 @@ import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles, usePalette } from '../Theme/theme.js';
 import { IconButton } from './Button.js';
 import { Icon } from './Icon.js';
+import { Row, inRow } from './Row.js';
 import { Text, typeStyle } from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
@@ -63,8 +64,18 @@ const Problem = ({ id, text }) => {
   );
 };
 
-// One field of a react-hook-form form. Other props go to the TextInput.
-export const Field = ({ control, name, label, hint, aside, ...input }) => {
+// One field of a react-hook-form form. `tally` sits across from the label, where
+// neither an error nor the keyboard hides it. Other props go to the TextInput.
+export const Field = ({
+  control,
+  name,
+  label,
+  tally,
+  hint,
+  aside,
+  onChangeText,
+  ...input
+}) => {
   const styles = useStyles();
   const palette = usePalette();
   const noteId = useId();
@@ -74,9 +85,19 @@ export const Field = ({ control, name, label, hint, aside, ...input }) => {
 
   return (
     <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      <Row wrap>
+        <Text variant="label" aria-hidden style={inRow.share}>
+          {label}
+        </Text>
+        {tally && (
+          <Text
+            variant={problem ? 'label' : 'small'}
+            color={problem ? 'danger' : 'mutedText'}
+          >
+            {tally}
+          </Text>
+        )}
+      </Row>
       <View
         style={[styles.box, focused && styles.focused, problem && styles.wrong]}
       >
@@ -87,7 +108,10 @@ export const Field = ({ control, name, label, hint, aside, ...input }) => {
           aria-describedby={problem || hint ? noteId : undefined}
           accessibilityHint={problem ?? hint}
           value={field.value}
-          onChangeText={field.onChange}
+          onChangeText={text => {
+            field.onChange(text);
+            onChangeText?.(text);
+          }}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

@@ -58,6 +58,21 @@ scenario('a damaged queue is set aside with its photos', async s => {
   assert.match(s.notices()[0], /damaged/);
 });
 
+scenario('a drafted note stays only while its task is open', async s => {
+  const drafts = () => s.phone.select(selectPreferences).noteDrafts;
+  await s.tap('draftNote', s.task.id, 'Left with');
+  await s.tap('draftNote', s.other.id, 'x'.repeat(3_000_000));
+  await s.deliver(s.task);
+  await s.phone.restart();
+  await s.world.pass(3);
+  assert.deepEqual(drafts(), { [s.other.id]: 'x'.repeat(5000) });
+
+  await s.world.cancel(s.other);
+  await s.phone.restart();
+  await s.world.pass(3);
+  assert.deepEqual(drafts(), {});
+});
+
 scenario('damaged saved tasks are fetched again', async s => {
   s.phone.disk.set(`saved/${s.agent.id}/${s.task.id}`, '{');
   await s.phone.restart();

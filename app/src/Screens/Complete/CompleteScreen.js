@@ -10,6 +10,7 @@ import { noteForm } from '../../../../contract/taskSchemas.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
+import { useNoteDraft } from '../../Hooks/useTasks.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { IconLine } from '../../Widgets/Facts.js';
@@ -30,12 +31,13 @@ export const CompleteScreen = ({ navigation, route }) => {
   const [wayOut, setWayOut] = useState(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(noteForm),
-    defaultValues: { note: '' },
+    defaultValues: { note: useNoteDraft(task.id) },
     mode: 'onChange',
   });
   const typed = useWatch({ control, name: 'note' }).trim();
 
-  usePreventRemove(typed !== '' && !isSaved, ({ data }) =>
+  // The note is saved as it is typed, but only an open task leads back to it.
+  usePreventRemove(isOvertaken && typed !== '' && !isSaved, ({ data }) =>
     setWayOut(data.action),
   );
   useEffect(() => {
@@ -79,13 +81,15 @@ export const CompleteScreen = ({ navigation, route }) => {
           name="note"
           label="Note"
           placeholder="Who took it, or where you left it"
-          hint={`Optional · ${countCharacters(typed)} of ${LIMITS.note} characters`}
+          tally={`${countCharacters(typed)} of ${LIMITS.note}`}
+          hint="Optional"
+          onChangeText={note => attempt(session.draftNote(task.id, note))}
         />
       </Card>
       {wayOut && (
         <ConfirmSheet
           title="Leave without your note?"
-          text="The task stays in progress and keeps its photos, but the note is not saved."
+          text="Your admin sees it only if you confirm."
           confirmTitle="Discard note"
           cancelTitle="Keep writing"
           onConfirm={() => {

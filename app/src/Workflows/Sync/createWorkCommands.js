@@ -9,6 +9,9 @@ import {
 import * as work from '../../Store/workActions.js';
 
 const TOO_MANY_PHOTOS = `A task can have ${LIMITS.photosPerTask} photos at most. Remove one first.`;
+// Room for a note that needs shortening, but not for a paste so large that
+// Android could not read it back.
+const LONGEST_DRAFT = 10 * LIMITS.note;
 
 const stepOf = ({ kind, taskId, assignmentId }) =>
   `${kind}/${taskId}/${assignmentId}`;
@@ -61,6 +64,10 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
         newAction('availability', null, { availability }),
       ),
     start: task => enqueueStep('start', task),
+    draftNote: (taskId, note) =>
+      writer.save(
+        work.noteDrafted({ taskId, note: note.slice(0, LONGEST_DRAFT) }),
+      ),
     // A photo that is still being resized is part of the proof.
     complete: (task, note) =>
       shelf.afterKeeping(() =>
