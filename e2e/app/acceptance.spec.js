@@ -165,6 +165,7 @@ test('9. Offline completion: pending, then synced, and the admin sees the photos
   await openTask(page, agent, task);
   await loseSignal(page);
   await deliver(page, 'Left in the porch');
+  await expect(text(page, 'Saved in History, pending sync')).toBeVisible();
   await expect(
     text(page, 'Showing saved tasks. Changes will sync.'),
   ).toBeVisible();

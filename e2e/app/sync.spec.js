@@ -210,7 +210,7 @@ test('with no signal, a cold start opens the saved tasks, their detail and Histo
   await expect(cardOf(page, done)).toBeVisible();
 });
 
-test('a task reassigned during Confirm keeps the note and photo as late work', async ({
+test('a task reassigned during Confirm, even back again, keeps the note and photo as late work', async ({
   page,
   agent,
   assign,
@@ -222,15 +222,35 @@ test('a task reassigned during Confirm keeps the note and photo as late work', a
   await field(page, 'Note').fill('Already delivered');
   await company.assign(task, await company.addAgent());
   await expect(text(page, 'This task was changed by your admin')).toBeVisible();
+  await company.assign(task, agent);
   await goBack(page);
   await button(page, 'Keep writing').click();
 
   await button(page, 'Confirm').click();
-  await expect(text(page, /^No tasks assigned/)).toBeVisible();
+  await expect(cardOf(page, task)).toContainText('Assigned');
   await expectAllSent(page);
   const { lateWork } = await company.readTask(task);
   expect(lateWork.actions).toContainEqual(
     expect.objectContaining({ kind: 'complete', note: 'Already delivered' }),
   );
   expect(lateWork.photos).toHaveLength(1);
+});
+
+test('a photo added just after a cancellation is said to be saved, as late work', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await button(page, 'Start').click();
+  await button(page, 'Add photo').click();
+  await company.cancel(task);
+  await expect(text(page, 'This task was changed by your admin')).toBeVisible();
+
+  await chooseFromGallery(page, [await plainPhoto()]);
+  await expect(text(page, 'Saved for your admin')).toBeVisible();
+  await expectAllSent(page);
+  expect((await company.readTask(task)).lateWork.photos).toHaveLength(1);
 });

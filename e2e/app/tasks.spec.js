@@ -102,6 +102,31 @@ test('an edit made while the app was closed is marked until it has been seen', a
   await expect(page.getByTestId(/^updated-/)).toHaveCount(0);
 });
 
+test('an edit that is out of sight is named at the top, also on the way to Confirm', async ({
+  page,
+  agent,
+  assign,
+  edit,
+  company,
+}) => {
+  const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
+  await openTask(page, agent, task);
+  await edit(task, { senderPhone: '+44 113 496 0000' });
+  await expect(text(page, 'Changed: Sender phone')).toBeInViewport();
+
+  await prepareDelivery(page);
+  await expect(button(page, 'Confirm')).toBeVisible();
+  await expect(text(page, /^Changed: /)).toHaveCount(0);
+  await edit(task, { address: '14 Low Road', remarks: 'Hand over in person' });
+  await expect(text(page, 'Changed: Address, Remarks')).toBeInViewport();
+  await button(page, 'Confirm').click();
+  await expectAllSent(page);
+  expect(await company.readTask(task)).toMatchObject({
+    status: 'completed',
+    staleLocation: true,
+  });
+});
+
 test('a destination changed after setting off is brought into view, with Navigate again', async ({
   page,
   agent,

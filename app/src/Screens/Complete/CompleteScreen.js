@@ -7,9 +7,11 @@ import { countCharacters } from '../../../../contract/fields.js';
 import { LIMITS } from '../../../../contract/limits.js';
 import { oneLine } from '../../../../contract/navigationLinks.js';
 import { noteForm } from '../../../../contract/taskSchemas.js';
+import { EDITABLE_FIELDS } from '../../../../contract/taskStates.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
+import { useHasNoConnection } from '../../Hooks/useSync.js';
 import { useNoteDraft } from '../../Hooks/useTasks.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
@@ -20,12 +22,20 @@ import { FormPage } from '../../Widgets/Page.js';
 import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
-import { OvertakenBanner } from '../Proof/OvertakenBanner.js';
+import {
+  OvertakenBanner,
+  SAVED_AS_LATE_WORK,
+} from '../Proof/OvertakenBanner.js';
 import { ProofCard } from '../Proof/ProofCard.js';
+import { EditBanner } from '../TaskDetail/EditBanner.js';
 
 export const CompleteScreen = ({ navigation, route }) => {
   const session = useSession();
-  const { task, isOvertaken } = useHeldTask(route.params.task);
+  // The work was done to the task as it read then. If the address changes now,
+  // this older version is what warns the admin.
+  const asRead = route.params.task;
+  const { task, isOvertaken } = useHeldTask(asRead);
+  const hasNoConnection = useHasNoConnection();
   const isAddingPhotos = useIsAddingPhotos(task);
   const [isSaved, setSaved] = useState(false);
   const [wayOut, setWayOut] = useState(null);
@@ -46,9 +56,18 @@ export const CompleteScreen = ({ navigation, route }) => {
     }
   }, [isSaved, navigation]);
 
+  const tellOutcome = () => {
+    if (isOvertaken) {
+      showToast(SAVED_AS_LATE_WORK);
+    } else if (hasNoConnection) {
+      showToast('Saved in History, pending sync', 'warning');
+    } else {
+      showToast('Task moved to History');
+    }
+  };
   const confirm = handleSubmit(async ({ note }) => {
-    if (await attempt(session.complete(task, note))) {
-      showToast(isOvertaken ? 'Saved for your admin' : 'Task moved to History');
+    if (await attempt(session.complete(asRead, note))) {
+      tellOutcome();
       setSaved(true);
     }
   });
@@ -66,7 +85,16 @@ export const CompleteScreen = ({ navigation, route }) => {
         />
       }
     >
-      {isOvertaken && <OvertakenBanner />}
+      {isOvertaken ? (
+        <OvertakenBanner />
+      ) : (
+        <EditBanner
+          fields={EDITABLE_FIELDS.filter(
+            field => task[field] !== asRead[field],
+          )}
+          text="Your admin has just edited this task. Go back to read it."
+        />
+      )}
       <Card title={task.reference}>
         <View>
           <Text variant="heading">{task.recipientName}</Text>

@@ -7,8 +7,8 @@ import { Button } from '../../Widgets/Button.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
-import { attempt } from '../../Widgets/Toast.js';
-import { OvertakenBanner } from './OvertakenBanner.js';
+import { attempt, showToast } from '../../Widgets/Toast.js';
+import { OvertakenBanner, SAVED_AS_LATE_WORK } from './OvertakenBanner.js';
 import { PhotoStrip } from './PhotoStrip.js';
 import { photoCountOf } from './ProofCard.js';
 import { Viewfinder } from './Viewfinder.js';
@@ -30,6 +30,10 @@ export const ProofScreen = ({ navigation, route }) => {
     setBusyWith(source);
     const add = async () => {
       const count = await addPhotos(getUris);
+      // Late work is no part of the task, so the strip will not show it.
+      if (count > 0 && isOvertaken) {
+        showToast(SAVED_AS_LATE_WORK);
+      }
       if (count > 0 && (replaces || source === 'gallery')) {
         leave();
       }

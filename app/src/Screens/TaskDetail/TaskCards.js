@@ -18,7 +18,7 @@ import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 import { Contact } from './Contact.js';
 import { Highlight, hasChanged } from './Highlight.js';
 
-const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
+export const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
 
 const styles = StyleSheet.create({
   place: { gap: SPACE.s },

@@ -53,6 +53,15 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
     stepsTaken.add(step);
   };
 
+  // Each write takes the latest text, so fast typing builds no backlog.
+  const typedNotes = new Map();
+  const draftNote = (taskId, note) => {
+    typedNotes.set(taskId, note.slice(0, LONGEST_DRAFT));
+    return writer.save(() =>
+      work.noteDrafted({ taskId, note: typedNotes.get(taskId) }),
+    );
+  };
+
   // Sent even for a photo that is still queued: its upload may have landed.
   const removal = (task, photoId) =>
     newAction('removePhoto', task, { photoId });
@@ -64,10 +73,7 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
         newAction('availability', null, { availability }),
       ),
     start: task => enqueueStep('start', task),
-    draftNote: (taskId, note) =>
-      writer.save(
-        work.noteDrafted({ taskId, note: note.slice(0, LONGEST_DRAFT) }),
-      ),
+    draftNote,
     // A photo that is still being resized is part of the proof.
     complete: (task, note) =>
       shelf.afterKeeping(() =>
