@@ -8,6 +8,7 @@ import {
   openApp,
   openTask,
   signIn,
+  SMALL_PHONE,
   tapRepeatedly,
   test,
   text,
@@ -214,4 +215,21 @@ test('when the browser blocks the tab, the sheet stays and offers to copy', asyn
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     '-33.86, 151.21',
   );
+});
+
+test('the travel modes are equal quarters of one row on a small phone', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await openTask(page, agent, await assign(PINNED));
+  await button(page, 'Navigate').click();
+  await expect
+    .poll(() =>
+      sheetOf(page)
+        .getByRole('radio')
+        .evaluateAll(modes => modes.map(mode => mode.offsetWidth)),
+    )
+    .toEqual([72, 72, 72, 72]);
 });

@@ -1,9 +1,8 @@
-import { View } from 'react-native';
-import { PILL, RADIUS, SPACE, TARGET, TONES } from '../Theme/metrics.js';
+import { StyleSheet, View } from 'react-native';
+import { PILL, SPACE, TONES } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { Touchable } from './Touchable.js';
 
 export const useTints = themedStyles(palette =>
   Object.fromEntries(
@@ -14,7 +13,7 @@ export const useTints = themedStyles(palette =>
   ),
 );
 
-const useStyles = themedStyles(palette => ({
+const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -26,23 +25,10 @@ const useStyles = themedStyles(palette => ({
     borderRadius: PILL,
   },
   label: { flexShrink: 1 },
-  choice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.s,
-    minHeight: TARGET,
-    paddingHorizontal: 12,
-    borderRadius: RADIUS,
-    borderWidth: 1,
-    borderColor: palette.border,
-  },
-  chosen: { backgroundColor: palette.primary, borderColor: palette.primary },
-}));
+});
 
 // Shows a state. `tone` is a key of TONES.
 export const Chip = ({ label, icon, tone = 'neutral' }) => {
-  const styles = useStyles();
   const { ink } = TONES[tone];
   return (
     <View style={[styles.chip, useTints()[tone]]}>
@@ -51,25 +37,5 @@ export const Chip = ({ label, icon, tone = 'neutral' }) => {
         {label}
       </Text>
     </View>
-  );
-};
-
-// One choice among several. Put them in a View with the role "radiogroup".
-export const ChoiceChip = ({ label, icon, chosen, onPress, style }) => {
-  const styles = useStyles();
-  const ink = chosen ? 'onPrimary' : 'text';
-  return (
-    <Touchable
-      role="radio"
-      label={label}
-      aria-checked={chosen}
-      onPress={onPress}
-      style={[styles.choice, chosen && styles.chosen, style]}
-    >
-      {icon && <Icon name={icon} color={ink} />}
-      <Text variant="label" color={ink} style={styles.label}>
-        {label}
-      </Text>
-    </Touchable>
   );
 };

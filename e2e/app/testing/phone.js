@@ -7,6 +7,7 @@ export { expectAccessible } from '../../support/fixtures.js';
 export { button, expect, field };
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
+export const SMALL_PHONE = { width: 320, height: 568 };
 
 // `page` is the phone, and `agent` an account that has not signed in yet.
 export const test = base.extend({

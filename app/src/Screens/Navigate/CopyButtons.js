@@ -1,15 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatPin } from '../../../../contract/navigationLinks.js';
 import { copyText } from '../../Device/links.js';
-import { SPACE } from '../../Theme/metrics.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
-  button: { flexGrow: 1 },
-});
+import { Row, inRow } from '../../Widgets/Row.js';
 
 export const CopyButtons = ({ destination: { pin, address } }) => {
   const [outcome, setOutcome] = useState(null);
@@ -23,20 +17,20 @@ export const CopyButtons = ({ destination: { pin, address } }) => {
   return (
     <>
       {outcome && <Banner {...outcome} />}
-      <View style={styles.row}>
+      <Row wrap>
         {Object.keys(texts)
           .filter(what => texts[what])
           .map(what => (
             <Button
               key={what}
               compact
-              kind="secondary"
+              kind="plain"
               title={`Copy ${what}`}
               onPress={() => copy(what)}
-              style={styles.button}
+              style={inRow.share}
             />
           ))}
-      </View>
+      </Row>
     </>
   );
 };
