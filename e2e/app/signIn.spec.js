@@ -14,6 +14,7 @@ import {
   regainSignal,
   signIn,
   signOut,
+  SMALL_PHONE,
   submitSignIn,
   tapRepeatedly,
   test,
@@ -47,6 +48,23 @@ test('each fault is told beside its field, and nothing is sent', async ({
   await expect(
     text(page, 'Ask your company admin to reset your password.'),
   ).toBeVisible();
+});
+
+test('a small phone shows both fields with a refusal, and then all of the empty message', async ({
+  page,
+  agent,
+}) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await page.goto('/app/');
+  await submitSignIn(page, { ...agent, password: 'not the password' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  for (const label of ['Login ID', 'Password']) {
+    await expect(field(page, label)).toBeInViewport({ ratio: 1 });
+  }
+
+  await signIn(page, agent);
+  await expect(button(page, 'Change password')).toBeVisible();
+  await expect(text(page, /^No tasks assigned/)).toBeInViewport({ ratio: 1 });
 });
 
 test('no signal, a captive portal or a 5xx is never shown as a wrong password', async ({

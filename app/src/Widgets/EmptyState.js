@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: SPACE.s,
     paddingHorizontal: SPACE.m,
-    paddingVertical: SPACE.xl + SPACE.m,
+    paddingVertical: SPACE.l,
   },
   title: { marginTop: SPACE.s },
   words: { textAlign: 'center', maxWidth: 300 },

@@ -12,8 +12,7 @@ export const PasswordInvitation = () => {
     isShown && (
       <Banner
         icon="key"
-        title="Your password is temporary"
-        text="Choose one that only you know."
+        text="Your password is temporary"
         dismissLabel="Not now"
         onDismiss={() => attempt(dismiss())}
       >
