@@ -81,13 +81,16 @@ test('the camera stays open for more, previews each photo, and can remove one', 
   await openTask(page, agent, task);
   await button(page, 'Start').click();
   await button(page, 'Add photo').click();
-  for (const count of [1, 2]) {
+  for (const count of [1, 2, 3, 4, 5]) {
     await button(page, 'Take photo').click();
-    await expect(button(page, `Photo ${count}, Sent`)).toBeVisible();
+    await expect(button(page, `Photo ${count}, Sent`)).toBeInViewport({
+      ratio: 1,
+    });
   }
+  await expect(button(page, 'Take photo')).toBeDisabled();
   await button(page, 'Remove photo 1').click();
   await button(page, 'Remove photo').click();
-  await expect(text(page, 'Proof photos · 1 of 5')).toBeVisible();
+  await expect(text(page, 'Proof photos · 4 of 5')).toBeVisible();
 
   await chooseFromGallery(page, [Buffer.from('not a picture')]);
   await expect(page.getByRole('alert')).toContainText(
@@ -95,5 +98,5 @@ test('the camera stays open for more, previews each photo, and can remove one', 
   );
   await button(page, 'Done').click();
   await expectAllSent(page);
-  expect(await uploadsOf(company, task)).toHaveLength(1);
+  expect(await uploadsOf(company, task)).toHaveLength(4);
 });

@@ -171,6 +171,10 @@ test('a refused photo can be retaken while Complete is pending', async ({
   await cardOf(page, task).click();
   await expect(button(page, 'Photo 1, Failed')).toBeVisible();
 
+  await expect(button(page, 'Failed photo').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    640,
+  );
   await button(page, 'Retake').click();
   await chooseFromGallery(page, [await plainPhoto('navy')]);
   await expect(button(page, 'Photo 1, Sent')).toBeVisible();

@@ -22,14 +22,15 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
 });
 
-// Children are its buttons.
+// Children are its buttons, and `aside` sits beside its words.
 export const Banner = ({
   tone = 'primary',
   icon = ICONS[tone],
   title,
   text,
+  aside,
   onDismiss,
-  dismissLabel = 'Dismiss',
+  dismissLabel,
   children,
 }) => {
   const { ink } = TONES[tone];
@@ -49,6 +50,7 @@ export const Banner = ({
           )}
           {text && <Text variant="small">{text}</Text>}
         </View>
+        {aside}
         {onDismiss && (
           <IconButton
             icon="close"

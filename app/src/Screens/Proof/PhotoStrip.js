@@ -1,15 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ActivityIndicator, Image, ScrollView, View } from 'react-native';
-import { usePhotoUri } from '../../Hooks/usePhotoUri.js';
+import { useRef, useState } from 'react';
+import { ScrollView, View } from 'react-native';
 import { useUploadPercent } from '../../Hooks/useSync.js';
-import { PILL, RADIUS, SPACE, TARGET } from '../../Theme/metrics.js';
+import { PILL, SPACE, TARGET } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
 import { Chip } from '../../Widgets/Chip.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { FAILED, PENDING } from '../../Widgets/taskChips.js';
 import { Touchable } from '../../Widgets/Touchable.js';
 import { RemovePhotoSheet } from './RemovePhotoSheet.js';
+import { Thumbnail } from './Thumbnail.js';
 
 const SIDE = 96;
 const UPLOAD_CHIPS = {
@@ -22,16 +21,6 @@ const useStyles = themedStyles(palette => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   strip: { gap: SPACE.s },
   tile: { gap: 6 },
-  frame: {
-    width: SIDE,
-    height: SIDE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS,
-    backgroundColor: palette.neutralTint,
-  },
-  image: { width: SIDE, height: SIDE },
   remove: {
     position: 'absolute',
     left: SIDE - TARGET,
@@ -47,28 +36,19 @@ const useStyles = themedStyles(palette => ({
   },
 }));
 
-const Thumbnail = ({ photo, title, onRemove }) => {
+const Tile = ({ photo, title, onRemove }) => {
   const styles = useStyles();
-  const navigation = useNavigation();
-  const { uri, isLoading } = usePhotoUri(photo);
   const percent = useUploadPercent(photo.id);
   const chip = UPLOAD_CHIPS[photo.uploadState];
 
   return (
     <View style={styles.tile}>
-      <Touchable
+      <Thumbnail
+        photo={photo}
+        title={title}
         label={`${title}, ${chip.label}`}
-        onPress={() => navigation.navigate('Photo', { photo, title })}
-        style={styles.frame}
-      >
-        {uri && (
-          <Image aria-hidden alt="" source={{ uri }} style={styles.image} />
-        )}
-        {isLoading && <ActivityIndicator aria-hidden />}
-        {!uri && !isLoading && (
-          <Icon name="image-outline" color="mutedText" size={32} />
-        )}
-      </Touchable>
+        side={SIDE}
+      />
       <View aria-hidden>
         <Chip {...chip} label={percent === null ? chip.label : `${percent}%`} />
       </View>
@@ -87,18 +67,24 @@ const Thumbnail = ({ photo, title, onRemove }) => {
   );
 };
 
-export const PhotoStrip = ({ task }) => {
+// With `followsNewest`, it scrolls to each photo that is added.
+export const PhotoStrip = ({ task, followsNewest = false }) => {
   const styles = useStyles();
+  const strip = useRef(null);
   const [removingId, setRemovingId] = useState(null);
   return (
     <>
       <ScrollView
+        ref={strip}
         horizontal
+        onContentSizeChange={() =>
+          followsNewest && strip.current?.scrollToEnd()
+        }
         style={styles.scroller}
         contentContainerStyle={styles.strip}
       >
         {task.photos.map((photo, index) => (
-          <Thumbnail
+          <Tile
             key={photo.id}
             photo={photo}
             title={`Photo ${index + 1}`}

@@ -64,7 +64,9 @@ export const ProofScreen = ({ navigation, route }) => {
       />
       <PageFooter>
         {isOvertaken && <OvertakenBanner />}
-        {!replaces && task.photos.length > 0 && <PhotoStrip task={task} />}
+        {!replaces && task.photos.length > 0 && (
+          <PhotoStrip followsNewest task={task} />
+        )}
         <Row wrap>
           <Button
             kind="secondary"

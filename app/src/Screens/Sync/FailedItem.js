@@ -8,6 +8,7 @@ import { inRow } from '../../Widgets/Row.js';
 import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { RemovePhotoSheet } from '../Proof/RemovePhotoSheet.js';
+import { Thumbnail } from '../Proof/Thumbnail.js';
 import { describeItem } from './describeItem.js';
 
 const CHOICE = { compact: true, kind: 'raised', style: inRow.share };
@@ -24,7 +25,20 @@ export const FailedItem = ({ item }) => {
 
   return (
     <>
-      <Banner tone="danger" title={`${title} failed`} text={item.problem}>
+      <Banner
+        tone="danger"
+        title={`${title} failed`}
+        text={item.problem}
+        aside={
+          isPhoto && (
+            <Thumbnail
+              photo={{ id: item.id, takenAt: item.createdAt }}
+              title="Failed photo"
+              side={56}
+            />
+          )
+        }
+      >
         <Button
           {...CHOICE}
           title="Retry"

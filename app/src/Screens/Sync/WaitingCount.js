@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   useHasNoConnection,
   useHasProblem,
   useWaitingCount,
 } from '../../Hooks/useSync.js';
 import { PILL, SPACE, TARGET } from '../../Theme/metrics.js';
-import { themedStyles } from '../../Theme/theme.js';
 import { useTints } from '../../Widgets/Chip.js';
 import { HEADER_TEXT } from '../../Widgets/Header.js';
 import { Icon } from '../../Widgets/Icon.js';
@@ -15,7 +14,7 @@ import { Text } from '../../Widgets/Text.js';
 import { Touchable } from '../../Widgets/Touchable.js';
 import { countOf } from '../../Widgets/wording.js';
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   button: {
     minWidth: TARGET,
     minHeight: TARGET,
@@ -30,11 +29,10 @@ const useStyles = themedStyles(() => ({
     paddingVertical: 6,
     borderRadius: PILL,
   },
-}));
+});
 
 // The header's way to the Sync screen.
 export const WaitingCount = () => {
-  const styles = useStyles();
   const tints = useTints();
   const navigation = useNavigation();
   const count = useWaitingCount();
