@@ -10,6 +10,7 @@ import {
   prepareDelivery,
   signIn,
   signOut,
+  SMALL_PHONE,
   tab,
   test,
   text,
@@ -76,6 +77,30 @@ test('a card and its detail show every field, with windows in the phone’s zone
   await expect(button(page, 'Add photo')).toHaveCount(0);
 });
 
+test('a first list that fails is never shown as empty, and can be tried again', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  const task = await assign();
+  await page.clock.install();
+  await page.route(/status=active/, route =>
+    route.fulfill({
+      status: 500,
+      json: { code: 'internal', message: 'The server has a problem' },
+    }),
+  );
+  await openApp(page, agent);
+  await page.clock.fastForward(10_000);
+  await expect(text(page, 'Your tasks have not loaded yet')).toBeVisible();
+  await button(page, 'Try again').click();
+  await expect(text(page, /^The server has a problem/)).toBeVisible();
+
+  await page.unroute(/status=active/);
+  await page.clock.fastForward('01:00');
+  await expect(cardOf(page, task)).toBeVisible();
+});
+
 test('an edit made while the app was closed is marked until it has been seen', async ({
   page,
   agent,
@@ -92,8 +117,8 @@ test('an edit made while the app was closed is marked until it has been seen', a
   await expect(cardOf(page, task)).toContainText('Task updated');
   await cardOf(page, task).click();
   await expect(page.getByTestId(/^updated-/)).toHaveText([
-    /\+44 7700 900123/,
     /No remarks/,
+    /\+44 7700 900123/,
   ]);
   await goBack(page);
   await expect(cardOf(page, task)).not.toContainText('Task updated');
@@ -102,7 +127,7 @@ test('an edit made while the app was closed is marked until it has been seen', a
   await expect(page.getByTestId(/^updated-/)).toHaveCount(0);
 });
 
-test('an edit that is out of sight is named at the top, also on the way to Confirm', async ({
+test('no edit stays out of sight, in the detail or on the way to Confirm', async ({
   page,
   agent,
   assign,
@@ -110,9 +135,13 @@ test('an edit that is out of sight is named at the top, also on the way to Confi
   company,
 }) => {
   const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
+  await page.setViewportSize(SMALL_PHONE);
   await openTask(page, agent, task);
+  await text(page, 'Task created').scrollIntoViewIfNeeded();
   await edit(task, { senderPhone: '+44 113 496 0000' });
   await expect(text(page, 'Changed: Sender phone')).toBeInViewport();
+  await edit(task, { remarks: 'Use the side door' });
+  await expect(text(page, 'Use the side door')).toBeInViewport({ ratio: 1 });
 
   await prepareDelivery(page);
   await expect(button(page, 'Confirm')).toBeVisible();

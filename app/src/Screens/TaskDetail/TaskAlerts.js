@@ -7,11 +7,6 @@ import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { DESTINATION_CHANGED } from '../../Widgets/taskChips.js';
 import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
 import { FailedItem } from '../Sync/FailedItem.js';
-import { EditBanner } from './EditBanner.js';
-import { SENDER_FIELDS } from './TaskCards.js';
-
-// Their marks can be out of sight, and go when the agent leaves.
-const BELOW_FIRST_CARD = ['remarks', ...SENDER_FIELDS];
 
 const Failures = ({ taskId }) =>
   useWaitingItems()
@@ -46,10 +41,5 @@ export const TaskAlerts = ({ task }) => (
         text="There is nothing more to do."
       />
     )}
-    <EditBanner
-      fields={BELOW_FIRST_CARD.filter(field =>
-        task.changedFields.includes(field),
-      )}
-    />
   </>
 );

@@ -13,12 +13,15 @@ import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
 import { ProofCard } from '../Proof/ProofCard.js';
 import { WaitingCount } from '../Sync/WaitingCount.js';
 import { ChangeHistory } from './ChangeHistory.js';
+import { EditBanner } from './EditBanner.js';
+import { hasChanged } from './Highlight.js';
 import { TaskActions } from './TaskActions.js';
 import { TaskAlerts } from './TaskAlerts.js';
 import {
   CompletionCard,
   RecipientCard,
   RemarksCard,
+  SENDER_FIELDS,
   SenderCard,
 } from './TaskCards.js';
 
@@ -30,15 +33,25 @@ const OwnTask = ({ task }) => {
     task.hasProblem,
     task.status === 'cancelled',
   ];
-  const page = useScrollToNews(urgent.filter(Boolean).length);
+  const page = useScrollToNews(
+    urgent.filter(Boolean).length + task.changedFields.length,
+  );
+  // Leaving counts as having seen an edit, so none may be only out of sight:
+  // new remarks come first, and edits below the first card are named.
+  const hasNewRemarks = hasChanged(task, ['remarks']);
+  const editsBelow = task.changedFields.filter(field =>
+    hasNewRemarks ? field !== 'remarks' : SENDER_FIELDS.includes(field),
+  );
 
   useVisit(task);
   return (
     <>
       <PageBody ref={page} refreshControl={<RefreshPull refresh={refresh} />}>
         <TaskAlerts task={task} />
+        <EditBanner fields={editsBelow} />
+        {hasNewRemarks && <RemarksCard task={task} />}
         <RecipientCard task={task} today={today} />
-        <RemarksCard task={task} />
+        {!hasNewRemarks && <RemarksCard task={task} />}
         <CompletionCard task={task} today={today} />
         <ProofCard task={task} />
         <SenderCard task={task} />
