@@ -35,6 +35,9 @@ export const CompleteScreen = ({ navigation, route }) => {
   // this older version is what warns the admin.
   const asRead = route.params.task;
   const { task, isOvertaken } = useHeldTask(asRead);
+  const editedSince = EDITABLE_FIELDS.filter(
+    field => task[field] !== asRead[field],
+  );
   const hasNoConnection = useHasNoConnection();
   const isAddingPhotos = useIsAddingPhotos(task);
   const [isSaved, setSaved] = useState(false);
@@ -76,25 +79,24 @@ export const CompleteScreen = ({ navigation, route }) => {
     <FormPage
       header={<Header title="Complete task" />}
       footer={
-        <Button
-          title={isAddingPhotos ? 'Adding photos' : 'Confirm'}
-          icon="checkmark-circle"
-          busy={isAddingPhotos || formState.isSubmitting || isSaved}
-          disabled={task.photos.length === 0}
-          onPress={confirm}
-        />
+        <>
+          {!isOvertaken && (
+            <EditBanner
+              fields={editedSince}
+              text="Go back to read what is new."
+            />
+          )}
+          <Button
+            title={isAddingPhotos ? 'Adding photos' : 'Confirm'}
+            icon="checkmark-circle"
+            busy={isAddingPhotos || formState.isSubmitting || isSaved}
+            disabled={task.photos.length === 0}
+            onPress={confirm}
+          />
+        </>
       }
     >
-      {isOvertaken ? (
-        <OvertakenBanner />
-      ) : (
-        <EditBanner
-          fields={EDITABLE_FIELDS.filter(
-            field => task[field] !== asRead[field],
-          )}
-          text="Your admin has just edited this task. Go back to read it."
-        />
-      )}
+      {isOvertaken && <OvertakenBanner />}
       <Card title={task.reference}>
         <View>
           <Text variant="heading">{task.recipientName}</Text>
