@@ -4,7 +4,7 @@ export const TASK_STATUSES = [
   'completed',
   'cancelled',
 ];
-export const ACTIVE_STATUSES = ['assigned', 'in_progress'];
+const ACTIVE_STATUSES = ['assigned', 'in_progress'];
 
 export const STATUS_LABELS = {
   assigned: 'Assigned',

@@ -1,6 +1,6 @@
 import { byName } from '../../contract/agentOrder.js';
-import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { prepared } from '../database/prepared.js';
+import { ACTIVE } from '../tasks/stages.js';
 import { toIso } from '../times.js';
 
 const profiles = prepared((db, $) =>
@@ -24,12 +24,12 @@ export const readOwnProfile = async (db, id) => {
   return { ...agent, passwordIsTemporary: Boolean(agent.passwordIsTemporary) };
 };
 
-const countTasks = (eb, statuses) =>
+const countActiveTasks = eb =>
   eb
     .selectFrom('tasks')
     .select(eb.fn.countAll().as('count'))
     .whereRef('tasks.agentId', '=', 'agents.id')
-    .where('tasks.status', 'in', statuses);
+    .where('tasks.stage', '=', ACTIVE);
 
 const selectManaged = db =>
   db
@@ -48,8 +48,10 @@ const selectManaged = db =>
       'syncedSeq',
     ])
     .select(eb => [
-      countTasks(eb, ACTIVE_STATUSES).as('activeTasks'),
-      countTasks(eb, ['in_progress']).as('inProgressTasks'),
+      countActiveTasks(eb).as('activeTasks'),
+      countActiveTasks(eb)
+        .where('status', '=', 'in_progress')
+        .as('inProgressTasks'),
     ]);
 
 const managedView = agent => ({

@@ -14,6 +14,7 @@ import { prepareHandover } from './assignment.js';
 import { byAdmin, changeTask, differences, recordEvent } from './changes.js';
 import { findTask, updateTask } from './rows.js';
 import { searchTextOf } from './searchText.js';
+import { ACTIVE } from './stages.js';
 import { eventView, managedView, taskFieldsView } from './views.js';
 
 const FIRST_REFERENCE = 1000;
@@ -63,6 +64,7 @@ export const createTask = async (trx, { admin, body, key }, now) => {
     reference: body.reference ?? `T-${FIRST_REFERENCE + number}`,
     agentId: body.agentId ?? null,
     status: 'assigned',
+    stage: ACTIVE,
     version: 1,
     createdAt: now,
     updatedAt: now,

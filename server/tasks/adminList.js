@@ -1,18 +1,20 @@
 import { sql } from 'kysely';
-import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { readPage, within } from '../database/paging.js';
 import { loadTasks } from './rows.js';
 import { searchTermOf } from './searchText.js';
+import { stageOf } from './stages.js';
 import { managedViews } from './views.js';
 
 export const UNASSIGNED = 'none';
 
+// `status` may also name the stage of both active ones.
 const withStatus = status => query => {
   if (!status) {
     return query;
   }
-  const statuses = status === 'active' ? ACTIVE_STATUSES : [status];
-  return query.where('status', 'in', statuses);
+  const stage = stageOf({ status });
+  const inStage = query.where('stage', '=', stage);
+  return status === stage ? inStage : inStage.where('status', '=', status);
 };
 
 const heldBy = agentId => query => {
@@ -25,7 +27,7 @@ const heldBy = agentId => query => {
 };
 
 // Few of an agent's tasks are not completed, and those are best found by agent
-// and status. The expression keeps the company's indexes from being chosen.
+// and stage. The expression keeps the company's indexes from being chosen.
 const companyColumnFor = ({ agentId, status }) =>
   agentId && status && status !== 'completed'
     ? sql`("companyId" || '')`

@@ -21,11 +21,12 @@ import { byAdmin } from './changes.js';
 import { readUnawareHolders } from './formerHolders.js';
 import { readLateWork } from './lateWork.js';
 import { findTask, lockTask } from './rows.js';
+import { ACTIVE } from './stages.js';
 import { taskClosed } from './standing.js';
 import { managedView } from './views.js';
 
 const filtersQuery = periodQuery.extend({
-  status: z.enum([...TASK_STATUSES, 'active']).optional(),
+  status: z.enum([...TASK_STATUSES, ACTIVE]).optional(),
   agentId: z
     .union([id, z.literal(UNASSIGNED)], `Must be a UUID or ${UNASSIGNED}`)
     .optional(),

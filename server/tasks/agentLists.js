@@ -1,10 +1,10 @@
 import { LRUCache } from 'lru-cache';
-import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { readSeq } from '../agents/rows.js';
 import { readPage, within } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { jsonBody } from '../http/jsonBody.js';
 import { loadTasks } from './rows.js';
+import { ACTIVE } from './stages.js';
 import { taskView } from './views.js';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
@@ -14,7 +14,7 @@ const activeRows = prepared((db, $) =>
     .selectFrom('tasks')
     .selectAll()
     .where('agentId', '=', $.agentId)
-    .where('status', 'in', ACTIVE_STATUSES)
+    .where('stage', '=', ACTIVE)
     .orderBy('windowStart', order => order.asc().nullsLast())
     .orderBy('number'),
 );
@@ -54,7 +54,7 @@ export const readHistory = async (db, agentId, query) => {
       .selectFrom('tasks')
       .selectAll()
       .where('agentId', '=', agentId)
-      .where('status', '=', 'completed')
+      .where('stage', '=', 'completed')
       .$call(within('completedAt', query))
       .orderBy('completedAt', 'desc')
       .orderBy('number', 'desc'),

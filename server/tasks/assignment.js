@@ -1,17 +1,17 @@
 import { LIMITS } from '../../contract/limits.js';
-import { ACTIVE_STATUSES } from '../../contract/taskStates.js';
 import { lockAgent } from '../agents/rows.js';
 import { prepared } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { changeTask } from './changes.js';
 import { turnProofIntoLateWork } from './lateWork.js';
+import { ACTIVE } from './stages.js';
 
 const activeCounts = prepared((db, $) =>
   db
     .selectFrom('tasks')
     .select(eb => eb.fn.countAll().as('count'))
     .where('agentId', '=', $.id)
-    .where('status', 'in', ACTIVE_STATUSES),
+    .where('stage', '=', ACTIVE),
 );
 
 const refuseUnlessFree = async (trx, agent, { override, holderId }) => {

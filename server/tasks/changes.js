@@ -3,6 +3,7 @@ import { raiseSeq } from '../agents/rows.js';
 import { announce } from '../database/announcements.js';
 import { inserter } from '../database/prepared.js';
 import { updateTask } from './rows.js';
+import { stageOf } from './stages.js';
 import { taskFieldsView } from './views.js';
 
 const insertEvent = inserter('taskEvents');
@@ -72,6 +73,7 @@ export const changeTask = async (trx, task, { fields, columns, ...event }) => {
   );
   const changes = {
     ...changed,
+    ...differences(task, { stage: stageOf(fields.status ? fields : task) }),
     ...columns,
     version: task.version + 1,
     updatedAt: event.now,

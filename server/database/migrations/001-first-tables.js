@@ -117,6 +117,8 @@ const COLUMNS = {
     number,
     agentId: column('text', built => built.references('agents.id')),
     status: text,
+    // active, completed or cancelled.
+    stage: text,
     version: number,
     createdAt: time,
     updatedAt: time,
@@ -211,9 +213,16 @@ const INDEXES = {
   accessTokensBySession: ['accessTokens', 'sessionId'],
   refreshTokensBySession: ['refreshTokens', 'sessionId', 'retiredAt'],
   tasksByCompany: ['tasks', 'companyId', ...NEWEST],
-  tasksByStatus: ['tasks', 'companyId', 'status', ...NEWEST],
+  tasksByStage: ['tasks', 'companyId', 'stage', ...NEWEST],
   tasksByAgent: ['tasks', 'companyId', 'agentId', ...NEWEST],
-  tasksOfAgent: ['tasks', 'agentId', 'status', 'completedAt', 'number'],
+  tasksOfAgent: [
+    'tasks',
+    'agentId',
+    'stage',
+    'completedAt',
+    'number',
+    'status',
+  ],
 };
 
 // Each table comes after those that it refers to.
