@@ -6,7 +6,8 @@ html {
 
 /* A phone-width column. The containment keeps sheets and dialogs inside it. */
 body {
-  height: 100%;
+  /* The navigator sets a height in pixels, and leaves it there at sign-out. */
+  height: 100% !important;
   max-width: 480px;
   margin: 0 auto;
   contain: layout paint;

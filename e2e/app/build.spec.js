@@ -1,5 +1,12 @@
 import { gzipSync } from 'node:zlib';
-import { button, expect, test } from './testing/phone.js';
+import {
+  button,
+  expect,
+  goBack,
+  openTask,
+  signOut,
+  test,
+} from './testing/phone.js';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -22,4 +29,24 @@ test('the first load is under 600 KB of compressed script, and a wide window get
     x: 400,
     width: 480,
   });
+});
+
+test('a sheet, and Sign-in after a session, follow a window that shrinks', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  await page.setViewportSize({ width: 800, height: 1280 });
+  await openTask(page, agent, await assign());
+  await button(page, 'Navigate').click();
+  await expect(button(page, 'Copy address')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await expect(button(page, 'Copy address')).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'Close').click();
+  await goBack(page);
+  await signOut(page);
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.setViewportSize({ width: 1280, height: 500 });
+  await expect(button(page, 'Sign in')).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, View, useWindowDimensions } from 'react-native';
 import { ActionSheet, nameDialog, SheetScrollView } from '../Device/sheets';
 import { SPACE } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
@@ -34,15 +34,18 @@ export const Sheet = ({ title, onClose, children }) => {
   useEffect(() => {
     latestOnClose.current = onClose;
   });
+  // It also places the sheet only once, so a turned tablet needs a new one.
+  const { height } = useWindowDimensions();
   useEffect(() => {
     // The library makes room only for a keyboard that opens after it.
     Keyboard.dismiss();
     sheet.current.show();
-  }, []);
+  }, [height]);
   const name = useCallback(view => nameDialog(view, title), [title]);
 
   return (
     <ActionSheet
+      key={height}
       ref={sheet}
       gestureEnabled
       drawUnderStatusBar={false}
