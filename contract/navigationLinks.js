@@ -8,7 +8,7 @@ export const TRAVEL_MODES = {
   foot: 'On foot',
 };
 
-export const DEFAULT_ROUTE_OPTIONS = {
+const DEFAULT_ROUTE_OPTIONS = {
   mode: 'car',
   avoidTolls: false,
   avoidHighways: false,

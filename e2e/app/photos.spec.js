@@ -8,6 +8,7 @@ import {
   expect,
   expectAllSent,
   openTask,
+  plainPhoto,
   test,
   text,
 } from './testing/phone.js';
@@ -99,4 +100,17 @@ test('the camera stays open for more, previews each photo, and can remove one', 
   await button(page, 'Done').click();
   await expectAllSent(page);
   expect(await uploadsOf(company, task)).toHaveLength(4);
+});
+
+test('the agent is told of chosen photos that do not fit', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  await openTask(page, agent, await assign());
+  await button(page, 'Start').click();
+  await button(page, 'Add photo').click();
+  await chooseFromGallery(page, Array(7).fill(await plainPhoto()));
+  await expect(text(page, '2 photos left out. A task takes 5.')).toBeVisible();
+  await expect(text(page, '5 of 5')).toBeVisible();
 });

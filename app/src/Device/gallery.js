@@ -8,6 +8,5 @@ export const pickFromGallery = async limit => {
   if (errorCode) {
     throw new Error(`The gallery did not open (${errorCode})`);
   }
-  // Older Android pickers ignore the limit.
-  return assets.slice(0, limit).map(({ uri }) => uri);
+  return assets.map(({ uri }) => uri);
 };

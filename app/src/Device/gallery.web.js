@@ -8,7 +8,7 @@ export const pickFromGallery = limit =>
     });
     const finish = () => {
       input.remove();
-      resolve([...input.files].slice(0, limit).map(URL.createObjectURL));
+      resolve([...input.files].map(URL.createObjectURL));
     };
     input.onchange = finish;
     input.oncancel = finish;

@@ -64,7 +64,8 @@ const unseenFields = (task, from) => [
 
 // What the screens show: the server's last known task with the queued `items`
 // (its actions in order, and its photos) laid over it.
-export const viewTask = ({ task, seenEvents, headedTo }, items = []) => {
+export const viewTask = (entry, items = []) => {
+  const { task, seenEvents, headedTo, photoOrder = [] } = entry;
   if (isLost(task)) {
     return task;
   }
@@ -84,6 +85,8 @@ export const viewTask = ({ task, seenEvents, headedTo }, items = []) => {
     applying.filter(item => item.fileName),
     isActive(shown),
   );
+  // Uploads finish in any order, and no photo may move under the agent's thumb.
+  photos.sort((a, b) => photoOrder.indexOf(a.id) - photoOrder.indexOf(b.id));
 
   return {
     ...shown,
@@ -91,7 +94,6 @@ export const viewTask = ({ task, seenEvents, headedTo }, items = []) => {
     photos,
     isPending: items.length > 0,
     hasProblem: items.some(problemOf),
-    refusedActions: items.filter(item => item.kind && item.refusal),
     changedFields: unseenFields(task, Math.max(seenEvents, assignedAt + 1)),
     destinationChanged:
       isActive(shown) && Boolean(headedTo) && headedTo !== destinationKey(task),

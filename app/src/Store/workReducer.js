@@ -46,12 +46,15 @@ const CHANGES = {
       });
     }
   },
-  [work.photoQueued.type]: ({ queue }, { photo, removal }) => {
+  [work.photoQueued.type]: ({ queue, saved }, { photo, removal }) => {
     const plainActions = original(queue).actions;
     if (removal) {
       addAction(queue, removal, plainActions);
     }
     addPhoto(queue, photo, removal ? queue.actions : plainActions);
+    changeEntry(saved, photo.taskId, entry => {
+      (entry.photoOrder ??= []).push(photo.id);
+    });
   },
   // The reply is saved and the item leaves the queue in the same write.
   [work.itemAnswered.type]: ({ queue, saved }, answer) => {

@@ -235,3 +235,20 @@ scenario(
     assert.equal((await proofIds(s)).length, 5);
   }),
 );
+
+scenario(
+  'photos keep their places, whichever is sent first',
+  started(async s => {
+    const shown = () =>
+      s.view(s.task).photos.map(({ id, uploadState }) => [id, uploadState]);
+    s.phone.link.inject('server 500', { times: 2, only: /photos/ });
+    const first = await s.addPhoto(s.task);
+    await s.world.pass(4);
+    const second = await s.addPhoto(s.task);
+    await s.world.pass(2);
+    assert.deepEqual(shown(), [
+      [first.id, 'pending'],
+      [second.id, 'uploaded'],
+    ]);
+  }),
+);

@@ -209,7 +209,7 @@ scenario('a refused action waits for Retry or Discard, alone', async s => {
   await s.deliver(s.other);
   await s.world.pass(120);
   await s.phone.restart();
-  const [refused] = s.view(s.task).refusedActions;
+  const refused = s.waiting().find(({ refusal }) => refusal);
   assert.equal(refused.refusal.code, 'photo_required');
   assert.equal(s.view(s.task).status, 'in_progress');
   assert.equal((await s.world.readTask(s.other)).status, 'completed');

@@ -8,12 +8,25 @@ import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
+import { countOf } from '../../Widgets/wording.js';
 import { OvertakenBanner, SAVED_AS_LATE_WORK } from './OvertakenBanner.js';
 import { PhotoStrip } from './PhotoStrip.js';
 import { photoCountOf } from './ProofCard.js';
 import { Viewfinder } from './Viewfinder.js';
 
 const NOT_TAKEN = 'The photo could not be taken. Try again.';
+
+// A browser's picker, and an older Android's, ignores the limit.
+const pickAtMost = async room => {
+  const uris = await pickFromGallery(room);
+  if (uris.length > room) {
+    showToast(
+      `${countOf(uris.length - room, 'photo')} left out. A task takes ${LIMITS.photosPerTask}.`,
+      'danger',
+    );
+  }
+  return uris.slice(0, room);
+};
 
 // The camera stays open for the next shot. The gallery, where several can be
 // chosen at once, and a retake both lead straight back.
@@ -74,7 +87,7 @@ export const ProofScreen = ({ navigation, route }) => {
             icon="images-outline"
             busy={busyWith === 'gallery'}
             disabled={room <= 0 || busyWith === 'camera'}
-            onPress={() => addFrom('gallery', () => pickFromGallery(room))}
+            onPress={() => addFrom('gallery', () => pickAtMost(room))}
             style={inRow.share}
           />
           {!replaces && task.photos.length > 0 && (
