@@ -12,10 +12,13 @@ import { pickUp, signIn, signOut } from './phoneSteps.js';
 const DRAIN_MS = 10 * 60_000;
 const CATCH_UP_SECONDS = 100;
 
+// The phone knows the order in which it took them. The server only estimates it.
+const idsOf = photos => photos.map(({ id }) => id).sort();
+
 const summary = tasks =>
   tasks
     .map(({ id, status, version, address, remarks, photos }) =>
-      [id, status, version, address, remarks, photos.map(p => p.id)].join(),
+      [id, status, version, address, remarks, idsOf(photos)].join(),
     )
     .sort()
     .join('\n');

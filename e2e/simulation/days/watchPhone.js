@@ -11,6 +11,12 @@ const wasRemoved = (day, id) =>
   day.ledger.some(deed => deed.photoId === id) ||
   day.givenUp.some(item => item.id === id);
 
+const sharedPhotos = ({ photos = [] }, other) =>
+  photos
+    .map(({ id }) => id)
+    .filter(id => other.photos?.some(photo => photo.id === id))
+    .join();
+
 const jumpsBack = (day, before, now) => {
   if (now.version < before.version) {
     return 'its version fell';
@@ -21,6 +27,9 @@ const jumpsBack = (day, before, now) => {
   }
   if (PROGRESS[now.status] < PROGRESS[before.status]) {
     return `it went from ${before.status} to ${now.status}`;
+  }
+  if (sharedPhotos(before, now) !== sharedPhotos(now, before)) {
+    return 'its photos changed places';
   }
   const isGone = photo =>
     !now.photos.some(({ id }) => id === photo.id) && !wasRemoved(day, photo.id);
