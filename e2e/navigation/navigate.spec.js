@@ -38,7 +38,7 @@ const choose = async ({ page, caughtLinks }, app) => {
 };
 
 for (const [app, link] of Object.entries(LINKS_TO_PIN)) {
-  test(`acceptance check 6: ${app} opens routed to the pin`, async ({
+  test(`6. Navigation: ${app} opens routed to the pin`, async ({
     page,
     caughtLinks,
     company,

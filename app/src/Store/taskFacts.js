@@ -10,6 +10,15 @@ export const lastAssignmentIndex = task =>
     .map(event => event.kind === 'assigned' || event.kind === 'reassigned')
     .lastIndexOf(true);
 
+// The ids of this phone's photos of a task, in the order they were taken.
+// Uploads finish in any order, and no photo may move under the agent's thumb.
+export const photoOrderOf = ({ task, photoOrder = [] }, queuedPhotos) => [
+  ...new Set([
+    ...photoOrder,
+    ...queuedPhotos.filter(one => one.taskId === task.id).map(({ id }) => id),
+  ]),
+];
+
 // Times are UTC in one spelling, so they sort as text.
 export const newestFirst = (a, b) =>
   compareText(b.completedAt, a.completedAt) || compareText(b.id, a.id);

@@ -1,6 +1,10 @@
 import { LIMITS } from '../../../contract/limits.js';
 import { isActive, isLost } from '../../../contract/taskStates.js';
-import { destinationKey, lastAssignmentIndex } from './taskFacts.js';
+import {
+  destinationKey,
+  lastAssignmentIndex,
+  photoOrderOf,
+} from './taskFacts.js';
 
 const UPLOAD_FAILED = 'This photo could not be sent.';
 
@@ -65,7 +69,7 @@ const unseenFields = (task, from) => [
 // What the screens show: the server's last known task with the queued `items`
 // (its actions in order, and its photos) laid over it.
 export const viewTask = (entry, items = []) => {
-  const { task, seenEvents, headedTo, photoOrder = [] } = entry;
+  const { task, seenEvents, headedTo } = entry;
   if (isLost(task)) {
     return task;
   }
@@ -76,17 +80,13 @@ export const viewTask = (entry, items = []) => {
     item => isActive(task) && item.assignmentId === assignmentId,
   );
   const actions = applying.filter(item => item.kind);
+  const queuedPhotos = applying.filter(item => item.fileName);
   const shown = { ...task, ...overlaySteps(task, actions) };
   const isQueued = kind => actions.some(action => action.kind === kind);
   const isInProgress = shown.status === 'in_progress';
-  const photos = overlayPhotos(
-    task,
-    actions,
-    applying.filter(item => item.fileName),
-    isActive(shown),
-  );
-  // Uploads finish in any order, and no photo may move under the agent's thumb.
-  photos.sort((a, b) => photoOrder.indexOf(a.id) - photoOrder.indexOf(b.id));
+  const photos = overlayPhotos(task, actions, queuedPhotos, isActive(shown));
+  const order = photoOrderOf(entry, queuedPhotos);
+  photos.sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 
   return {
     ...shown,

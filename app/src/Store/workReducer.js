@@ -13,7 +13,7 @@ import {
   receiveList,
   receiveTask,
 } from './savedRules.js';
-import { destinationKey } from './taskFacts.js';
+import { destinationKey, photoOrderOf } from './taskFacts.js';
 import * as work from './workActions.js';
 
 const changeEntry = (saved, taskId, change) => {
@@ -46,15 +46,12 @@ const CHANGES = {
       });
     }
   },
-  [work.photoQueued.type]: ({ queue, saved }, { photo, removal }) => {
+  [work.photoQueued.type]: ({ queue }, { photo, removal }) => {
     const plainActions = original(queue).actions;
     if (removal) {
       addAction(queue, removal, plainActions);
     }
     addPhoto(queue, photo, removal ? queue.actions : plainActions);
-    changeEntry(saved, photo.taskId, entry => {
-      (entry.photoOrder ??= []).push(photo.id);
-    });
   },
   // The reply is saved and the item leaves the queue in the same write.
   [work.itemAnswered.type]: ({ queue, saved }, answer) => {
@@ -66,6 +63,9 @@ const CHANGES = {
       receiveTask(saved, reply);
       changeEntry(saved, item.taskId, entry => {
         entry.wasListed ||= entry.task.status === 'cancelled';
+        if (item.fileName) {
+          entry.photoOrder = photoOrderOf(entry, queue.photos);
+        }
       });
     } else {
       receiveAvailability(saved, reply);
