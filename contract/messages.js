@@ -9,3 +9,6 @@ export const MESSAGES = {
   noHistory: 'No completed tasks yet.',
   showingSaved: 'Showing saved tasks. Changes will sync.',
 };
+
+export const countOf = (count, noun) =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;

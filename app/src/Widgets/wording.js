@@ -1,10 +1,8 @@
 import moment from 'moment';
+import { countOf } from '../../../contract/messages.js';
 
 const CLOCK = 'HH:mm';
 const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-
-export const countOf = (count, noun) =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const formatDate = (time, now = Date.now()) =>
   moment(time).format(

@@ -1,6 +1,6 @@
 import { Ban, CircleDot, Clock, Moon, RefreshCw } from 'lucide-react';
+import { countOf } from '../../../contract/messages.js';
 import { Chip } from '../widgets/Chip.jsx';
-import { countOf } from '../words.js';
 import { isOnline, isOnLongShift, LONG_SHIFT_HOURS } from './agentState.js';
 
 export const AvailabilityChip = ({ agent }) => {

@@ -2,11 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { Text } from '@mantine/core';
 import { useForm } from 'react-hook-form';
 import { agentEditBody } from '../../../contract/adminSchemas.js';
+import { countOf } from '../../../contract/messages.js';
 import { editAgent, setOffline } from '../api/agents.js';
 import { ConfirmDialog, Dialog } from '../widgets/Dialog.jsx';
 import { Form, FormActions } from '../widgets/Form.jsx';
 import { Notice } from '../widgets/Notice.jsx';
-import { countOf } from '../words.js';
 import { IdentityFields } from './AgentFields.jsx';
 
 export const EditAgentDialog = ({ agent, onClose }) => {

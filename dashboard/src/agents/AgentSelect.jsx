@@ -1,7 +1,7 @@
 import { Select } from '@mantine/core';
 import { useState } from 'react';
+import { countOf } from '../../../contract/messages.js';
 import { useAgents } from '../api/agents.js';
-import { countOf } from '../words.js';
 import { isOnline, searchAgents } from './agentState.js';
 
 const SHOWN_PER_GROUP = 15;

@@ -1,6 +1,6 @@
 import { Link } from 'wouter';
+import { countOf } from '../../../contract/messages.js';
 import { useTasks } from '../api/tasks.js';
-import { countOf } from '../words.js';
 import { FlagChips, StatusChip } from './TaskChips.jsx';
 
 const TaskLines = query =>

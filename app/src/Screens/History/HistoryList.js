@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { MESSAGES } from '../../../../contract/messages.js';
+import { countOf, MESSAGES } from '../../../../contract/messages.js';
 import { useHistory } from '../../Hooks/useHistory.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
 import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 import { Text } from '../../Widgets/Text.js';
-import { countOf } from '../../Widgets/wording.js';
 import { TaskCard } from '../Tasks/TaskCard.js';
 import { TaskList } from '../Tasks/TaskList.js';
 import { ALL_DAYS, DateRange } from './DateRange.js';

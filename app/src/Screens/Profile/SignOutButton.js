@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { countOf } from '../../../../contract/messages.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useAccount } from '../../Hooks/useAccount.js';
 import { Button } from '../../Widgets/Button.js';
 import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { attempt } from '../../Widgets/Toast.js';
-import { countOf } from '../../Widgets/wording.js';
 
 export const SignOutButton = () => {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { LIMITS } from '../../../../contract/limits.js';
+import { countOf } from '../../../../contract/messages.js';
 import { pickFromGallery } from '../../Device/gallery';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { usePhotoIntake } from '../../Hooks/usePhotoIntake.js';
@@ -8,7 +9,6 @@ import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
-import { countOf } from '../../Widgets/wording.js';
 import { OvertakenBanner, SAVED_AS_LATE_WORK } from './OvertakenBanner.js';
 import { PhotoStrip } from './PhotoStrip.js';
 import { photoCountOf } from './ProofCard.js';

@@ -1,6 +1,6 @@
+import { countOf } from '../../../../contract/messages.js';
 import { useSessionState } from '../../Hooks/useAccount.js';
 import { Banner } from '../../Widgets/Banner.js';
-import { countOf } from '../../Widgets/wording.js';
 
 // Why the last session ended, and whether work was left. Never what the work is:
 // the next agent on a shared phone reads this too.

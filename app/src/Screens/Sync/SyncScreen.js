@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { countOf } from '../../../../contract/messages.js';
 import { useLastSyncAt, useWaitingItems } from '../../Hooks/useSync.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { SPACE } from '../../Theme/metrics.js';
@@ -11,7 +12,7 @@ import { AfterFirstFrame, Page, PageFooter } from '../../Widgets/Page.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt } from '../../Widgets/Toast.js';
-import { countOf, formatTime } from '../../Widgets/wording.js';
+import { formatTime } from '../../Widgets/wording.js';
 import { FailedItem } from './FailedItem.js';
 import { WaitingItem } from './WaitingItem.js';
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { countOf } from '../../../../contract/messages.js';
 import {
   useHasNoConnection,
   useHasProblem,
@@ -12,7 +13,6 @@ import { Icon } from '../../Widgets/Icon.js';
 import { FAILED, PENDING } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
 import { Touchable } from '../../Widgets/Touchable.js';
-import { countOf } from '../../Widgets/wording.js';
 
 const styles = StyleSheet.create({
   button: {
