@@ -8,6 +8,8 @@ import {
 
 const UPLOAD_FAILED = 'This photo could not be sent.';
 
+const isPhoto = item => item.fileName;
+
 export const problemOf = item =>
   item.refusal?.message ??
   (item.uploadState === 'failed' ? UPLOAD_FAILED : null);
@@ -80,12 +82,16 @@ export const viewTask = (entry, items = []) => {
     item => isActive(task) && item.assignmentId === assignmentId,
   );
   const actions = applying.filter(item => item.kind);
-  const queuedPhotos = applying.filter(item => item.fileName);
   const shown = { ...task, ...overlaySteps(task, actions) };
   const isQueued = kind => actions.some(action => action.kind === kind);
   const isInProgress = shown.status === 'in_progress';
-  const photos = overlayPhotos(task, actions, queuedPhotos, isActive(shown));
-  const order = photoOrderOf(entry, queuedPhotos);
+  const photos = overlayPhotos(
+    task,
+    actions,
+    applying.filter(isPhoto),
+    isActive(shown),
+  );
+  const order = photoOrderOf(entry, items.filter(isPhoto));
   photos.sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
 
   return {
