@@ -3,8 +3,10 @@ import reactNative from '@react-native/eslint-config/flat';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import globals from 'globals';
 
-// Imports run down this list, never up.
+// Imports run down these lists, never up.
 const APP_LAYERS = [
+  'Root.js',
+  'Routes.js',
   'Screens',
   'Widgets',
   'Hooks',
@@ -14,13 +16,32 @@ const APP_LAYERS = [
   'Device',
   'Theme',
 ];
-const appZones = APP_LAYERS.map((layer, depth) => ({
-  target: `app/src/${layer}`,
-  from: ['Root.js', 'Routes.js', ...APP_LAYERS.slice(0, depth)].map(
-    above => `app/src/${above}`,
-  ),
-  message: 'Imports run down the layers, never up.',
-}));
+const SERVER_LAYERS = [
+  'cli.js',
+  'commands',
+  'app.js',
+  'routes.js',
+  'cleanUp.js',
+  'backup',
+  'live',
+  'reports',
+  'imports',
+  'admins',
+  'photos',
+  'tasks',
+  'geocode',
+  'spreadsheets',
+  'agents',
+  'auth',
+  'http',
+  'database',
+];
+const layerZones = (folder, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${folder}/${layer}`,
+    from: layers.slice(0, index + 1).map(above => `${folder}/${above}`),
+    message: 'Imports run down the layers, never up.',
+  }));
 const partZones = [
   { target: 'contract', from: ['server', 'app', 'dashboard'] },
   { target: 'server', from: ['app', 'dashboard'] },
@@ -65,7 +86,14 @@ export default [
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { basePath: import.meta.dirname, zones: [...appZones, ...partZones] },
+        {
+          basePath: import.meta.dirname,
+          zones: [
+            ...layerZones('app/src', APP_LAYERS),
+            ...layerZones('server', SERVER_LAYERS),
+            ...partZones,
+          ],
+        },
       ],
     },
   },

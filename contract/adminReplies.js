@@ -13,7 +13,7 @@ export const adminReply = z.object({
   appDownloadUrl: text,
 });
 
-export const managedAgent = z.object({
+export const adminAgent = z.object({
   id,
   name: z.string(),
   loginId: z.string(),
@@ -29,9 +29,9 @@ export const managedAgent = z.object({
   activeTasks: count,
   inProgressTasks: count,
 });
-export const agentsReply = z.object({ agents: z.array(managedAgent) });
+export const agentsReply = z.object({ agents: z.array(adminAgent) });
 export const passwordReply = z.object({ password: z.string() });
-export const newAgentReply = passwordReply.extend({ agent: managedAgent });
+export const newAgentReply = passwordReply.extend({ agent: adminAgent });
 export const sessionsReply = z.object({
   sessions: z.array(
     z.object({
@@ -56,7 +56,7 @@ export const availabilityChangesReply = z.object({
   ...paging,
 });
 
-export const managedTask = task.extend({
+export const adminTask = task.extend({
   createdAt: time,
   agentName: text,
   notOnPhone: z.boolean(),
@@ -70,13 +70,13 @@ export const managedTask = task.extend({
     }),
   ),
 });
-export const managedTasksReply = z.object({
-  tasks: z.array(managedTask),
+export const adminTasksReply = z.object({
+  tasks: z.array(adminTask),
   ...paging,
 });
 
 const doneBy = { agentId: id, agentName: z.string() };
-export const managedTaskDetail = managedTask.extend({
+export const adminTaskDetail = adminTask.extend({
   stillOnPhoneOf: z.array(z.object(doneBy)),
   lateWork: z.object({
     actions: z.array(

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { scratchFolder } from '../server/operations/testing/support.js';
+import { scratchFolder } from '../server/system-tests/testing/support.js';
 import { bodyOf, signInAdmin, signInAgent } from '../server/testing/index.js';
 
 test('the demo prints credentials that work, and leaves nothing behind', async t => {

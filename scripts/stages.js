@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-const DEPLOYMENT = join('server', 'operations', 'deployment');
+const DEPLOYMENT = join('server', 'system-tests', 'deployment');
 
 const testsIn = folder =>
   readdirSync(folder, { recursive: true })

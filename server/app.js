@@ -1,6 +1,8 @@
 import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../contract/limits.js';
+import { authenticateAdmin, SESSION_COOKIE } from './admins/sessions.js';
+import { authenticateAgent } from './agents/sessions.js';
 import { createPasswords } from './auth/passwords.js';
 import { openDatabase } from './database/index.js';
 import { guardRoutes } from './http/access.js';
@@ -48,7 +50,9 @@ export const buildApp = async ({
   });
 
   const database = await openDatabase({ dataDir, databaseUrl });
-  database.news.on('trouble', err => app.log.warn({ err }, 'database trouble'));
+  database.changes.on('connectionError', err =>
+    app.log.warn({ err }, 'database connection error'),
+  );
   app.addHook('onClose', database.close);
 
   const passwords = createPasswords(hashCost);
@@ -68,9 +72,12 @@ export const buildApp = async ({
 
   // Only the admin's routes read a cookie, so no other pays for parsing one.
   app.register(cookie, { hook: false });
-  await describeRoutes(app);
+  await describeRoutes(app, { adminCookie: SESSION_COOKIE });
   app.register(async api => {
-    guardRoutes(api, services, app.routeTable);
+    guardRoutes(api, services, {
+      agent: authenticateAgent,
+      admin: authenticateAdmin,
+    });
     ROUTES.forEach(addRoutes => addRoutes(api, services));
   });
   if (webRoot) {

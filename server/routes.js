@@ -3,7 +3,7 @@ import { healthReply } from '../contract/sessionSchemas.js';
 import { adminAccountRoutes } from './admins/routes.js';
 import { agentManagementRoutes } from './agents/adminRoutes.js';
 import { agentRoutes } from './agents/agentRoutes.js';
-import { signInRoutes } from './auth/routes.js';
+import { signInRoutes } from './agents/signInRoutes.js';
 import { geocodeRoutes } from './geocode/routes.js';
 import { forAnyone } from './http/routeOptions.js';
 import { liveRoutes } from './live/routes.js';

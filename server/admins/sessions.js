@@ -6,7 +6,7 @@ import {
   touchSession,
 } from '../auth/sessionLife.js';
 import { hashToken, newToken } from '../auth/tokens.js';
-import { announce } from '../database/announcements.js';
+import { publish } from '../database/publish.js';
 import { inserter, prepared, updater } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { SECOND } from '../times.js';
@@ -67,7 +67,7 @@ export const endAdminSessions = async (trx, admin, which) => {
     .where('adminId', '=', admin.id)
     .$call(chosenSessions(which))
     .execute();
-  announce(trx, { companyId: admin.companyId, agentIds: [] });
+  publish(trx, { companyId: admin.companyId, agentIds: [] });
 };
 
 // A null token removes the cookie.

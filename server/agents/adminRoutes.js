@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {
   agentsReply,
   availabilityChangesReply,
-  managedAgent,
+  adminAgent,
   newAgentReply,
   passwordReply,
   sessionsReply,
@@ -26,7 +26,7 @@ import {
   temporaryPassword,
 } from './management.js';
 import { findAgent, lockAgent } from './rows.js';
-import { readManagedAgent, readManagedAgents } from './views.js';
+import { readAdminAgent, readAdminAgents } from './views.js';
 
 const offlineBody = z.object({
   availability: z.literal('offline', 'Only the agent can go Online'),
@@ -50,7 +50,7 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
       response: { 200: agentsReply },
     }),
     async ({ admin }) => ({
-      agents: await readManagedAgents(db, admin.companyId),
+      agents: await readAdminAgents(db, admin.companyId),
     }),
   );
 
@@ -79,7 +79,7 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
     forAdmin('Rename, disable or enable an agent, or change their login ID', {
       params: idParams,
       body: agentEditBody,
-      response: { 200: managedAgent },
+      response: { 200: adminAgent },
     }),
     request =>
       changeAgent(request, (trx, agent) =>
@@ -150,12 +150,12 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
     forAdmin('Set an agent Offline', {
       params: idParams,
       body: offlineBody,
-      response: { 200: managedAgent },
+      response: { 200: adminAgent },
     }),
     request =>
       changeAgent(request, async (trx, agent) => {
         await setOfflineAsAdmin(trx, agent, now());
-        return readManagedAgent(trx, agent.id);
+        return readAdminAgent(trx, agent.id);
       }),
   );
 };

@@ -6,14 +6,14 @@ import {
   checkInBody,
   deviceTokenBody,
 } from '../../contract/sessionSchemas.js';
-import { requireSession } from '../auth/sessions.js';
+import { requireSession } from './sessions.js';
 import { hashToken } from '../auth/tokens.js';
-import { isRepeat } from '../database/idempotencyKeys.js';
+import { claimIdempotencyKey } from '../database/idempotencyKeys.js';
 import { forAgent } from '../http/routeOptions.js';
 import { keyHeaders, noContent } from '../http/validation.js';
 import { actionTime } from '../times.js';
-import { chooseAsAgent, standingOf } from './availability.js';
-import { announceAgent, lockAgent, updateAgent } from './rows.js';
+import { chooseAsAgent, currentAvailability } from './availability.js';
+import { publishAgent, lockAgent, updateAgent } from './rows.js';
 import { readOwnProfile } from './views.js';
 
 const checkIn = async (trx, { agent: caller, body }, now) => {
@@ -25,7 +25,7 @@ const checkIn = async (trx, { agent: caller, body }, now) => {
     syncedSeq: Math.max(agent.syncedSeq, Math.min(body.seq, agent.seq)),
     lastSeenAt: now,
   });
-  announceAgent(trx, agent);
+  publishAgent(trx, agent);
   return readOwnProfile(trx, agent.id);
 };
 
@@ -36,9 +36,12 @@ const setAvailability = async (trx, { agent: caller, body, headers }, now) => {
   const key = headers['idempotency-key'];
   if (
     key &&
-    (await isRepeat(trx, { ownerId: agent.id, key: `availability ${key}` }))
+    !(await claimIdempotencyKey(trx, {
+      ownerId: agent.id,
+      key: `availability ${key}`,
+    }))
   ) {
-    return standingOf(agent);
+    return currentAvailability(agent);
   }
   const choice = {
     availability: body.availability,

@@ -1,5 +1,5 @@
 import { inserter } from '../database/prepared.js';
-import { announceAgent, updateAgent } from './rows.js';
+import { publishAgent, updateAgent } from './rows.js';
 
 // Sessions are numbered from 1 for each agent, in the order of sign-in.
 const ADMIN = 0;
@@ -35,13 +35,16 @@ const choose = async (trx, agent, choice, now) => {
       at: changedAt,
       receivedAt: now,
     });
-    announceAgent(trx, agent);
+    publishAgent(trx, agent);
   }
   await updateAgent(trx, { id: agent.id, ...changes });
   return { availability, seq };
 };
 
-export const standingOf = ({ availability, seq }) => ({ availability, seq });
+export const currentAvailability = ({ availability, seq }) => ({
+  availability,
+  seq,
+});
 
 // A phone sends its queue in order across its sessions, which says more than
 // times from a clock that may have jumped.
@@ -63,7 +66,9 @@ export const chooseAsAgent = async (trx, agent, choice, now) => {
     choice.by !== agent.availabilityChosenBy &&
     choice.at < agent.availabilityChosenAt &&
     !(await followsOnSamePhone(trx, agent, choice));
-  return isOutranked ? standingOf(agent) : choose(trx, agent, choice, now);
+  return isOutranked
+    ? currentAvailability(agent)
+    : choose(trx, agent, choice, now);
 };
 
 export const setOfflineAsAdmin = (trx, agent, now) =>

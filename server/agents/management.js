@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { AGENTS, forgiveFailures } from '../auth/credentials.js';
 import { generatePassword } from '../auth/passwords.js';
 import { SESSION_IDLE_LIMIT } from '../auth/sessionLife.js';
-import { endSessions } from '../auth/sessions.js';
+import { endSessions } from './sessions.js';
 import { isDuplicate } from '../database/faults.js';
 import { readPage } from '../database/paging.js';
 import { inserter } from '../database/prepared.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { toIso, withIsoTimes } from '../times.js';
 import { setOfflineAsAdmin } from './availability.js';
-import { announceAgent, updateAgent } from './rows.js';
-import { readManagedAgent } from './views.js';
+import { publishAgent, updateAgent } from './rows.js';
+import { readAdminAgent } from './views.js';
 
 const insertAgent = inserter('agents');
 
@@ -37,8 +37,8 @@ export const addAgent = async (trx, columns, now) => {
   };
   await insertAgent(trx, agent).catch(explainDuplicate);
   await forgiveFailures(trx, AGENTS, agent.loginId);
-  announceAgent(trx, agent);
-  return readManagedAgent(trx, agent.id);
+  publishAgent(trx, agent);
+  return readAdminAgent(trx, agent.id);
 };
 
 export const editAgent = async (trx, agent, edit, now) => {
@@ -53,8 +53,8 @@ export const editAgent = async (trx, agent, edit, now) => {
     await endSessions(trx, agent, 'disabled');
     await setOfflineAsAdmin(trx, agent, now);
   }
-  announceAgent(trx, agent);
-  return readManagedAgent(trx, agent.id);
+  publishAgent(trx, agent);
+  return readAdminAgent(trx, agent.id);
 };
 
 export const resetPassword = async (trx, agent, columns) => {

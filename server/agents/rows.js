@@ -1,4 +1,4 @@
-import { announce } from '../database/announcements.js';
+import { publish } from '../database/publish.js';
 import { prepared, updater } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
 
@@ -45,5 +45,5 @@ export const raiseSeq = async (trx, id) =>
   (await raisedSeqs(trx, { id }))[0].seq;
 
 // Wakes the agent's streams, and updates the agent on the company's board.
-export const announceAgent = (trx, { id, companyId }) =>
-  announce(trx, { companyId, agentIds: [id] });
+export const publishAgent = (trx, { id, companyId }) =>
+  publish(trx, { companyId, agentIds: [id] });

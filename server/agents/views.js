@@ -1,6 +1,6 @@
 import { byName } from '../../contract/agentOrder.js';
 import { prepared } from '../database/prepared.js';
-import { ACTIVE } from '../tasks/stages.js';
+import { ACTIVE } from '../database/taskStages.js';
 import { toIso } from '../times.js';
 
 const profiles = prepared((db, $) =>
@@ -31,7 +31,7 @@ const countActiveTasks = eb =>
     .whereRef('tasks.agentId', '=', 'agents.id')
     .where('tasks.stage', '=', ACTIVE);
 
-const selectManaged = db =>
+const selectForAdmin = db =>
   db
     .selectFrom('agents')
     .select([
@@ -54,7 +54,7 @@ const selectManaged = db =>
         .as('inProgressTasks'),
     ]);
 
-const managedView = agent => ({
+const adminView = agent => ({
   ...agent,
   active: Boolean(agent.active),
   passwordIsTemporary: Boolean(agent.passwordIsTemporary),
@@ -62,16 +62,16 @@ const managedView = agent => ({
   lastSeenAt: toIso(agent.lastSeenAt),
 });
 
-const managedById = prepared((db, $) =>
-  selectManaged(db).where('id', '=', $.id),
+const agentsById = prepared((db, $) =>
+  selectForAdmin(db).where('id', '=', $.id),
 );
-const managedByCompany = prepared((db, $) =>
-  selectManaged(db).where('companyId', '=', $.companyId),
+const agentsByCompany = prepared((db, $) =>
+  selectForAdmin(db).where('companyId', '=', $.companyId),
 );
 
 // An agent as their company's admins see them.
-export const readManagedAgent = async (db, id) =>
-  managedView((await managedById(db, { id }))[0]);
+export const readAdminAgent = async (db, id) =>
+  adminView((await agentsById(db, { id }))[0]);
 
-export const readManagedAgents = async (db, companyId) =>
-  (await managedByCompany(db, { companyId })).map(managedView).sort(byName);
+export const readAdminAgents = async (db, companyId) =>
+  (await agentsByCompany(db, { companyId })).map(adminView).sort(byName);

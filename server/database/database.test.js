@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { sql } from 'kysely';
 import { createStorage } from '../testing/index.js';
-import { announce } from './announcements.js';
+import { publish } from './publish.js';
 import { openDatabase } from './index.js';
 
 let storage;
@@ -30,13 +30,13 @@ const stored = async (db, prefix) =>
       .execute()
   ).map(row => row.tokenHash);
 
-test('a write that fails takes back its own rows and news, and no others', async () => {
+test('a write that fails takes back its own rows and changes, and no others', async () => {
   const heard = [];
-  database.news.on('message', message => heard.push(message.name));
+  database.changes.on('message', message => heard.push(message.name));
   const write = name =>
     database.write(async trx => {
       await insert(trx, name);
-      announce(trx, { name });
+      publish(trx, { name });
       assert.notEqual(name, 'a2');
     });
   const outcomes = await Promise.allSettled(['a1', 'a2', 'a3'].map(write));
@@ -46,7 +46,7 @@ test('a write that fails takes back its own rows and news, and no others', async
   );
   await write('a4');
   while (!heard.includes('a4')) {
-    await once(database.news, 'message');
+    await once(database.changes, 'message');
   }
   assert.deepEqual(await stored(database.db, 'a'), ['a1', 'a3', 'a4']);
   assert.deepEqual(heard.sort(), ['a1', 'a3', 'a4']);

@@ -8,10 +8,12 @@ const insertKey = prepared((db, $) =>
     .returning('key'),
 );
 
-// Records a key, and says whether it had been seen. A write that is refused
+// Records a key, and says whether it is new. A write that is refused
 // rolls this back, so its key can be used again.
-export const isRepeat = async (trx, { ownerId, key, taskId = null }) =>
-  (await insertKey(trx, { ownerId, key, taskId })).length === 0;
+export const claimIdempotencyKey = async (
+  trx,
+  { ownerId, key, taskId = null },
+) => (await insertKey(trx, { ownerId, key, taskId })).length > 0;
 
 export const taskIdOfKey = async (trx, { ownerId, key }) => {
   const { taskId } = await trx

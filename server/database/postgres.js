@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
-import { collectAnnouncements } from './announcements.js';
+import { collectPublished } from './publish.js';
 import { CHANNEL, createListener } from './postgresListener.js';
 import { tasksContaining } from './textSearch.js';
 
@@ -11,7 +11,7 @@ const SCHEMA_LOCK = 0x666c6565;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export const openPostgres = (connectionString, news) => {
+export const openPostgres = (connectionString, changes) => {
   const settings = {
     connectionString,
     types,
@@ -22,18 +22,18 @@ export const openPostgres = (connectionString, news) => {
   };
   const pool = new pg.Pool(settings);
   // A lost connection fails its own query, and the pool then replaces it.
-  const report = error => news.emit('trouble', error);
+  const report = error => changes.emit('connectionError', error);
   pool.on('error', () => {});
   pool.on('connect', client => client.on('error', report));
 
   const db = new Kysely({
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
   });
-  const listener = createListener(settings, news);
+  const listener = createListener(settings, changes);
 
   const write = work =>
     db.transaction().execute(async trx => {
-      const { result, messages } = await collectAnnouncements(trx, work);
+      const { result, messages } = await collectPublished(trx, work);
       if (messages.length > 0) {
         const texts = messages.map(message => JSON.stringify(message));
         await sql`select pg_notify(${CHANNEL}, message)

@@ -3,18 +3,18 @@ import pg from 'pg';
 export const CHANNEL = 'fleet_field';
 const RECONNECT_MS = 250;
 
-// Hears what every process announces. Notifications sent while the connection
+// Hears what every process publishes. Notifications sent while the connection
 // is down are gone for good, so each reconnection is reported as a gap.
-export const createListener = (settings, news) => {
+export const createListener = (settings, changes) => {
   let client;
   let retry;
   let stopped = false;
 
   const connect = async () => {
     client = new pg.Client(settings);
-    client.on('error', error => news.emit('trouble', error));
+    client.on('error', error => changes.emit('connectionError', error));
     client.on('notification', ({ payload }) =>
-      news.emit('message', JSON.parse(payload)),
+      changes.emit('message', JSON.parse(payload)),
     );
     await client.connect();
     await client.query(`listen ${CHANNEL}`);
@@ -23,7 +23,7 @@ export const createListener = (settings, news) => {
 
   const reconnect = () =>
     connect().then(
-      () => news.emit('gap'),
+      () => changes.emit('gap'),
       () => {
         client.end();
         reconnectSoon();

@@ -29,7 +29,7 @@ const kyselyOn = (database, overrides) =>
     }),
   });
 
-export const openSqlite = (dataDir, news) => {
+export const openSqlite = (dataDir, changes) => {
   const path = sqlitePath(dataDir);
   // SQLite gives its other files the mode of this one.
   try {
@@ -49,7 +49,7 @@ export const openSqlite = (dataDir, news) => {
   writing.native.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   // Waiting for another process is the group commit's job: this would block.
   writing.native.pragma('busy_timeout = 0');
-  const commits = createGroupCommit(writing, kyselyOn(writing), news);
+  const commits = createGroupCommit(writing, kyselyOn(writing), changes);
 
   // Readers have their own connection, so they never see an uncommitted write.
   const reading = connect(path, { readonly: true });

@@ -1,5 +1,5 @@
 import { setImmediate, setTimeout } from 'node:timers/promises';
-import { collectAnnouncements } from './announcements.js';
+import { collectPublished } from './publish.js';
 
 const MOST_WRITES_PER_COMMIT = 128;
 const LOCK_RETRY_MS = 4;
@@ -7,7 +7,7 @@ const LOCK_TRIES = 2500;
 
 // Writes that arrive together share one transaction and so one disk sync. Each
 // has its own savepoint, and none is answered before the commit.
-export const createGroupCommit = (connection, trx, news) => {
+export const createGroupCommit = (connection, trx, changes) => {
   const run = text => connection.prepare(text).run();
   const waiting = [];
   let draining = null;
@@ -29,11 +29,11 @@ export const createGroupCommit = (connection, trx, news) => {
   const attempt = async ({ work, resolve, reject }) => {
     run('savepoint one_write');
     try {
-      const { result, messages } = await collectAnnouncements(trx, work);
+      const { result, messages } = await collectPublished(trx, work);
       run('release one_write');
       return () => {
         resolve(result);
-        messages.forEach(message => news.emit('message', message));
+        messages.forEach(message => changes.emit('message', message));
       };
     } catch (error) {
       // A full disk rolls back the whole transaction, not only this write.

@@ -1,5 +1,3 @@
-import { authenticateAdmin } from '../admins/sessions.js';
-import { authenticateAgent } from '../auth/sessions.js';
 import { ApiError } from './errors.js';
 import { networkOf } from './networkOf.js';
 import { createRequestRate } from './requestRate.js';
@@ -17,21 +15,21 @@ const refuseForeignOrigin = ({ method, headers: { origin }, host }) => {
 
 /**
  * Every API route says in `config.access` who may call it, and is guarded
- * before its body is read. The routes are listed in `routeTable`.
+ * before its body is read. The routes are listed in `app.routeTable`.
  */
-export const guardRoutes = (app, services, routeTable) => {
+export const guardRoutes = (app, services, authenticate) => {
   const count = createRequestRate(
     services.settings.requestsPerMinute,
     services.now,
   );
 
   const agent = async request => {
-    request.agent = await authenticateAgent(services, request);
+    request.agent = await authenticate.agent(services, request);
     count(request.agent.sessionId);
   };
   const admin = async request => {
     refuseForeignOrigin(request);
-    request.admin = await authenticateAdmin(services, request);
+    request.admin = await authenticate.admin(services, request);
     count(request.admin.sessionId);
   };
   const guards = {
@@ -60,6 +58,6 @@ export const guardRoutes = (app, services, routeTable) => {
       throw new Error(`${method} ${url} does not say who may call it`);
     }
     route.onRequest = guards[access];
-    routeTable.push({ method, url, access, schema });
+    app.routeTable.push({ method, url, access, schema });
   });
 };

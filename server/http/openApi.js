@@ -1,7 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { errorReply } from '../../contract/errors.js';
-import { SESSION_COOKIE } from '../admins/sessions.js';
 import { version } from '../version.js';
 
 const SECURITY = {
@@ -28,7 +27,7 @@ const transform = ({ schema, route, ...rest }) =>
       : { hide: true },
   });
 
-export const describeRoutes = app =>
+export const describeRoutes = (app, { adminCookie }) =>
   app.register(swagger, {
     transform,
     exposeHeadRoutes: true,
@@ -38,7 +37,7 @@ export const describeRoutes = app =>
       components: {
         securitySchemes: {
           agent: { type: 'http', scheme: 'bearer' },
-          admin: { type: 'apiKey', in: 'cookie', name: SESSION_COOKIE },
+          admin: { type: 'apiKey', in: 'cookie', name: adminCookie },
         },
       },
     },

@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
-import { requireSession } from '../auth/sessions.js';
+import { requireSession } from '../agents/sessions.js';
 import { prepared } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { findTask } from '../tasks/rows.js';
-import { standingWith } from '../tasks/standing.js';
+import { agentAccess } from '../tasks/agentAccess.js';
 import { eventView } from '../tasks/views.js';
 import { eventText } from './EventStream.js';
 import { createStreamGroups } from './streamGroups.js';
-import { wakeable } from './wakeable.js';
+import { coalesceRuns } from './coalesceRuns.js';
 
 const HEARTBEAT = ':\n\n';
 const EVENTS_AT_ONCE = 25;
@@ -38,7 +38,7 @@ const readNews = async (db, { sessionId, place }, now) => {
       : [];
   for (const entry of entries) {
     const task = await findTask(db, { id: entry.taskId, companyId });
-    const { view } = await standingWith(db, task, agentId);
+    const { view } = await agentAccess(db, task, agentId);
     const event = eventView(task.events[entry.position]);
     texts.push(eventText('task', { ...event, task: view(), seq }, entry.seq));
   }
@@ -51,23 +51,23 @@ const readNews = async (db, { sessionId, place }, now) => {
 };
 
 /**
- * An announcement only wakes a stream, which then reads on from its own place
+ * A published change only wakes a stream, which then reads on from its own place
  * in the database. So live and missed events take one path, in one order.
  */
 export const createAgentFeed = ({ database, now, settings }, log) => {
   const streams = createStreamGroups(settings.streamsPerSession);
   const inTurn = pLimit(READS_AT_ONCE);
 
-  const catchUp = wakeable(async stream => {
+  const catchUp = coalesceRuns(async stream => {
     try {
       let hasMore = true;
       while (hasMore && stream.isOpen) {
-        const news = await inTurn(() =>
+        const changes = await inTurn(() =>
           database.read(db => readNews(db, stream, now())),
         );
-        ({ hasMore, place: stream.place } = news);
-        if (news.texts.length > 0) {
-          stream.send(news.texts.join(''));
+        ({ hasMore, place: stream.place } = changes);
+        if (changes.texts.length > 0) {
+          stream.send(changes.texts.join(''));
         }
         if (hasMore) {
           await stream.drained();

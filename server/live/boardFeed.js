@@ -1,10 +1,10 @@
-import { readManagedAgent } from '../agents/views.js';
+import { readAdminAgent } from '../agents/views.js';
 import { prepared } from '../database/prepared.js';
 import { findTask } from '../tasks/rows.js';
-import { managedView } from '../tasks/views.js';
+import { adminView } from '../tasks/views.js';
 import { eventText } from './EventStream.js';
 import { createStreamGroups } from './streamGroups.js';
-import { wakeable } from './wakeable.js';
+import { coalesceRuns } from './coalesceRuns.js';
 
 // A named event, since a browser's EventSource does not report comments.
 const HEARTBEAT = eventText('heartbeat', {});
@@ -21,7 +21,7 @@ const readTexts = async (db, companyId, messages) => {
   const texts = [];
   for (const { taskId, position } of messages.filter(one => one.taskId)) {
     const row = await findTask(db, { id: taskId, companyId });
-    const task = await managedView(db, row);
+    const task = await adminView(db, row);
     texts.push(
       position === undefined
         ? eventText('proof', { taskId, task })
@@ -29,7 +29,7 @@ const readTexts = async (db, companyId, messages) => {
     );
   }
   for (const id of new Set(messages.flatMap(one => one.agentIds))) {
-    texts.push(eventText('agent', await readManagedAgent(db, id)));
+    texts.push(eventText('agent', await readAdminAgent(db, id)));
   }
   return texts;
 };
@@ -41,7 +41,7 @@ export const createBoardFeed = ({ database, settings }, log) => {
   const unsent = new Map();
   const close = () => streams.forEach(stream => stream.end());
 
-  const update = wakeable(async companyId => {
+  const update = coalesceRuns(async companyId => {
     const messages = unsent.get(companyId) ?? [];
     unsent.delete(companyId);
     const readers = streams.of(companyId);
@@ -80,7 +80,7 @@ export const createBoardFeed = ({ database, settings }, log) => {
     onGap: close,
     beat: () => {
       streams.forEach(stream => stream.beat(HEARTBEAT));
-      // On SQLite, a command that ends an admin's sessions is not announced.
+      // On SQLite, a command that ends an admin's sessions is not published.
       streams.keys().forEach(update);
     },
     close,

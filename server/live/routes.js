@@ -28,7 +28,7 @@ export const liveRoutes = (app, services) => {
   let isClosing = false;
 
   for (const feed of feeds) {
-    database.news.on('message', feed.onMessage).on('gap', feed.onGap);
+    database.changes.on('message', feed.onMessage).on('gap', feed.onGap);
   }
   const heartbeat = setInterval(
     () => feeds.forEach(feed => feed.beat()),

@@ -4,10 +4,10 @@ import { isActive } from '../../contract/taskStates.js';
 import { raiseSeq } from '../agents/rows.js';
 import { inserter, prepared } from '../database/prepared.js';
 import { ApiError, notFound } from '../http/errors.js';
-import { announceProof } from '../tasks/changes.js';
+import { publishProof } from '../tasks/changes.js';
 import { refreshLateFlag } from '../tasks/lateWork.js';
 import { lockTask, proofOf } from '../tasks/rows.js';
-import { standingWith, taskChanged, taskClosed } from '../tasks/standing.js';
+import { agentAccess, taskChanged, taskClosed } from '../tasks/agentAccess.js';
 import { actionTime } from '../times.js';
 
 const insertPhoto = inserter('photos');
@@ -22,10 +22,10 @@ const photosByAgent = prepared((db, $) =>
 // A photo's id comes from the phone, so it counts only with its task and agent.
 const lockPhoto = async (trx, { agent, taskId, id, baseVersion }) => {
   const task = await lockTask(trx, { id: taskId, companyId: agent.companyId });
-  const standing = await standingWith(trx, task, agent.id, baseVersion);
+  const access = await agentAccess(trx, task, agent.id, baseVersion);
   const key = { taskId, agentId: agent.id, id };
   const own = await photosByAgent(trx, key);
-  return { task, standing, key, own, known: own.find(one => one.id === id) };
+  return { task, access, key, own, known: own.find(one => one.id === id) };
 };
 
 const afterChange = async (trx, task, state) => {
@@ -35,7 +35,7 @@ const afterChange = async (trx, task, state) => {
   } else {
     await refreshLateFlag(trx, task);
   }
-  announceProof(trx, task);
+  publishProof(trx, task);
 };
 
 const MOST = {
@@ -44,11 +44,11 @@ const MOST = {
 };
 
 export const recordPhoto = async (trx, upload, now) => {
-  const { task, standing, key, own, known } = await lockPhoto(trx, upload);
+  const { task, access, key, own, known } = await lockPhoto(trx, upload);
   if (known) {
-    return { photo: known, present: await standing.present() };
+    return { photo: known, taskAndSeq: await access.taskAndSeq() };
   }
-  const state = standing.inConflict || !isActive(task) ? 'late' : 'proof';
+  const state = access.inConflict || !isActive(task) ? 'late' : 'proof';
   if (own.filter(one => one.state === state).length >= MOST[state]) {
     throw new ApiError(
       'photo_limit',
@@ -64,19 +64,19 @@ export const recordPhoto = async (trx, upload, now) => {
   };
   await insertPhoto(trx, photo);
   await afterChange(trx, task, state);
-  return { photo, present: await standing.present() };
+  return { photo, taskAndSeq: await access.taskAndSeq() };
 };
 
 // The row stays, so that an upload that arrives later cannot bring it back.
 export const removePhoto = async (trx, removal, now) => {
-  const { task, standing, key, known } = await lockPhoto(trx, removal);
+  const { task, access, key, known } = await lockPhoto(trx, removal);
   const removed = { state: 'removed', updatedAt: now };
   if (!known) {
     const fileId = randomUUID();
     await insertPhoto(trx, { ...key, ...removed, fileId, takenAt: now });
   } else if (known.state !== 'removed') {
-    if (standing.inConflict) {
-      throw taskChanged(await standing.present());
+    if (access.inConflict) {
+      throw taskChanged(await access.taskAndSeq());
     }
     if (!isActive(task)) {
       throw taskClosed(task);
@@ -88,7 +88,7 @@ export const removePhoto = async (trx, removal, now) => {
       .execute();
     await afterChange(trx, task, known.state);
   }
-  return standing.present();
+  return access.taskAndSeq();
 };
 
 const photosByFile = prepared((db, $) =>

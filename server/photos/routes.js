@@ -38,7 +38,7 @@ const upload = async ({ database, dataDir, now }, request) => {
     id: headers['idempotency-key'] ?? randomUUID(),
     fileId,
   };
-  const { photo, present } = await database
+  const { photo, taskAndSeq } = await database
     .write(trx => recordPhoto(trx, details, arrivedAt))
     // After any other fault the row may have been committed, so the file stays.
     .catch(error =>
@@ -53,7 +53,7 @@ const upload = async ({ database, dataDir, now }, request) => {
     id: photo.id,
     storageUrl: storageUrlOf(photo),
     late: photo.state === 'late',
-    ...present,
+    ...taskAndSeq,
   };
 };
 

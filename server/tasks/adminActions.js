@@ -5,7 +5,10 @@ import {
   labelsOfFields,
   LOCATION_FIELDS,
 } from '../../contract/taskStates.js';
-import { isRepeat, taskIdOfKey } from '../database/idempotencyKeys.js';
+import {
+  claimIdempotencyKey,
+  taskIdOfKey,
+} from '../database/idempotencyKeys.js';
 import { inserter, prepared } from '../database/prepared.js';
 import { rememberPin } from '../geocode/pinned.js';
 import { ApiError, invalid } from '../http/errors.js';
@@ -14,8 +17,8 @@ import { prepareHandover } from './assignment.js';
 import { byAdmin, changeTask, differences, recordEvent } from './changes.js';
 import { findTask, updateTask } from './rows.js';
 import { searchTextOf } from './searchText.js';
-import { ACTIVE } from './stages.js';
-import { eventView, managedView, taskFieldsView } from './views.js';
+import { ACTIVE } from '../database/taskStages.js';
+import { eventView, adminView, taskFieldsView } from './views.js';
 
 const FIRST_REFERENCE = 1000;
 const TIME_FIELDS = ['windowStart', 'windowEnd'];
@@ -50,7 +53,7 @@ export const createTask = async (trx, { admin, body, key }, now) => {
   const { companyId } = admin;
   const id = randomUUID();
   const keyed = { ownerId: companyId, key, taskId: id };
-  if (key && (await isRepeat(trx, keyed))) {
+  if (key && !(await claimIdempotencyKey(trx, keyed))) {
     return findTask(trx, { id: await taskIdOfKey(trx, keyed), companyId });
   }
 
@@ -106,7 +109,7 @@ const refuseIfStale = async (trx, task, fields, baseVersion) => {
       `${labelsOfFields(clashing).join(', ')}: ${fault.toLowerCase()}`,
       {
         fields: Object.fromEntries(clashing.map(field => [field, fault])),
-        task: await managedView(trx, task),
+        task: await adminView(trx, task),
       },
     );
   }

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { readPage, within } from '../database/paging.js';
 import { loadTasks } from './rows.js';
 import { searchTermOf } from './searchText.js';
-import { stageOf } from './stages.js';
-import { managedViews } from './views.js';
+import { stageOf } from '../database/taskStages.js';
+import { adminViews } from './views.js';
 
 export const UNASSIGNED = 'none';
 
@@ -62,7 +62,7 @@ export const listTasks = async (database, companyId, filters) => {
       .where('id', 'in', ids)
       .execute();
     rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-    const tasks = await managedViews(db, await loadTasks(db, rows));
+    const tasks = await adminViews(db, await loadTasks(db, rows));
     return { tasks, ...paging };
   });
 };

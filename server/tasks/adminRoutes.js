@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {
-  managedTask,
-  managedTaskDetail,
-  managedTasksReply,
+  adminTask,
+  adminTaskDetail,
+  adminTasksReply,
 } from '../../contract/adminReplies.js';
 import {
   assignBody,
@@ -21,9 +21,9 @@ import { byAdmin } from './changes.js';
 import { readUnawareHolders } from './formerHolders.js';
 import { readLateWork } from './lateWork.js';
 import { findTask, lockTask } from './rows.js';
-import { ACTIVE } from './stages.js';
-import { taskClosed } from './standing.js';
-import { managedView } from './views.js';
+import { ACTIVE } from '../database/taskStages.js';
+import { taskClosed } from './agentAccess.js';
+import { adminView } from './views.js';
 
 const filtersQuery = periodQuery.extend({
   status: z.enum([...TASK_STATUSES, ACTIVE]).optional(),
@@ -43,7 +43,7 @@ export const taskManagementRoutes = (app, { database, now }) => {
     '/admin/tasks',
     forAdmin("The company's tasks, newest first", {
       querystring: filtersQuery,
-      response: { 200: managedTasksReply },
+      response: { 200: adminTasksReply },
     }),
     ({ admin, query }) => listTasks(database, admin.companyId, query),
   );
@@ -53,13 +53,13 @@ export const taskManagementRoutes = (app, { database, now }) => {
     forAdmin('Create a task', {
       headers: keyHeaders,
       body: newTaskBody,
-      response: { 201: managedTask },
+      response: { 201: adminTask },
     }),
     ({ admin, body, headers }, reply) => {
       const key = headers['idempotency-key'];
       reply.code(201);
       return database.write(async trx =>
-        managedView(trx, await createTask(trx, { admin, body, key }, now())),
+        adminView(trx, await createTask(trx, { admin, body, key }, now())),
       );
     },
   );
@@ -68,12 +68,12 @@ export const taskManagementRoutes = (app, { database, now }) => {
     '/admin/tasks/:id',
     forAdmin('One task, with its late work', {
       params: idParams,
-      response: { 200: managedTaskDetail },
+      response: { 200: adminTaskDetail },
     }),
     request =>
       database.read(async db => {
         const task = await findTask(db, taskInPath(request));
-        const view = await managedView(db, task);
+        const view = await adminView(db, task);
         return {
           ...view,
           lateWork: await readLateWork(db, task),
@@ -86,7 +86,7 @@ export const taskManagementRoutes = (app, { database, now }) => {
     ...forAdmin(summary, {
       params: idParams,
       body,
-      response: { 200: managedTask },
+      response: { 200: adminTask },
     }),
     handler: request =>
       database.write(async trx => {
@@ -96,7 +96,7 @@ export const taskManagementRoutes = (app, { database, now }) => {
         }
         const by = byAdmin(request.admin);
         await change(trx, task, request.body, { by, now: now() });
-        return managedView(trx, task);
+        return adminView(trx, task);
       }),
   });
   app.patch(

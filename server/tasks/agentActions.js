@@ -1,11 +1,11 @@
 import { hashToken } from '../auth/tokens.js';
-import { isRepeat } from '../database/idempotencyKeys.js';
+import { claimIdempotencyKey } from '../database/idempotencyKeys.js';
 import { ApiError } from '../http/errors.js';
 import { actionTime } from '../times.js';
 import { byAgent, changeTask } from './changes.js';
 import { keepLateAction } from './lateWork.js';
 import { lockTask } from './rows.js';
-import { standingWith } from './standing.js';
+import { agentAccess } from './agentAccess.js';
 
 export const START = {
   kind: 'start',
@@ -47,11 +47,14 @@ const wasAppliedSince = (task, step, { agent, body }) =>
 export const takeStep = async (trx, step, action, now) => {
   const { agent, taskId, body, key } = action;
   const task = await lockTask(trx, { id: taskId, companyId: agent.companyId });
-  const standing = await standingWith(trx, task, agent.id, body.baseVersion);
-  const { inConflict, wasTakenAway } = standing;
+  const access = await agentAccess(trx, task, agent.id, body.baseVersion);
+  const { inConflict, wasTakenAway } = access;
 
-  const seenBefore = name =>
-    isRepeat(trx, { ownerId: agent.id, key: `${step.kind} ${taskId} ${name}` });
+  const seenBefore = async name =>
+    !(await claimIdempotencyKey(trx, {
+      ownerId: agent.id,
+      key: `${step.kind} ${taskId} ${name}`,
+    }));
   const previousStepAt =
     step === COMPLETE && !wasTakenAway ? task.startedAt : null;
   const at = actionTime(body, now, previousStepAt ?? task.createdAt);
@@ -91,5 +94,5 @@ export const takeStep = async (trx, step, action, now) => {
       await keepAsLateWork();
     }
   }
-  return { inConflict, present: await standing.present() };
+  return { inConflict, taskAndSeq: await access.taskAndSeq() };
 };

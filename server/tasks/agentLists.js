@@ -4,7 +4,7 @@ import { readPage, within } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { jsonBody } from '../http/jsonBody.js';
 import { loadTasks } from './rows.js';
-import { ACTIVE } from './stages.js';
+import { ACTIVE } from '../database/taskStages.js';
 import { taskView } from './views.js';
 
 const CACHE_BYTES = 32 * 1024 * 1024;

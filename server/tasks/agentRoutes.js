@@ -19,7 +19,7 @@ import {
 import { COMPLETE, START, takeStep } from './agentActions.js';
 import { createActiveLists, readHistory } from './agentLists.js';
 import { findTask } from './rows.js';
-import { standingWith, taskChanged } from './standing.js';
+import { agentAccess, taskChanged } from './agentAccess.js';
 
 const flatten = ({ task, seq }) => Object.assign(task, { seq });
 
@@ -66,8 +66,8 @@ export const taskRoutes = (app, { database, now }) => {
     ({ agent, params: { id } }) =>
       database.read(async db => {
         const task = await findTask(db, { id, companyId: agent.companyId });
-        const standing = await standingWith(db, task, agent.id);
-        return flatten(await standing.present());
+        const access = await agentAccess(db, task, agent.id);
+        return flatten(await access.taskAndSeq());
       }),
   );
 
@@ -82,13 +82,13 @@ export const taskRoutes = (app, { database, now }) => {
       }),
       async ({ agent, params, body, headers }) => {
         const key = headers['idempotency-key'];
-        const { inConflict, present } = await database.write(trx =>
+        const { inConflict, taskAndSeq } = await database.write(trx =>
           takeStep(trx, step, { agent, taskId: params.id, body, key }, now()),
         );
         if (inConflict) {
-          throw taskChanged(present);
+          throw taskChanged(taskAndSeq);
         }
-        return flatten(present);
+        return flatten(taskAndSeq);
       },
     );
   addStep(START, 'Start a task', startBody);

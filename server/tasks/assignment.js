@@ -4,7 +4,7 @@ import { prepared } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { changeTask } from './changes.js';
 import { turnProofIntoLateWork } from './lateWork.js';
-import { ACTIVE } from './stages.js';
+import { ACTIVE } from '../database/taskStages.js';
 
 const activeCounts = prepared((db, $) =>
   db

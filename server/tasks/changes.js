@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { raiseSeq } from '../agents/rows.js';
-import { announce } from '../database/announcements.js';
+import { publish } from '../database/publish.js';
 import { inserter } from '../database/prepared.js';
 import { updateTask } from './rows.js';
-import { stageOf } from './stages.js';
+import { stageOf } from '../database/taskStages.js';
 import { taskFieldsView } from './views.js';
 
 const insertEvent = inserter('taskEvents');
@@ -51,7 +51,7 @@ export const recordEvent = async (trx, task, details) => {
       holderSeq = seq;
     }
   }
-  announce(trx, { companyId, agentIds, taskId, position });
+  publish(trx, { companyId, agentIds, taskId, position });
   return holderSeq;
 };
 
@@ -90,5 +90,5 @@ export const changeTask = async (trx, task, { fields, columns, ...event }) => {
 };
 
 // Photos and late work make no event, but the dashboard's open views follow.
-export const announceProof = (trx, { id, companyId }) =>
-  announce(trx, { companyId, agentIds: [], taskId: id });
+export const publishProof = (trx, { id, companyId }) =>
+  publish(trx, { companyId, agentIds: [], taskId: id });

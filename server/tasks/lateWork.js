@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { inserter } from '../database/prepared.js';
 import { withIsoTimes } from '../times.js';
-import { announceProof } from './changes.js';
+import { publishProof } from './changes.js';
 import { updateTask } from './rows.js';
 import { photoView } from './views.js';
 
@@ -27,7 +27,7 @@ export const refreshLateFlag = async (trx, task) => {
 export const keepLateAction = async (trx, task, action) => {
   await insertAction(trx, { id: randomUUID(), taskId: task.id, ...action });
   await refreshLateFlag(trx, task);
-  announceProof(trx, task);
+  publishProof(trx, task);
 };
 
 // The next agent needs proof of their own.

@@ -47,7 +47,7 @@ export const taskView = (task, viewEvent = eventView) =>
     events: task.events.map(viewEvent),
   });
 
-const managedEventView = event =>
+const adminEventView = event =>
   Object.assign(eventView(event), {
     previous: JSON.parse(event.previous),
     actorId: event.actorId,
@@ -55,7 +55,7 @@ const managedEventView = event =>
   });
 
 // Tasks as their company's admins see them.
-export const managedViews = async (db, tasks) => {
+export const adminViews = async (db, tasks) => {
   const agentIds = [...new Set(tasks.map(task => task.agentId))].filter(
     Boolean,
   );
@@ -68,7 +68,7 @@ export const managedViews = async (db, tasks) => {
     : [];
   return tasks.map(task => {
     const agent = agents.find(({ id }) => id === task.agentId);
-    return Object.assign(taskView(task, managedEventView), {
+    return Object.assign(taskView(task, adminEventView), {
       createdAt: toIso(task.createdAt),
       agentName: agent?.name ?? null,
       notOnPhone: Boolean(agent) && task.adminChangeSeq > agent.syncedSeq,
@@ -78,5 +78,4 @@ export const managedViews = async (db, tasks) => {
   });
 };
 
-export const managedView = async (db, task) =>
-  (await managedViews(db, [task]))[0];
+export const adminView = async (db, task) => (await adminViews(db, [task]))[0];

@@ -95,7 +95,7 @@ test('a secret stays on this device, and a keychain fault is not "none"', async 
 
 test('the signal is reported when it changes, also during a suspension', async () => {
   const heard = [];
-  const stop = device.onSignal(connected => heard.push(connected));
+  const stop = device.onConnectivityChange(connected => heard.push(connected));
   phone.network.setSignal(true);
   phone.network.setSignal(false);
   phone.network.connected = true;

@@ -8,7 +8,7 @@ import { notifier } from './notifier';
 import { photoFiles } from './photoFiles';
 import { secrets } from './secrets';
 import { serverUrl } from './serverUrl';
-import { onSignal } from './signal.js';
+import { onConnectivityChange } from './connectivity.js';
 import { storage } from './storage';
 import { openStream } from './stream.js';
 
@@ -25,7 +25,7 @@ export const device = {
   secrets,
   photoFiles,
   openStream,
-  onSignal,
+  onConnectivityChange,
   onForeground,
   isForeground,
   reportError,

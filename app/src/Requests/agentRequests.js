@@ -3,7 +3,7 @@ import {
   availabilityReply,
 } from '../../../contract/sessionSchemas.js';
 import { json, noContent } from './accepting.js';
-import { repeatable, timesOf } from './queuedItems.js';
+import { idempotencyHeader, timesOf } from './queuedItems.js';
 
 export const checkIn = (client, data) =>
   client.send(() => ({
@@ -34,7 +34,7 @@ export const sendAvailability = (client, action, clock) =>
   client.send(() => ({
     method: 'PUT',
     url: '/agent/availability',
-    headers: repeatable(action),
+    headers: idempotencyHeader(action),
     data: { ...action.payload, ...timesOf(action, clock) },
     accept: json(availabilityReply),
   }));

@@ -3,7 +3,7 @@ import {
   photoReply,
 } from '../../../contract/taskSchemas.js';
 import { json } from './accepting.js';
-import { repeatable, timesOf } from './queuedItems.js';
+import { idempotencyHeader, timesOf } from './queuedItems.js';
 
 export const uploadPhoto = (
   client,
@@ -13,7 +13,7 @@ export const uploadPhoto = (
   client.send(async () => ({
     method: 'POST',
     url: `/tasks/${photo.taskId}/photos`,
-    headers: repeatable(photo),
+    headers: idempotencyHeader(photo),
     data: await photoFiles.uploadForm(photo.fileName, {
       baseVersion: String(photo.baseVersion),
       ...timesOf(photo, clock),
@@ -28,7 +28,7 @@ export const sendPhotoRemoval = (client, action) =>
   client.send(() => ({
     method: 'DELETE',
     url: `/tasks/${action.taskId}/photos/${action.payload.photoId}`,
-    headers: repeatable(action),
+    headers: idempotencyHeader(action),
     accept: json(photoRemovalReply),
   }));
 

@@ -1,5 +1,5 @@
 // What every request for a queued action or photo carries.
-export const repeatable = item => ({ 'Idempotency-Key': item.id });
+export const idempotencyHeader = item => ({ 'Idempotency-Key': item.id });
 
 export const timesOf = (item, clock) => ({
   occurredAt: item.createdAt,

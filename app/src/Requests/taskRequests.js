@@ -5,7 +5,7 @@ import {
   taskReply,
 } from '../../../contract/taskSchemas.js';
 import { json } from './accepting.js';
-import { repeatable, timesOf } from './queuedItems.js';
+import { idempotencyHeader, timesOf } from './queuedItems.js';
 
 const taskAndSeq = json(
   taskReply.transform(({ seq, ...task }) => ({ task, seq })),
@@ -43,7 +43,7 @@ export const sendTaskStep = (client, action, clock) =>
   client.send(() => ({
     method: 'POST',
     url: `/tasks/${action.taskId}/${action.kind}`,
-    headers: repeatable(action),
+    headers: idempotencyHeader(action),
     data: {
       baseVersion: action.baseVersion,
       ...action.payload,

@@ -76,7 +76,7 @@ export const createConnection = ({ device, clock, store }) => {
 
   const unsubscribes = [
     // A short gap ends before any request has timed out, yet it broke them all.
-    device.onSignal(isConnected =>
+    device.onConnectivityChange(isConnected =>
       isConnected ? startOver() : watcher.wake(),
     ),
     device.onForeground(tryNow),

@@ -126,7 +126,7 @@ export const createPhone = world => {
         },
       },
       ...phone.link.connect(isAlive),
-      onSignal: signals.add,
+      onConnectivityChange: signals.add,
       onForeground: foregrounds.add,
       isForeground: () => true,
       reportError: error => phone.errors.push(error),

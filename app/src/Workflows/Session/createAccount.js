@@ -18,9 +18,9 @@ import {
 import { dropSavedState, loadWork, storeWork } from '../../Store/storedWork.js';
 import { availabilityDropped } from '../../Store/workActions.js';
 import { nextWork } from '../../Store/workReducer.js';
-import { sweepPhotoFiles } from '../Sync/createPhotoShelf.js';
+import { sweepPhotoFiles } from '../Sync/createPhotoStore.js';
 import { createSignOutOutbox } from './createSignOutOutbox.js';
-import { createVault } from './createVault.js';
+import { createKeychain } from './createKeychain.js';
 import { openSession } from './openSession.js';
 import { countUnsentWork } from './sendWaiting.js';
 
@@ -32,8 +32,8 @@ export const createAccount = ({ queryClient, ...shared }) => {
   const { device, store, connection } = shared;
   const { storage, reportError } = device;
   const inTurn = createSerial();
-  const vault = createVault(device);
-  const signOuts = createSignOutOutbox({ ...shared, vault });
+  const keychain = createKeychain(device);
+  const signOuts = createSignOutOutbox({ ...shared, keychain });
   // The keychain outlives an uninstall and this record does not, so a session
   // counts only if the record names its key.
   let phone = {};
@@ -50,7 +50,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
     session = openSession({
       ...shared,
       record,
-      vault,
+      keychain,
       onEnded: reason => end(record.key, reason),
     });
   };
@@ -85,7 +85,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
 
   const forget = async changes => {
     await remember({ sessionKey: null, ...changes }).catch(reportError);
-    await vault.remove('session').catch(reportError);
+    await keychain.remove('session').catch(reportError);
     await showSignIn();
   };
 
@@ -113,12 +113,12 @@ export const createAccount = ({ queryClient, ...shared }) => {
     const stored = decode(await readText(storage, KEYS.phone));
     phone = stored ?? {};
     if (!stored) {
-      await Promise.all(['session', 'signOuts'].map(vault.remove)).catch(
+      await Promise.all(['session', 'signOuts'].map(keychain.remove)).catch(
         reportError,
       );
     }
     await signOuts.load();
-    const record = await vault.read('session');
+    const record = await keychain.read('session');
     if (!record || record.key !== phone.sessionKey) {
       await (record ? forget() : showSignIn());
       return;
@@ -143,7 +143,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
     try {
       await dropSavedState(storage);
       const work = await loadWork(device, agent);
-      await vault.write('session', record);
+      await keychain.write('session', record);
       await remember({
         sessionKey: record.key,
         lastAgentId: agent.id,

@@ -2,7 +2,12 @@ import { logOut } from '../../Requests/authRequests.js';
 import { createLoop } from '../Timing/createLoop.js';
 
 // Sign-outs that the server has yet to hear of.
-export const createSignOutOutbox = ({ device, clock, vault, connection }) => {
+export const createSignOutOutbox = ({
+  device,
+  clock,
+  keychain,
+  connection,
+}) => {
   let unsent = [];
 
   // With a keychain that fails, signing out must still work.
@@ -10,8 +15,8 @@ export const createSignOutOutbox = ({ device, clock, vault, connection }) => {
     unsent = list;
     const saving =
       list.length > 0
-        ? vault.write('signOuts', list)
-        : vault.remove('signOuts');
+        ? keychain.write('signOuts', list)
+        : keychain.remove('signOuts');
     return saving.catch(device.reportError);
   };
 
@@ -29,7 +34,7 @@ export const createSignOutOutbox = ({ device, clock, vault, connection }) => {
 
   return {
     load: async () => {
-      unsent = (await vault.read('signOuts')) ?? [];
+      unsent = (await keychain.read('signOuts')) ?? [];
     },
     has: sessionKey => unsent.some(({ key }) => key === sessionKey),
     add: signOut => keep([...unsent, signOut]),

@@ -8,7 +8,7 @@ import {
   passwordChanged,
 } from '../../Store/workActions.js';
 import { startNotifications } from '../Notifications/startNotifications.js';
-import { createPhotoShelf } from '../Sync/createPhotoShelf.js';
+import { createPhotoStore } from '../Sync/createPhotoStore.js';
 import { createRefresher } from '../Sync/createRefresher.js';
 import { createWorkCommands } from '../Sync/createWorkCommands.js';
 import { startSync } from '../Sync/startSync.js';
@@ -16,7 +16,7 @@ import { sendWaiting } from './sendWaiting.js';
 
 // All that one signed-in agent can do. Once it is closed, nothing that holds on
 // to it can read, write or send.
-export const openSession = ({ record, vault, onEnded, ...shared }) => {
+export const openSession = ({ record, keychain, onEnded, ...shared }) => {
   const { device, clock, store, connection } = shared;
   const agentId = record.agent.id;
   const client = createClient({
@@ -25,13 +25,13 @@ export const openSession = ({ record, vault, onEnded, ...shared }) => {
     saveTokens: tokens =>
       client.isClosed()
         ? Promise.reject(cancelled())
-        : vault.write('session', { ...record, tokens }),
+        : keychain.write('session', { ...record, tokens }),
     onSessionEnded: onEnded,
   });
   const writer = createWriter({ store, device, agentId });
-  const shelf = createPhotoShelf({ device, store, agentId });
+  const photoStore = createPhotoStore({ device, store, agentId });
   const refresher = createRefresher({ clock, store, client, writer });
-  const context = { ...shared, agentId, client, writer, shelf, refresher };
+  const context = { ...shared, agentId, client, writer, photoStore, refresher };
   const sync = startSync(context);
   const notifications = startNotifications({
     ...context,
@@ -54,7 +54,7 @@ export const openSession = ({ record, vault, onEnded, ...shared }) => {
     },
     sendWaiting: () => sendWaiting(context),
     photoUri: async ({ id, storageUrl }) =>
-      (await shelf.localUri(id)) ??
+      (await photoStore.localUri(id)) ??
       (storageUrl
         ? // A download cannot tell that its token has expired, but a list can.
           download(storageUrl).catch(() =>
@@ -71,7 +71,7 @@ export const openSession = ({ record, vault, onEnded, ...shared }) => {
       sync.stop();
       const stopping = Promise.resolve(notifications.stop());
       // A photo that is being kept still reaches the queue.
-      await shelf.close();
+      await photoStore.close();
       if (dropAvailability) {
         await writer.save(availabilityDropped()).catch(device.reportError);
       }

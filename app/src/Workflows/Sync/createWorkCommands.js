@@ -19,7 +19,7 @@ const stepOf = ({ kind, taskId, assignmentId }) =>
 // What the agent can do. Each resolves once it is on disk, and rejects with a
 // message to show. `task` is the task as the screen showed it at the tap: if
 // the admin has just taken it away, the work is still kept, as late work.
-export const createWorkCommands = ({ device, clock, writer, shelf }) => {
+export const createWorkCommands = ({ device, clock, writer, photoStore }) => {
   const newItem = task => ({
     id: device.newId(),
     taskId: task?.id ?? null,
@@ -76,14 +76,14 @@ export const createWorkCommands = ({ device, clock, writer, shelf }) => {
     draftNote,
     // A photo that is still being resized is part of the proof.
     complete: (task, note) =>
-      shelf.afterKeeping(() =>
+      photoStore.afterKeeping(() =>
         enqueueStep('complete', task, {
           note: noteForm.parse({ note }).note ?? null,
         }),
       ),
     addPhoto: (task, sourceUri, { replaces } = {}) => {
       const photo = newItem(task);
-      return shelf.keep(sourceUri, photo.id, fileName =>
+      return photoStore.keep(sourceUri, photo.id, fileName =>
         writer.save(state => {
           const others = (selectTask(state, task.id)?.photos ?? []).filter(
             ({ id }) => id !== replaces,

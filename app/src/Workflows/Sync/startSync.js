@@ -8,7 +8,7 @@ import { startUploader } from './startUploader.js';
 // Sets the parts of sync running for one session, and wakes each when it has
 // something to do.
 export const startSync = context => {
-  const { device, clock, store, connection, refresher, shelf } = context;
+  const { device, clock, store, connection, refresher, photoStore } = context;
   const taskEvents = createListeners();
   const sender = startSender(context);
   const uploader = startUploader(context);
@@ -44,7 +44,7 @@ export const startSync = context => {
       seen.queue.photos !== before.queue.photos ||
       seen.saved.entries !== before.saved.entries
     ) {
-      shelf.sweep();
+      photoStore.sweep();
     }
     if (seen !== before) {
       checkIns.workChanged();
@@ -55,7 +55,7 @@ export const startSync = context => {
     store.subscribe(onStoreChange),
     connection.onChance(tryNow),
   ];
-  shelf.sweep();
+  photoStore.sweep();
   tryNow({ isNewLink: false });
 
   return {

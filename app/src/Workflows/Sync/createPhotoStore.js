@@ -22,7 +22,7 @@ export const sweepPhotoFiles = async (device, agentId, readWork) => {
 
 // One agent's photo files. Keeping and sweeping take turns, so a sweep never
 // meets a file that is about to be queued.
-export const createPhotoShelf = ({ device, store, agentId }) => {
+export const createPhotoStore = ({ device, store, agentId }) => {
   const inTurn = createSerial();
   let isSweepDue = false;
 

@@ -3,7 +3,7 @@ import { decode, encode, NewerFormatError } from '../../Store/documents.js';
 
 // The keychain's two items: 'session' and 'signOuts'. Calls take turns, so a
 // late token write cannot land on the next agent's session.
-export const createVault = device => {
+export const createKeychain = device => {
   const inTurn = createSerial();
   return {
     // A keychain that cannot be read counts as empty, which leads to Sign-in.

@@ -6,10 +6,10 @@ import {
   refreshBody,
   tokensReply,
 } from '../../contract/sessionSchemas.js';
-import { updateAgent } from '../agents/rows.js';
+import { updateAgent } from './rows.js';
 import { forAgent, forSignedOutAgent } from '../http/routeOptions.js';
 import { noContent } from '../http/validation.js';
-import { AGENTS, changeOwnPassword } from './credentials.js';
+import { AGENTS, changeOwnPassword } from '../auth/credentials.js';
 import { endSessions } from './sessions.js';
 import { refreshSession, signIn, signOut } from './signIn.js';
 

@@ -16,7 +16,7 @@ const losses = prepared((db, $) =>
  * How an agent stands with a task, having last seen it at `baseVersion`. An
  * agent who never held it is told that it does not exist.
  */
-export const standingWith = async (
+export const agentAccess = async (
   db,
   task,
   agentId,
@@ -39,12 +39,12 @@ export const standingWith = async (
     inConflict: wasTakenAway || task.status === 'cancelled',
     view,
     // What a reply says of the task, read after any change to it.
-    present: async () => ({ task: view(), seq: await readSeq(db, agentId) }),
+    taskAndSeq: async () => ({ task: view(), seq: await readSeq(db, agentId) }),
   };
 };
 
-export const taskChanged = present =>
-  new ApiError('task_changed', MESSAGES.taskChanged, present);
+export const taskChanged = taskAndSeq =>
+  new ApiError('task_changed', MESSAGES.taskChanged, taskAndSeq);
 
 export const taskClosed = ({ status }) =>
   new ApiError('task_closed', `This task is ${status}, and cannot be changed`);

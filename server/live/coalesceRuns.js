@@ -1,6 +1,6 @@
 // Gives wake(key), which runs work(key): one run at a time for each key, and
 // once more if woken meanwhile. `work` must handle its own failures.
-export const wakeable = work => {
+export const coalesceRuns = work => {
   const isDue = new Map();
   return async key => {
     const isRunning = isDue.has(key);

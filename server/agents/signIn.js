@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { MESSAGES } from '../../contract/messages.js';
-import { goOfflineOnSignOut } from '../agents/availability.js';
-import { announceAgent, lockAgent, updateAgent } from '../agents/rows.js';
-import { readOwnProfile } from '../agents/views.js';
+import { goOfflineOnSignOut } from './availability.js';
+import { publishAgent, lockAgent, updateAgent } from './rows.js';
+import { readOwnProfile } from './views.js';
 import { inserter } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { MINUTE, SECOND } from '../times.js';
-import { AGENTS, withPassword } from './credentials.js';
+import { AGENTS, withPassword } from '../auth/credentials.js';
 import {
   accountDisabled,
   endSessions,
@@ -15,7 +15,7 @@ import {
   sessionEnded,
   updateSession,
 } from './sessions.js';
-import { hashToken, newToken } from './tokens.js';
+import { hashToken, newToken } from '../auth/tokens.js';
 
 // A retired token that turns up later than this was copied, not delayed.
 const LATE_REQUEST_GRACE = 10 * MINUTE;
@@ -59,7 +59,7 @@ const openSession = async (trx, services, agent, device) => {
     sessionCount: session.number,
     lastSeenAt: now,
   });
-  announceAgent(trx, agent);
+  publishAgent(trx, agent);
   return {
     ...(await issueTokens(trx, services, session.id, null)),
     agent: await readOwnProfile(trx, agent.id),

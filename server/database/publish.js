@@ -1,11 +1,11 @@
 const pending = new WeakMap();
 
 // Tells every server process about a change, if and when `trx` commits.
-export const announce = (trx, message) => {
+export const publish = (trx, message) => {
   pending.get(trx).push(message);
 };
 
-export const collectAnnouncements = async (trx, work) => {
+export const collectPublished = async (trx, work) => {
   const messages = [];
   pending.set(trx, messages);
   return { result: await work(trx), messages };

@@ -10,7 +10,7 @@ NetInfo.configure({
 });
 
 // Also fires on a move from Wi-Fi to mobile data, which breaks open requests.
-export const onSignal = listener => {
+export const onConnectivityChange = listener => {
   let previous;
   const unsubscribe = NetInfo.addEventListener(({ type, isConnected }) => {
     const connected = isConnected !== false;

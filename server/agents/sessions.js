@@ -1,9 +1,13 @@
 import { MESSAGES } from '../../contract/messages.js';
-import { announceAgent, updateAgent } from '../agents/rows.js';
+import { publishAgent, updateAgent } from './rows.js';
 import { prepared, updater } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
-import { chosenSessions, hasIdledOut, touchSession } from './sessionLife.js';
-import { hashToken } from './tokens.js';
+import {
+  chosenSessions,
+  hasIdledOut,
+  touchSession,
+} from '../auth/sessionLife.js';
+import { hashToken } from '../auth/tokens.js';
 
 // Shown to the agent, by the reason that their session ended.
 const END_MESSAGES = {
@@ -107,5 +111,5 @@ export const endSessions = async (trx, agent, reason, which) => {
     .where('endReason', 'is', null)
     .$call(chosenSessions(which))
     .execute();
-  announceAgent(trx, agent);
+  publishAgent(trx, agent);
 };
