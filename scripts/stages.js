@@ -1,16 +1,5 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-
-const DEPLOYMENT = join('server', 'system-tests', 'deployment');
-
-const testsIn = folder =>
-  readdirSync(folder, { recursive: true })
-    .filter(file => file.endsWith('.test.js'))
-    .map(file => join(folder, file))
-    .sort();
-
-const serverTests = () =>
-  testsIn('server').filter(file => !file.startsWith(DEPLOYMENT));
+import { DEPLOYMENT, testsIn } from './testFiles.js';
 
 const nodeTest = files => {
   if (files.length === 0) {
@@ -26,13 +15,14 @@ const nodeTest = files => {
 };
 
 // Started in this order, which puts the longest first.
+//   isSystem   left out of a plain `npm test`
 //   programs   what must be installed
 //   after      a stage that must pass first
 //   summary    the runner's closing lines; a stage without one is one check
-//   onCluster  runs with the address of a throwaway PostgreSQL cluster
 export const STAGES = {
   build: { command: () => ['npm', 'run', 'build'] },
   browser: {
+    isSystem: true,
     programs: ['chromium'],
     after: 'build',
     summary: 'playwright',
@@ -42,26 +32,32 @@ export const STAGES = {
     ],
   },
   deployment: {
+    isSystem: true,
     programs: ['postgres', 'nginx', 'openssl'],
     after: 'build',
     summary: 'node',
     command: () => nodeTest(testsIn(DEPLOYMENT)),
   },
   native: {
+    isSystem: true,
     summary: 'node',
     command: () => ['npm', 'run', 'check:native', '-w', 'app'],
   },
   postgres: {
+    isSystem: true,
     programs: ['postgres'],
     after: 'build',
-    onCluster: true,
     summary: 'node',
-    command: () => nodeTest(serverTests()),
+    command: () => [
+      process.execPath,
+      join('scripts', 'withPostgres.js'),
+      ...nodeTest(testsIn('server')),
+    ],
   },
   server: {
     after: 'build',
     summary: 'node',
-    command: () => nodeTest(serverTests()),
+    command: () => nodeTest(testsIn('server')),
   },
   app: {
     summary: 'jest',
@@ -77,4 +73,11 @@ export const STAGES = {
     command: () =>
       nodeTest(['contract', 'scripts', 'dashboard/src'].flatMap(testsIn)),
   },
+};
+
+const ALL = Object.keys(STAGES);
+export const GROUPS = {
+  quick: ALL.filter(name => !STAGES[name].isSystem),
+  system: ALL.filter(name => STAGES[name].isSystem),
+  all: ALL,
 };

@@ -1,18 +1,18 @@
-// `npm test` runs every stage; `npm test -- server lint` runs those named.
+// `npm test` runs the quick stages. `npm test -- server lint` runs the stages
+// or groups named.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
-import { startCluster } from './postgres.js';
-import { installMissing, settingsFor } from './programs.js';
-import { STAGES } from './stages.js';
+import { missingPackages, settingsFor } from './programs.js';
+import { GROUPS, STAGES } from './stages.js';
 import { tally } from './tally.js';
 
 // Each stage runs up to two workers, which spend much of their time waiting.
 const STAGES_AT_ONCE = Math.max(2, Math.floor(availableParallelism() / 2));
 
-// Ctrl-C reaches the running stages too. Staying alive lets the cluster go.
+// Ctrl-C reaches the running stages too. Staying alive lets them clean up.
 let isInterrupted = false;
 process.once('SIGINT', () => {
   isInterrupted = true;
@@ -31,19 +31,11 @@ const execute = async ([command, ...words], settings) => {
   return { exitCode, output: stripVTControlCharacters(output) };
 };
 
-const attempt = async ({ command, programs = [], onCluster }) => {
-  let cluster;
+const attempt = async ({ command, programs = [] }) => {
   try {
-    const settings = settingsFor(programs);
-    cluster = onCluster ? await startCluster() : undefined;
-    return await execute(command(), {
-      ...settings,
-      FLEET_FIELD_TEST_DATABASE_URL: cluster?.url,
-    });
+    return await execute(command(), settingsFor(programs));
   } catch (error) {
     return { exitCode: 1, output: error.message };
-  } finally {
-    await cluster?.stop();
   }
 };
 
@@ -84,22 +76,37 @@ const runStages = async names => {
   return results;
 };
 
-const stagesFor = named => {
-  const all = Object.keys(STAGES);
-  const unknown = named.find(name => !all.includes(name));
+const refuse = message => {
+  console.error(message);
+  process.exit(2);
+};
+
+const stagesFor = words => {
+  const named =
+    words.length > 0
+      ? words.flatMap(word => GROUPS[word] ?? word)
+      : GROUPS.quick;
+  const unknown = named.find(name => !GROUPS.all.includes(name));
   if (unknown) {
-    console.error(
-      `No stage is called "${unknown}". Choose from: ${all.join(' ')}`,
+    const choices = [...GROUPS.all, ...Object.keys(GROUPS)];
+    refuse(
+      `No stage is called "${unknown}". Choose from: ${choices.join(' ')}`,
     );
-    process.exit(2);
   }
   const needed = named.flatMap(name => [name, STAGES[name].after]);
-  return all.filter(name => named.length === 0 || needed.includes(name));
+  return GROUPS.all.filter(name => needed.includes(name));
 };
 
 process.chdir(join(import.meta.dirname, '..'));
 const chosen = stagesFor(process.argv.slice(2));
-installMissing(chosen.flatMap(name => STAGES[name].programs ?? []));
+const missing = missingPackages(
+  chosen.flatMap(name => STAGES[name].programs ?? []),
+);
+if (missing.length > 0) {
+  refuse(
+    `These tests need more programs. On Debian: sudo apt-get install ${missing.join(' ')}`,
+  );
+}
 const results = [...(await runStages(chosen))];
 const sum = kind => results.reduce((count, [, one]) => count + one[kind], 0);
 const failedStages = results.filter(([, { failed }]) => failed > 0);
