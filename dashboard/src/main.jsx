@@ -7,6 +7,7 @@ import './theme/layout.css';
 import { MantineProvider } from '@mantine/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Router } from 'wouter';
 import { config } from 'zod';
 import { queryClient } from './api/queryClient.js';
@@ -23,12 +24,12 @@ createRoot(document.getElementById('root')).render(
     cssVariablesResolver={paletteVariables}
     defaultColorScheme="auto"
   >
-    <CrashScreen>
+    <ErrorBoundary FallbackComponent={CrashScreen}>
       <QueryClientProvider client={queryClient}>
         <Router base="/dashboard">
           <App />
         </Router>
       </QueryClientProvider>
-    </CrashScreen>
+    </ErrorBoundary>
   </MantineProvider>,
 );

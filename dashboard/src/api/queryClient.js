@@ -22,8 +22,6 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      // A page's body is drawn late, and would miss a reply that came before it.
-      notifyOnChangeProps: 'all',
       retry: (failures, error) => !error.code && failures < 1,
     },
     // A save must fail where the admin can see it, not wait for a network.

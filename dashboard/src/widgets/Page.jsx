@@ -1,13 +1,10 @@
 import { Anchor, Group, Stack, Text, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { ArrowLeft } from 'lucide-react';
-import { useDeferredValue } from 'react';
 import { Link } from 'wouter';
 
 export const Page = ({ title, badge, lead, back, actions, children }) => {
   useDocumentTitle(`${title} · Fleet Field`);
-  // The title answers the click, and the body follows.
-  const showsBody = useDeferredValue(true, false);
   return (
     <Stack>
       <Group justify="space-between" align="flex-end">
@@ -28,7 +25,7 @@ export const Page = ({ title, badge, lead, back, actions, children }) => {
         </div>
         {actions && <Group gap={8}>{actions}</Group>}
       </Group>
-      {showsBody && children}
+      {children}
     </Stack>
   );
 };

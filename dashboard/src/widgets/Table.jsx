@@ -1,20 +1,16 @@
 import { Button, Group, Text } from '@mantine/core';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-import { useDeferredValue } from 'react';
 
 export const ROWS_PER_PAGE = 20;
 
-// Rows are drawn in the background, so they never hold up a click's answer.
-const Body = ({ children }) => (
-  <tbody>{useDeferredValue(children, null)}</tbody>
-);
-
-// `columns` maps each heading to its width.
-export const Table = ({ label, columns, children }) => (
+// `columns` maps each heading to its width. `tickAll` heads a first column of
+// checkboxes.
+export const Table = ({ label, columns, tickAll, children }) => (
   <div role="region" aria-label={label} style={{ overflowX: 'auto' }}>
     <table className="table">
       <thead>
         <tr>
+          {tickAll && <td className="tick-cell">{tickAll}</td>}
           {Object.entries(columns).map(([heading, width]) => (
             <th key={heading} scope="col" style={{ width }}>
               {heading}
@@ -22,7 +18,7 @@ export const Table = ({ label, columns, children }) => (
           ))}
         </tr>
       </thead>
-      <Body>{children}</Body>
+      <tbody>{children}</tbody>
     </table>
   </div>
 );
