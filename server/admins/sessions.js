@@ -41,7 +41,9 @@ export const findAdmin = async ({ database, now }, request) => {
 
 export const authenticateAdmin = async (services, request) => {
   const admin = await findAdmin(services, request);
-  if (!admin) {
+  // A browser tab names its admin, since another tab can replace the cookie.
+  const { 'x-admin-id': expectedId = admin?.id } = request.headers;
+  if (!admin || admin.id !== expectedId) {
     throw new ApiError('unauthorized', 'Sign in to continue');
   }
   await touchSession(services, request, admin, (trx, lastUsedAt) =>

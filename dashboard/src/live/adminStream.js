@@ -1,5 +1,6 @@
 import { createParser } from 'eventsource-parser';
 import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { adminHeader } from '../api/request.js';
 
 const SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
 const FIRST_RETRY_MS = 500;
@@ -13,6 +14,7 @@ const readUntilDropped = async ({ signal, onOpen, onEvent, onSignedOut }) => {
   try {
     const response = await fetch('/admin/events', {
       cache: 'no-store',
+      headers: adminHeader(),
       signal: AbortSignal.any([signal, silence.signal]),
     });
     if (response.status === 401) {

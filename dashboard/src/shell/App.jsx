@@ -14,7 +14,7 @@ export const App = () => {
   return (
     <Suspense fallback={<Loading />}>
       <Loaded query={useAdmin()}>
-        {admin => (admin ? <Shell admin={admin} /> : entry)}
+        {admin => (admin ? <Shell key={admin.id} admin={admin} /> : entry)}
       </Loaded>
     </Suspense>
   );
