@@ -22,16 +22,16 @@ test('the demo prints credentials that work, and leaves nothing behind', async t
   const server = { url: /(\S+)\/dashboard\/$/m.exec(printed)[1] };
   assert.ok(printed.includes(`${server.url}/app/`));
   const [admin, ...agents] = Array.from(
-    printed.matchAll(/^ {2}.{14}(\S+) +(\S+)$/gm),
+    printed.matchAll(/^ {2}.{16}(\S+) +(\S+)$/gm),
     ([, loginId, password]) => ({ loginId, email: loginId, password }),
   );
   const dashboard = await signInAdmin(server, admin);
-  const { tasks } = await bodyOf(dashboard.get('/admin/tasks'));
+  const { tasks } = await bodyOf(dashboard.get('/admin/tasks?limit=100'));
   assert.deepEqual(
     new Set(tasks.map(({ status }) => status)),
     new Set(['assigned', 'in_progress', 'completed']),
   );
-  assert.equal(agents.length, 3);
+  assert.equal(agents.length, 12);
   await Promise.all(agents.map(agent => signInAgent(server, agent)));
 
   demo.kill('SIGINT');

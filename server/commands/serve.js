@@ -4,6 +4,7 @@ import { scheduleCleanUp } from '../cleanUp.js';
 import { wholeNumberText } from '../http/validation.js';
 import { DEFAULT_SETTINGS } from '../settings.js';
 import { checkedBy, dataCommand, option, storageOf } from './options.js';
+import { stopSignal } from './stopSignal.js';
 import { transportOf, transportOptions } from './transport.js';
 
 const YEAR_IN_SECONDS = 365 * 24 * 3600;
@@ -65,10 +66,7 @@ const serve = async options => {
   try {
     const setupPath = await issueSetupPath(app.services);
     const url = await app.listen({ port, host, backlog: CONNECTION_BACKLOG });
-    // npm passes a signal on, so it can arrive twice.
-    const toldToStop = new Promise(resolve =>
-      process.on('SIGTERM', resolve).on('SIGINT', resolve),
-    );
+    const toldToStop = stopSignal();
     console.log(
       [
         `Fleet Field is listening on ${url}`,
