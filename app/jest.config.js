@@ -7,6 +7,8 @@ const UNCOMPILED = [
   '@shopify',
   '@reduxjs',
   'immer',
+  'p-limit',
+  'yocto-queue',
   'react-redux',
   'react-error-boundary',
   'standard-navigation',

@@ -6,12 +6,47 @@ export const DAY = 24 * HOUR;
 export const toIso = ms => (ms === null ? null : new Date(ms).toISOString());
 export const fromIso = iso => (iso ? Date.parse(iso) : null);
 
-// When the agent acted. Only the difference between the phone's two times is
-// used, so a clock that is steadily wrong cancels out.
-export const actionTime = ({ occurredAt, sentAt }, now, notBefore) => {
-  const age = occurredAt && sentAt ? fromIso(sentAt) - fromIso(occurredAt) : 0;
-  return Math.max(now - Math.max(age, 0), notBefore);
+// Two datings that differ by less than this are a slow request, and not a changed clock.
+const CLOCK_TOLERANCE_MS = MINUTE;
+
+/**
+ * A phone's clock is used only for the time between two of its readings, so a
+ * steady error cancels out. An action is dated back from its sending, and also
+ * on from the phone's last clock check. If the two differ, the clock was changed
+ * in between, and the right one lies between that check and now.
+ */
+const dateByPhone = (times, now) => {
+  const occurredAt = fromIso(times.occurredAt);
+  const age = fromIso(times.sentAt) - occurredAt;
+  const checkedAt = fromIso(times.clockServerAt);
+  const bySending = now - age;
+  const byCheck = checkedAt + occurredAt - fromIso(times.clockPhoneAt);
+
+  const hasCheck = times.clockPhoneAt && checkedAt && checkedAt <= now;
+  const wasSentAtOnce = age >= 0 && age < CLOCK_TOLERANCE_MS;
+  const bothAgree = Math.abs(bySending - byCheck) < CLOCK_TOLERANCE_MS;
+  if (!hasCheck || wasSentAtOnce) {
+    return { at: bySending, isExact: age > -CLOCK_TOLERANCE_MS };
+  }
+  const possible = (bothAgree ? [bySending] : [byCheck, bySending]).filter(
+    at => at > checkedAt - CLOCK_TOLERANCE_MS && at < now + CLOCK_TOLERANCE_MS,
+  );
+  return { at: possible[0] ?? now, isExact: possible.length === 1 };
 };
+
+// When the agent acted, as the columns `at` and `timeIsApproximate`.
+export const datedAction = (times, now, notBefore) => {
+  const { at, isExact } =
+    times.occurredAt && times.sentAt
+      ? dateByPhone(times, now)
+      : { at: now, isExact: true };
+  return {
+    at: Math.max(Math.min(at, now), notBefore),
+    timeIsApproximate: times.timeIsApproximate || !isExact ? 1 : 0,
+  };
+};
+
+export const actionTime = (...args) => datedAction(...args).at;
 
 // For a record of when something was done, and when the server heard of it.
 export const withIsoTimes = record => ({

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import { cancelled } from '../Requests/RequestFailure.js';
 import { savingChanged } from './activitySlice.js';
-import { createSerial } from './createSerial.js';
 import { removeKeys } from './documents.js';
 import { QueueFullError } from './storedQueue.js';
 import { storeWork } from './storedWork.js';
@@ -12,7 +12,7 @@ export const CANNOT_SAVE =
 
 // The one way an agent's work changes: disk first, then the screen.
 export const createWriter = ({ store, device, agentId }) => {
-  const inTurn = createSerial();
+  const runExclusive = pLimit(1);
   let isClosed = false;
 
   const noteOutcome = hasFailed => {
@@ -48,7 +48,7 @@ export const createWriter = ({ store, device, agentId }) => {
     save: change =>
       isClosed
         ? Promise.reject(cancelled())
-        : inTurn(async () => {
+        : runExclusive(async () => {
             const action =
               typeof change === 'function' ? change(store.getState()) : change;
             if (action) {
@@ -58,7 +58,7 @@ export const createWriter = ({ store, device, agentId }) => {
     // Resolves once every change asked for so far has been written.
     close: () => {
       isClosed = true;
-      return inTurn(() => {});
+      return runExclusive(() => {});
     },
   };
 };

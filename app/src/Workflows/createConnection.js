@@ -85,7 +85,7 @@ export const createConnection = ({ device, clock, store }) => {
   return {
     http,
     tryNow,
-    onChance: chances.add,
+    onRetryTrigger: chances.add,
     // Resolves to whether the server answers. If not, a chance follows when it does.
     check: () => {
       watcher.wake();

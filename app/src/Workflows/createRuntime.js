@@ -1,8 +1,8 @@
+import { systemClock } from '../../../contract/systemClock.js';
 import { createQueryClient } from '../Store/createQueryClient.js';
 import { createStore } from '../Store/createStore.js';
 import { createConnection } from './createConnection.js';
 import { createAccount } from './Session/createAccount.js';
-import { systemClock } from './Timing/systemClock.js';
 
 // The whole app but its screens. Call `account.start()` to set it going.
 export const createRuntime = ({ device, clock = systemClock }) => {

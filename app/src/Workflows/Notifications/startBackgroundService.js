@@ -1,4 +1,4 @@
-import { createSerial } from '../../Store/createSerial.js';
+import pLimit from 'p-limit';
 import {
   selectAvailability,
   selectPreferences,
@@ -18,13 +18,13 @@ const selectIsWanted = state => {
 // Keeps Android's foreground service, and with it the live stream, running.
 export const startBackgroundService = ({ device, store }) => {
   const { service } = device.notifier;
-  const inTurn = createSerial();
+  const runExclusive = pLimit(1);
   let isWanted = selectIsWanted(store.getState());
 
   // Android refuses a start from the background, and may have stopped the
   // service unasked, so every return to the foreground starts it again.
   const apply = () =>
-    inTurn(() =>
+    runExclusive(() =>
       isWanted
         ? device.isForeground() && service.start(SERVICE_WORDING)
         : service.stop(),

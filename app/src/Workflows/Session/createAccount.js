@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { logIn } from '../../Requests/authRequests.js';
-import { createSerial } from '../../Store/createSerial.js';
 import { CANNOT_SAVE } from '../../Store/createWriter.js';
 import {
   decode,
@@ -31,7 +31,7 @@ const CANNOT_OPEN =
 export const createAccount = ({ queryClient, ...shared }) => {
   const { device, store, connection } = shared;
   const { storage, reportError } = device;
-  const inTurn = createSerial();
+  const runExclusive = pLimit(1);
   const keychain = createKeychain(device);
   const signOuts = createSignOutOutbox({ ...shared, keychain });
   // The keychain outlives an uninstall and this record does not, so a session
@@ -91,7 +91,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
 
   // With no `endReason`, the agent signed out.
   const end = (key, endReason = null) =>
-    inTurn(async () => {
+    runExclusive(async () => {
       if (session?.key !== key) {
         return;
       }
@@ -158,12 +158,12 @@ export const createAccount = ({ queryClient, ...shared }) => {
     }
   };
 
-  const stopListening = connection.onChance(signOuts.send);
+  const stopListening = connection.onRetryTrigger(signOuts.send);
 
   return {
     session: () => session,
     start: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (session) {
           return;
         }
@@ -176,7 +176,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
       }),
     // One request, however often it is called meanwhile.
     signIn: credentials =>
-      (signingIn ??= inTurn(() => session ?? signIn(credentials)).finally(
+      (signingIn ??= runExclusive(() => session ?? signIn(credentials)).finally(
         () => {
           signingIn = null;
         },
@@ -185,7 +185,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
     stop: () => {
       stopListening();
       signOuts.stop();
-      return inTurn(() => session?.close());
+      return runExclusive(() => session?.close());
     },
   };
 };

@@ -1,14 +1,14 @@
-import { createSerial } from '../../Store/createSerial.js';
+import pLimit from 'p-limit';
 import { decode, encode, NewerFormatError } from '../../Store/documents.js';
 
 // The keychain's two items: 'session' and 'signOuts'. Calls take turns, so a
 // late token write cannot land on the next agent's session.
 export const createKeychain = device => {
-  const inTurn = createSerial();
+  const runExclusive = pLimit(1);
   return {
     // A keychain that cannot be read counts as empty, which leads to Sign-in.
     read: name =>
-      inTurn(async () => decode(await device.secrets.read(name))).catch(
+      runExclusive(async () => decode(await device.secrets.read(name))).catch(
         error => {
           if (error instanceof NewerFormatError) {
             throw error;
@@ -17,7 +17,7 @@ export const createKeychain = device => {
         },
       ),
     write: (name, data) =>
-      inTurn(() => device.secrets.write(name, encode(data))),
-    remove: name => inTurn(() => device.secrets.remove(name)),
+      runExclusive(() => device.secrets.write(name, encode(data))),
+    remove: name => runExclusive(() => device.secrets.remove(name)),
   };
 };

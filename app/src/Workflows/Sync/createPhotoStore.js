@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { isActive } from '../../../../contract/taskStates.js';
-import { createSerial } from '../../Store/createSerial.js';
 import { photoFileName, photoFilesOf } from '../../Store/storedQueue.js';
 
 // A file stays while it is queued. One that the server has stays while its task
@@ -23,13 +23,13 @@ export const sweepPhotoFiles = async (device, agentId, readWork) => {
 // One agent's photo files. Keeping and sweeping take turns, so a sweep never
 // meets a file that is about to be queued.
 export const createPhotoStore = ({ device, store, agentId }) => {
-  const inTurn = createSerial();
+  const runExclusive = pLimit(1);
   let isSweepDue = false;
 
   const sweep = () => {
     if (!isSweepDue) {
       isSweepDue = true;
-      inTurn(() => {
+      runExclusive(() => {
         isSweepDue = false;
         return sweepPhotoFiles(device, agentId, () => store.getState().work);
       }).catch(device.reportError);
@@ -39,7 +39,7 @@ export const createPhotoStore = ({ device, store, agentId }) => {
   return {
     sweep,
     keep: (sourceUri, photoId, enqueue) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const fileName = photoFileName(agentId, photoId);
         await device.photoFiles.keep(sourceUri, fileName).catch(cause => {
           throw new Error(
@@ -58,8 +58,8 @@ export const createPhotoStore = ({ device, store, agentId }) => {
         ? device.photoFiles.uriOf(fileName)
         : null;
     },
-    afterKeeping: inTurn,
+    afterKeeping: runExclusive,
     // The store must hold this agent's work until the last sweep is over.
-    close: () => inTurn(() => {}),
+    close: () => runExclusive(() => {}),
   };
 };

@@ -53,7 +53,7 @@ export const startSync = context => {
 
   const unsubscribes = [
     store.subscribe(onStoreChange),
-    connection.onChance(tryNow),
+    connection.onRetryTrigger(tryNow),
   ];
   photoStore.sweep();
   tryNow({ isNewLink: false });

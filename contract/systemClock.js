@@ -1,4 +1,4 @@
-// All time and chance in Workflows/ comes from a clock, which a simulation can replace.
+// Time and randomness, as an argument that a simulation can replace.
 export const systemClock = {
   now: () => Date.now(),
   random: () => Math.random(),
