@@ -50,7 +50,7 @@ test('a new agent gets a card to copy or print, whose password signs in', async 
 
   const expectedCode = renderToStaticMarkup(
     createElement(QRCodeSVG, {
-      value: `fleetfield://sign-in?loginId=%2B447400${digits}`,
+      value: `${server.url}/app/#loginId=%2B447400${digits}`,
       marginSize: 4,
     }),
   );

@@ -22,3 +22,11 @@ export const openSettings = async () =>
   );
 
 export const copyText = text => navigator.clipboard.writeText(text);
+
+// A link to a page that is already open changes only its fragment.
+export const onOpenUrl = listener => {
+  const report = () => listener(window.location.href);
+  report();
+  window.addEventListener('hashchange', report);
+  return () => window.removeEventListener('hashchange', report);
+};

@@ -1,8 +1,8 @@
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { dialableNumber } from './dialableNumber.js';
 import { canOpen, open } from './linking';
 
-export { canOpen, copyText, open, openSettings } from './linking';
+export { canOpen, copyText, onOpenUrl, open, openSettings } from './linking';
 
 // iOS asks before it calls, and reports Cancel as a failure to open.
 const wasCancelled = async url =>
@@ -22,17 +22,4 @@ export const call = async phone => {
       throw error;
     }
   }
-};
-
-// The link that started the app, then each one that arrives.
-export const onOpenUrl = listener => {
-  let listening = true;
-  Linking.getInitialURL().then(url => listening && url && listener(url));
-  const subscription = Linking.addEventListener('url', ({ url }) =>
-    listener(url),
-  );
-  return () => {
-    listening = false;
-    subscription.remove();
-  };
 };

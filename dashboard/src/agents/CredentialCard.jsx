@@ -4,23 +4,51 @@ import { useClipboard } from '@mantine/hooks';
 import { Check, Copy, Printer } from 'lucide-react';
 import { QRCodeSVG } from 'qrcode.react';
 import { createPortal } from 'react-dom';
-import { signInLink } from '../../../contract/signInLink.js';
+import {
+  BROWSER_APP_PATH,
+  browserSignInLink,
+  HOME_SCREEN_STEPS,
+  signInLink,
+} from '../../../contract/signInLink.js';
 import { useAdmin } from '../api/account.js';
 import { Notice } from '../widgets/Notice.jsx';
+import { addressWarning } from './addressWarning.js';
+
+const phoneApp = (loginId, downloadUrl) => ({
+  address: { label: 'Get the app', value: downloadUrl },
+  link: signInLink(loginId),
+  steps: [],
+  warning: null,
+});
+
+// It is served from the same address as this dashboard.
+const browserApp = (loginId, location) => ({
+  address: { label: 'Open the app', value: location.origin + BROWSER_APP_PATH },
+  link: browserSignInLink(location.origin, loginId),
+  steps: [
+    'Add the app to your home screen, then open it from there and sign in.',
+    ...Object.entries(HOME_SCREEN_STEPS).map(step => step.join(': ')),
+  ],
+  warning: addressWarning(location),
+});
 
 export const CredentialCard = ({ agent, password, onDone }) => {
   const { companyName, appDownloadUrl } = useAdmin().data ?? {};
   const clipboard = useClipboard();
+  const app = appDownloadUrl
+    ? phoneApp(agent.loginId, appDownloadUrl)
+    : browserApp(agent.loginId, window.location);
   const heading = `Fleet Field sign-in for ${companyName}`;
   const lines = [
     { label: 'Login ID', value: agent.loginId, className: 'secret' },
     { label: 'Temporary password', value: password, className: 'secret' },
-    { label: 'Get the app', value: appDownloadUrl },
-  ].filter(line => line.value);
+    app.address,
+  ];
   const asText = [
     heading,
     agent.name,
     ...lines.map(({ label, value }) => `${label}: ${value}`),
+    ...app.steps,
   ].join('\n');
 
   const card = (
@@ -41,13 +69,20 @@ export const CredentialCard = ({ agent, password, onDone }) => {
       </Box>
       <Box w={152} ta="center" className="note">
         <QRCodeSVG
-          value={signInLink(agent.loginId)}
+          value={app.link}
           size={152}
           marginSize={4}
           title="QR code that fills in the login ID"
         />
         Scan to open the app with this login ID
       </Box>
+      {app.steps.length > 0 && (
+        <div className="steps">
+          {app.steps.map(step => (
+            <div key={step}>{step}</div>
+          ))}
+        </div>
+      )}
     </section>
   );
 
@@ -57,6 +92,12 @@ export const CredentialCard = ({ agent, password, onDone }) => {
         The password is shown only now. Copy or print the card before you close
         it.
       </Notice>
+      {agent.active === false && (
+        <Notice tone="warning">
+          This agent is disabled, and cannot sign in until you enable them.
+        </Notice>
+      )}
+      {app.warning && <Notice tone="warning">{app.warning}</Notice>}
       {card}
       {createPortal(<div className="print-only">{card}</div>, document.body)}
       {clipboard.error && (

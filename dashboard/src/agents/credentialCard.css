@@ -1,7 +1,7 @@
 .credential-card {
   display: flex;
   flex-wrap: wrap;
-  gap: 24px;
+  gap: 16px 24px;
   justify-content: center;
   padding: 24px;
   border: 2px dashed var(--fieldBorder);
@@ -24,6 +24,15 @@
 .credential-card .secret {
   font-family: var(--mantine-font-family-monospace);
   font-size: 1.125rem;
+  font-weight: 600;
+}
+
+.credential-card .steps {
+  flex-basis: 100%;
+  font-size: 0.875rem;
+}
+
+.credential-card .steps > :first-child {
   font-weight: 600;
 }
 
