@@ -25,6 +25,8 @@ export default defineConfig({
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],
     },
+    // It would cache the whole build for every test. Those that need it allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     locale: 'en-GB',
     timezoneId: 'Europe/London',

@@ -8,6 +8,7 @@ const { header: BLUE, onHeader: WHITE } = lightPalette;
 const APP = path.dirname(import.meta.dirname);
 const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/FleetField/Images.xcassets';
+const WEB = 'web/public/icons';
 const DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 // A map pin with a tick cut out of it, centred in a square of 100.
@@ -34,6 +35,11 @@ const draw = async (file, pixels, shapes, { opaque = false } = {}) => {
 };
 
 await draw('assets/logo.png', 288, tile(22));
+await draw(`${WEB}/rounded-192.png`, 192, tile(22));
+await draw(`${WEB}/rounded-512.png`, 512, tile(22));
+// The phone gives these two its own shape.
+await draw(`${WEB}/square-180.png`, 180, tile(0));
+await draw(`${WEB}/square-512.png`, 512, tile(0));
 // The App Store refuses an icon that has an alpha channel.
 await draw(`${IOS}/AppIcon.appiconset/icon.png`, 1024, tile(0), {
   opaque: true,

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { BrowserBack } from './Device/browserBack';
 import { useSessionState } from './Hooks/useAccount.js';
 import { useLinkedLoginId } from './Hooks/useLinkedLoginId.js';
 import { useTaskToOpen } from './Hooks/useNotifications.js';
@@ -79,6 +80,7 @@ const AgentScreens = () => {
         ))}
       </Stack.Navigator>
       <NavigateSheet />
+      {isReady && <BrowserBack navigation={navigation} />}
       {isReady && <NotificationTaps navigation={navigation} />}
     </NavigationContainer>
   );

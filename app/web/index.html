@@ -10,6 +10,7 @@
     <meta name="theme-color" content="#085CA7" />
     <title>Fleet Field</title>
     <link rel="icon" href="../assets/logo.png" />
+    <link rel="apple-touch-icon" href="/icons/square-180.png" />
     <link rel="stylesheet" href="./page.css" />
     <script type="module" src="./main.js"></script>
   </head>

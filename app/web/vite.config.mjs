@@ -1,8 +1,11 @@
 import { defineConfig } from 'vite';
+import { installable } from './installable.mjs';
 
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   base: '/app/',
+  // In development, a cached page would hide each change.
+  plugins: [mode === 'production' && installable()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
   // Reads a CommonJS library's default export as Metro does.
   legacy: { inconsistentCjsInterop: true },

@@ -19,6 +19,11 @@ import {
   test,
   text,
 } from './testing/phone.js';
+import {
+  notificationTitles,
+  setVisibility,
+  tapNotification,
+} from './testing/serviceWorker.js';
 
 test('1. Sign-in: a mobile-number ID opens Tasks with the empty-state message', async ({
   page,
@@ -62,37 +67,27 @@ test('3. Availability switch: the live board shows Online within 5 seconds', asy
   await expect(availability(page)).toHaveAccessibleDescription(/^Confirmed/);
 });
 
-test('4. New task: a notification arrives in the background, and opens the task', async ({
-  page,
-  context,
-  agent,
-  assign,
-}) => {
-  await context.grantPermissions(['notifications']);
-  // A test cannot reach the system's tray, so it keeps what the page puts there.
-  await page.addInitScript(() => {
-    window.tray = [];
-    window.Notification = class extends Notification {
-      constructor(...details) {
-        super(...details);
-        window.tray.push(this);
-      }
-    };
-  });
-  await openApp(page, agent);
-  await expect(text(page, /^No tasks assigned/)).toBeVisible();
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow', permissions: ['notifications'] });
 
-  await assign({ reference: 'JOB-4', remarks: 'Ring twice' });
-  await expect
-    .poll(() => page.evaluate(() => window.tray.map(({ title }) => title)))
-    .toEqual(['New task: JOB-4']);
-  await page.evaluate(() => window.tray[0].dispatchEvent(new Event('click')));
-  await expect(page.getByRole('heading', { name: 'JOB-4' })).toBeVisible();
-  await expect(text(page, 'Ring twice')).toBeVisible();
+  test('4. New task: a notification arrives in the background, and opens the task', async ({
+    page,
+    context,
+    agent,
+    assign,
+  }) => {
+    await openApp(page, agent);
+    await expect(text(page, /^No tasks assigned/)).toBeVisible();
+    await setVisibility(page, 'hidden');
+
+    await assign({ reference: 'JOB-4', remarks: 'Ring twice' });
+    await expect
+      .poll(() => notificationTitles(page))
+      .toEqual(['New task: JOB-4']);
+    await tapNotification(context);
+    await expect(page.getByRole('heading', { name: 'JOB-4' })).toBeVisible();
+    await expect(text(page, 'Ring twice')).toBeVisible();
+  });
 });
 
 test('5. Task edit: new remarks appear highlighted without a refresh', async ({

@@ -53,6 +53,10 @@ const serveBuild = async (app, { root }) => {
   // A path that names no file is one of the page's own routes.
   app.get('/*', WITH_HEAD, (request, reply) => {
     const path = request.params['*'];
+    if (path === 'sw.js') {
+      // Lets the service worker answer for the address without its slash too.
+      reply.header('service-worker-allowed', app.prefix);
+    }
     if (/\.\w+$/.test(path)) {
       return reply.sendFile(path);
     }

@@ -1,9 +1,9 @@
 // A tap can come before anything listens, and by two routes at once. The last
-// one waits for a listener, and a repeat of it is dropped.
+// one waits for a listener, and a repeat of it, known by `messageId`, is dropped.
 export const createTapInbox = () => {
   let listener;
   let waiting;
-  let lastId;
+  let lastMessageId;
   const deliver = () => {
     if (listener && waiting) {
       const data = waiting;
@@ -12,9 +12,9 @@ export const createTapInbox = () => {
     }
   };
   return {
-    put({ id, data }) {
-      if (id !== lastId && data?.agentId) {
-        lastId = id;
+    put(data) {
+      if (data?.messageId && data.messageId !== lastMessageId) {
+        lastMessageId = data.messageId;
         waiting = data;
         deliver();
       }

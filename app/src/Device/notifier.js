@@ -75,14 +75,14 @@ const isAllowedBy = async ({ authorizationStatus }) =>
 export const registerNotificationHandlers = () => {
   const onEvent = async ({ type, detail }) => {
     if (type === EventType.PRESS) {
-      taps.put(detail.notification);
+      taps.put(detail.notification.data);
     }
   };
   notifee.onForegroundEvent(onEvent);
   notifee.onBackgroundEvent(onEvent);
   notifee
     .getInitialNotification()
-    .then(initial => initial && taps.put(initial.notification), reportError);
+    .then(initial => taps.put(initial?.notification.data), reportError);
   // Android runs JavaScript timers in the background only while this is pending.
   notifee.registerForegroundService(
     () => new Promise(resolve => (endServiceTask = resolve)),

@@ -1,10 +1,33 @@
+import pLimit from 'p-limit';
+import { reportError } from './crashReports.js';
 import { createTapInbox } from './notificationTaps.js';
 
+const ICON = `${import.meta.env.BASE_URL}icons/rounded-192.png`;
 const taps = createTapInbox();
-const shown = new Map();
+const runExclusive = pLimit(1);
+
+// web/public/notificationTaps.js sends these.
+navigator.serviceWorker?.addEventListener('message', ({ data }) =>
+  taps.put(data),
+);
 
 // Safari on an iPhone has no Notification outside an installed web app.
 const isAllowed = async () => window.Notification?.permission === 'granted';
+
+// Phones show notifications only through the service worker. Callers do not
+// wait, because on a poor signal it may never finish installing.
+const withWorker = async action => {
+  runExclusive(
+    async () =>
+      (await isAllowed()) && action(await navigator.serviceWorker.ready),
+  ).catch(reportError);
+};
+
+const close = filter =>
+  withWorker(async registration => {
+    const shown = await registration.getNotifications(filter);
+    shown.forEach(notification => notification.close());
+  });
 
 export const notifier = {
   async requestPermission() {
@@ -12,23 +35,12 @@ export const notifier = {
     return isAllowed();
   },
   isAllowed,
-  async show({ id, title, body, data }) {
-    if (!(await isAllowed())) {
-      return;
-    }
-    const notification = new Notification(title, { body, tag: id });
-    shown.set(id, notification);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      taps.put({ id, data });
-    };
-  },
-  clear: async id => shown.get(id)?.close(),
-  async clearAll() {
-    shown.forEach(notification => notification.close());
-    shown.clear();
-  },
+  show: ({ id, title, body, data }) =>
+    withWorker(registration =>
+      registration.showNotification(title, { body, data, tag: id, icon: ICON }),
+    ),
+  clear: id => close({ tag: id }),
+  clearAll: () => close(),
   onTap: taps.listen,
   service: false,
 };

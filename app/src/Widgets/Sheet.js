@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, View, useWindowDimensions } from 'react-native';
+import { useBrowserBack } from '../Device/browserBack';
 import { ActionSheet, nameDialog, SheetScrollView } from '../Device/sheets';
 import { SPACE } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
@@ -29,6 +30,7 @@ const useStyles = themedStyles(palette => ({
 export const Sheet = ({ title, onClose, children }) => {
   const styles = useStyles();
   const sheet = useRef(null);
+  useBrowserBack(onClose);
   // The library keeps the first callback that it is given.
   const latestOnClose = useRef(onClose);
   useEffect(() => {

@@ -15,7 +15,9 @@ import { FormPage } from '../../Widgets/Page.js';
 import { RefusalBanner } from '../../Widgets/RefusalBanner.js';
 import { Text } from '../../Widgets/Text.js';
 import { Touchable } from '../../Widgets/Touchable.js';
+import { UpdateOffer } from '../../Widgets/UpdateOffer.js';
 import { Brand, OVERLAP } from './Brand.js';
+import { HomeScreenHint } from './HomeScreenHint.js';
 import { LastSession } from './LastSession.js';
 
 const styles = StyleSheet.create({
@@ -74,6 +76,8 @@ export const SignInScreen = ({ linkedLoginId }) => {
     >
       <Brand />
       <Card style={styles.card}>
+        <UpdateOffer />
+        <HomeScreenHint />
         {!failure && <LastSession />}
         <Field
           {...VERBATIM}

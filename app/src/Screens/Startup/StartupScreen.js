@@ -1,3 +1,4 @@
+import { needsHttps } from '../../Device/browser';
 import { useOpenInOtherTab } from '../../Device/otherTab';
 import { useAccount, useSessionState } from '../../Hooks/useAccount.js';
 import { Button } from '../../Widgets/Button.js';
@@ -10,6 +11,16 @@ export const StartupScreen = () => {
   const account = useAccount();
   const isInOtherTab = useOpenInOtherTab();
 
+  if (needsHttps) {
+    return (
+      <StandaloneMessage
+        icon="lock-open-outline"
+        tone="warning"
+        title="This address is not secure"
+        text="Fleet Field needs an address that starts with https. Ask your company admin for it."
+      />
+    );
+  }
   if (isInOtherTab) {
     return (
       <StandaloneMessage

@@ -8,6 +8,7 @@ import {
   useSavedTask,
 } from '../../Hooks/useTasks.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
+import { UpdateOffer } from '../../Widgets/UpdateOffer.js';
 import { FirstLoad } from './FirstLoad.js';
 import { PasswordInvitation } from './PasswordInvitation.js';
 import { TaskCard } from './TaskCard.js';
@@ -32,7 +33,12 @@ export const ActiveList = () => {
       keyExtractor={keyOf}
       renderItem={renderCard}
       refresh={refresh}
-      header={<PasswordInvitation />}
+      header={
+        <>
+          <UpdateOffer />
+          <PasswordInvitation />
+        </>
+      }
       ListEmptyComponent={
         useHasLoadedTasks() ? (
           <EmptyState icon="cube-outline" title={MESSAGES.noActiveTasks} />

@@ -11,7 +11,12 @@ export const createTray = ({ device: { notifier, reportError }, agentId }) => {
   let isClosed = false;
 
   const show = ({ id, title, body, taskId }) =>
-    notifier.show({ id, title, body, data: { agentId, taskId: taskId ?? '' } });
+    notifier.show({
+      id,
+      title,
+      body,
+      data: { messageId: id, agentId, taskId: taskId ?? '' },
+    });
 
   const showNews = async ({ messages, shownIds }) => {
     const unshown = messages.filter(({ id }) => !shownIds.has(id));

@@ -1,0 +1,3 @@
+// Neither applies to the phone app.
+export const needsHttps = false;
+export const shouldInstallFirst = false;
