@@ -6,7 +6,7 @@ import { inserter, prepared } from '../database/prepared.js';
 import { ApiError, notFound } from '../http/errors.js';
 import { publishProof } from '../tasks/changes.js';
 import { refreshLateFlag } from '../tasks/lateWork.js';
-import { lockTask, proofOf } from '../tasks/rows.js';
+import { findTask, lockTask, proofOf } from '../tasks/rows.js';
 import { agentAccess, taskChanged, taskClosed } from '../tasks/agentAccess.js';
 import { actionTime } from '../times.js';
 
@@ -20,8 +20,8 @@ const photosByAgent = prepared((db, $) =>
 );
 
 // A photo's id comes from the phone, so it counts only with its task and agent.
-const lockPhoto = async (trx, { agent, taskId, id, baseVersion }) => {
-  const task = await lockTask(trx, { id: taskId, companyId: agent.companyId });
+const loadPhoto = async (trx, loadTask, { agent, taskId, id, baseVersion }) => {
+  const task = await loadTask(trx, { id: taskId, companyId: agent.companyId });
   const access = await agentAccess(trx, task, agent.id, baseVersion);
   const key = { taskId, agentId: agent.id, id };
   const own = await photosByAgent(trx, key);
@@ -43,8 +43,17 @@ const MOST = {
   late: LIMITS.latePhotosPerAgentAndTask,
 };
 
+export const findPhoto = async (db, upload) => {
+  const { access, known } = await loadPhoto(db, findTask, upload);
+  return known ? { photo: known, taskAndSeq: await access.taskAndSeq() } : null;
+};
+
 export const recordPhoto = async (trx, upload, now) => {
-  const { task, access, key, own, known } = await lockPhoto(trx, upload);
+  const { task, access, key, own, known } = await loadPhoto(
+    trx,
+    lockTask,
+    upload,
+  );
   if (known) {
     return { photo: known, taskAndSeq: await access.taskAndSeq() };
   }
@@ -59,6 +68,7 @@ export const recordPhoto = async (trx, upload, now) => {
     ...key,
     fileId: upload.fileId,
     state,
+    fromGallery: Number(upload.fromGallery ?? false),
     takenAt: actionTime(upload, now, task.createdAt),
     updatedAt: now,
   };
@@ -69,7 +79,7 @@ export const recordPhoto = async (trx, upload, now) => {
 
 // The row stays, so that an upload that arrives later cannot bring it back.
 export const removePhoto = async (trx, removal, now) => {
-  const { task, access, key, known } = await lockPhoto(trx, removal);
+  const { task, access, key, known } = await loadPhoto(trx, lockTask, removal);
   const removed = { state: 'removed', updatedAt: now };
   if (!known) {
     const fileId = randomUUID();
