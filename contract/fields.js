@@ -55,12 +55,25 @@ export const time = z
       !/^(0000|9999)/.test(value) || /^\d/.test(new Date(value).toJSON()),
     'That year is out of range',
   );
+export const date = z.iso.date('Must be a date, such as 2026-03-02');
+
+const isTimeZone = name => {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+  } catch {
+    return false;
+  }
+};
+const NOT_A_ZONE = 'Must be a time zone, such as Europe/London';
+export const timeZone = z.string(NOT_A_ZONE).refine(isTimeZone, NOT_A_ZONE);
+
 export const count = z
   .int('Must be a whole number')
   .min(0, 'Must be 0 or more');
 export const version = z
   .int('Must be a whole number')
   .min(1, 'Must be 1 or more');
+export const paging = { page: version, hasMore: z.boolean() };
 export const availability = z.enum(['online', 'offline']);
 
 // Both come from the phone's clock; the server uses only their difference.

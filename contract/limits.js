@@ -14,6 +14,7 @@ export const LIMITS = {
   remarks: 2000,
   pageSize: 100,
   activeTasksPerAgent: 1000,
+  tasksPerBulkChange: 500,
 };
 
 export const DEFAULT_PAGE_SIZE = 20;

@@ -1,4 +1,4 @@
-import { taskFaults } from '../../contract/adminSchemas.js';
+import { taskFaults } from '../../contract/adminTaskSchemas.js';
 import { plainText } from '../../contract/plainText.js';
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { taskFaults } from '../../contract/adminSchemas.js';
+import { taskFaults } from '../../contract/adminTaskSchemas.js';
 import {
   EDITABLE_FIELDS,
   labelsOfFields,

@@ -3,12 +3,12 @@ import {
   adminTask,
   adminTaskDetail,
   adminTasksReply,
-} from '../../contract/adminReplies.js';
+} from '../../contract/adminTaskReplies.js';
 import {
   assignBody,
   newTaskBody,
   taskEditBody,
-} from '../../contract/adminSchemas.js';
+} from '../../contract/adminTaskSchemas.js';
 import { id, optionalText } from '../../contract/fields.js';
 import { LIMITS } from '../../contract/limits.js';
 import { isActive, TASK_STATUSES } from '../../contract/taskStates.js';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { assignBody } from '../../../contract/adminSchemas.js';
+import { assignBody } from '../../../contract/adminTaskSchemas.js';
 import { assignTask, useTask } from '../api/tasks.js';
 import { Dialog } from '../widgets/Dialog.jsx';
 import { Form, FormActions } from '../widgets/Form.jsx';

@@ -1,4 +1,7 @@
-import { newTaskBody, taskFaults } from '../../../../contract/adminSchemas.js';
+import {
+  newTaskBody,
+  taskFaults,
+} from '../../../../contract/adminTaskSchemas.js';
 import {
   EDITABLE_FIELDS,
   LOCATION_FIELDS,

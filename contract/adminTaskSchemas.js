@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { id, optionalText, requiredText, time, version } from './fields.js';
+import { LIMITS } from './limits.js';
+
+const degrees = max =>
+  z
+    .number('Must be a number')
+    .min(-max, `Must be between -${max} and ${max}`)
+    .max(max, `Must be between -${max} and ${max}`)
+    .nullish();
+
+const taskFields = z.object({
+  reference: optionalText(LIMITS.name),
+  senderName: optionalText(LIMITS.name),
+  senderPhone: optionalText(LIMITS.name),
+  senderAddress: optionalText(LIMITS.address),
+  recipientName: requiredText(LIMITS.name, "Enter the recipient's name"),
+  recipientPhone: optionalText(LIMITS.name),
+  address: requiredText(LIMITS.address, 'Enter an address'),
+  lat: degrees(90),
+  lng: degrees(180),
+  remarks: optionalText(LIMITS.remarks),
+  windowStart: time.nullish(),
+  windowEnd: time.nullish(),
+});
+
+// Rules across fields, as { field: message }. An edit is judged as merged.
+export const taskFaults = ({ lat, lng, windowStart, windowEnd }) => {
+  const faults = {};
+  if (Number.isFinite(lat) !== Number.isFinite(lng)) {
+    faults[Number.isFinite(lat) ? 'lng' : 'lat'] =
+      'A pin needs both latitude and longitude';
+  } else if (lat === 0 && lng === 0) {
+    faults.lat = '0, 0 is in the ocean. Leave the pin empty instead';
+  }
+  if (windowStart && windowEnd && new Date(windowEnd) < new Date(windowStart)) {
+    faults.windowEnd = 'The window ends before it starts';
+  }
+  return faults;
+};
+
+export const assignBody = z.object({
+  agentId: id.nullable(),
+  override: z.boolean().nullish(),
+});
+export const newTaskBody = taskFields.extend(assignBody.partial().shape);
+export const taskEditBody = taskFields
+  .partial()
+  .extend({ baseVersion: version });
