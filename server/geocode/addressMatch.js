@@ -1,43 +1,19 @@
 import {
   couldBePostcode,
-  isCompassPoint,
   isKindOfStreet,
   isNumber,
   namesNoHouse,
 } from './addressWords.js';
+import {
+  areaCodesDisagree,
+  disagree,
+  havePostcodeInCommon,
+} from './areaCodes.js';
+import { withoutCountry } from './countryNames.js';
+import { hasAll, missingFrom } from './wordRuns.js';
 
-// One side may write as up to this many words what the other writes as one.
-const MOST_JOINED = 3;
 // Letters that may come before a street's name, as in "ul. Żółta 4".
 const LONGEST_PREFIX = 2;
-// What tells two towns of one name apart, or two districts of a town.
-const AREA_CODES = [
-  /^\d{4,}$/,
-  // The first half of a British or Canadian postcode.
-  /^[a-z]{1,2}\d[a-z\d]?(?=(?:\d[a-z][a-z\d])?$)/,
-  // A state, which "UK" and "US" are not.
-  /^(?!uk|us)[a-z]{2}$/,
-];
-
-const joinedFrom = (words, start) =>
-  words
-    .slice(start, start + MOST_JOINED)
-    .map((_, last) => words.slice(start, start + last + 1))
-    .filter(run => run.length === 1 || !run.every(isNumber))
-    .map(run => ({ text: run.join(''), next: start + run.length }));
-
-const allAppearIn = (words, others) => {
-  const known = new Set(
-    others.flatMap((_, at) => joinedFrom(others, at).map(run => run.text)),
-  );
-  const reached = new Set([0]);
-  for (const start of reached) {
-    joinedFrom(words, start)
-      .filter(run => known.has(run.text))
-      .forEach(run => reached.add(run.next));
-  }
-  return reached.has(words.length);
-};
 
 const hasWholePhrase = (words, phrase) =>
   words.some((_, start) => {
@@ -65,17 +41,6 @@ const isSameHouse = (typed, stored) => {
   return [line, ...(line[0] === numbers[0] ? [numberLast] : [])].some(phrase =>
     typed.parts.some(part => hasWholePhrase(part, phrase)),
   );
-};
-
-// The street and the place after it, which is as much as must have been typed
-// before further words, such as a country, can be overlooked.
-const streetAndTown = ({ parts, line }) => {
-  const named = parts
-    .slice(parts.indexOf(line) + 1)
-    .map(part => part.filter(word => !/\d/.test(word)))
-    .filter(part => part.length > 0);
-  const before = parts.slice(0, parts.indexOf(line) + 1).flat();
-  return [...before, ...named.slice(0, line.length > 0 ? 1 : 2).flat()];
 };
 
 const isName = word => !isNumber(word) && !isKindOfStreet(word);
@@ -115,66 +80,114 @@ const isNumberOnStreet = ({ parts, line, numbers }, stored) => {
   );
 };
 
-const codesOf = ({ parts, numbers }, pattern) =>
-  parts
-    .flat()
-    .filter(word => !numbers.includes(word))
-    .flatMap(word => pattern.exec(word) ?? []);
+// Neither a code, nor a word as short as "de" or "UK".
+const isPlaceWord = word => !/\d|^[a-zа-я]{1,2}$/.test(word);
 
-const disagree = (given, known) =>
-  given.length > 0 &&
-  known.length > 0 &&
-  !given.some(word => known.includes(word));
+// The stored words that the typed address may use. Half a name, as Newport is
+// of Newport Pagnell, is another name. "12 Main" may still mean Main Street.
+const usableWords = (typed, stored) => {
+  const hasKind = typed.words.some(isKindOfStreet);
+  const isNeeded = word => isPlaceWord(word) && (hasKind || isName(word));
+  return stored.parts.flatMap(part =>
+    missingFrom(typed.words, part).some(isNeeded)
+      ? part.filter(word => !isPlaceWord(word))
+      : part,
+  );
+};
 
-// Words that the stored address lacks can make it another place.
-const mayOverlookTheRest = (typed, stored) =>
-  allAppearIn(streetAndTown(stored), typed.words) &&
-  isNumberOnStreet(typed, stored) &&
-  allAppearIn(
-    typed.line.filter(word => isCompassPoint(word) || isKindOfStreet(word)),
-    stored.words,
-  ) &&
-  !AREA_CODES.some(code =>
-    disagree(codesOf(typed, code), codesOf(stored, code)),
-  ) &&
-  // With no house number, as on a trading estate, the unit is the house.
-  (stored.numbers.length > 0 || !disagree(typed.units, stored.units));
+// What follows the street's name, in its own part of the typed address.
+const wordAfterStreet = ({ line, numbers }, stored) =>
+  missingFrom(stored.line, line.slice(line.indexOf(numbers[0]) + 1))[0];
 
-const isStartOf = (typed, stored) => {
-  const last = typed.words.at(-1);
+// What is left once a firm or building before the street, and a country after
+// it, are taken off.
+const placeWordsOf = ({ parts, numbers }, stored) => {
+  const isKnown = word =>
+    word === numbers[0] || (isPlaceWord(word) && stored.words.includes(word));
+  const words = parts
+    .slice(
+      Math.max(
+        0,
+        parts.findIndex(part => part.some(isKnown)),
+      ),
+    )
+    .flat();
+  const start =
+    words.find(isKnown) === numbers[0] ? words.findIndex(isKnown) : 0;
+  return withoutCountry(words.slice(Math.max(0, start)));
+};
+
+// A name that the stored address lacks may be another street or town. Only the
+// same postcode shows that it is not, as with a county.
+const mayOverlook = (extra, typed, stored) => {
+  const places = placeWordsOf(typed, stored);
+  const names = extra.filter(
+    word => isPlaceWord(word) && places.includes(word),
+  );
+  const hasNoTown =
+    stored.parts.at(-1) === stored.line && isKindOfStreet(stored.line.at(-1));
   return (
-    !/\d/.test(last) &&
-    allAppearIn(typed.words.slice(0, -1), stored.words) &&
-    stored.words.some(word => word.startsWith(last))
+    isNumberOnStreet(typed, stored) &&
+    !areaCodesDisagree(typed, stored) &&
+    !names.includes(wordAfterStreet(typed, stored)) &&
+    (names.length === 0 || havePostcodeInCommon(typed, stored) || hasNoTown)
+  );
+};
+
+// Still being typed: it ends in the street, or in the middle of a word.
+const isStartOf = (typed, stored) => {
+  const words = typed.parts.flat();
+  const last = words.at(-1) ?? '';
+  const isCutShort =
+    !stored.words.includes(last) &&
+    stored.words.some(word => word.startsWith(last));
+  const begins = parts => parts.flat().join('').startsWith(words.join(''));
+  const fromStreetOn = stored.parts.slice(
+    Math.max(0, stored.parts.indexOf(stored.line)),
+  );
+  return (
+    /^\D+$/.test(last) &&
+    (isCutShort
+      ? begins(fromStreetOn) ||
+        hasAll(usableWords(typed, stored), words.slice(0, -1))
+      : begins([stored.line]))
   );
 };
 
 // How well an address of a file answers what was typed. Zero is no match.
 export const fileMatch = (typed, stored) => {
-  if (!isSameHouse(typed, stored) || namesAnotherStreet(typed, stored)) {
+  // With no house number, as on a trading estate, the unit is the house.
+  const isAnotherUnit =
+    stored.numbers.length === 0 && disagree(typed.units, stored.units);
+  if (
+    !isSameHouse(typed, stored) ||
+    isAnotherUnit ||
+    namesAnotherStreet(typed, stored)
+  ) {
     return 0;
   }
-  if (allAppearIn(typed.words, stored.words)) {
-    return 3;
-  }
-  if (mayOverlookTheRest(typed, stored)) {
-    return 2;
+  const words = typed.parts.flat();
+  const extra = missingFrom(usableWords(typed, stored), words);
+  const namesOnlyHouse = words.length - extra.length <= typed.numbers.length;
+  if (
+    !namesOnlyHouse &&
+    (extra.length === 0 || mayOverlook(extra, typed, stored))
+  ) {
+    return hasAll(stored.words, typed.words) ? 3 : 2;
   }
   return isStartOf(typed, stored) ? 1 : 0;
 };
 
-// Any part of an earlier task's address finds it, but never another number.
+// Any words of an earlier task's address find it. With a house number, they
+// must be one unbroken piece of its street.
 export const partMatch = (typed, stored) => {
   const text = stored.words.join('');
-  const isPart = typed.words.every(word =>
-    isNumber(word) ? stored.words.includes(word) : text.includes(word),
-  );
-  return (
-    fileMatch(typed, stored) ||
-    Number(
-      isPart &&
-        !namesAnotherStreet(typed, stored) &&
-        (namesNoHouse(typed) || isSameHouse(typed, stored)),
-    )
-  );
+  const isPart = namesNoHouse(typed)
+    ? typed.words.every(word =>
+        isNumber(word) ? stored.words.includes(word) : text.includes(word),
+      )
+    : isSameHouse(typed, stored) &&
+      typed.parts.length === 1 &&
+      stored.line.join('').includes(typed.words.join(''));
+  return fileMatch(typed, stored) || Number(isPart);
 };

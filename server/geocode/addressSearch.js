@@ -1,7 +1,13 @@
 import { sql } from 'kysely';
 import { fileMatch, partMatch } from './addressMatch.js';
 import { ADDRESS_FILE, EARLIER_TASK } from './addressTable.js';
-import { isNumber, namesNoHouse, readAddress } from './addressWords.js';
+import {
+  isNumber,
+  namesNoHouse,
+  readAddress,
+  UNSPACED_TEXT,
+} from './addressWords.js';
+import { addressToSave, readFlatBeforeHouse } from './flats.js';
 
 const MOST_CANDIDATES = 60;
 const MOST_WORDS = 12;
@@ -61,17 +67,24 @@ const pinnedAtOtherHouses = (db, companyId, words, numbers) => {
   );
 };
 
-const matching = (rows, typed, match) =>
+const matching = (rows, text, match) =>
   rows
-    .map(row => ({ row, score: match(typed, readAddress(row.label)) }))
+    .map(row => {
+      const stored = readAddress(row.label);
+      return { row, score: match(readAddress(text, stored.words), stored) };
+    })
     .filter(({ score }) => score > 0)
     .sort((one, other) => other.score - one.score)
-    .map(({ row }) => row);
+    .map(({ row }) => ({ ...row, address: addressToSave(text, row.label) }));
+
+// Text without spaces is looked for two characters at a time.
+const searchTermsOf = word =>
+  word.match(UNSPACED_TEXT) ? word.match(/.{1,2}/gu) : word;
 
 // The primary key narrows a city to the few thousand rows that share a house
 // number. The database picks the likeliest of those, and the rules of
 // addressMatch.js have the last word.
-export const findAddresses = async (db, companyId, text) => {
+const findAsWritten = async (db, companyId, text) => {
   const typed = readAddress(text);
   if (typed.words.join('').length < FEWEST_CHARACTERS) {
     return [];
@@ -86,10 +99,17 @@ export const findAddresses = async (db, companyId, text) => {
     const all = addressesOf(db, companyId, source);
     const sameNumber = all.where('houseNumber', 'in', numbers);
     const whole = await withAllWords(sameNumber, words);
-    const found = matching([...whole, ...others], typed, match);
+    const found = matching([...whole, ...others], text, match);
     return found.length > 0
       ? found
-      : matching(await withMostWords(sameNumber, words), typed, match);
+      : matching(
+          await withMostWords(
+            sameNumber,
+            words.flatMap(searchTermsOf).slice(0, MOST_WORDS),
+          ),
+          text,
+          match,
+        );
   };
   const otherHouses = namesNoHouse(typed)
     ? await pinnedAtOtherHouses(db, companyId, words, numbers)
@@ -98,4 +118,12 @@ export const findAddresses = async (db, companyId, text) => {
     ...(await search(EARLIER_TASK, partMatch, otherHouses)),
     ...(await search(ADDRESS_FILE, fileMatch)),
   ];
+};
+
+export const findAddresses = async (db, companyId, text) => {
+  const found = await findAsWritten(db, companyId, text);
+  const asFlat = found.length === 0 && readFlatBeforeHouse(text);
+  return asFlat
+    ? (await findAsWritten(db, companyId, asFlat.text)).filter(asFlat.fits)
+    : found;
 };

@@ -19,6 +19,7 @@ const SPELLINGS = new Map(
     crescent: 'cres',
     gardens: 'gdns',
     terrace: 'tce',
+    avenida: 'avda',
     unit: 'flat apt apartment suite',
   }).flatMap(([word, others]) => others.split(' ').map(other => [other, word])),
 );
@@ -26,8 +27,14 @@ const SPELLINGS = new Map(
 const HOUSE_NUMBER = /^\d{1,8}(?:\p{L}|bis|ter)?$/u;
 // "12 A" is 12A, but "12 N Main St" and "12 O Connell St" are number 12.
 const LOOSE_SUFFIX = /\b(\d{1,4}) (bis|ter|(?![nswo]|e )[a-zа-я])(?= |$)/gu;
-// Scripts without spaces put the number straight against the street.
-const SCRIPT_EDGE = /(?<=\d)(?=\p{Lo})|(?<=\p{Lo})(?=\d)/gu;
+// A number straight against a name. 34th, 12bis and LS14AB are single words.
+const NUMBER_EDGE = /(?<=\d)(?=\p{Lo}|\p{L}{4})|(?<=\p{Lo}|\p{L}{3})(?=\d)/gu;
+export const UNSPACED_TEXT =
+  /[\p{scx=Han}\p{scx=Hira}\p{scx=Kana}\p{sc=Hang}\p{sc=Thai}]+/gu;
+// 四丁目2番8号 is also written 4-2-8.
+const KANJI_DIGITS = '〇一二三四五六七八九';
+const KANJI_BLOCK = /(?<!十)[一二三四五六七八九](?=丁目)/g;
+const BLOCK_WORD = /(?<=\d)(?:丁目|番地?|号)/g;
 
 const NUMBER_SIGN = /(?<=^| )(?:no|nr|num|number) (?=\d)/g;
 const COMPASS = new Map(
@@ -42,11 +49,9 @@ const COMPASS = new Map(
     sw: 'southwest',
   }),
 );
-const COMPASS_POINTS = new Set(COMPASS.values());
 const KINDS = new Set(SPELLINGS.values());
-const INDOORS = /^(?:floor|level|room|office) \S*\d\S*$/;
+const INDOORS = /^(?:(?:floor|level|room|office) \S*\d\S*|\S+ floor)$/;
 
-export const isCompassPoint = word => COMPASS_POINTS.has(word);
 export const isKindOfStreet = word => KINDS.has(word) && word !== 'unit';
 export const isNumber = word => HOUSE_NUMBER.test(word);
 
@@ -92,15 +97,30 @@ const firstNumbers = (words, isFirstPart) => {
   return words.slice(start, end < 0 ? undefined : end);
 };
 
+// Words hold only letters and digits, so nothing in them needs escaping.
+const spacedAround = (text, words) => {
+  const longestFirst = words.toSorted(
+    (one, other) => other.length - one.length,
+  );
+  return words.length > 0
+    ? text.replace(new RegExp(longestFirst.join('|'), 'g'), ' $& ')
+    : text;
+};
+
 // An address as it is compared, whatever its case, accents and punctuation:
 //   words    all of them, in order
 //   parts    the words between commas, without any flat, floor or room
 //   line     the part that holds the house number
 //   numbers  that house number: ['12a'], ['63', '64'] or []
 //   units    the number or letter of any flat or unit
-export const readAddress = text => {
+// Text in a script without spaces is parted at any of `knownWords`.
+export const readAddress = (text, knownWords = []) => {
   const allParts = foldText(text.replace(/[\r\n]+/g, ','))
-    .replace(SCRIPT_EDGE, ' ')
+    .replace(/\bc\/(?!o\b)/g, 'calle ')
+    .replace(KANJI_BLOCK, digit => KANJI_DIGITS.indexOf(digit))
+    .replace(BLOCK_WORD, ' ')
+    .replace(NUMBER_EDGE, ' ')
+    .replace(UNSPACED_TEXT, run => spacedAround(run, knownWords))
     .split(/[,;،、]/)
     .map(wordsOf);
   const parts = allParts

@@ -10,6 +10,8 @@ const ANGLE = new RegExp(
     String.raw` ?(?<after>[NSEW])?$`,
 );
 const ONLY_COORDINATE_CHARACTERS = /^[\d NSEW.,;:/°'"+-]+$/;
+const FOREIGN_SIDE = /(?<![A-Z])[OÖØLVZ](?![A-Z])/g;
+const PAIR_IN_BRACKETS = /[([] ?(-?\d+\.\d{3,}, ?-?\d+\.\d{3,}) ?[)\]]/g;
 const WRAPPING =
   /^(?:GPS|COORD(?:INATE)?S|LOCATION|PIN)?[:([{@ ]*|[)\]} .,;]+$/g;
 const LAT = '"?LAT(?:ITUDE)?"? ?[:=]? ?(?<lat>.+?)';
@@ -109,7 +111,8 @@ const readingsOf = text => {
 
 // Gives { pin }, { hint }, or null when the text is not about coordinates.
 export const readCoordinates = typed => {
-  const text = tidy(typed)
+  const inBrackets = [...tidy(typed).matchAll(PAIR_IN_BRACKETS)];
+  const text = (inBrackets.length === 1 ? inBrackets[0][1] : tidy(typed))
     .replace(/^"(.*)"$|^'(.*)'$/, '$1$2')
     .replace(WRAPPING, '')
     .replace(/NORTH|SOUTH|EAST|WEST/g, side => side[0])
@@ -118,10 +121,15 @@ export const readCoordinates = typed => {
     .replace(LNG_FIRST, '$<lat>;$<lng>');
   if (
     text.length > LONGEST_PAIR ||
-    !ONLY_COORDINATE_CHARACTERS.test(text) ||
+    !ONLY_COORDINATE_CHARACTERS.test(text.replace(FOREIGN_SIDE, '')) ||
     !/\d.*[.,;°NSEW]|[NS] ?\d/.test(text)
   ) {
     return null;
+  }
+  if (!ONLY_COORDINATE_CHARACTERS.test(text)) {
+    return {
+      hint: 'Write the letters as N, S, E and W. Others differ by language: O is east in German and west in Spanish.',
+    };
   }
   if (angleOf(text)) {
     return {

@@ -1,30 +1,15 @@
 import { findAddresses } from './addressSearch.js';
-import { readCoordinates } from './coordinates.js';
-import { readMapLink } from './mapLinks.js';
-import { readPlusCode } from './plusCodes.js';
+import { readPasted } from './pasted.js';
 
 const MOST_RESULTS = 8;
 const NOTHING_FOUND =
   'No saved address matches. Paste coordinates, a map link or a full plus code, or save the task without a pin.';
 
-const READERS = [
-  ['link', readMapLink],
-  ['coordinates', readCoordinates],
-  ['plus_code', readPlusCode],
-];
-
-const readPasted = text =>
-  READERS.map(([source, read]) => ({ source, ...read(text) })).find(
-    ({ pin, hint }) => pin || hint,
-  ) ?? {};
-
 // Saved addresses are searched even when the text reads as a pin: "50 N 100 E"
 // is a street address in Utah.
 export const geocode = async (db, companyId, text) => {
   const { source, pin, label, hint = NOTHING_FOUND } = readPasted(text);
-  const pasted = pin
-    ? [{ ...pin, label: label ?? 'Coordinates as typed', source }]
-    : [];
+  const pasted = pin ? [{ ...pin, label, source }] : [];
   const saved =
     source === 'link' ? [] : await findAddresses(db, companyId, text);
   const results = [

@@ -1,22 +1,12 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
 import { after, test } from 'node:test';
-import { addCompany, bodyOf, runCli, startServer } from '../testing/index.js';
+import { addCompany, bodyOf, startServer } from '../testing/index.js';
+import { addressImporter, labelsFor, lookUp } from './testing/lookUps.js';
 
 const server = await startServer();
 after(server.stop);
 
-const lookUp = ({ admin }, text) =>
-  bodyOf(admin.get(`/admin/geocode?q=${encodeURIComponent(text)}`));
-const labelsFor = async (company, text) =>
-  (await lookUp(company, text)).results.map(({ label }) => label);
-
-const importFile = async ({ email }, lines) => {
-  const path = join(server.dataDir, 'addresses.csv');
-  await writeFile(path, lines.join('\n'));
-  return runCli(server, ['addresses', 'import', path, '--admin-email', email]);
-};
+const importFile = addressImporter(server);
 
 const CITY = [
   'LON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,POSTCODE',
@@ -104,7 +94,13 @@ test('addresses of an imported file', async t => {
   await t.test('longitude comes first in the file', async () =>
     assert.deepEqual(await lookUp(company, '12 High Street'), {
       results: [
-        { lat: 53.8001, lng: -1.5401, label: HIGH_12, source: 'address_file' },
+        {
+          lat: 53.8001,
+          lng: -1.5401,
+          label: HIGH_12,
+          address: HIGH_12,
+          source: 'address_file',
+        },
       ],
     }),
   );
@@ -164,7 +160,13 @@ test('part of an address that the company pinned finds its latest pin', async ()
   for (const part of ['cafe ole', 'BAKER STRE', '221b baker', 'nw1 6xe']) {
     assert.deepEqual(await lookUp(company, part), {
       results: [
-        { lat: 51.5, lng: -0.15, label: address, source: 'earlier_task' },
+        {
+          lat: 51.5,
+          lng: -0.15,
+          label: address,
+          address,
+          source: 'earlier_task',
+        },
       ],
     });
   }

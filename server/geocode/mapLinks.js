@@ -1,13 +1,19 @@
+import geohash from 'ngeohash';
 import { checkedPin, readCoordinates } from './coordinates.js';
 
 const LINK =
-  /\b(?:(?:https?|waze|maps|comgooglemaps(?:url)?):\/\/|geo:|(?:www\.|maps\.)?(?:google\.[a-z.]+\/|waze\.com\/|apple(?:\.com)?\/|(?:app\.)?goo\.gl\/))(?:, (?=[-\d])|[^\s<>])*/i;
+  /\b(?:(?:https?|waze|maps|comgooglemaps(?:url)?):\/\/(?!plus\.codes\/)|geo:|(?:www\.|maps\.)?(?:google\.[a-z.]+\/|waze\.com\/|apple(?:\.com)?\/|(?:app\.)?goo\.gl\/))(?:, (?=[-\d])|[^\s<>])*/gi;
 const SHORT_LINK =
-  /^https?:\/\/(?:(?:maps\.app\.)?goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p|(?:\w+\.)?waze\.com\/ul(?=\/h))\//;
-const PLUS_CODE_LINK = /^https?:\/\/plus\.codes\//;
+  /^https?:\/\/(?:(?:maps\.app\.)?goo\.gl|g\.co|share\.google|maps\.apple(?:\.com)?\/p)\//;
 // Gmail, Docs and Calendar wrap the links that they show.
 const WRAPPED_LINK = /^https:\/\/www\.google\.com\/url\?/;
 const CUT_SHORT = /(?:…|\.\.\.)$/;
+// A Google link's data marks places. Earlier ones belong to the search that led
+// to the last. In a route each stop begins with !1m, and may have no mark.
+const GOOGLE_PLACE = /.*!3d(?<lat>-?[\d.]+)!4d(?<lng>-?[\d.]+)/;
+const GOOGLE_LAST_STOP = /!2m2(?!.*!1m)!1d(?<lng>-?[\d.]+)!2d(?<lat>-?[\d.]+)/;
+// Under eight characters, a geohash is wider than a house.
+const WAZE_GEOHASH = /^\/ul\/h([\db-hjkmnp-z]{8,12})\b/;
 const HOW_TO_PIN =
   'Right-click or long-press the door on the map, copy its coordinates, and paste those.';
 
@@ -35,19 +41,38 @@ const googlePin = url => {
     .replace(/(?:^|\/)(?:(?:@|data=|am=).*)?$/, '')
     .split('/')
     .map(unescaped);
-  // Earlier marks in a link belong to the search that led to the place.
-  const mark = Array.from(
-    unescaped(url.pathname + url.search).matchAll(
-      /!3d(-?\d+(?:\.\d+)?)!4d(-?\d+(?:\.\d+)?)/g,
-    ),
-  ).at(-1);
-  if (mark && kind !== 'dir') {
-    return checkedPin(Number(mark[1]), Number(mark[2]));
+  const marked = pattern => {
+    const mark = pattern.exec(unescaped(url.pathname + url.search))?.groups;
+    return mark && pinIn(`${mark.lat};${mark.lng}`);
+  };
+  const given = pinInParameters(url, ['destination', 'daddr', 'query', 'q']);
+  if (kind !== 'dir') {
+    return marked(GOOGLE_PLACE) ?? given ?? pinIn(places[0]);
   }
+  const lastStop = places.slice(1).at(-1);
   return (
-    pinInParameters(url, ['destination', 'daddr', 'query', 'q']) ??
-    pinIn(kind === 'dir' ? places.slice(1).at(-1) : places[0])
+    given ?? (lastStop ? (pinIn(lastStop) ?? marked(GOOGLE_LAST_STOP)) : null)
   );
+};
+
+const wazePin = url => {
+  const hash = WAZE_GEOHASH.exec(url.pathname)?.[1];
+  if (!hash) {
+    return pinInParameters(url, ['to', 'q', 'll', 'latlng']);
+  }
+  const { latitude, longitude } = geohash.decode(hash);
+  return checkedPin(latitude, longitude);
+};
+
+// `ll` is the map's centre, and is a pin only where `q` or `address` names it.
+const applePin = url => {
+  const isNamed = ['q', 'address'].some(name => url.searchParams.get(name));
+  return pinInParameters(url, [
+    'destination',
+    'daddr',
+    'coordinate',
+    ...(isNamed ? ['ll', 'q'] : []),
+  ]);
 };
 
 // With a search in `q`, the coordinates before it only say where to look.
@@ -69,13 +94,12 @@ const MAPS = [
   {
     name: 'Waze',
     matches: /^waze:|^https?:\/\/(?:\w+\.)?waze\.com\//,
-    read: url => pinInParameters(url, ['to', 'll', 'latlng', 'q']),
+    read: wazePin,
   },
   {
     name: 'Apple Maps',
     matches: /^maps:|^https?:\/\/maps\.apple(?:\.com)?\//,
-    read: url =>
-      pinInParameters(url, ['destination', 'daddr', 'coordinate', 'll', 'q']),
+    read: applePin,
   },
   {
     name: 'geo:',
@@ -84,15 +108,8 @@ const MAPS = [
   },
 ];
 
-// Gives { pin, label }, { hint }, or null when the text holds no map's link.
-// The link is only ever read, never fetched.
-export const readMapLink = text => {
-  const link = LINK.exec(text)?.[0]
-    .replaceAll('&amp;', '&')
-    .replace(/["'”’»!?]+[.,]?$/, '');
-  if (!link || PLUS_CODE_LINK.test(link)) {
-    return null;
-  }
+const readOneLink = found => {
+  const link = found.replaceAll('&amp;', '&').replace(/["'”’»!?]+[.,]?$/, '');
   const url = URL.parse(/^[a-z]+:/i.test(link) ? link : `https://${link}`);
   if (SHORT_LINK.test(url?.href)) {
     return {
@@ -118,3 +135,16 @@ export const readMapLink = text => {
         hint: `That link has no pin, only a search or a view of the map. ${HOW_TO_PIN}`,
       };
 };
+
+// Gives { pin, label }, { hint }, or null when the text holds no link. Links
+// are only ever read, never fetched.
+export const readMapLink = text => {
+  const readings = (text.match(LINK) ?? []).map(readOneLink).filter(Boolean);
+  const pinned = readings.filter(({ pin }) => pin);
+  if (new Set(pinned.map(({ pin }) => `${pin.lat},${pin.lng}`)).size > 1) {
+    return { hint: 'Those links are to different places. Paste only one.' };
+  }
+  return pinned[0] ?? readings[0] ?? null;
+};
+
+export const withoutLinks = text => text.replace(LINK, ' ');

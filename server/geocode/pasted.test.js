@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { readCoordinates } from './coordinates.js';
 import { readMapLink } from './mapLinks.js';
+import { readPasted } from './pasted.js';
 import { readPlusCode } from './plusCodes.js';
 
 const LONDON = [51.5034, -0.1276];
@@ -57,6 +58,8 @@ expectEach(readCoordinates, {
   '-33.8568/+151.2153': SYDNEY,
   '0, 32.58': [0, 32.58],
   '51.48, -0.0': [51.48, 0],
+  '50,45027° N, 30,52414° O': /O is east in German and west in Spanish/,
+  '23.55 S, 46.63 L': /N, S, E and W/,
   '51,5,12': /one way only/,
   '51.5 N 0.12': /one way only/,
   '51.5 N, 0.12 S': /one way only/,
@@ -77,6 +80,7 @@ expectEach(readCoordinates, {
 });
 
 const GOOGLE = 'https://www.google.com/maps';
+const stopAt = (lng, lat) => `!1m5!1m1!1s0x1:0x2!2m2!1d${lng}!2d${lat}`;
 expectEach(readMapLink, {
   [`${GOOGLE}/place/Depot/@51.49,-0.2,14z/data=!3m1!4b1!4m6!3m5!1s0x0:0x1!8m2!3d51.5034!4d-0.1276!16zL2?entry=ttu`]:
     LONDON,
@@ -125,7 +129,18 @@ expectEach(readMapLink, {
   'geo:0,0?q=12+Main+Street': /no pin/,
   'https://maps.app.goo.gl/AbCdEf123': /short link/,
   'goo.gl/maps/AbCdEf': /short link/,
-  'https://waze.com/ul/hgcpuvpk44': /short link/,
+  'https://waze.com/ul/hu33db2m3e': [52.51630068, 13.37772131],
+  'https://waze.com/ul/hu33db': /no pin/,
+  'maps.apple.com/?ll=53.8,-1.5&z=8': /no pin/,
+  'https://waze.com/ul?q=cafe&ll=53.8,-1.5': /no pin/,
+  [`${GOOGLE}/dir/Depot/Shop/@52.5,13.4,13z/data=!4m14!4m13${stopAt(13.3777, 52.5163)}${stopAt(13.4353, 52.4816)}!3e0`]:
+    [52.4816, 13.4353],
+  [`${GOOGLE}/dir//Shop/data=!4m8!4m7!1m0${stopAt(-0.1276, 51.5034)}?entry=ttu`]:
+    LONDON,
+  [`${GOOGLE}/dir/Depot/Shop/data=!4m9!4m8${stopAt(13.3777, 52.5163)}!1m0!3e0`]:
+    /no pin/,
+  [`${GOOGLE}/dir/Depot//data=!4m8!4m7${stopAt(13.3777, 52.5163)}`]: /no pin/,
+  'geo:51.5034,-0.1276 or geo:52.0554,-2.7152': /different places/,
   'https://maps.apple/p/AbCd': /short link/,
   'https://google.com.example.org/maps?q=51.5034,-0.1276': /not a Google/,
   'https://[': /not a Google/,
@@ -138,6 +153,16 @@ expectEach(readPlusCode, {
   '9G8F+6X Zürich': /not a full plus code/,
   '+44 7400 123456': null,
   'Smith + Sons': null,
+});
+
+const HEREFORD = [52.0554, -2.7152];
+expectEach(readPasted, {
+  'Depot\nhttps://maps.example.org/s/AbC\ngeo:52.0554,-2.7152?z=17': HEREFORD,
+  'I am here https://maps.example.org/s/AbC (52.0554, -2.7152)': HEREFORD,
+  'https://maps.app.goo.gl/AbCd [52.0554,-2.7152] by the gate': HEREFORD,
+  'https://maps.example.org/s/AbC (52.0554, -2.7152) (51.5034, -0.1276)':
+    /not a Google/,
+  [`${GOOGLE}/dir/8FVC9G8F%2B6X/Shop`]: /no pin/,
 });
 
 test('a plus code for a wide area says how wide', () => {

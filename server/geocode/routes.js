@@ -12,6 +12,8 @@ const reply = z.object({
       lat: z.number(),
       lng: z.number(),
       label: z.string(),
+      // For a saved address: what to store, which keeps any flat that was typed.
+      address: z.string().optional(),
       source: z.enum([
         'coordinates',
         'link',
