@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { uniquePhoto } from '../world/createWorld.js';
 import { scenario } from './scenario.js';
 
 const started = run => async s => {
@@ -160,8 +161,8 @@ scenario(
 scenario(
   'a photo gets through a link too slow to answer it within 15 s',
   started(async s => {
-    s.phone.link.inject('slow upload', { times: 99, only: /photos/ });
-    const { id } = await s.addPhoto(s.task);
+    s.phone.link.setShape({ bitsPerSecond: 50_000 });
+    const { id } = await s.addPhoto(s.task, { bytes: uniquePhoto(125_000) });
     await s.tap('complete', s.view(s.task), '');
     await s.world.pass(1);
     const percents = () => s.phone.state().activity.uploadPercent;

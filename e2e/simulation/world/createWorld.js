@@ -11,13 +11,15 @@ const JPEG = await sharp({
   .jpeg()
   .toBuffer();
 
-// A valid JPEG that no other photo equals: its comment is a fresh UUID.
-const uniquePhoto = () =>
+// A valid JPEG that no other photo equals: its comment is a fresh UUID. What
+// follows the image makes it as heavy as a real photo, with little to decode.
+export const uniquePhoto = (extraBytes = 0) =>
   Buffer.concat([
     JPEG.subarray(0, 2),
     Buffer.from([0xff, 0xfe, 0, 38]),
     Buffer.from(randomUUID()),
     JPEG.subarray(2),
+    Buffer.alloc(extraBytes, `${randomUUID()}.`),
   ]);
 
 const seededRandom = seed => {
@@ -44,6 +46,11 @@ export const createWorld = async (server, { seed = 1 } = {}) => {
       counts[name] = (counts[name] ?? 0) + 1;
     },
     pass: seconds => clock.advance(seconds * 1000),
+    restartServer: async () => {
+      phones.forEach(phone => phone.link.cutConnections());
+      await clock.advance(0);
+      await server.restart();
+    },
 
     addAgent: async () => {
       const { agent } = await admin('POST', '/agents', {

@@ -1,7 +1,7 @@
 import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { createUplink } from './simulatedUplink.js';
 
 const LATE_MS = 40_000;
-const SLOW_UPLOAD_MS = 40_000;
 const REPLY_DELAYS = {
   'late reply': draw => draw * 14_000,
   'held reply': () => 10_000,
@@ -24,21 +24,39 @@ export const MADE_UP = {
   'portal 403': page(403),
   'proxy 502': page(502),
   'server 500': error(500, 'server_error'),
+  'server 503': error(503, 'unavailable'),
   'server 429': error(429, 'too_many_tries', { 'retry-after': '5' }),
 };
 
+// `hasBufferingProxy` is nginx as it comes: the server sees nothing of a
+// request until all of it has arrived.
+const FAST = { bitsPerSecond: 1e8, roundTripMs: 0, hasBufferingProxy: false };
+
+const hasPhoto = ({ data }) => data instanceof FormData || data instanceof Blob;
+
 // A phone's way to the server. Its `condition` holds until changed: good, down,
-// silent, or a name in MADE_UP. A fault from `inject` hits single requests: one
-// of those, or lost/late/doubled request, lost/late/held reply, or slow upload.
-export const createLink = ({ clock, server, count }) => {
+// silent, or a name in MADE_UP. Uploads survive a silence, as TCP does. A fault
+// from `inject` hits single requests: one of those conditions, or
+// lost/late/doubled request, or lost/late/held reply.
+export const createLink = world => {
+  const { clock, server, count } = world;
   const streams = new Set();
-  const faults = [];
-  const latency = () => 20 + clock.random() * 200;
+  const uplink = createUplink(world);
+  let faults = [];
   const link = { condition: 'good', blocksStream: false, requests: [] };
+  const latency = () => link.shape.roundTripMs / 2 + 20 + clock.random() * 200;
+
+  const setShape = (shape = {}) => {
+    link.shape = { ...FAST, ...shape };
+    const isFlowing = link.condition === 'good';
+    uplink.setBandwidth(isFlowing ? link.shape.bitsPerSecond : 0);
+  };
+  setShape();
 
   const takeFault = request => {
     const fault = faults.find(
-      ({ times, only }) => times > 0 && only.test(request.line),
+      ({ times, only, endsAt }) =>
+        times > 0 && clock.now() < endsAt && only.test(request.line),
     );
     if (link.condition !== 'good' || !fault) {
       return link.condition;
@@ -53,9 +71,21 @@ export const createLink = ({ clock, server, count }) => {
     count(fault);
     const deliver = (afterMs, answer) =>
       clock.setTimeout(async () => {
-        const reply = await server.handle(request);
-        request.status ??= reply.status;
-        answer?.(reply);
+        const replied = reply => {
+          request.status ??= reply.status;
+          answer?.(reply);
+        };
+        await uplink.catchUp();
+        if (hasPhoto(request)) {
+          onSent({ progress: 1 });
+          await uplink.send(request, {
+            isBuffered: link.shape.hasBufferingProxy,
+            onReply: replied,
+            onCut: onError,
+          });
+        } else {
+          replied(await server.handle(request));
+        }
       }, afterMs);
     const answer = reply =>
       clock.setTimeout(
@@ -70,10 +100,6 @@ export const createLink = ({ clock, server, count }) => {
       clock.setTimeout(onError, 5);
     } else if (MADE_UP[fault]) {
       answer(MADE_UP[fault]);
-    } else if (fault === 'slow upload') {
-      // Progress counts bytes given to the system, whose buffer takes a whole photo.
-      clock.setTimeout(() => onSent({ progress: 1 }), 5);
-      deliver(SLOW_UPLOAD_MS, answer);
     } else if (fault === 'late request') {
       deliver(clock.random() * LATE_MS, answer);
     } else if (fault !== 'lost request' && fault !== 'silent') {
@@ -107,7 +133,7 @@ export const createLink = ({ clock, server, count }) => {
           {
             onReply: reply => onReply({ ...reply, config }),
             onError,
-            onSent: config.onUploadProgress,
+            onSent: event => isAlive() && config.onUploadProgress?.(event),
           },
         );
       });
@@ -176,23 +202,42 @@ export const createLink = ({ clock, server, count }) => {
     return { httpAdapter, openStream };
   };
 
+  const cutStreams = () => [...streams].forEach(stream => stream.cut());
+  const cutConnections = () => {
+    cutStreams();
+    uplink.cut();
+  };
+  const setCondition = condition => {
+    link.condition = condition;
+    setShape(link.shape);
+    if (condition === 'silent') {
+      streams.forEach(stream => (stream.isDeaf = true));
+    } else if (condition !== 'good') {
+      cutConnections();
+    }
+  };
+
   return Object.assign(link, {
     connect,
-    cutStreams: () => [...streams].forEach(stream => stream.cut()),
-    inject: (kind, { times = 1, only = /^(?!GET \/health)/ } = {}) =>
-      faults.push({ kind, times, only }),
-    setCondition: condition => {
-      link.condition = condition;
-      if (condition === 'silent') {
-        streams.forEach(stream => (stream.isDeaf = true));
-      } else if (condition !== 'good') {
-        link.cutStreams();
-      }
+    uplink,
+    cutStreams,
+    cutConnections,
+    setCondition,
+    setShape,
+    inject: (kind, { only = /^(?!GET \/health)/, forMs, times } = {}) => {
+      const endsAt = clock.now() + (forMs ?? Infinity);
+      faults.push({
+        kind,
+        only,
+        endsAt,
+        times: times ?? (forMs ? Infinity : 1),
+      });
     },
+    // Ends every fault. The link keeps its shape.
     heal: () => {
-      faults.length = 0;
-      link.condition = 'good';
+      faults = [];
       link.blocksStream = false;
+      setCondition('good');
     },
     sent: pattern => link.requests.filter(({ line }) => pattern.test(line)),
   });

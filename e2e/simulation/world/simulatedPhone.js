@@ -115,6 +115,8 @@ export const createPhone = world => {
           await writing(() => files.set(name, phone.gallery.get(uri)))();
         },
         exists: slowly(name => files.has(name)),
+        sizeOf: slowly(name => files.get(name).length),
+        blobOf: slowly(name => new Blob([files.get(name)])),
         list: slowly(() => [...files.keys()]),
         remove: removing(name => files.delete(name)),
         uriOf: name => `file://${name}`,

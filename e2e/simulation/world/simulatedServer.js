@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addCompany } from '../../../server/admins/accounts.js';
@@ -12,6 +13,16 @@ import { CHEAP_HASH } from '../../../server/testing/index.js';
 // Every commit is still synced, which costs nothing on a disk in memory.
 const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
 const ADMIN_PASSWORD = 'a long admin passphrase';
+
+const isUsingDisk = () =>
+  process.getActiveResourcesInfo().some(name => /^(FS|Close)Req/.test(name));
+
+// Until the server has done all that it can with the bytes it has so far.
+const diskSettled = async () => {
+  do {
+    await nextTurn();
+  } while (isUsingDisk());
+};
 
 // The real server and database, called in this process on a virtual clock.
 // Tokens are short-lived, so that most days see one expire.
@@ -51,19 +62,40 @@ export const startSimulatedServer = async ({
   };
 
   const handle = async ({ method, url, params = {}, headers, data }) => {
-    // A real transport sets a form's type itself, with its boundary.
-    const { 'Content-Type': _, ...untyped } = headers;
-    const given = Object.entries(params).filter(([, value]) => value);
+    const given = Object.entries(params).filter(
+      ([, value]) => (value ?? null) !== null,
+    );
     const reply = await inject({
       method,
       url: given.length > 0 ? `${url}?${new URLSearchParams(given)}` : url,
-      headers: data instanceof FormData ? untyped : headers,
+      headers,
       payload: data,
     });
     return {
       status: reply.statusCode,
       headers: reply.headers,
       data: reply.body,
+    };
+  };
+
+  // A request whose body comes a part at a time, and may never be finished.
+  const openUpload = async request => {
+    const body = new PassThrough();
+    const reply = handle({ ...request, data: body });
+    await diskSettled();
+    return {
+      write: bytes => {
+        body.write(bytes);
+        return diskSettled();
+      },
+      end: () => {
+        body.end();
+        return reply;
+      },
+      cut: () => {
+        body.destroy(new Error('aborted'));
+        return reply.then(diskSettled, diskSettled);
+      },
     };
   };
 
@@ -128,6 +160,7 @@ export const startSimulatedServer = async ({
       clock = worldClock;
     },
     handle,
+    openUpload,
     openStream,
     addCompany: addCompanyAndSignIn,
     restart: async () => {
