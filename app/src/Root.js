@@ -11,6 +11,7 @@ import { RuntimeProvider } from './Hooks/runtime.js';
 import { Routes } from './Routes.js';
 import { CrashScreen } from './Screens/Startup/CrashScreen.js';
 import { PaletteProvider } from './Theme/theme.js';
+import { DoubleTapGuard } from './Widgets/DoubleTapGuard.js';
 import { ToastHost } from './Widgets/Toast.js';
 import { createRuntime } from './Workflows/createRuntime.js';
 
@@ -24,13 +25,15 @@ export const App = ({ runtime }) => (
         <PaletteProvider>
           <RuntimeProvider runtime={runtime}>
             <StatusBar barStyle="light-content" />
-            <ErrorBoundary
-              FallbackComponent={CrashScreen}
-              onError={error => runtime.device.reportError(error)}
-            >
-              <Routes />
-            </ErrorBoundary>
-            <ToastHost />
+            <DoubleTapGuard>
+              <ErrorBoundary
+                FallbackComponent={CrashScreen}
+                onError={error => runtime.device.reportError(error)}
+              >
+                <Routes />
+              </ErrorBoundary>
+              <ToastHost />
+            </DoubleTapGuard>
           </RuntimeProvider>
         </PaletteProvider>
       </KeyboardProvider>

@@ -6,15 +6,13 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { BrowserBack } from './Device/browserBack';
+import { SheetHost } from './Device/sheets';
 import { useSessionState } from './Hooks/useAccount.js';
 import { useLinkedLoginId } from './Hooks/useLinkedLoginId.js';
 import { useTaskToOpen } from './Hooks/useNotifications.js';
 import { useTaskToReturnTo } from './Hooks/useTasks.js';
 import { CompleteScreen } from './Screens/Complete/CompleteScreen.js';
-import {
-  NavigateSheet,
-  closeNavigateSheet,
-} from './Screens/Navigate/NavigateSheet.js';
+import { NavigateSheet } from './Screens/Navigate/NavigateSheet.js';
 import { ChangePasswordScreen } from './Screens/Profile/ChangePasswordScreen.js';
 import { ProfileScreen } from './Screens/Profile/ProfileScreen.js';
 import { PhotoScreen } from './Screens/Proof/PhotoScreen.js';
@@ -25,6 +23,8 @@ import { SyncScreen } from './Screens/Sync/SyncScreen.js';
 import { TaskDetailScreen } from './Screens/TaskDetail/TaskDetailScreen.js';
 import { TasksScreen } from './Screens/Tasks/TasksScreen.js';
 import { usePalette } from './Theme/theme.js';
+import { QuestionSheet } from './Widgets/QuestionSheet.js';
+import { closeAllSheets } from './Widgets/Sheet.js';
 
 const SCREENS = [
   { name: 'Tasks', component: TasksScreen },
@@ -41,11 +41,13 @@ const SCREENS = [
   { name: 'ChangePassword', component: ChangePasswordScreen },
 ];
 
+const SHEETS = { navigate: NavigateSheet, question: QuestionSheet };
+
 const Stack = createStackNavigator();
 
 const NotificationTaps = ({ navigation }) => {
   useTaskToOpen(taskId => {
-    closeNavigateSheet();
+    closeAllSheets();
     if (taskId) {
       navigation.navigate('TaskDetail', { taskId }, { pop: true });
     } else {
@@ -79,8 +81,8 @@ const AgentScreens = () => {
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>
-      <NavigateSheet />
       {isReady && <BrowserBack navigation={navigation} />}
+      <SheetHost sheets={SHEETS} />
       {isReady && <NotificationTaps navigation={navigation} />}
     </NavigationContainer>
   );

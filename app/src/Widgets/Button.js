@@ -2,6 +2,7 @@ import { Button as ThemedButton } from '@rneui/themed';
 import { ActivityIndicator } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles, usePalette } from '../Theme/theme.js';
+import { useGuardedPress } from './DoubleTapGuard.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable, dimWhenPressed } from './Touchable.js';
@@ -61,7 +62,7 @@ export const Button = ({
       aria-busy={busy}
       radius={RADIUS}
       disabled={disabled}
-      onPress={() => !busy && onPress()}
+      onPress={useGuardedPress(() => !busy && onPress())}
       style={dimWhenPressed()}
       containerStyle={style}
       buttonStyle={[styles.face, styles[kind], compact && styles.compact]}

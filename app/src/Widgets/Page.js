@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -26,10 +26,6 @@ const useStyles = themedStyles(palette => ({
 const useFooterInset = () =>
   Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
 
-// A new screen's header answers the tap, and the rest follows.
-export const AfterFirstFrame = ({ children }) =>
-  useDeferredValue(true, false) && children;
-
 export const Page = ({ children }) => (
   <View style={useStyles().page}>{children}</View>
 );
@@ -41,7 +37,7 @@ export const PageBody = ({ style, children, ...props }) => (
     contentContainerStyle={[useStyles().content, style]}
     {...props}
   >
-    <AfterFirstFrame>{children}</AfterFirstFrame>
+    {children}
   </ScrollView>
 );
 
@@ -60,22 +56,20 @@ export const FormPage = ({ header, footer, style, children }) => {
   return (
     <Page>
       {header}
-      <AfterFirstFrame>
-        <KeyboardAwareScrollView
-          keyboardShouldPersistTaps="handled"
-          bottomOffset={footerHeight + SPACE.xl}
-          contentContainerStyle={[styles.content, style]}
+      <KeyboardAwareScrollView
+        keyboardShouldPersistTaps="handled"
+        bottomOffset={footerHeight + SPACE.xl}
+        contentContainerStyle={[styles.content, style]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={offset}>
+        <PageFooter
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
         >
-          {children}
-        </KeyboardAwareScrollView>
-        <KeyboardStickyView offset={offset}>
-          <PageFooter
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          >
-            {footer}
-          </PageFooter>
-        </KeyboardStickyView>
-      </AfterFirstFrame>
+          {footer}
+        </PageFooter>
+      </KeyboardStickyView>
     </Page>
   );
 };

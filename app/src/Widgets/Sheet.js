@@ -1,13 +1,30 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, View, useWindowDimensions } from 'react-native';
 import { useBrowserBack } from '../Device/browserBack';
-import { ActionSheet, nameDialog, SheetScrollView } from '../Device/sheets';
+import {
+  ActionSheet,
+  nameDialog,
+  sheetManager,
+  SheetScrollView,
+} from '../Device/sheets';
 import { SPACE } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
-import { Button, IconButton } from './Button.js';
+import { IconButton } from './Button.js';
+import { TapCover, useGuardedPress } from './DoubleTapGuard.js';
 import { Text } from './Text.js';
 
 const BACKDROP = { 'aria-hidden': true, focusable: false, tabIndex: -1 };
+// The agent's answer is acted on only once the sheet has closed.
+const QUICK_CLOSE = { duration: 40 };
+// Left to itself, the library would nest a sheet in one that is closing.
+const context = 'global';
+
+// `id` is a key of SHEETS in Routes.js. Resolves to what it is closed with.
+export const openSheet = (id, payload) =>
+  sheetManager().show(id, { payload, context });
+export const closeSheet = (id, result) =>
+  sheetManager().hide(id, { payload: result, context });
+export const closeAllSheets = () => sheetManager().hideAll();
 
 const useStyles = themedStyles(palette => ({
   sheet: {
@@ -26,17 +43,11 @@ const useStyles = themedStyles(palette => ({
   body: { padding: SPACE.m, paddingTop: SPACE.xs, gap: 12 },
 }));
 
-// Open for as long as it is rendered. `onClose` asks its owner to drop it.
-export const Sheet = ({ title, onClose, children }) => {
+export const Sheet = ({ title, children }) => {
   const styles = useStyles();
   const sheet = useRef(null);
-  useBrowserBack(onClose);
-  // The library keeps the first callback that it is given.
-  const latestOnClose = useRef(onClose);
-  useEffect(() => {
-    latestOnClose.current = onClose;
-  });
-  // It also places the sheet only once, so a turned tablet needs a new one.
+  useBrowserBack(closeAllSheets);
+  // The library places the sheet only once, so a turned tablet needs a new one.
   const { height } = useWindowDimensions();
   useEffect(() => {
     // The library makes room only for a keyboard that opens after it.
@@ -55,7 +66,9 @@ export const Sheet = ({ title, onClose, children }) => {
       backdropProps={BACKDROP}
       containerStyle={styles.sheet}
       indicatorStyle={styles.grip}
-      onClose={() => latestOnClose.current()}
+      closeAnimationConfig={QUICK_CLOSE}
+      onTouchBackdrop={useGuardedPress()}
+      ExtraOverlayComponent={<TapCover />}
     >
       <View ref={name} style={styles.top}>
         <Text role="heading" variant="title" style={styles.title}>
@@ -65,7 +78,7 @@ export const Sheet = ({ title, onClose, children }) => {
           icon="close"
           color="mutedText"
           label="Close"
-          onPress={() => onClose()}
+          onPress={closeAllSheets}
         />
       </View>
       <SheetScrollView contentContainerStyle={styles.body}>
@@ -74,19 +87,3 @@ export const Sheet = ({ title, onClose, children }) => {
     </ActionSheet>
   );
 };
-
-// Asks before a step that cannot be taken back.
-export const ConfirmSheet = ({
-  title,
-  text,
-  confirmTitle,
-  cancelTitle = 'Cancel',
-  onConfirm,
-  onClose,
-}) => (
-  <Sheet title={title} onClose={onClose}>
-    <Text>{text}</Text>
-    <Button kind="danger" title={confirmTitle} onPress={onConfirm} />
-    <Button kind="plain" title={cancelTitle} onPress={onClose} />
-  </Sheet>
-);

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -19,9 +18,9 @@ import { IconLine } from '../../Widgets/Facts.js';
 import { Field } from '../../Widgets/Field.js';
 import { Header } from '../../Widgets/Header.js';
 import { FormPage } from '../../Widgets/Page.js';
-import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
+import { useAskBeforeLeaving } from '../../Widgets/useAskBeforeLeaving.js';
 import {
   OvertakenBanner,
   SAVED_AS_LATE_WORK,
@@ -41,7 +40,6 @@ export const CompleteScreen = ({ navigation, route }) => {
   const hasNoConnection = useHasNoConnection();
   const isAddingPhotos = useIsAddingPhotos(task);
   const [isSaved, setSaved] = useState(false);
-  const [wayOut, setWayOut] = useState(null);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(noteForm),
     defaultValues: { note: useNoteDraft(task.id) },
@@ -50,8 +48,9 @@ export const CompleteScreen = ({ navigation, route }) => {
   const typed = useWatch({ control, name: 'note' }).trim();
 
   // The note is saved as it is typed, but only an open task leads back to it.
-  usePreventRemove(isOvertaken && typed !== '' && !isSaved, ({ data }) =>
-    setWayOut(data.action),
+  useAskBeforeLeaving(
+    isOvertaken && typed !== '' && !isSaved,
+    'Your admin sees it only if you confirm.',
   );
   useEffect(() => {
     if (isSaved) {
@@ -116,19 +115,6 @@ export const CompleteScreen = ({ navigation, route }) => {
           onChangeText={note => attempt(session.draftNote(task.id, note))}
         />
       </Card>
-      {wayOut && (
-        <ConfirmSheet
-          title="Leave without your note?"
-          text="Your admin sees it only if you confirm."
-          confirmTitle="Discard note"
-          cancelTitle="Keep writing"
-          onConfirm={() => {
-            setWayOut(null);
-            navigation.dispatch(wayOut);
-          }}
-          onClose={() => setWayOut(null)}
-        />
-      )}
     </FormPage>
   );
 };

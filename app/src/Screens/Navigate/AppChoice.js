@@ -2,6 +2,7 @@ import { useId } from 'react';
 import { Pressable, View } from 'react-native';
 import { PILL, RADIUS, SPACE } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
+import { useGuardedPress } from '../../Widgets/DoubleTapGuard.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { Text } from '../../Widgets/Text.js';
 import { dimWhenPressed, Touchable } from '../../Widgets/Touchable.js';
@@ -57,7 +58,7 @@ export const AppChoice = ({ app, onPress }) => {
     <Pressable
       accessible={false}
       tabIndex={-1}
-      onPress={onPress}
+      onPress={useGuardedPress(onPress)}
       style={dimWhenPressed([
         styles.entry,
         app.isLastChoice && styles.lastChoice,

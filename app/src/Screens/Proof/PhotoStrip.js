@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useUploadPercent } from '../../Hooks/useSync.js';
 import { PILL, SPACE, TARGET } from '../../Theme/metrics.js';
@@ -7,8 +7,8 @@ import { Chip } from '../../Widgets/Chip.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { FAILED, PENDING } from '../../Widgets/taskChips.js';
 import { Touchable } from '../../Widgets/Touchable.js';
-import { RemovePhotoSheet } from './RemovePhotoSheet.js';
 import { Thumbnail } from './Thumbnail.js';
+import { useRemovePhoto } from './useRemovePhoto.js';
 
 const SIDE = 96;
 const UPLOAD_CHIPS = {
@@ -71,34 +71,23 @@ const Tile = ({ photo, title, onRemove }) => {
 export const PhotoStrip = ({ task, followsNewest = false }) => {
   const styles = useStyles();
   const strip = useRef(null);
-  const [removingId, setRemovingId] = useState(null);
+  const removePhoto = useRemovePhoto();
   return (
-    <>
-      <ScrollView
-        ref={strip}
-        horizontal
-        onContentSizeChange={() =>
-          followsNewest && strip.current?.scrollToEnd()
-        }
-        style={styles.scroller}
-        contentContainerStyle={styles.strip}
-      >
-        {task.photos.map((photo, index) => (
-          <Tile
-            key={photo.id}
-            photo={photo}
-            title={`Photo ${index + 1}`}
-            onRemove={() => setRemovingId(photo.id)}
-          />
-        ))}
-      </ScrollView>
-      {removingId && (
-        <RemovePhotoSheet
-          task={task}
-          photoId={removingId}
-          onClose={() => setRemovingId(null)}
+    <ScrollView
+      ref={strip}
+      horizontal
+      onContentSizeChange={() => followsNewest && strip.current?.scrollToEnd()}
+      style={styles.scroller}
+      contentContainerStyle={styles.strip}
+    >
+      {task.photos.map((photo, index) => (
+        <Tile
+          key={photo.id}
+          photo={photo}
+          title={`Photo ${index + 1}`}
+          onRemove={() => removePhoto(task, photo.id)}
         />
-      )}
-    </>
+      ))}
+    </ScrollView>
   );
 };

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useSession } from '../../Hooks/runtime.js';
 import { taskOfItem } from '../../Hooks/useSync.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
+import { askToConfirm } from '../../Widgets/QuestionSheet.js';
 import { inRow } from '../../Widgets/Row.js';
-import { ConfirmSheet } from '../../Widgets/Sheet.js';
 import { attempt } from '../../Widgets/Toast.js';
-import { RemovePhotoSheet } from '../Proof/RemovePhotoSheet.js';
 import { Thumbnail } from '../Proof/Thumbnail.js';
+import { useRemovePhoto } from '../Proof/useRemovePhoto.js';
 import { describeItem } from './describeItem.js';
 
 const CHOICE = { compact: true, kind: 'raised', style: inRow.share };
@@ -17,63 +16,52 @@ const CHOICE = { compact: true, kind: 'raised', style: inRow.share };
 export const FailedItem = ({ item }) => {
   const navigation = useNavigation();
   const session = useSession();
-  const [isAsking, setAsking] = useState(false);
-  const close = () => setAsking(false);
+  const removePhoto = useRemovePhoto();
   const { title } = describeItem(item);
   const isPhoto = item.kind === 'photo';
   const task = { ...taskOfItem(item), photos: [] };
 
+  const discard = async () =>
+    (await askToConfirm({
+      title: 'Discard this change?',
+      text: `${title} will never be sent, and your admin will not see it.`,
+      confirmTitle: 'Discard change',
+    })) && attempt(session.discard(item.id));
+
   return (
-    <>
-      <Banner
-        tone="danger"
-        title={`${title} failed`}
-        text={item.problem}
-        aside={
-          isPhoto && (
-            <Thumbnail
-              photo={{ id: item.id, takenAt: item.createdAt }}
-              title="Failed photo"
-              side={56}
-            />
-          )
-        }
-      >
-        <Button
-          {...CHOICE}
-          title="Retry"
-          onPress={() => attempt(session.retry(item.id))}
-        />
-        {isPhoto && (
-          <Button
-            {...CHOICE}
-            title="Retake"
-            onPress={() =>
-              navigation.navigate('Proof', { task, replaces: item.id })
-            }
+    <Banner
+      tone="danger"
+      title={`${title} failed`}
+      text={item.problem}
+      aside={
+        isPhoto && (
+          <Thumbnail
+            photo={{ id: item.id, takenAt: item.createdAt }}
+            title="Failed photo"
+            side={56}
           />
-        )}
+        )
+      }
+    >
+      <Button
+        {...CHOICE}
+        title="Retry"
+        onPress={() => attempt(session.retry(item.id))}
+      />
+      {isPhoto && (
         <Button
           {...CHOICE}
-          title={isPhoto ? 'Remove' : 'Discard'}
-          onPress={() => setAsking(true)}
-        />
-      </Banner>
-      {isAsking && isPhoto && (
-        <RemovePhotoSheet task={task} photoId={item.id} onClose={close} />
-      )}
-      {isAsking && !isPhoto && (
-        <ConfirmSheet
-          title="Discard this change?"
-          text={`${title} will never be sent, and your admin will not see it.`}
-          confirmTitle="Discard change"
-          onConfirm={() => {
-            close();
-            attempt(session.discard(item.id));
-          }}
-          onClose={close}
+          title="Retake"
+          onPress={() =>
+            navigation.navigate('Proof', { task, replaces: item.id })
+          }
         />
       )}
-    </>
+      <Button
+        {...CHOICE}
+        title={isPhoto ? 'Remove' : 'Discard'}
+        onPress={isPhoto ? () => removePhoto(task, item.id) : discard}
+      />
+    </Banner>
   );
 };

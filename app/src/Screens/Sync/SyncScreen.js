@@ -8,7 +8,7 @@ import { Button } from '../../Widgets/Button.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
-import { AfterFirstFrame, Page, PageFooter } from '../../Widgets/Page.js';
+import { Page, PageFooter } from '../../Widgets/Page.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt } from '../../Widgets/Toast.js';
@@ -43,41 +43,36 @@ export const SyncScreen = () => {
     <Page>
       <Header title="Sync" />
       <ConnectionStrip />
-      <Page>
-        <AfterFirstFrame>
-          <FlashList
-            tabIndex={0}
-            data={[...failed, ...items.filter(item => !item.problem)]}
-            keyExtractor={item => item.id}
-            renderItem={renderItem}
-            contentContainerStyle={styles.list}
-            ListHeaderComponent={
-              <View style={styles.summary}>
-                <SyncBanners />
-                {items.length > 0 && (
-                  <View>
-                    <Text role="heading" aria-level={2} variant="heading">
-                      {countOf(items.length, 'change')} waiting
-                    </Text>
-                    <Text variant="small" color="mutedText">
-                      Saved on this phone until the server has confirmed each
-                      one.
-                    </Text>
-                  </View>
-                )}
+      <FlashList
+        tabIndex={0}
+        data={[...failed, ...items.filter(item => !item.problem)]}
+        keyExtractor={item => item.id}
+        renderItem={renderItem}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <SyncBanners />
+            {items.length > 0 && (
+              <View>
+                <Text role="heading" aria-level={2} variant="heading">
+                  {countOf(items.length, 'change')} waiting
+                </Text>
+                <Text variant="small" color="mutedText">
+                  Saved on this phone until the server has confirmed each one.
+                </Text>
               </View>
-            }
-            ListEmptyComponent={
-              <EmptyState
-                icon="cloud-done-outline"
-                tone="success"
-                title="Everything is sent"
-                text="Nothing is waiting on this phone."
-              />
-            }
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="cloud-done-outline"
+            tone="success"
+            title="Everything is sent"
+            text="Nothing is waiting on this phone."
           />
-        </AfterFirstFrame>
-      </Page>
+        }
+      />
       <PageFooter>
         <Text variant="small" color="mutedText" style={styles.lastSync}>
           {lastSyncAt

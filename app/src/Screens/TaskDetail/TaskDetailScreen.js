@@ -6,10 +6,10 @@ import { Button } from '../../Widgets/Button.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
-import { AfterFirstFrame, Page, PageBody } from '../../Widgets/Page.js';
+import { Page, PageBody } from '../../Widgets/Page.js';
 import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
-import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
+import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
 import { ProofCard } from '../Proof/ProofCard.js';
 import { WaitingCount } from '../Sync/WaitingCount.js';
 import { ChangeHistory } from './ChangeHistory.js';
@@ -33,7 +33,7 @@ const OwnTask = ({ task }) => {
     task.hasProblem,
     task.status === 'cancelled',
   ];
-  const page = useScrollToNews(
+  const page = useScrollToAlerts(
     urgent.filter(Boolean).length + task.changedFields.length,
   );
   // Leaving counts as having seen an edit, so none may be only out of sight:
@@ -85,11 +85,7 @@ export const TaskDetailScreen = ({ navigation, route }) => {
     <Page>
       <Header title={task?.reference ?? 'Task'} aside={<WaitingCount />} />
       <ConnectionStrip />
-      {task && !isTaken && (
-        <AfterFirstFrame>
-          <OwnTask task={task} />
-        </AfterFirstFrame>
-      )}
+      {task && !isTaken && <OwnTask task={task} />}
       {isTaken && (
         <TakenTask taskId={taskId} onLeave={() => navigation.popToTop()} />
       )}

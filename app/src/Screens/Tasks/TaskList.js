@@ -6,7 +6,7 @@ import { useToday } from '../../Hooks/useToday.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
-import { useScrollToNews } from '../../Widgets/useScrollToNews.js';
+import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
 
 // A task that arrives at the top must be seen, not scrolled past.
 const FOLLOW_THE_TOP = { disabled: true };
@@ -27,7 +27,7 @@ export const TaskList = ({ header, refresh, ...list }) => {
   };
   return (
     <FlashList
-      ref={useScrollToNews(useNotices().length)}
+      ref={useScrollToAlerts(useNotices().length)}
       extraData={useToday()}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={FOLLOW_THE_TOP}
