@@ -6,9 +6,11 @@ import {
   mkdir,
   moveFile,
   readdir,
+  stat,
   TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
+import axios from 'axios';
 import { reportError } from './crashReports.js';
 import {
   encodeToFit,
@@ -71,6 +73,11 @@ export const photoFiles = {
   remove: fileName => removeIfPresent(pathOf(fileName)),
   list: async () => ((await exists(FOLDER)) ? readdir(FOLDER) : []),
   uriOf,
+  sizeOf: async fileName => (await stat(pathOf(fileName))).size,
+  // A form can name only a whole file, and an ArrayBuffer is sent through
+  // JavaScript as base64. A blob and its slices stay on the native side.
+  blobOf: async fileName =>
+    (await axios.get(uriOf(fileName), { responseType: 'blob' })).data,
   uploadForm: (name, fields) =>
     formOf({
       ...fields,

@@ -55,6 +55,8 @@ export const photoFiles = {
   },
   list: () => photosLoaded.then(() => [...photos.keys()]),
   uriOf: fileName => photos.get(fileName)?.uri,
+  sizeOf: async fileName => photos.get(fileName).blob.size,
+  blobOf: async fileName => photos.get(fileName).blob,
   uploadForm(fileName, fields) {
     const form = formOf(fields);
     form.append('photo', photos.get(fileName).blob, fileName);

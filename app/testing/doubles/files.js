@@ -48,6 +48,7 @@ export const createFiles = phone => {
       TemporaryDirectoryPath: CACHES,
     }),
     exists: async file => files.items.has(file) || files.folders.has(file),
+    stat: async file => ({ size: files.read(file).length }),
     async mkdir(folder) {
       files.folders.add(folder);
     },

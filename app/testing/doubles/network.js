@@ -95,6 +95,16 @@ export const createNetwork = phone => {
       ].map(piece => Buffer.from(piece)),
     );
 
+  const bytesOf = ({ blobId, offset, size }) =>
+    blobs.get(blobId).subarray(offset, offset + size);
+
+  // Both platforms answer a request for a file themselves.
+  const fileReply = uri => ({
+    status: 200,
+    headers: [],
+    arrayBuffer: async () => phone.files.read(uri),
+  });
+
   // iOS sets a form's type itself. Android refuses a wrong or missing type.
   const bodyOf = ({ headers, data }) => {
     const type = headers['content-type'];
@@ -110,7 +120,7 @@ export const createNetwork = phone => {
           body: multipart(data.formData),
           headers: { ...headers, 'content-type': formType },
         }
-      : { body: data.string, headers };
+      : { body: data.blob ? bytesOf(data.blob) : data.string, headers };
   };
 
   const receive = async (emit, request, reply) => {
@@ -167,7 +177,10 @@ export const createNetwork = phone => {
     };
 
     try {
-      await receive(emit, request, await network.intercept(request, send));
+      const reply = url.startsWith('file:')
+        ? fileReply(url)
+        : await network.intercept(request, send);
+      await receive(emit, request, reply);
       emit('didCompleteNetworkResponse', null, false);
     } catch (error) {
       emit('didCompleteNetworkResponse', error.message, timedOut);
