@@ -1,18 +1,17 @@
-import { stat } from 'node:fs/promises';
-import { adminByEmail } from '../admins/accounts.js';
+import { ADDRESS_FIELDS } from '../geocode/addressColumns.js';
 import { importAddresses } from '../geocode/importAddresses.js';
-import { dataCommand, emailOption, withDatabase } from './options.js';
+import { importCommand } from './importCommand.js';
 
 const MOST_BAD_ROWS_SHOWN = 100;
 
 const figure = number => number.toLocaleString('en');
 
-const importFile = async (database, path, { adminEmail }) => {
-  const admin = await adminByEmail(database.db, adminEmail);
+const importFile = async (database, admin, path, { column }) => {
   let shown = 0;
   const { read, bad, added, total } = await importAddresses(database, {
     companyId: admin.companyId,
     path,
+    columns: column,
     onBadRow: ({ line, problem }) => {
       shown += 1;
       if (shown <= MOST_BAD_ROWS_SHOWN) {
@@ -36,17 +35,7 @@ export const addAddressesCommand = program => {
   const addresses = program
     .command('addresses')
     .description('manage the addresses that the dashboard can find pins for');
-  dataCommand(addresses, 'import')
-    .description('load a CSV file of addresses and their coordinates')
-    .argument('<file>', 'OpenAddresses, or address, latitude and longitude')
-    .addOption(emailOption('--admin-email <email>', 'an admin of the company'))
-    .action(async (path, options) => {
-      // The file is read twice, first for its header, so a pipe will not do.
-      if (!(await stat(path).catch(() => null))?.isFile()) {
-        throw new Error(`There is no file at ${path}.`);
-      }
-      await withDatabase(options, database =>
-        importFile(database, path, options),
-      );
-    });
+  importCommand(addresses, ADDRESS_FIELDS, importFile)
+    .description('load a CSV or xlsx file of addresses and their coordinates')
+    .argument('<file>', 'OpenAddresses, or address, latitude and longitude');
 };

@@ -1,54 +1,104 @@
 import { LIMITS } from '../../contract/limits.js';
 import { countCharacters } from '../../contract/fields.js';
+import {
+  joinAddress,
+  quoted,
+  shapeFault,
+  withoutNumberFormat,
+} from '../spreadsheets/cells.js';
 import { checkedPin, readDegrees } from './coordinates.js';
 
-const COLUMN_OF_HEADING = new Map(
-  Object.entries({
-    lat: 'lat latitude',
-    lng: 'lon lng long longitude',
-    address: 'address fulladdress streetaddress address1 addressline1',
-    secondLine: 'address2 addressline2',
-    house: 'housenumber houseno streetnumber streetno',
-    number: 'number',
-    street: 'street streetname',
-    unit: 'unit',
-    city: 'city town towncity citytown',
-    region: 'region state',
-    postcode: 'postcode postalcode zip zipcode zippostalcode',
-  }).flatMap(([column, names]) => names.split(' ').map(name => [name, column])),
-);
+const HEADINGS = {
+  lat: 'lat latitude',
+  lng: 'lon lng long longitude',
+  address: 'address fulladdress streetaddress address1 addressline1',
+  secondLine: 'address2 addressline2',
+  house: 'housenumber houseno streetnumber streetno',
+  houseSuffix:
+    'housealpha houseletter housesuffix housenumbersuffix numbersuffix',
+  number: 'number',
+  streetPrefix: 'streetprefix predirection predirectional predir',
+  street: 'street streetname',
+  streetType: 'streettype streetsuffix',
+  streetQuadrant:
+    'streetquad streetquadrant quadrant postdirection postdirectional postdir',
+  unit: 'unit',
+  city: 'city town towncity citytown',
+  region: 'region state',
+  postcode: 'postcode postalcode zip zipcode zippostalcode',
+  // Known to be no part of an address.
+  ignored: 'id hash objectid fid gid uuid',
+};
+export const ADDRESS_FIELDS = Object.keys(HEADINGS);
+const STREET_PARTS = ['streetPrefix', 'street', 'streetType', 'streetQuadrant'];
 
-const columnOf = heading =>
-  COLUMN_OF_HEADING.get(
-    heading.toLowerCase().replace(/\(.*\)|[^\p{L}\d]/gu, ''),
+const fieldOf = heading => {
+  const name = heading.toLowerCase().replace(/\(.*\)|[^\p{L}\d]/gu, '');
+  return ADDRESS_FIELDS.find(field =>
+    HEADINGS[field].split(' ').includes(name),
   );
+};
 
-// Gives what a row lacks to be the header, and where its columns are.
-export const readHeader = cells => {
-  const columns = cells.map(columnOf);
-  const has = column => columns.includes(column);
+/**
+ * Reads a header, with the headings that the user `named` for any field.
+ *
+ *   columns   for each field, the places of its cells in a row
+ *   missing   what the row lacks to be the header
+ *   rivals    headings that name one thing twice
+ *   unread    the places of cells that may belong to the address, and are left out
+ */
+export const readHeader = (cells, named) => {
+  const namedHeadings = Object.values(named).flat();
+  const guessed = cells.map(
+    heading => !namedHeadings.includes(heading) && fieldOf(heading),
+  );
+  const places = [...cells.keys()];
+  const guessedAs = field => places.filter(at => guessed[at] === field);
+  const columns = Object.fromEntries(
+    ADDRESS_FIELDS.map(field => [
+      field,
+      named[field]?.map(heading => cells.indexOf(heading)) ?? guessedAs(field),
+    ]).filter(([, found]) => found.length > 0 && !found.includes(-1)),
+  );
+  const outranked = columns.address
+    ? ['number', 'houseSuffix', ...STREET_PARTS]
+    : [];
+  const settled = Object.keys(columns)
+    .filter(field => !outranked.includes(field))
+    .flatMap(field => columns[field])
+    .concat(guessedAs('ignored'));
   return {
     columns,
     missing: [
-      !has('address') && !has('street') && 'address (or number and street)',
-      !has('lat') && 'latitude',
-      !has('lng') && 'longitude',
+      !columns.address && !columns.street && 'address (or number and street)',
+      !columns.lat && 'latitude',
+      !columns.lng && 'longitude',
     ].filter(Boolean),
-    rivals: cells.filter(
-      (_, at) =>
-        columns[at] &&
-        columns.indexOf(columns[at]) !== columns.lastIndexOf(columns[at]),
-    ),
+    rivals: ADDRESS_FIELDS.filter(
+      field =>
+        field !== 'ignored' && !named[field] && columns[field]?.length > 1,
+    ).flatMap(field => columns[field].map(at => cells[at])),
+    unread: places.filter(at => cells[at] && !settled.includes(at)),
   };
 };
 
-// Beside a whole address, a column named only "number" may be an order's.
-const firstLineOf = ({ address, house, number, street }) => {
+// 12 and A make 12A, and 12 and 1/2 make 12 1/2.
+const withSuffix = (house, suffix = '') =>
+  house && `${house}${/^\d/.test(suffix) ? ' ' : ''}${suffix}`;
+
+const firstLineOf = ({ address, number, houseSuffix, ...row }) => {
+  const house = withSuffix(row.house || (address ? '' : number), houseSuffix);
   if (!address) {
-    return street && `${house || number || ''} ${street}`;
+    return (
+      row.street &&
+      [house, ...STREET_PARTS.map(part => row[part])].filter(Boolean).join(' ')
+    );
   }
   const lacksHouse =
-    house && !` ${address} `.replaceAll(',', ' ').includes(` ${house} `);
+    house &&
+    ![house, row.house].some(written =>
+      ` ${address} `.replaceAll(',', ' ').includes(` ${written} `),
+    );
   return lacksHouse ? `${house} ${address}` : address;
 };
 
@@ -58,43 +108,33 @@ const labelOf = ({ secondLine, unit, city, region, postcode, ...row }) => {
     return '';
   }
   const flat = /^(?:\S*\d\S*|.)$/.test(unit ?? '') ? `Unit ${unit}` : unit;
-  const afterStreet = line.toLowerCase().split(/[,\n]/).slice(1).join();
-  return [
-    line,
-    ...[secondLine, flat, city, region, postcode].filter(
-      part => part && !afterStreet.includes(part.toLowerCase()),
-    ),
-  ]
-    .join(', ')
+  return joinAddress(
+    [line, secondLine, flat, city, region, postcode].filter(Boolean),
+  )
     .replace(/[\s,]*[\r\n][\s,]*/g, ', ')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 };
 
-// A spreadsheet may save house number 1600 as 1600.0 or 1,600.
-const withoutNumberFormat = cell =>
-  cell.replace(/^(?:(\d{1,2})[.,\s](\d{3})|(\d+))(?:[.,]0+)?$/, '$1$2$3');
-
-const shown = cell => JSON.stringify(cell.slice(0, 40));
-
 // Gives { label, lat, lng } or { problem }.
-export const readRow = (cells, columns) => {
-  if (cells.slice(columns.length).some(Boolean)) {
-    return {
-      problem:
-        'It has more cells than the header. A value that holds the separator, such as a decimal comma, needs quotes.',
-    };
+export const readRow = (cells, columns, headerWidth) => {
+  const problem = shapeFault(cells, headerWidth);
+  if (problem) {
+    return { problem };
   }
   if (cells.some(cell => cell.includes('\n') && cell.includes('"'))) {
     return { problem: 'A quote is not closed, so several lines run together.' };
   }
-  const row = { lat: '', lng: '' };
-  cells.forEach((cell, at) => {
-    const column = columns[at];
-    row[column] = ['lat', 'lng'].includes(column)
-      ? cell
-      : withoutNumberFormat(cell);
-  });
+  const row = {};
+  for (const [field, places] of Object.entries(columns)) {
+    const text = places
+      .map(at => cells[at])
+      .join(' ')
+      .trim();
+    row[field] = ['lat', 'lng'].includes(field)
+      ? text
+      : withoutNumberFormat(text);
+  }
   const label = labelOf(row);
   if (!/[\p{L}\p{N}]/u.test(label)) {
     return { problem: 'It has no address.' };
@@ -108,10 +148,10 @@ export const readRow = (cells, columns) => {
   const lat = readDegrees(row.lat, 'lat');
   const lng = readDegrees(row.lng, 'lng');
   if (Number.isNaN(lat)) {
-    return { problem: `Latitude ${shown(row.lat)} is not in degrees.` };
+    return { problem: `Latitude ${quoted(row.lat)} is not in degrees.` };
   }
   if (Number.isNaN(lng)) {
-    return { problem: `Longitude ${shown(row.lng)} is not in degrees.` };
+    return { problem: `Longitude ${quoted(row.lng)} is not in degrees.` };
   }
   const { pin, hint } = checkedPin(lat, lng);
   return pin ? { label, ...pin } : { problem: hint };

@@ -3,16 +3,17 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { workbook } from '../spreadsheets/testing/workbook.js';
 import { readAddressFile } from './addressFile.js';
 
 const folder = await mkdtemp(join(tmpdir(), 'fleet-field-csv-'));
 after(() => rm(folder, { recursive: true }));
 
-const read = async content => {
+const read = async (content, named) => {
   const path = join(folder, 'addresses.csv');
   await writeFile(path, content);
   const rows = [];
-  for await (const row of readAddressFile(path)) {
+  for await (const row of readAddressFile(path, named)) {
     rows.push(row);
   }
   return rows;
@@ -40,6 +41,12 @@ const SAVED_AS = {
   'the town in both': `address,city,lat,lon\n"${LABEL}",Orléans,47.9,-1.25\n`,
   'an address on two lines': `address,lat,lon\n"12 Rue de l’Église\nOrléans",47.9,-1.25\n`,
   'numbers as floats': `lon,lat,number,street,city\n-1.25E+00,4.79E+01,12.0,Rue de l’Église,Orléans\n`,
+  'a workbook': workbook({
+    Addresses: [
+      ['address', 'lat', 'lon'],
+      [LABEL, 47.9, -1.25],
+    ],
+  }),
   'degrees and minutes': `address;lat;lon\n${LABEL};47°54'N;1°15'W\n`,
 };
 for (const [name, content] of Object.entries(SAVED_AS)) {
@@ -103,4 +110,64 @@ test('each bad row is named by its line, and the rest are read', async () => {
     assert.equal(bad[at].line, line);
     assert.match(bad[at].problem, problem);
   });
+});
+
+const labelsOf = async (...file) => (await read(...file)).map(row => row.label);
+
+test("a council's file gives each street's type and quadrant, and each house's letter", async () => {
+  const file = `STREET_NAME,STREET_TYPE,STREET_QUAD,HOUSE_NUMBER,HOUSE_ALPHA,longitude,latitude
+ELM,DR,NW,12,A,-114.1001,51.1001
+ELM,DR,NW,12,,-114.1002,51.1002
+ELM,PL,NW,12,,-114.1003,51.1003
+ELM,DR,SE,12,,-114.0004,51.0004`;
+  assert.deepEqual(await labelsOf(file), [
+    '12A ELM DR NW',
+    '12 ELM DR NW',
+    '12 ELM PL NW',
+    '12 ELM DR SE',
+  ]);
+});
+
+test('rows that only an unread column tells apart are refused until it is named', async () => {
+  const file = `id,street,KIND,number,Ward,lon,lat
+1,Elm,Drive,12,North,-114.1001,51.1001
+2,Oak,Drive,3,North,-114.2,51.2
+3,Elm,Place,12,North,-114.1002,51.1002`;
+  await assert.rejects(
+    read(file),
+    /Lines 2 and 4 both read as "12 Elm".* apart: KIND\. /,
+  );
+  assert.deepEqual(await labelsOf(file, { street: ['street', 'KIND'] }), [
+    '12 Elm Drive',
+    '3 Oak Drive',
+    '12 Elm Place',
+  ]);
+  assert.equal((await read(file, { ignored: ['KIND'] })).length, 3);
+});
+
+test('two customers at one address and pin are no reason to refuse a file', async () => {
+  const file = 'customer,address,lat,lon\nAnn,1 Quay,50,-5\nBo,1 Quay,50,-5';
+  assert.deepEqual(await labelsOf(file), ['1 Quay', '1 Quay']);
+});
+
+test('headings in another language can be named, and a wrong name is refused', async () => {
+  const file = 'Liste\nStraße;Nr;Ort;Breite;Länge\nRingweg;4;Ulm;48,4;9,99';
+  const named = {
+    street: ['Straße', 'Nr'],
+    city: ['Ort'],
+    lat: ['Breite'],
+    lng: ['Länge'],
+  };
+  assert.deepEqual(await read(file, named), [
+    { line: 3, label: 'Ringweg 4, Ulm', lat: 48.4, lng: 9.99 },
+  ]);
+  await assert.rejects(
+    read(file, { ...named, city: ['Stadt'] }),
+    /line 2 has no column "Stadt"/,
+  );
+});
+
+test('a unit is kept though its digit is also in the postcode', async () => {
+  const file = 'address,unit,lat,lon\n"5 Quay, Leeds LS2 7EW",2,53.8,-1.5';
+  assert.deepEqual(await labelsOf(file), ['5 Quay, Leeds LS2 7EW, Unit 2']);
 });

@@ -53,7 +53,7 @@ const countAddresses = async (db, companyId) => {
 // Calls onBadRow({ line, problem }) in file order, and onProgress(rowsRead).
 export const importAddresses = async (
   { db, write },
-  { companyId, path, onBadRow, onProgress },
+  { companyId, path, columns, onBadRow, onProgress },
 ) => {
   const importId = randomBytes(6).toString('base64url');
   const before = await countAddresses(db, companyId);
@@ -78,7 +78,8 @@ export const importAddresses = async (
   };
 
   const entries = [];
-  for await (const { line, problem, ...address } of readAddressFile(path)) {
+  const file = readAddressFile(path, columns);
+  for await (const { line, problem, ...address } of file) {
     const row = !problem && addressRow(companyId, ADDRESS_FILE, address);
     entries.push({ line, problem, row, key: row && keyOf(row) });
     if (entries.length === SORTED_ROWS) {
