@@ -25,6 +25,15 @@ const pin = scale => `
 const tile = radius =>
   `<rect width="100" height="100" rx="${radius}" fill="${BLUE}"/>${pin(1)}`;
 
+// The icon font has no motorbike. The app tints this as it does an icon.
+const MOTORBIKE = `
+  <g fill="none" stroke="black" stroke-width="7" stroke-linecap="round"
+    stroke-linejoin="round">
+    <circle cx="19" cy="67" r="14"/><circle cx="81" cy="67" r="14"/>
+    <path d="M81 67L65 22H55M19 67h22"/>
+    <path fill="black" d="M8 38h18l10 5 11-7h22l2 7-13 12-4 12H42l-6-17z"/>
+  </g>`;
+
 const draw = async (file, pixels, shapes, { opaque = false } = {}) => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100"
     width="${pixels}" height="${pixels}">${shapes}</svg>`;
@@ -40,6 +49,7 @@ await draw(`${WEB}/rounded-512.png`, 512, tile(22));
 // The phone gives these two its own shape.
 await draw(`${WEB}/square-180.png`, 180, tile(0));
 await draw(`${WEB}/square-512.png`, 512, tile(0));
+await draw('assets/motorbike.png', 96, MOTORBIKE);
 // The App Store refuses an icon that has an alpha channel.
 await draw(`${IOS}/AppIcon.appiconset/icon.png`, 1024, tile(0), {
   opaque: true,

@@ -1,5 +1,4 @@
 import { Platform } from 'react-native';
-import { dialableNumber } from './dialableNumber.js';
 import { canOpen, open } from './linking';
 
 export { canOpen, copyText, onOpenUrl, open, openSettings } from './linking';
@@ -9,11 +8,7 @@ const wasCancelled = async url =>
   Platform.OS === 'ios' && canOpen(url).catch(() => false);
 
 // Rejects when nothing here can place a call, as on a tablet.
-export const call = async phone => {
-  const number = dialableNumber(phone);
-  if (!number) {
-    throw new Error('There is no number to call');
-  }
+export const call = async number => {
   const url = `tel:${number}`;
   try {
     await open(url);
@@ -23,3 +18,6 @@ export const call = async phone => {
     }
   }
 };
+
+// Opens the agent's own messaging app, with an empty message to `number`.
+export const sendText = number => open(`sms:${number}`);

@@ -19,7 +19,7 @@ test('a sign-in link fills in the login ID, at the start and while running', asy
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
 });
 
-test('a task has a call button, and a map where the build can show one', async () => {
+test('a task has call and text buttons, and a map where the build can show one', async () => {
   const app = await launchSignedIn(server, {
     reference: 'L-1',
     recipientPhone: '+44 (0)113 496 0000',
@@ -28,7 +28,12 @@ test('a task has a call button, and a map where the build can show one', async (
   });
   await press(app, /L-1/);
   await press(app, 'Call recipient');
-  expect(phone.system.opened).toEqual(['tel:+441134960000']);
+  phone.system.schemes.push('sms');
+  await press(app, 'Text recipient');
+  expect(phone.system.opened).toEqual([
+    'tel:+441134960000',
+    'sms:+441134960000',
+  ]);
 
   const pins = ({ screen }) =>
     screen.UNSAFE_queryAllByType('MapMarker').map(pin => pin.props.coordinate);

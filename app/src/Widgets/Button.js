@@ -1,5 +1,6 @@
 import { Button as ThemedButton } from '@rneui/themed';
-import { ActivityIndicator } from 'react-native';
+import { useId } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles, usePalette } from '../Theme/theme.js';
 import { useGuardedPress } from './DoubleTapGuard.js';
@@ -19,8 +20,8 @@ const useStyles = themedStyles(palette => ({
   face: {
     minHeight: TARGET + SPACE.xs,
     gap: SPACE.s,
-    paddingHorizontal: 12,
-    paddingVertical: SPACE.s,
+    paddingHorizontal: 10,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
     borderWidth: 0,
   },
@@ -32,6 +33,7 @@ const useStyles = themedStyles(palette => ({
   danger: { backgroundColor: palette.dangerTint },
   disabled: { backgroundColor: palette.neutralTint },
   title: { flexShrink: 1, textAlign: 'center' },
+  lines: { flexShrink: 1 },
   round: {
     width: TARGET,
     height: TARGET,
@@ -41,10 +43,12 @@ const useStyles = themedStyles(palette => ({
   },
 }));
 
+// `note` is a second line, which describes the button and is not in its name.
 // A busy button keeps its title and its place in focus, and ignores taps.
 export const Button = ({
   title,
   label = title,
+  note,
   icon,
   kind = 'primary',
   compact = false,
@@ -56,9 +60,12 @@ export const Button = ({
   const styles = useStyles();
   const palette = usePalette();
   const ink = disabled ? 'mutedText' : INK[kind];
+  const noteId = useId();
   return (
     <ThemedButton
       aria-label={label}
+      aria-describedby={note && noteId}
+      accessibilityHint={note}
       aria-busy={busy}
       radius={RADIUS}
       disabled={disabled}
@@ -70,9 +77,20 @@ export const Button = ({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {!busy && icon && <Icon name={icon} color={ink} />}
-      <Text variant="strong" color={ink} style={styles.title}>
-        {title}
-      </Text>
+      {note ? (
+        <View style={styles.lines}>
+          <Text variant="strong" color={ink}>
+            {title}
+          </Text>
+          <Text id={noteId} variant="caption" color={ink}>
+            {note}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="strong" color={ink} style={styles.title}>
+          {title}
+        </Text>
+      )}
     </ThemedButton>
   );
 };

@@ -1,17 +1,13 @@
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { TRAVEL_MODES } from '../../../../contract/navigationLinks.js';
+import motorbike from '../../../assets/motorbike.png';
 import { RADIUS } from '../../Theme/metrics.js';
-import { themedStyles } from '../../Theme/theme.js';
+import { themedStyles, usePalette } from '../../Theme/theme.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { Text } from '../../Widgets/Text.js';
 import { Touchable } from '../../Widgets/Touchable.js';
 
-const ICONS = {
-  car: 'car',
-  motorbike: 'speedometer',
-  bicycle: 'bicycle',
-  foot: 'walk',
-};
+const ICONS = { car: 'car', bicycle: 'bicycle', foot: 'walk' };
 
 const useStyles = themedStyles(palette => ({
   track: {
@@ -30,11 +26,13 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS,
     borderColor: 'transparent',
   },
+  icon: { width: 24, height: 24, lineHeight: 24 },
   chosen: { borderColor: palette.primary, backgroundColor: palette.card },
 }));
 
 export const TravelModes = ({ chosen, onChoose }) => {
   const styles = useStyles();
+  const palette = usePalette();
   return (
     <View role="radiogroup" aria-label="Travel mode" style={styles.track}>
       {Object.entries(TRAVEL_MODES).map(([mode, label]) => {
@@ -49,7 +47,22 @@ export const TravelModes = ({ chosen, onChoose }) => {
             onPress={() => onChoose(mode)}
             style={[styles.mode, isChosen && styles.chosen]}
           >
-            <Icon name={ICONS[mode]} color={ink} size={22} />
+            {mode === 'motorbike' ? (
+              <Image
+                aria-hidden
+                alt=""
+                source={motorbike}
+                tintColor={palette[ink]}
+                style={styles.icon}
+              />
+            ) : (
+              <Icon
+                name={ICONS[mode]}
+                color={ink}
+                size={24}
+                style={styles.icon}
+              />
+            )}
             <Text variant="tag" color={ink}>
               {label}
             </Text>

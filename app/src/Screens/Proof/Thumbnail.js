@@ -20,7 +20,7 @@ const useStyles = themedStyles(palette => ({
 export const Thumbnail = ({ photo, title, label = title, side }) => {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { uri, isLoading } = usePhotoUri(photo);
+  const { uri, isLoading, markUnreadable } = usePhotoUri(photo);
   const square = { width: side, height: side };
   return (
     <Touchable
@@ -28,7 +28,15 @@ export const Thumbnail = ({ photo, title, label = title, side }) => {
       onPress={() => navigation.navigate('Photo', { photo, title })}
       style={[styles.frame, square]}
     >
-      {uri && <Image aria-hidden alt="" source={{ uri }} style={square} />}
+      {uri && (
+        <Image
+          aria-hidden
+          alt=""
+          source={{ uri }}
+          style={square}
+          onError={markUnreadable}
+        />
+      )}
       {isLoading && <ActivityIndicator aria-hidden />}
       {!uri && !isLoading && (
         <Icon name="image-outline" color="mutedText" size={32} />

@@ -1,37 +1,44 @@
-import { View } from 'react-native';
-import { call } from '../../Device/links.js';
-import { IconButton } from '../../Widgets/Button.js';
-import { Row, inRow } from '../../Widgets/Row.js';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../Theme/metrics.js';
+import { PhoneButton, usePhoneNumbers } from '../../Widgets/PhoneButtons.js';
+import { Row } from '../../Widgets/Row.js';
 import { Text } from '../../Widgets/Text.js';
-import { attempt } from '../../Widgets/Toast.js';
 import { Highlight } from './Highlight.js';
+
+const styles = StyleSheet.create({ buttons: { marginTop: SPACE.s } });
 
 // `party` is 'recipient' or 'sender'.
 export const Contact = ({ task, party }) => {
   const fields = [`${party}Name`, `${party}Phone`];
   const [name, phone] = fields.map(field => task[field]);
+  const numbers = usePhoneNumbers(phone);
+  const isRecipient = party === 'recipient';
   return (
     <Highlight task={task} fields={fields}>
-      <Row>
-        <View style={inRow.fill}>
-          <Text selectable variant={party === 'recipient' ? 'title' : 'strong'}>
-            {name ?? 'No name given'}
-          </Text>
+      <View>
+        <Text selectable variant={isRecipient ? 'title' : 'strong'}>
+          {name ?? 'No name given'}
+        </Text>
+        {phone !== numbers[0]?.shown && (
           <Text selectable color="mutedText">
             {phone ?? 'No phone number'}
           </Text>
-        </View>
-        {phone && (
-          <IconButton
-            tinted
-            icon="call"
-            label={`Call ${party}`}
-            onPress={() =>
-              attempt(call(phone), `This device could not call ${phone}.`)
-            }
-          />
         )}
-      </Row>
+        {numbers.length > 0 && (
+          <Row wrap style={styles.buttons}>
+            <PhoneButton way="Call" party={party} numbers={numbers} />
+            {isRecipient && (
+              <PhoneButton
+                way="Text"
+                party={party}
+                numbers={numbers}
+                title="Text"
+                note={undefined}
+              />
+            )}
+          </Row>
+        )}
+      </View>
     </Highlight>
   );
 };

@@ -6,11 +6,11 @@ import {
 import { LOCATION_FIELDS } from '../../../../contract/taskStates.js';
 import TaskMap, { canShowMap } from '../../Device/TaskMap';
 import { RADIUS, SPACE } from '../../Theme/metrics.js';
-import { IconButton } from '../../Widgets/Button.js';
+import { Button } from '../../Widgets/Button.js';
 import { Card, Divider } from '../../Widgets/Card.js';
 import { Chip } from '../../Widgets/Chip.js';
 import { Fact, IconLine } from '../../Widgets/Facts.js';
-import { Row, inRow } from '../../Widgets/Row.js';
+import { Row } from '../../Widgets/Row.js';
 import { statusChipOf, syncChipOf } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
 import { formatTime, formatWindow } from '../../Widgets/wording.js';
@@ -19,6 +19,9 @@ import { Contact } from './Contact.js';
 import { Highlight, hasChanged } from './Highlight.js';
 
 export const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
+
+// The header can cut off a longer one.
+const SHORT_REFERENCE = 16;
 
 const styles = StyleSheet.create({
   place: { gap: SPACE.s },
@@ -68,7 +71,8 @@ export const RecipientCard = ({ task, today }) => {
           {formatWindow(task, today)}
         </IconLine>
       </Highlight>
-      {hasChanged(task, ['reference']) && (
+      {(task.reference.length > SHORT_REFERENCE ||
+        hasChanged(task, ['reference'])) && (
         <Highlight task={task} fields={['reference']}>
           <Fact label="Reference">{task.reference}</Fact>
         </Highlight>
@@ -106,24 +110,21 @@ export const SenderCard = ({ task }) =>
         <>
           <Divider />
           <Highlight task={task} fields={['senderAddress']}>
-            <Row>
-              <View style={inRow.fill}>
-                <IconLine selectable icon="business-outline">
-                  {task.senderAddress ?? 'No address'}
-                </IconLine>
-              </View>
-              {task.senderAddress && (
-                <IconButton
-                  tinted
-                  icon="navigate"
-                  label="Directions to sender"
-                  onPress={() =>
-                    openNavigateSheet({ taskId: task.id, to: 'sender' })
-                  }
-                />
-              )}
-            </Row>
+            <IconLine selectable icon="business-outline">
+              {task.senderAddress ?? 'No address'}
+            </IconLine>
           </Highlight>
+          {task.senderAddress && (
+            <Button
+              compact
+              kind="secondary"
+              title="Directions to sender"
+              icon="navigate"
+              onPress={() =>
+                openNavigateSheet({ taskId: task.id, to: 'sender' })
+              }
+            />
+          )}
         </>
       )}
     </Card>
