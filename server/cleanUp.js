@@ -1,7 +1,8 @@
 import { readdir, rm, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { SESSION_IDLE_LIMIT } from './auth/sessionLife.js';
-import { photosDir } from './photos/files.js';
+import { ifPresent, photosDir } from './photos/files.js';
+import { removePartialsBefore } from './photos/partials.js';
 import { DAY, HOUR, MINUTE } from './times.js';
 
 const FIRST_RUN_AFTER = MINUTE;
@@ -25,11 +26,6 @@ const removeExpiredRows = async (database, now) => {
     );
   }
 };
-
-const ifPresent = (promise, otherwise) =>
-  promise.catch(error =>
-    error.code === 'ENOENT' ? otherwise : Promise.reject(error),
-  );
 
 const namesInUse = async (db, names, removedSince) => {
   const rows = await db
@@ -79,10 +75,12 @@ const removeOrphanedFiles = async ({ slowDb: db }, dataDir, now) => {
   }
 };
 
-// Clears away expired sessions and tokens, and files that no photo refers to.
+// Clears away expired sessions and tokens, files that no photo refers to, and
+// uploads that were never finished.
 export const cleanUp = async ({ database, dataDir, now }) => {
   await removeExpiredRows(database, now());
   await removeOrphanedFiles(database, dataDir, now());
+  await removePartialsBefore(dataDir, now() - FILE_GRACE);
 };
 
 // Gives a function that stops the schedule.

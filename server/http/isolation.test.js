@@ -40,6 +40,7 @@ const setUp = async () => {
     'agents/:id': agent.id,
     'photos/:id': fileId,
     'photos/:photoId': photo.id,
+    'uploads/:photoId': photo.id,
     'sessions/:sessionId': session.id,
   };
   const body = {
@@ -59,6 +60,11 @@ const setUp = async () => {
       return caller.get(
         `${path}?${new URLSearchParams({ q: address, agentId: agent.id })}`,
       );
+    }
+    if (schema.consumes) {
+      return caller.call(method, `${path}?offset=0&size=9`, Buffer.alloc(1), {
+        'content-type': schema.consumes[0],
+      });
     }
     return caller.call(
       method,

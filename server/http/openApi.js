@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 import { errorReply } from '../../contract/errors.js';
 import { version } from '../version.js';
 
@@ -21,6 +22,7 @@ const transform = ({ schema, route, ...rest }) =>
             consumes: ['multipart/form-data'],
             body: schema.form,
           }),
+          ...(schema.consumes && { body: z.file() }),
           security: SECURITY[route.config.access] ?? [],
           response: { ...schema.response, default: errorReply },
         }

@@ -5,9 +5,14 @@ import { dirname, join } from 'node:path';
 export const photosDir = dataDir => join(dataDir, 'photos');
 export const photoPath = (dataDir, fileId) =>
   join(photosDir(dataDir), fileId.slice(0, 2), `${fileId}.jpg`);
-// An upload gets its real name only once it is whole and on disk.
-export const partialPath = (dataDir, fileId) =>
+// An upload gets its real name only once it is checked and on disk.
+export const uncheckedPath = (dataDir, fileId) =>
   `${photoPath(dataDir, fileId)}.part`;
+
+export const ifPresent = (promise, otherwise) =>
+  promise.catch(error =>
+    error.code === 'ENOENT' ? otherwise : Promise.reject(error),
+  );
 
 const withFile = async (path, flags, work) => {
   const file = await open(path, flags, 0o600);
@@ -20,8 +25,8 @@ const withFile = async (path, flags, work) => {
 
 export const syncToDisk = path => withFile(path, 'r', file => file.sync());
 
-export const writePartial = async (dataDir, fileId, stream) => {
-  const path = partialPath(dataDir, fileId);
+export const writeUnchecked = async (dataDir, fileId, stream) => {
+  const path = uncheckedPath(dataDir, fileId);
   if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) {
     await Promise.all([syncToDisk(photosDir(dataDir)), syncToDisk(dataDir)]);
   }
@@ -36,14 +41,14 @@ export const readStart = (path, length) =>
 
 export const keepPhoto = async (dataDir, fileId) => {
   const path = photoPath(dataDir, fileId);
-  await syncToDisk(partialPath(dataDir, fileId));
-  await rename(partialPath(dataDir, fileId), path);
+  await syncToDisk(uncheckedPath(dataDir, fileId));
+  await rename(uncheckedPath(dataDir, fileId), path);
   await syncToDisk(dirname(path));
 };
 
 export const discardPhoto = (dataDir, fileId) =>
   Promise.all(
-    [partialPath, photoPath].map(pathOf =>
+    [uncheckedPath, photoPath].map(pathOf =>
       rm(pathOf(dataDir, fileId), { force: true }),
     ),
   );

@@ -32,6 +32,8 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     id,
     password,
     photo,
+    offset: 0,
+    size: photo.length,
     photoId: randomUUID(),
     sessionId: colleague.sessionId,
     agentId: agent.id,
@@ -45,7 +47,7 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     platform: 'ios',
     availability: 'offline',
     status: 'active',
-    ...each('active override', true),
+    ...each('active override fromGallery timeIsApproximate', true),
     ...each('baseVersion waiting seq page limit lat lng last-event-id', 1),
     ...each('occurredAt sentAt from to windowStart windowEnd', TIME),
     ...each('name companyName token note q reference remarks', 'Some text'),
@@ -88,13 +90,14 @@ const send = async (route, scene, spoilt, rawBody) => {
   if (rawBody) {
     return api.call(method, path, rawBody[1], { 'content-type': rawBody[0] });
   }
+  const address = [path, ...query].join('&').replace('&', '?');
+  if (schema.consumes) {
+    const type = { 'content-type': schema.consumes[0] };
+    return api.call(method, address, photo, type);
+  }
   const { photo: bytes, ...form } = Object.fromEntries(entriesOf('form'));
   const body = schema.body && Object.fromEntries(entriesOf('body'));
-  return api.call(
-    method,
-    [path, ...query].join('&').replace('&', '?'),
-    schema.form ? photoForm(bytes, form) : body,
-  );
+  return api.call(method, address, schema.form ? photoForm(bytes, form) : body);
 };
 
 const newScene = async () => {

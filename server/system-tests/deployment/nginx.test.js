@@ -1,23 +1,19 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { buffer, json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { freePort } from '../../../scripts/freePort.js';
-import { programPath } from '../../../scripts/programs.js';
 import {
   addCompany,
   jpeg,
   photoForm,
   spawnServer,
 } from '../../testing/index.js';
+import { runNginx } from '../testing/nginx.js';
 import { eventually, owned, scratchFolder } from '../testing/support.js';
 import { makeCertificate } from '../testing/tls.js';
 
 const MANUAL = new URL('../../../docs/server.md', import.meta.url);
-const TEMPORARY = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'];
 
 // The manual's own block, with only its addresses and certificate replaced.
 const startNginx = async (t, folder, server, { cert, key }) => {
@@ -32,22 +28,7 @@ const startNginx = async (t, folder, server, { cert, key }) => {
     `listen ${address}`,
     `proxy_pass ${server.url}`,
   ]);
-  await writeFile(
-    join(folder, 'nginx.conf'),
-    `daemon off; master_process off; pid nginx.pid; events {}
-    http {
-      access_log off;
-      ${TEMPORARY.map(name => `${name}_temp_path ${name};`).join(' ')}
-      ${site}
-    }`,
-  );
-  const nginx = spawn(
-    programPath('nginx'),
-    ['-p', folder, '-c', 'nginx.conf', '-e', 'stderr'],
-    { stdio: 'inherit' },
-  );
-  const closed = once(nginx, 'close');
-  t.after(() => nginx.kill() && closed);
+  t.after(await runNginx(folder, site));
   return `https://${address}`;
 };
 

@@ -14,7 +14,9 @@ import {
   photoForm,
   spawnServer,
 } from '../../testing/index.js';
+import { resumable } from '../../testing/uploads.js';
 import { keepDelivering } from '../testing/deliveries.js';
+import { halfUpload } from '../testing/slowUpload.js';
 import { eventually, filesIn } from '../testing/support.js';
 
 const cluster = await startCluster();
@@ -60,6 +62,27 @@ test('events, photos and sign-outs cross between them', async () => {
   await phone.ended();
   assert.equal((await via(other, agent).get('/agent')).status, 401);
   board.close();
+});
+
+test('an upload that broke off at one goes on at the other, and back', async () => {
+  const agent = await company.signedInAgent();
+  const task = await company.addTask({ agentId: agent.id });
+  const [id, bytes] = [randomUUID(), await jpeg({ width: 320, height: 240 })];
+  const [atOne, atOther] = servers.map(server =>
+    resumable(via(server, agent), task, id, bytes),
+  );
+  const form = await halfUpload(one, agent, task, bytes, id);
+  const received = await eventually(async () => {
+    const status = await atOther.status();
+    assert.ok(status.received > 0);
+    return status.received;
+  });
+  form.hangUp();
+
+  await bodyOf(atOther.send(received, -100));
+  const { photo } = await bodyOf(atOne.send(bytes.length - 100));
+  assert.deepEqual((await atOther.status()).photo, photo);
+  assert.deepEqual((await via(other, agent).get(photo.storageUrl)).body, bytes);
 });
 
 test('failed sign-ins are counted across both', async () => {

@@ -3,7 +3,7 @@ import { json } from 'node:stream/consumers';
 import { photoForm } from '../../testing/index.js';
 
 // Sends the first half of an upload. `outcome` is the reply, or the error code.
-export const halfUpload = async (server, agent, task, bytes) => {
+export const halfUpload = async (server, agent, task, bytes, key) => {
   const form = new Response(photoForm(bytes));
   const body = Buffer.from(await form.arrayBuffer());
   const half = Math.floor(body.length / 2);
@@ -12,6 +12,7 @@ export const halfUpload = async (server, agent, task, bytes) => {
     agent: false,
     headers: {
       ...agent.headers,
+      ...(key && { 'idempotency-key': key }),
       'content-type': form.headers.get('content-type'),
       'content-length': body.length,
     },

@@ -3,8 +3,6 @@ import { phoneTimes } from '../../contract/fields.js';
 import { LIMITS } from '../../contract/limits.js';
 import { ApiError, invalid } from '../http/errors.js';
 import { parse, wholeNumberText, withoutBlanks } from '../http/validation.js';
-import { keepPhoto, partialPath, writePartial } from './files.js';
-import { checkJpeg } from './jpegCheck.js';
 
 const FORM_LIMITS = {
   fileSize: LIMITS.photoBytes,
@@ -15,11 +13,16 @@ const FORM_LIMITS = {
 };
 export const MULTIPART_OPTIONS = { limits: FORM_LIMITS };
 
-const formFields = z.object({
+const booleanText = z.stringbool('Must be true or false').optional();
+
+// What a phone says about a photo, as text in a form or a query.
+export const photoFields = z.object({
   baseVersion: wholeNumberText(1, Number.MAX_SAFE_INTEGER).optional(),
   ...phoneTimes,
+  timeIsApproximate: booleanText,
+  fromGallery: booleanText,
 });
-export const photoForm = formFields.extend({ photo: z.file() });
+export const photoForm = photoFields.extend({ photo: z.file() });
 
 const tooLarge = () => {
   const message = `The photo is over ${LIMITS.photoBytes / 1024 / 1024} MB`;
@@ -55,13 +58,9 @@ const readParts = async (request, save) => {
   return fields;
 };
 
-// Streams the form's photo to disk, checks it and syncs it. Gives its fields.
-export const receivePhoto = async (request, dataDir, fileId) => {
-  const fields = await readParts(request, stream =>
-    writePartial(dataDir, fileId, stream),
-  ).catch(explain);
-  const parsed = parse(formFields, withoutBlanks(fields));
-  await checkJpeg(partialPath(dataDir, fileId));
-  await keepPhoto(dataDir, fileId);
-  return parsed;
-};
+// Hands the form's photo to `save` as a stream. Gives the other fields.
+export const readPhotoForm = async (request, save) =>
+  parse(
+    photoFields,
+    withoutBlanks(await readParts(request, save).catch(explain)),
+  );
