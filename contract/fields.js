@@ -4,6 +4,8 @@ import { LIMITS } from './limits.js';
 // NUL and half a surrogate pair cannot be stored in every database.
 // eslint-disable-next-line no-control-regex
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
+// Spaces, formatting marks, and the Hangul and Braille fillers.
+const ALL_INVISIBLE = /^[\s\p{Cc}\p{Cf}\p{M}\u115f\u1160\u2800\u3164\uffa0]+$/u;
 
 export const countCharacters = value => Array.from(value).length;
 
@@ -19,7 +21,10 @@ const limited = (string, max) =>
     );
 
 export const requiredText = (max, whenMissing) =>
-  limited(z.string(whenMissing).trim().min(1, whenMissing), max);
+  limited(z.string(whenMissing).trim().min(1, whenMissing), max).refine(
+    value => !ALL_INVISIBLE.test(value),
+    'Holds only invisible characters',
+  );
 
 // Blank text is stored as null.
 export const optionalText = max =>
@@ -28,7 +33,9 @@ export const optionalText = max =>
     .nullish();
 
 export const password = limited(
-  z.string('Enter a password'),
+  z
+    .string('Enter a password')
+    .min(1, { error: 'Enter a password', abort: true }),
   LIMITS.passwordMax,
 ).refine(
   value => countCharacters(value) >= LIMITS.passwordMin,
@@ -76,8 +83,12 @@ export const version = z
 export const paging = { page: version, hasMore: z.boolean() };
 export const availability = z.enum(['online', 'offline']);
 
-// Both come from the phone's clock; the server uses only their difference.
+// What dates a queued action. The two `clock` times are one moment before it,
+// by the phone's clock and by the server's.
 export const phoneTimes = {
   occurredAt: time.nullish(),
   sentAt: time.nullish(),
+  clockPhoneAt: time.nullish(),
+  clockServerAt: time.nullish(),
+  timeIsApproximate: z.boolean().nullish(),
 };

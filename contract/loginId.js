@@ -14,7 +14,9 @@ const readMobile = text => {
   const number = text
     .replace('(0)', '')
     .replace(/[\p{Pd}\u2212()./]/gu, '')
-    .replace(/^00/, '+');
+    .replace(/^00/, '+')
+    // WhatsApp still writes the 1 that Mexico dropped from mobile numbers.
+    .replace(/^\+521(?=\d{10}$)/, '+52');
   if (!/^\+?\d+$/.test(number)) {
     return { problem: 'Enter your email or mobile number' };
   }

@@ -35,13 +35,11 @@ test('Sign-in asks for the right keyboard and autofill, and reads its errors out
   ).toBe(true);
 
   await press(app, 'Sign in');
-  await app.screen.findByText('Use 8 or more characters');
+  await app.screen.findByText('Enter a password');
   const { announceForAccessibility } =
     require('react-native').AccessibilityInfo;
   await app.waitFor(() =>
-    expect(announceForAccessibility).toHaveBeenCalledWith(
-      'Use 8 or more characters',
-    ),
+    expect(announceForAccessibility).toHaveBeenCalledWith('Enter a password'),
   );
 });
 
