@@ -9,6 +9,8 @@ export const adminReply = z.object({
   email: z.string(),
   companyId: id,
   companyName: z.string(),
+  companyPhone: text,
+  country: text,
   appDownloadUrl: text,
 });
 
@@ -21,7 +23,9 @@ export const adminAgent = z.object({
   availabilityChangedAt: time.nullable(),
   lastSeenAt: time.nullable(),
   passwordIsTemporary: z.boolean(),
+  // Unsent changes on all of the agent's phones, and how many are stuck there.
   waiting: count,
+  stuck: count,
   seq: count,
   // How far the agent's phone has said that it caught up.
   syncedSeq: count,
@@ -35,11 +39,23 @@ export const sessionsReply = z.object({
   sessions: z.array(
     z.object({
       id,
+      number: count,
       model: text,
       platform: text,
       appVersion: text,
       createdAt: time,
       lastSeenAt: time,
+    }),
+  ),
+  // Phones that hold unsent work, signed in or not.
+  unsent: z.array(
+    z.object({
+      id,
+      sessionNumber: count,
+      model: text,
+      waiting: count,
+      stuck: count,
+      reportedAt: time,
     }),
   ),
 });
@@ -48,6 +64,7 @@ export const availabilityChangesReply = z.object({
     z.object({
       availability,
       actor: taskEvent.shape.actor,
+      timeIsApproximate: z.boolean(),
       at: time,
       receivedAt: time,
     }),

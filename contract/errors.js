@@ -17,6 +17,7 @@ export const ERROR_STATUS = {
   agent_disabled: 422,
   agent_offline: 422,
   has_photos: 422,
+  last_admin: 422,
   not_started: 422,
   nothing_to_accept: 422,
   photo_limit: 422,

@@ -7,6 +7,7 @@ import {
   password,
   phoneTimes,
   requiredText,
+  time,
 } from './fields.js';
 import { LIMITS } from './limits.js';
 import { loginId } from './loginId.js';
@@ -26,24 +27,53 @@ export const loginBody = credentials.extend({
     .nullish(),
 });
 export const refreshBody = z.object({ refreshToken: token });
-export const logoutBody = refreshBody.extend({ waiting: count.nullish() });
-export const checkInBody = z.object({ waiting: count, seq: count });
-export const passwordChangeBody = z.object({
-  currentPassword: password,
-  newPassword: password,
+export const availabilityBody = z.object({ availability, ...phoneTimes });
+export const logoutBody = refreshBody.extend({
+  waiting: count.nullish(),
+  ...phoneTimes,
+  // Unsent taps on the switch, oldest first. `id` is the tap's idempotency key.
+  changes: z
+    .array(
+      availabilityBody
+        .omit({ sentAt: true })
+        .extend({ id: requiredText(LIMITS.name, 'Must not be blank') }),
+    )
+    .nullish(),
 });
+export const checkInBody = z.object({
+  waiting: count,
+  // How many of those keep failing or were refused.
+  stuck: count.nullish(),
+  seq: count,
+});
+export const passwordChangeBody = z
+  .object({
+    currentPassword: password,
+    newPassword: password,
+  })
+  .refine(body => body.newPassword !== body.currentPassword, {
+    path: ['newPassword'],
+    error: 'Choose a password that is not your current one',
+  });
 export const deviceTokenBody = z.object({
   token,
   platform: z.enum(['ios', 'android', 'web']),
 });
-export const availabilityBody = z.object({ availability, ...phoneTimes });
 
 export const agentReply = z.object({
   id,
   name: z.string(),
   companyName: z.string(),
+  companyPhone: z.string().nullable(),
+  country: z.string().nullable(),
   loginId: z.string(),
   availability,
+  // While the agent is Offline because an admin made them so, since when.
+  setOfflineAt: time.nullable(),
+  // Unsent changes on the agent's other phones.
+  waitingElsewhere: count,
+  // The admin's list of phones shows the same number.
+  sessionNumber: count,
   passwordIsTemporary: z.boolean(),
   seq: count,
 });

@@ -1,7 +1,8 @@
 import cookie from '@fastify/cookie';
 import Fastify, { LogController } from 'fastify';
 import { LIMITS } from '../contract/limits.js';
-import { authenticateAdmin, SESSION_COOKIE } from './admins/sessions.js';
+import { SESSION_COOKIE } from './admins/cookies.js';
+import { authenticateAdmin } from './admins/sessions.js';
 import { authenticateAgent } from './agents/sessions.js';
 import { createPasswords } from './auth/passwords.js';
 import { openDatabase } from './database/index.js';

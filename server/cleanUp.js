@@ -11,18 +11,32 @@ const RUN_EVERY = 6 * HOUR;
 const FILE_GRACE = DAY;
 const FILES_AT_ONCE = 500;
 
+const notAfter = (column, time) => eb => eb(column, '<=', time);
+
+// A session keeps its newest, which tells its phone from a stranger.
+const isOldAccessToken = now => eb =>
+  eb('expiresAt', '<=', now - DAY).and(
+    eb.exists(
+      eb
+        .selectFrom('accessTokens as newer')
+        .select('newer.sessionId')
+        .whereRef('newer.sessionId', '=', 'accessTokens.sessionId')
+        .whereRef('newer.expiresAt', '>', 'accessTokens.expiresAt'),
+    ),
+  );
+
 const removeExpiredRows = async (database, now) => {
   const idleSince = now - SESSION_IDLE_LIMIT;
-  const expiries = [
-    ['sessions', 'lastUsedAt', idleSince],
-    ['adminSessions', 'lastUsedAt', idleSince],
-    ['refreshTokens', 'retiredAt', idleSince],
-    ['accessTokens', 'expiresAt', now - DAY],
-    ['signInFailures', 'forgetAt', now],
-  ];
-  for (const [table, column, time] of expiries) {
+  const expiries = {
+    sessions: notAfter('lastUsedAt', idleSince),
+    adminSessions: notAfter('lastUsedAt', idleSince),
+    refreshTokens: notAfter('retiredAt', idleSince),
+    accessTokens: isOldAccessToken(now),
+    signInFailures: notAfter('forgetAt', now),
+  };
+  for (const [table, hasExpired] of Object.entries(expiries)) {
     await database.write(trx =>
-      trx.deleteFrom(table).where(column, '<=', time).execute(),
+      trx.deleteFrom(table).where(hasExpired).execute(),
     );
   }
 };

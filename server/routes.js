@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { healthReply } from '../contract/sessionSchemas.js';
+import { companyRoutes } from './admins/companyRoutes.js';
 import { adminAccountRoutes } from './admins/routes.js';
 import { agentManagementRoutes } from './agents/adminRoutes.js';
 import { agentRoutes } from './agents/agentRoutes.js';
@@ -43,6 +44,7 @@ export const ROUTES = [
   photoRoutes,
   liveRoutes,
   adminAccountRoutes,
+  companyRoutes,
   agentManagementRoutes,
   taskManagementRoutes,
   geocodeRoutes,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ADMINS, forgiveFailures } from '../auth/credentials.js';
 import { isDuplicate } from '../database/faults.js';
 import { inserter, updater } from '../database/prepared.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, notFound } from '../http/errors.js';
 import { endAdminSessions } from './sessions.js';
 
 const insertCompany = inserter('companies');
@@ -30,10 +30,12 @@ export const addAdmin = async (
   try {
     await insertAdmin(trx, { ...admin, passwordHash, createdAt: now });
   } catch (error) {
+    const message = `${email} is already an admin`;
     throw isDuplicate(error)
-      ? new ApiError('login_id_taken', `${email} is already an admin`)
+      ? new ApiError('login_id_taken', message, { fields: { email: message } })
       : error;
   }
+  await forgiveFailures(trx, ADMINS, email);
   return admin;
 };
 
@@ -55,19 +57,29 @@ export const setAdminPassword = async (trx, admin, passwordHash) => {
   await forgiveFailures(trx, ADMINS, admin.email);
 };
 
-export const removeAdmin = async (trx, admin) => {
-  const colleagues = await trx
+const selectAdmins = (db, companyId) =>
+  db
     .selectFrom('admins')
-    .select('id')
-    .where('companyId', '=', admin.companyId)
-    .orderBy('id')
-    .forUpdate()
-    .execute();
-  if (colleagues.length === 1) {
-    throw new Error(
+    .select(['id', 'email'])
+    .where('companyId', '=', companyId)
+    .orderBy('email');
+
+export const listAdmins = (db, companyId) =>
+  selectAdmins(db, companyId).execute();
+
+export const removeAdmin = async (trx, { id, companyId }) => {
+  // All are locked, so that two admins cannot remove each other at once.
+  const admins = await selectAdmins(trx, companyId).forUpdate().execute();
+  const admin = admins.find(one => one.id === id);
+  if (!admin) {
+    throw notFound('admin');
+  }
+  if (admins.length === 1) {
+    throw new ApiError(
+      'last_admin',
       `${admin.email} is the company's only admin. Add another first`,
     );
   }
-  await endAdminSessions(trx, admin);
-  await trx.deleteFrom('admins').where('id', '=', admin.id).execute();
+  await endAdminSessions(trx, { id, companyId });
+  await trx.deleteFrom('admins').where('id', '=', id).execute();
 };

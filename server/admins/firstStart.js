@@ -1,7 +1,6 @@
 import { hashToken, newToken } from '../auth/tokens.js';
 import { ApiError } from '../http/errors.js';
 import { addCompany } from './accounts.js';
-import { openAdminSession } from './sessions.js';
 
 export const needsSetup = async db =>
   !(await db.selectFrom('companies').select('id').limit(1).executeTakeFirst());
@@ -31,9 +30,8 @@ export const completeSetup = async (
   // Checked first so that a wrong link costs no hash, then again as it is spent.
   await requireLink(database.db.selectFrom('setupLinks').selectAll(), token);
   const passwordHash = await passwords.hashNew(password);
-  return database.write(async trx => {
+  await database.write(async trx => {
     await requireLink(trx.deleteFrom('setupLinks').returningAll(), token);
-    const admin = await addCompany(trx, { ...company, passwordHash }, now());
-    return openAdminSession(trx, admin, now());
+    await addCompany(trx, { ...company, passwordHash }, now());
   });
 };

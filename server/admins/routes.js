@@ -9,27 +9,27 @@ import {
 } from '../auth/credentials.js';
 import { ApiError } from '../http/errors.js';
 import { forAdmin, forSignedOutAdmin } from '../http/routeOptions.js';
-import { noContent } from '../http/validation.js';
+import { keyHeaders, noContent } from '../http/validation.js';
 import { setAdminPassword } from './accounts.js';
+import { readCompany } from './company.js';
+import { browserIdOf, setBrowserCookie, setSessionCookie } from './cookies.js';
 import { completeSetup, needsSetup } from './firstStart.js';
-import {
-  endAdminSessions,
-  findAdmin,
-  openAdminSession,
-  setSessionCookie,
-} from './sessions.js';
+import { endAdminSessions, findAdmin, openAdminSession } from './sessions.js';
 
 export const adminAccountRoutes = (app, services) => {
   const { database, settings, now } = services;
 
   const describe = async ({ id, email, companyId }) => {
-    const { companyName } = await database.db
-      .selectFrom('companies')
-      .select('name as companyName')
-      .where('id', '=', companyId)
-      .executeTakeFirst();
-    const { appDownloadUrl } = settings;
-    return { id, email, companyId, companyName, appDownloadUrl };
+    const company = await readCompany(database.db, companyId);
+    return {
+      id,
+      email,
+      companyId,
+      companyName: company.name,
+      companyPhone: company.phone,
+      country: company.country,
+      appDownloadUrl: settings.appDownloadUrl,
+    };
   };
 
   const endSessionOf = async request => {
@@ -41,13 +41,22 @@ export const adminAccountRoutes = (app, services) => {
     }
   };
 
-  const welcome = async (reply, { admin, token }) => {
-    await endSessionOf(reply.request);
-    reply.log.info(
-      { req: reply.request, adminId: admin.id },
-      'admin signed in',
+  const signIn = async (request, reply) => {
+    const { body, ip } = request;
+    const deviceId = browserIdOf(request);
+    const session = await withPassword(
+      services,
+      { kind: ADMINS, name: body.email, password: body.password, ip, deviceId },
+      (trx, admin) => openAdminSession(trx, admin, now()),
     );
+    if (!session) {
+      throw new ApiError('bad_credentials', 'Email or password is incorrect');
+    }
+    const { admin, token } = session;
+    await endSessionOf(request);
+    request.log.info({ req: request, adminId: admin.id }, 'admin signed in');
     setSessionCookie(reply, token);
+    setBrowserCookie(reply, deviceId);
     return describe(admin);
   };
 
@@ -65,9 +74,9 @@ export const adminAccountRoutes = (app, services) => {
       body: newCompany.extend({ token: z.string('The link has no token') }),
       response: { 201: adminReply },
     }),
-    async ({ body }, reply) => {
-      const session = await completeSetup(services, body);
-      return welcome(reply.code(201), session);
+    async (request, reply) => {
+      await completeSetup(services, request.body);
+      return signIn(request, reply.code(201));
     },
   );
 
@@ -77,17 +86,7 @@ export const adminAccountRoutes = (app, services) => {
       body: adminLoginBody,
       response: { 200: adminReply },
     }),
-    async ({ body: { email, password }, ip }, reply) => {
-      const session = await withPassword(
-        services,
-        { kind: ADMINS, name: email, password, address: ip },
-        (trx, admin) => openAdminSession(trx, admin, now()),
-      );
-      if (!session) {
-        throw new ApiError('bad_credentials', 'Email or password is incorrect');
-      }
-      return welcome(reply, session);
-    },
+    signIn,
   );
 
   app.post(
@@ -96,6 +95,7 @@ export const adminAccountRoutes = (app, services) => {
     async (request, reply) => {
       await endSessionOf(request);
       setSessionCookie(reply.code(204), null);
+      setBrowserCookie(reply, browserIdOf(request));
     },
   );
 
@@ -108,14 +108,14 @@ export const adminAccountRoutes = (app, services) => {
   app.put(
     '/admin/password',
     forAdmin('Change your password, ending your other sessions', {
+      headers: keyHeaders,
       body: passwordChangeBody,
       response: noContent,
     }),
-    async ({ admin, body, ip }, reply) => {
+    async ({ admin, body, headers }, reply) => {
       await changeOwnPassword(
         services,
-        { kind: ADMINS, name: admin.email, address: ip },
-        body,
+        { kind: ADMINS, caller: admin, body, headers },
         (trx, passwordHash) => setAdminPassword(trx, admin, passwordHash),
       );
       reply.code(204);

@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { applyExpiryInCompany } from '../agents/expiry.js';
 import {
   chosenSessions,
   hasIdledOut,
-  SESSION_IDLE_LIMIT,
   touchSession,
 } from '../auth/sessionLife.js';
 import { hashToken, newToken } from '../auth/tokens.js';
 import { publish } from '../database/publish.js';
 import { inserter, prepared, updater } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
-import { SECOND } from '../times.js';
-
-export const SESSION_COOKIE = 'fleet_field_admin';
+import { sessionTokenOf } from './cookies.js';
 
 const insertSession = inserter('adminSessions');
 const updateSession = updater('adminSessions');
@@ -31,8 +29,7 @@ const adminsByToken = prepared((db, $) =>
 );
 
 export const findAdmin = async ({ database, now }, request) => {
-  const cookies = request.server.parseCookie(request.headers.cookie ?? '');
-  const token = cookies[SESSION_COOKIE];
+  const token = sessionTokenOf(request);
   const [admin] = token
     ? await adminsByToken(database.db, { tokenHash: hashToken(token) })
     : [];
@@ -46,9 +43,10 @@ export const authenticateAdmin = async (services, request) => {
   if (!admin || admin.id !== expectedId) {
     throw new ApiError('unauthorized', 'Sign in to continue');
   }
-  await touchSession(services, request, admin, (trx, lastUsedAt) =>
-    updateSession(trx, { id: admin.sessionId, lastUsedAt }),
-  );
+  await touchSession(services, request, admin, async (trx, now) => {
+    await updateSession(trx, { id: admin.sessionId, lastUsedAt: now });
+    await applyExpiryInCompany(trx, admin.companyId, now);
+  });
   return admin;
 };
 
@@ -60,6 +58,7 @@ export const openAdminSession = async (trx, admin, now) => {
     tokenHash,
     lastUsedAt: now,
   });
+  await applyExpiryInCompany(trx, admin.companyId, now);
   return { admin, token };
 };
 
@@ -71,16 +70,3 @@ export const endAdminSessions = async (trx, admin, which) => {
     .execute();
   publish(trx, { companyId: admin.companyId, agentIds: [] });
 };
-
-// A null token removes the cookie.
-export const setSessionCookie = (reply, token) =>
-  reply.header(
-    'set-cookie',
-    reply.server.serializeCookie(SESSION_COOKIE, token ?? '', {
-      path: '/',
-      httpOnly: true,
-      sameSite: 'strict',
-      secure: reply.request.protocol === 'https',
-      maxAge: token ? SESSION_IDLE_LIMIT / SECOND : 0,
-    }),
-  );

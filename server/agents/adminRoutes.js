@@ -16,15 +16,14 @@ import { id } from '../../contract/fields.js';
 import { forAdmin } from '../http/routeOptions.js';
 import { idParams, noContent, pageQuery } from '../http/validation.js';
 import { setOfflineAsAdmin } from './availability.js';
+import { listAvailabilityChanges } from './availabilityRecord.js';
 import {
   addAgent,
   editAgent,
-  listAvailabilityChanges,
-  listSessions,
   resetPassword,
-  signPhoneOut,
   temporaryPassword,
 } from './management.js';
+import { dismissUnsent, listPhones, signPhoneOut } from './phones.js';
 import { findAgent, lockAgent } from './rows.js';
 import { readAdminAgent, readAdminAgents } from './views.js';
 
@@ -100,7 +99,7 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
         request.body.password,
       );
       await changeAgent(request, (trx, agent) =>
-        resetPassword(trx, agent, columns),
+        resetPassword(trx, agent, columns, now()),
       );
       return { password };
     },
@@ -108,13 +107,13 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
 
   app.get(
     '/admin/agents/:id/sessions',
-    forAdmin("An agent's signed-in phones", {
+    forAdmin("An agent's signed-in phones, and those with unsent work", {
       params: idParams,
       response: { 200: sessionsReply },
     }),
     async request => {
       const agent = await findAgent(db, agentInPath(request));
-      return { sessions: await listSessions(db, agent, now()) };
+      return listPhones(db, agent, now());
     },
   );
 
@@ -126,7 +125,21 @@ export const agentManagementRoutes = (app, { database, passwords, now }) => {
     }),
     async (request, reply) => {
       await changeAgent(request, (trx, agent) =>
-        signPhoneOut(trx, agent, request.params.sessionId),
+        signPhoneOut(trx, agent, request.params.sessionId, now()),
+      );
+      reply.code(204);
+    },
+  );
+
+  app.delete(
+    '/admin/agents/:id/unsent/:reportId',
+    forAdmin("Stop counting one phone's unsent work", {
+      params: idParams.extend({ reportId: id }),
+      response: noContent,
+    }),
+    async (request, reply) => {
+      await changeAgent(request, (trx, agent) =>
+        dismissUnsent(trx, agent, request.params.reportId),
       );
       reply.code(204);
     },

@@ -8,51 +8,46 @@ import {
 } from '../../contract/sessionSchemas.js';
 import { requireSession } from './sessions.js';
 import { hashToken } from '../auth/tokens.js';
-import { claimIdempotencyKey } from '../database/idempotencyKeys.js';
 import { forAgent } from '../http/routeOptions.js';
 import { keyHeaders, noContent } from '../http/validation.js';
-import { actionTime } from '../times.js';
-import { chooseAsAgent, currentAvailability } from './availability.js';
+import { chooseAsAgent } from './availability.js';
+import { reportWaiting } from './phoneReports.js';
+import { readProfile } from './profile.js';
 import { publishAgent, lockAgent, updateAgent } from './rows.js';
-import { readOwnProfile } from './views.js';
 
 const checkIn = async (trx, { agent: caller, body }, now) => {
   const agent = await lockAgent(trx, caller);
+  // A phone that is ahead has seen data since rolled back, and none of this.
+  const seq = body.seq > agent.seq ? 0 : body.seq;
   await updateAgent(trx, {
     id: agent.id,
-    waiting: body.waiting,
     // A late check-in, or one from a second phone, takes nothing back.
-    syncedSeq: Math.max(agent.syncedSeq, Math.min(body.seq, agent.seq)),
+    syncedSeq: Math.max(agent.syncedSeq, seq),
     lastSeenAt: now,
   });
   publishAgent(trx, agent);
-  return readOwnProfile(trx, agent.id);
+  await reportWaiting(trx, caller, body, now);
+  return readProfile(trx, caller);
+};
+
+// A request still in flight must not undo a sign-out or a disabling.
+const lockSignedInAgent = async (trx, caller, now) => {
+  const agent = await lockAgent(trx, caller);
+  await requireSession(trx, caller.sessionId, now);
+  return agent;
 };
 
 const setAvailability = async (trx, { agent: caller, body, headers }, now) => {
-  const agent = await lockAgent(trx, caller);
-  // A change still in flight must not undo a sign-out or a disabling.
-  await requireSession(trx, caller.sessionId, now);
+  const agent = await lockSignedInAgent(trx, caller, now);
   const key = headers['idempotency-key'];
-  if (
-    key &&
-    !(await claimIdempotencyKey(trx, {
-      ownerId: agent.id,
-      key: `availability ${key}`,
-    }))
-  ) {
-    return currentAvailability(agent);
-  }
-  const choice = {
-    availability: body.availability,
-    by: caller.sessionNumber,
-    at: actionTime(body, now, 0),
-  };
-  return chooseAsAgent(trx, agent, choice, now);
+  return chooseAsAgent(trx, agent, { caller, body, key }, now);
 };
 
-const registerDevice = (trx, { agent, body: { token, platform } }, now) => {
-  const owner = { agentId: agent.id, platform, updatedAt: now };
+const registerDevice = async (trx, { agent, body }, now) => {
+  const { id: agentId, sessionId } = agent;
+  const { token, platform } = body;
+  await lockSignedInAgent(trx, agent, now);
+  const owner = { agentId, sessionId, platform, updatedAt: now };
   return trx
     .insertInto('deviceTokens')
     .values({ id: randomUUID(), token, tokenHash: hashToken(token), ...owner })
@@ -67,7 +62,7 @@ export const agentRoutes = (app, { database, now }) => {
   app.get(
     '/agent',
     forAgent('Who is signed in', { response: { 200: agentReply } }),
-    ({ agent }) => readOwnProfile(database.db, agent.id),
+    ({ agent }) => readProfile(database.db, agent),
   );
 
   app.post(

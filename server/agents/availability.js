@@ -1,101 +1,214 @@
-import { inserter } from '../database/prepared.js';
-import { publishAgent, updateAgent } from './rows.js';
+import { claimIdempotencyKey } from '../database/idempotencyKeys.js';
+import { datedAction } from '../times.js';
+import {
+  addEntries,
+  entryAfter,
+  entryInForce,
+  laterEntryOfSession,
+  latestChange,
+  redated,
+} from './availabilityRecord.js';
+import { publishProfile } from './profile.js';
+import { isLive, publishAgent, sessionsOf, updateAgent } from './rows.js';
+
+// Which choice of Online or Offline stands. Every `agent` here is a locked row,
+// and a `caller` is one of their sessions. The last choice is noted on the row,
+// with its time and its session's number, since it outranks earlier ones that
+// are still on their way.
 
 // Sessions are numbered from 1 for each agent, in the order of sign-in.
 const ADMIN = 0;
 
-const insertChange = inserter('availabilityChanges');
+const currentAvailability = ({ availability, seq }) => ({ availability, seq });
 
 /**
- * Applies a choice to a locked agent, and gives what stands. A choice that
- * changes nothing is still noted, since it outranks earlier ones to come.
+ * Adds `entries` to the record and makes `standing` the present state. If a
+ * later entry says otherwise, `standing` takes effect again now.
  */
-const choose = async (trx, agent, choice, now) => {
-  const { availability, by, at, ranksAt = at } = choice;
-  const changes = {
-    availabilityChosenBy: by,
-    availabilityChosenAt: Math.max(ranksAt, agent.availabilityChosenAt),
-  };
+const apply = async (trx, agent, { entries, standing, columns }, now) => {
+  const { availability } = standing;
+  await addEntries(trx, agent, entries, now);
+  let latest = await latestChange(trx, agent);
+  if ((latest?.availability ?? 'offline') !== availability) {
+    latest = { ...standing, at: now };
+    await addEntries(trx, agent, [latest], now);
+  }
   const isChange = availability !== agent.availability;
   const seq = agent.seq + Number(isChange);
-
-  if (isChange) {
-    const changedAt = Math.max(at, agent.availabilityChangedAt ?? 0);
-    Object.assign(changes, {
-      availability,
-      availabilityChangedAt: changedAt,
-      availabilitySeq: seq,
-      seq,
-    });
-    await insertChange(trx, {
-      agentId: agent.id,
-      seq,
-      availability,
-      actor: by === ADMIN ? 'admin' : 'agent',
-      at: changedAt,
-      receivedAt: now,
-    });
-    publishAgent(trx, agent);
-  }
-  await updateAgent(trx, { id: agent.id, ...changes });
+  await updateAgent(trx, {
+    id: agent.id,
+    availability,
+    availabilityChangedAt: latest?.at ?? null,
+    availabilitySeq: isChange ? seq : agent.availabilitySeq,
+    seq,
+    ...columns,
+  });
+  publishAgent(trx, agent);
   return { availability, seq };
 };
 
-export const currentAvailability = ({ availability, seq }) => ({
-  availability,
-  seq,
+const chosen = (agent, by, at, now) => ({
+  availabilityChosenBy: by,
+  availabilityChosenAt: Math.min(Math.max(at, agent.availabilityChosenAt), now),
 });
 
-// A phone sends its queue in order across its sessions, which says more than
-// times from a clock that may have jumped.
-const followsOnSamePhone = async (trx, agent, { by }) => {
-  if (by < agent.availabilityChosenBy) {
-    return false;
+// Whether a session's tap came after the last choice, whatever their times say:
+// the server's clock has stepped back, or the same phone sent both, in order.
+const followsLastChoice = async (trx, agent, caller, now) => {
+  const { availabilityChosenAt: at, availabilityChosenBy: by } = agent;
+  if (at > now || by === caller.sessionNumber) {
+    return true;
   }
-  const [one, other] = await trx
-    .selectFrom('sessions')
-    .select('deviceId')
-    .where('agentId', '=', agent.id)
-    .where('number', 'in', [by, agent.availabilityChosenBy])
-    .execute();
-  return Boolean(one.deviceId) && one.deviceId === other?.deviceId;
+  return Boolean(
+    caller.deviceId &&
+    by < caller.sessionNumber &&
+    (await sessionsOf(trx, agent)
+      .select('id')
+      .where('number', '=', by)
+      .where('deviceId', '=', caller.deviceId)
+      .executeTakeFirst()),
+  );
 };
 
-export const chooseAsAgent = async (trx, agent, choice, now) => {
-  const isOutranked =
-    choice.by !== agent.availabilityChosenBy &&
-    choice.at < agent.availabilityChosenAt &&
-    !(await followsOnSamePhone(trx, agent, choice));
-  return isOutranked
-    ? currentAvailability(agent)
-    : choose(trx, agent, choice, now);
+// Gives a session's taps as entries, none dated before the phone's previous
+// one, and says whether the last of them is the agent's latest choice.
+const placeTaps = async (trx, agent, caller, taps, now) => {
+  const { sessionNumber } = caller;
+  const follows = await followsLastChoice(trx, agent, caller, now);
+  let previous = follows
+    ? { at: Math.min(agent.availabilityChosenAt, now) }
+    : await laterEntryOfSession(trx, agent, { sessionNumber, at: taps[0].at });
+  const entries = taps.map(tap => {
+    previous = redated(tap, Math.max(tap.at, previous?.at ?? 0));
+    return { ...previous, actor: 'agent', sessionNumber };
+  });
+  return {
+    entries,
+    isLatest: follows || taps.at(-1).at >= agent.availabilityChosenAt,
+  };
 };
 
-export const setOfflineAsAdmin = (trx, agent, now) =>
-  choose(trx, agent, { availability: 'offline', by: ADMIN, at: now }, now);
+const applyAsChoice = (trx, agent, { entries, ranksAt }, now) => {
+  const standing = entries.at(-1);
+  const columns = {
+    ...chosen(agent, standing.sessionNumber, ranksAt ?? standing.at, now),
+    setOfflineAt: null,
+  };
+  return apply(trx, agent, { entries, standing, columns }, now);
+};
 
-// A sign-out made without signal arrives late and has no time of its own, so
-// it never outranks what a newer session chose, whichever arrives first.
-export const goOfflineOnSignOut = async (trx, agent, sessionNumber, now) => {
-  if (agent.availabilityChosenBy > sessionNumber) {
-    return;
-  }
-  const isNewest = sessionNumber === agent.sessionCount;
-  const next =
-    !isNewest &&
-    (await trx
-      .selectFrom('sessions')
-      .select('createdAt')
-      .where('agentId', '=', agent.id)
-      .where('number', '>', sessionNumber)
-      .orderBy('number')
-      .limit(1)
-      .executeTakeFirst());
-  const ranksAt = next ? next.createdAt : now;
-  await choose(
+const sessionsBegunAfter = (trx, agent, { at, sessionNumber }) =>
+  sessionsOf(trx, agent)
+    .select('createdAt as at')
+    .where('createdAt', '>', at)
+    .where('number', '!=', sessionNumber)
+    .orderBy('createdAt')
+    .limit(1);
+
+// An agent who signs in and finds the switch Online has no need to tap it, so
+// an earlier Offline that arrives late holds only until that sign-in.
+const onlineAtNextSignIn = async (trx, agent, entry) => {
+  const signIn = await sessionsBegunAfter(trx, agent, entry).executeTakeFirst();
+  const found = signIn && (await entryInForce(trx, agent, signIn));
+  return found?.availability === 'online' && found.at <= entry.at
+    ? [{ availability: 'online', actor: 'agent', at: signIn.at }]
+    : [];
+};
+
+// Records taps that something later has overtaken, and changes nothing else.
+const applyAsHistory = async (trx, agent, entries, now) => {
+  const resumed = await onlineAtNextSignIn(trx, agent, entries.at(-1));
+  const standing = { availability: agent.availability, actor: 'agent' };
+  return apply(
     trx,
     agent,
-    { availability: 'offline', by: sessionNumber, at: now, ranksAt },
+    { entries: [...entries, ...resumed], standing },
     now,
   );
+};
+
+const tapOf = (body, now) => ({
+  availability: body.availability,
+  ...datedAction(body, now, 0),
+});
+
+const claimTap = (trx, agent, key) =>
+  claimIdempotencyKey(trx, { ownerId: agent.id, key: `availability ${key}` });
+
+export const chooseAsAgent = async (trx, agent, { caller, body, key }, now) => {
+  if (key && !(await claimTap(trx, agent, key))) {
+    return currentAvailability(agent);
+  }
+  const taps = [tapOf(body, now)];
+  const { entries, isLatest } = await placeTaps(trx, agent, caller, taps, now);
+  if (isLatest) {
+    return applyAsChoice(trx, agent, { entries }, now);
+  }
+  // An overtaken tap holds until the next entry, so it needs one.
+  return (await entryAfter(trx, agent, entries[0]))
+    ? applyAsHistory(trx, agent, entries, now)
+    : currentAvailability(agent);
+};
+
+// A sign-out with no time of its own may have been made long ago, so it never
+// outranks what a newer session chose, whichever arrives first.
+const rankUndated = async (trx, agent, { sessionNumber }) => {
+  const next = await sessionsOf(trx, agent)
+    .select('createdAt')
+    .where('number', '>', sessionNumber)
+    .orderBy('number')
+    .limit(1)
+    .executeTakeFirst();
+  return {
+    stands: agent.availabilityChosenBy <= sessionNumber,
+    ranksAt: next?.createdAt,
+  };
+};
+
+const rankDated = async (trx, agent, { entries, isLatest }, now) => ({
+  stands:
+    isLatest &&
+    !(await sessionsBegunAfter(trx, agent, entries.at(-1))
+      .where(isLive(now))
+      .executeTakeFirst()),
+});
+
+// The unsent changes come first and Offline last, so none of them can stand.
+export const recordSignOut = async (trx, agent, { caller, body }, now) => {
+  const { occurredAt, sentAt } = body;
+  const signOut = tapOf({ ...body, availability: 'offline' }, now);
+  const taps = [];
+  for (const change of body.changes ?? []) {
+    if (await claimTap(trx, agent, change.id)) {
+      const tap = tapOf({ ...change, sentAt }, now);
+      taps.push(redated(tap, Math.min(tap.at, signOut.at)));
+    }
+  }
+  const placed = await placeTaps(trx, agent, caller, [...taps, signOut], now);
+  const { entries } = placed;
+  const { stands, ranksAt } = await (occurredAt && sentAt
+    ? rankDated(trx, agent, placed, now)
+    : rankUndated(trx, agent, caller));
+  await (stands
+    ? applyAsChoice(trx, agent, { entries, ranksAt }, now)
+    : applyAsHistory(trx, agent, entries, now));
+};
+
+export const setOfflineAsAdmin = async (trx, agent, now) => {
+  const standing = { availability: 'offline', actor: 'admin' };
+  const columns = {
+    ...chosen(agent, ADMIN, now, now),
+    setOfflineAt: agent.setOfflineAt ?? now,
+  };
+  await apply(trx, agent, { entries: [], standing, columns }, now);
+  await publishProfile(trx, agent);
+};
+
+// For an agent left with no live session. This is nobody's choice, so a tap
+// that still waits on their phone stands once they have signed in again.
+export const setOfflineWithoutSession = (trx, agent, ending, now) => {
+  const standing = { ...ending, availability: 'offline' };
+  const isByAdmin = ending.actor === 'admin' && agent.availability === 'online';
+  const columns = isByAdmin ? { setOfflineAt: now } : {};
+  return apply(trx, agent, { entries: [standing], standing, columns }, now);
 };

@@ -43,7 +43,11 @@ test('each real change raises seq and is listed, newest first, with both times',
   );
   await phone.setAvailability('offline', madeAgo(MINUTE));
 
-  const entry = { actor: 'agent', receivedAt: clock.iso() };
+  const entry = {
+    actor: 'agent',
+    receivedAt: clock.iso(),
+    timeIsApproximate: false,
+  };
   assert.deepEqual(await changes(), [
     { ...entry, availability: 'offline', at: clock.iso(-MINUTE) },
     { ...entry, availability: 'online', at: clock.iso(-2 * HOUR) },
@@ -84,12 +88,13 @@ test('a late or concurrent repeat has no effect, and reports what stands', async
 test("a phone's new session follows its old one, whatever its clock says", async () => {
   const { phone: agent } = await setUp();
   const signInOn = id => signInAgent(server, agent, { id });
-  const [old, renewed] = [await signInOn('van'), await signInOn('van')];
+  const old = await signInOn('van');
   await old.setAvailability('online');
+  const renewed = await signInOn('van');
   const another = await signInOn('depot');
   await stands(another.setAvailability('offline', madeAgo(HOUR)), 'online');
   await stands(renewed.setAvailability('offline', madeAgo(HOUR)), 'offline');
-  await stands(old.setAvailability('online', madeAgo(MINUTE)), 'offline');
+  await answers(old.setAvailability('online'), 'unauthorized');
 });
 
 test("a change does not override another session's later one", async () => {
@@ -195,6 +200,8 @@ test('a check-in tells the board what waits, and which changes reached the phone
   assert.equal(await notOnPhone(), true);
 
   await checkIn(0, 1000);
+  assert.equal(await notOnPhone(), true);
+  await checkIn(0, shown.seq);
   assert.equal(await notOnPhone(), false);
   const { body: edited } = await company.edit(task, { remarks: 'Side door' });
   assert.equal(await notOnPhone(), true);

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { AGENTS, forgiveFailures } from '../auth/credentials.js';
+import {
+  AGENTS,
+  forgiveFailures,
+  moveSignInHistory,
+} from '../auth/credentials.js';
 import { generatePassword } from '../auth/passwords.js';
-import { SESSION_IDLE_LIMIT } from '../auth/sessionLife.js';
-import { endSessions } from './sessions.js';
 import { isDuplicate } from '../database/faults.js';
-import { readPage } from '../database/paging.js';
 import { inserter } from '../database/prepared.js';
-import { ApiError, notFound } from '../http/errors.js';
-import { toIso, withIsoTimes } from '../times.js';
+import { ApiError } from '../http/errors.js';
 import { setOfflineAsAdmin } from './availability.js';
+import { refuseIfCutShort } from './newLoginId.js';
+import { publishProfile } from './profile.js';
 import { publishAgent, updateAgent } from './rows.js';
+import { endSessions } from './sessions.js';
 import { readAdminAgent } from './views.js';
 
 const insertAgent = inserter('agents');
@@ -28,6 +31,7 @@ export const temporaryPassword = async (passwords, chosen) => {
 };
 
 export const addAgent = async (trx, columns, now) => {
+  refuseIfCutShort(columns.loginId);
   const agent = {
     id: randomUUID(),
     ...columns,
@@ -49,63 +53,20 @@ export const editAgent = async (trx, agent, edit, now) => {
     loginId,
     active: Number(active ?? agent.active),
   }).catch(explainDuplicate);
-  if (agent.active && active === false) {
-    await endSessions(trx, agent, 'disabled');
-    await setOfflineAsAdmin(trx, agent, now);
+  if (loginId !== agent.loginId) {
+    refuseIfCutShort(loginId);
+    await moveSignInHistory(trx, AGENTS, agent.loginId, loginId);
   }
-  publishAgent(trx, agent);
+  if (agent.active && active === false) {
+    await setOfflineAsAdmin(trx, agent, now);
+    await endSessions(trx, agent, { reason: 'disabled' }, now);
+  }
+  await publishProfile(trx, agent);
   return readAdminAgent(trx, agent.id);
 };
 
-export const resetPassword = async (trx, agent, columns) => {
+export const resetPassword = async (trx, agent, columns, now) => {
   await updateAgent(trx, { id: agent.id, ...columns });
-  await endSessions(trx, agent, 'password_reset');
+  await endSessions(trx, agent, { reason: 'password_reset' }, now);
   await forgiveFailures(trx, AGENTS, agent.loginId);
-};
-
-const sessionsOf = (db, agent) =>
-  db.selectFrom('sessions').where('agentId', '=', agent.id);
-
-export const listSessions = async (db, agent, now) => {
-  const rows = await sessionsOf(db, agent)
-    .select([
-      'id',
-      'model',
-      'platform',
-      'appVersion',
-      'createdAt',
-      'lastUsedAt',
-    ])
-    .where('endReason', 'is', null)
-    .where('lastUsedAt', '>', now - SESSION_IDLE_LIMIT)
-    .orderBy('number', 'desc')
-    .execute();
-  return rows.map(({ createdAt, lastUsedAt, ...session }) => ({
-    ...session,
-    createdAt: toIso(createdAt),
-    lastSeenAt: toIso(lastUsedAt),
-  }));
-};
-
-export const signPhoneOut = async (trx, agent, sessionId) => {
-  const session = await sessionsOf(trx, agent)
-    .select('id')
-    .where('id', '=', sessionId)
-    .executeTakeFirst();
-  if (!session) {
-    throw notFound('session');
-  }
-  await endSessions(trx, agent, 'signed_out_by_admin', { only: sessionId });
-};
-
-export const listAvailabilityChanges = async (db, agent, query) => {
-  const { rows, ...paging } = await readPage(
-    db
-      .selectFrom('availabilityChanges')
-      .select(['availability', 'actor', 'at', 'receivedAt'])
-      .where('agentId', '=', agent.id)
-      .orderBy('seq', 'desc'),
-    query,
-  );
-  return { changes: rows.map(withIsoTimes), ...paging };
 };

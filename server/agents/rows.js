@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+import { SESSION_IDLE_LIMIT } from '../auth/sessionLife.js';
 import { publish } from '../database/publish.js';
 import { prepared, updater } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
@@ -29,6 +31,22 @@ export const lockAgent = oneAgent(
   prepared((db, $) => selectAgent(db, $).forNoKeyUpdate()),
 );
 
+export const sessionsOf = (db, agent) =>
+  db.selectFrom('sessions').where('agentId', '=', agent.id);
+
+// A condition on sessions: neither ended nor idled out.
+export const isLive = now => eb =>
+  eb('endReason', 'is', null).and('lastUsedAt', '>', now - SESSION_IDLE_LIMIT);
+
+// A count over all of an agent's phones. Uncast, PostgreSQL would give text.
+export const sumOfPhones = (eb, column) =>
+  eb
+    .selectFrom('phoneReports')
+    .select(({ cast, fn, lit }) =>
+      cast(fn.coalesce(fn.sum(column), lit(0)), 'bigint').as('total'),
+    )
+    .whereRef('phoneReports.agentId', '=', 'agents.id');
+
 const seqs = prepared((db, $) =>
   db.selectFrom('agents').select('seq').where('id', '=', $.id),
 );
@@ -37,12 +55,12 @@ export const readSeq = async (db, id) => (await seqs(db, { id }))[0].seq;
 const raisedSeqs = prepared((db, $) =>
   db
     .updateTable('agents')
-    .set(eb => ({ seq: eb('seq', '+', eb.lit(1)) }))
+    .set(eb => ({ seq: eb('seq', '+', eb.lit(1)), seqTag: $.seqTag }))
     .where('id', '=', $.id)
     .returning('seq'),
 );
 export const raiseSeq = async (trx, id) =>
-  (await raisedSeqs(trx, { id }))[0].seq;
+  (await raisedSeqs(trx, { id, seqTag: randomInt(2 ** 31) }))[0].seq;
 
 // Wakes the agent's streams, and updates the agent on the company's board.
 export const publishAgent = (trx, { id, companyId }) =>

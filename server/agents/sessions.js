@@ -1,5 +1,4 @@
 import { MESSAGES } from '../../contract/messages.js';
-import { publishAgent, updateAgent } from './rows.js';
 import { prepared, updater } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import {
@@ -8,6 +7,14 @@ import {
   touchSession,
 } from '../auth/sessionLife.js';
 import { hashToken } from '../auth/tokens.js';
+import { setOfflineWithoutSession } from './availability.js';
+import {
+  findAgent,
+  isLive,
+  publishAgent,
+  sessionsOf,
+  updateAgent,
+} from './rows.js';
 
 // Shown to the agent, by the reason that their session ended.
 const END_MESSAGES = {
@@ -17,8 +24,10 @@ const END_MESSAGES = {
   password_reset: 'Your admin reset your password. Sign in with the new one.',
   password_changed: 'Your password was changed. Sign in with the new one.',
   disabled: 'Your account was disabled for a while. Sign in again.',
+  replaced: 'This phone signed in again, which ended this session.',
   token_reused: 'Your session was ended to keep it safe. Sign in again.',
 };
+const ENDED_BY_ADMIN = ['signed_out_by_admin', 'password_reset', 'disabled'];
 
 export const sessionEnded = (reason = 'expired') =>
   new ApiError('unauthorized', END_MESSAGES[reason]);
@@ -40,10 +49,14 @@ export const selectCaller = db =>
       'agents.loginId',
       'agents.active',
       'agents.seq',
+      'agents.seqTag',
       'agents.availability',
       'agents.availabilitySeq',
       'sessions.id as sessionId',
       'sessions.number as sessionNumber',
+      'sessions.deviceId',
+      'sessions.model',
+      'sessions.profileVersion',
       'sessions.lastUsedAt',
       'sessions.endReason',
     ]);
@@ -91,6 +104,7 @@ export const authenticateAgent = async (services, request) => {
         tokenHash: hashToken(token),
       })
     : [];
+  request.sessionId = found?.sessionId;
   const now = services.now();
   const caller = admitted(found, now);
   if (caller.expiresAt <= now) {
@@ -103,13 +117,40 @@ export const authenticateAgent = async (services, request) => {
   return caller;
 };
 
-export const endSessions = async (trx, agent, reason, which) => {
-  await trx
+// An agent with no live session is Offline. An admin's ending is recorded even
+// if they seem so already, as an Online tap may still be on its way.
+const setOfflineIfNoneLive = async (trx, { id, companyId }, reason, now) => {
+  const agent = await findAgent(trx, { id, companyId });
+  const actor = ENDED_BY_ADMIN.includes(reason) ? 'admin' : 'agent';
+  const live = sessionsOf(trx, agent).select('id').where(isLive(now)).limit(1);
+  if (
+    (agent.availability === 'online' || actor === 'admin') &&
+    !(await live.executeTakeFirst())
+  ) {
+    await setOfflineWithoutSession(trx, agent, { actor, at: now }, now);
+  }
+};
+
+// Ends a locked agent's sessions: all, those that `only` and `except` choose,
+// or those on one `deviceId`.
+export const endSessions = async (trx, agent, ending, now) => {
+  const { reason, deviceId } = ending;
+  const ended = await trx
     .updateTable('sessions')
     .set({ endReason: reason })
     .where('agentId', '=', agent.id)
     .where('endReason', 'is', null)
-    .$call(chosenSessions(which))
+    .$if(Boolean(deviceId), all => all.where('deviceId', '=', deviceId))
+    .$call(chosenSessions(ending))
+    .returning('id')
     .execute();
+  if (ended.length > 0) {
+    const ids = ended.map(({ id }) => id);
+    await trx
+      .deleteFrom('deviceTokens')
+      .where('sessionId', 'in', ids)
+      .execute();
+    await setOfflineIfNoneLive(trx, agent, reason, now);
+  }
   publishAgent(trx, agent);
 };

@@ -139,7 +139,12 @@ test("the admin sees an agent's phones, and signs one out", async () => {
   const list = async () =>
     (await answers(company.admin.get(path), 200)).sessions;
   const [, { id, ...shown }] = await list();
-  assert.deepEqual(shown, { ...device, createdAt, lastSeenAt: clock.iso() });
+  assert.deepEqual(shown, {
+    ...device,
+    number: 1,
+    createdAt,
+    lastSeenAt: clock.iso(),
+  });
 
   await answers(company.admin.delete(`${path}/${id}`), 204);
   assert.match((await answers(refresh(lost), 401)).message, /admin signed/);

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MESSAGES } from '../../contract/messages.js';
-import { goOfflineOnSignOut } from './availability.js';
+import { recordSignOut } from './availability.js';
+import { applyExpiry } from './expiry.js';
 import { publishAgent, lockAgent, updateAgent } from './rows.js';
-import { readOwnProfile } from './views.js';
+import { reportWaiting } from './phoneReports.js';
+import { readProfile } from './profile.js';
 import { inserter } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { MINUTE, SECOND } from '../times.js';
@@ -53,28 +55,35 @@ const openSession = async (trx, services, agent, device) => {
     createdAt: now,
     lastUsedAt: now,
   };
+  const { id, deviceId, number: sessionNumber } = session;
+  await applyExpiry(trx, agent, now);
   await insertSession(trx, session);
+  if (deviceId) {
+    const ending = { reason: 'replaced', deviceId, except: id };
+    await endSessions(trx, agent, ending, now);
+  }
   await updateAgent(trx, {
     id: agent.id,
-    sessionCount: session.number,
+    sessionCount: sessionNumber,
     lastSeenAt: now,
   });
   publishAgent(trx, agent);
   return {
-    ...(await issueTokens(trx, services, session.id, null)),
-    agent: await readOwnProfile(trx, agent.id),
+    ...(await issueTokens(trx, services, id, null)),
+    agent: await readProfile(trx, { id: agent.id, deviceId, sessionNumber }),
   };
 };
 
-export const signIn = async (services, body, address) => {
+export const signIn = async (services, { body, ip }) => {
+  const { loginId: name, password, device } = body;
   const signedIn = await withPassword(
     services,
-    { kind: AGENTS, name: body.loginId, password: body.password, address },
+    { kind: AGENTS, name, password, ip, deviceId: device?.id },
     (trx, agent) => {
       if (!agent.active) {
         throw accountDisabled();
       }
-      return openSession(trx, services, agent, body.device);
+      return openSession(trx, services, agent, device);
     },
   );
   if (!signedIn) {
@@ -110,12 +119,13 @@ const retireOtherTokens = (trx, sessionId, tokenHash, now) =>
     .where('parentHash', 'is distinct from', tokenHash)
     .execute();
 
-export const refreshSession = async (services, { refreshToken }) => {
-  const tokenHash = hashToken(refreshToken);
+export const refreshSession = async (services, request) => {
+  const tokenHash = hashToken(request.body.refreshToken);
   // A refusal is returned, not thrown, so that ending the session commits.
   const outcome = await services.database.write(async trx => {
     const now = services.now();
     const { caller } = await lockByRefreshToken(trx, tokenHash);
+    request.sessionId = caller?.sessionId;
     const refusal = refusalOf(caller, now);
     if (refusal) {
       return refusal;
@@ -130,8 +140,9 @@ export const refreshSession = async (services, { refreshToken }) => {
     if (now - retiredAt <= LATE_REQUEST_GRACE) {
       return sessionEnded();
     }
-    await endSessions(trx, caller, 'token_reused', { only: sessionId });
-    return sessionEnded('token_reused');
+    const reason = 'token_reused';
+    await endSessions(trx, caller, { reason, only: sessionId }, now);
+    return sessionEnded(reason);
   });
   if (outcome instanceof ApiError) {
     throw outcome;
@@ -139,21 +150,19 @@ export const refreshSession = async (services, { refreshToken }) => {
   return outcome;
 };
 
-export const signOut = ({ database, now }, { refreshToken, waiting }) =>
-  database.write(async trx => {
-    const { agent, caller } = await lockByRefreshToken(
-      trx,
-      hashToken(refreshToken),
-    );
-    if (!caller || caller.signedOut) {
-      return;
-    }
-    await endSessions(trx, agent, 'signed_out', { only: caller.sessionId });
-    await updateSession(trx, { id: caller.sessionId, signedOut: 1 });
-    await updateAgent(trx, {
-      id: agent.id,
-      waiting: waiting ?? agent.waiting,
-      lastSeenAt: now(),
-    });
-    await goOfflineOnSignOut(trx, agent, caller.sessionNumber, now());
-  });
+// Works once for each session, even one that has already ended in another way.
+export const signOut = async (trx, body, now) => {
+  const tokenHash = hashToken(body.refreshToken);
+  const { agent, caller } = await lockByRefreshToken(trx, tokenHash);
+  if (!caller || caller.signedOut) {
+    return;
+  }
+  const { sessionId } = caller;
+  await recordSignOut(trx, agent, { caller, body }, now);
+  await endSessions(trx, agent, { reason: 'signed_out', only: sessionId }, now);
+  await updateSession(trx, { id: sessionId, signedOut: 1 });
+  await updateAgent(trx, { id: agent.id, lastSeenAt: now });
+  if (Number.isInteger(body.waiting)) {
+    await reportWaiting(trx, caller, body, now);
+  }
+};

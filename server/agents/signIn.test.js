@@ -11,14 +11,20 @@ test('an agent signs in with the login ID however it is typed', async () => {
   const company = await addCompany(server);
   const agent = await company.addAgent({ loginId: '0044 7400 123456' });
   assert.equal(agent.loginId, '+447400123456');
-  for (const typed of ['+44 (0)7400-123456', '\u202a+٤٤ ٧٤٠٠ ١٢٣٤٥٦']) {
+  const spellings = ['+44 (0)7400-123456', '\u202a+٤٤ ٧٤٠٠ ١٢٣٤٥٦'];
+  for (const [index, typed] of spellings.entries()) {
     const reply = await answers(login(typed, agent.password), 200);
     assert.deepEqual(reply.agent, {
       id: agent.id,
       name: agent.name,
       companyName: company.companyName,
+      companyPhone: null,
+      country: null,
       loginId: '+447400123456',
       availability: 'offline',
+      setOfflineAt: null,
+      waitingElsewhere: 0,
+      sessionNumber: index + 1,
       passwordIsTemporary: true,
       seq: 0,
     });
@@ -73,7 +79,11 @@ test('an unknown ID is answered exactly like a wrong password', async () => {
 
 test('a password is never trimmed or changed in case', async () => {
   const password = ' Green Van 9 ';
-  const agent = await (await addCompany(server)).addAgent({ password });
+  const agent = await (await addCompany(server)).signedInAgent();
+  await agent.put('/agent/password', {
+    currentPassword: agent.password,
+    newPassword: password,
+  });
   await answers(login(agent.loginId, password.trim()), 401);
   await answers(login(agent.loginId, password.toLowerCase()), 401);
   await answers(login(agent.loginId, password), 200);

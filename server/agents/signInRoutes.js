@@ -8,12 +8,14 @@ import {
 } from '../../contract/sessionSchemas.js';
 import { updateAgent } from './rows.js';
 import { forAgent, forSignedOutAgent } from '../http/routeOptions.js';
-import { noContent } from '../http/validation.js';
+import { keyHeaders, noContent } from '../http/validation.js';
 import { AGENTS, changeOwnPassword } from '../auth/credentials.js';
 import { endSessions } from './sessions.js';
 import { refreshSession, signIn, signOut } from './signIn.js';
 
 export const signInRoutes = (app, services) => {
+  const { database, now } = services;
+
   app.post(
     '/auth/login',
     forSignedOutAgent('Sign in', {
@@ -21,7 +23,7 @@ export const signInRoutes = (app, services) => {
       response: { 200: loginReply },
     }),
     async request => {
-      const signedIn = await signIn(services, request.body, request.ip);
+      const signedIn = await signIn(services, request);
       request.log.info(
         { req: request, agentId: signedIn.agent.id },
         'agent signed in',
@@ -36,7 +38,7 @@ export const signInRoutes = (app, services) => {
       body: refreshBody,
       response: { 200: tokensReply },
     }),
-    request => refreshSession(services, request.body),
+    request => refreshSession(services, request),
   );
 
   app.post(
@@ -45,8 +47,8 @@ export const signInRoutes = (app, services) => {
       body: logoutBody,
       response: noContent,
     }),
-    async (request, reply) => {
-      await signOut(services, request.body);
+    async ({ body }, reply) => {
+      await database.write(trx => signOut(trx, body, now()));
       reply.code(204);
     },
   );
@@ -54,23 +56,25 @@ export const signInRoutes = (app, services) => {
   app.put(
     '/agent/password',
     forAgent('Change your password, ending your other sessions', {
+      headers: keyHeaders,
       body: passwordChangeBody,
       response: noContent,
     }),
-    async ({ agent, body, ip }, reply) => {
+    async ({ agent, body, headers }, reply) => {
       await changeOwnPassword(
         services,
-        { kind: AGENTS, name: agent.loginId, address: ip },
-        body,
+        { kind: AGENTS, caller: agent, body, headers },
         async (trx, passwordHash) => {
           await updateAgent(trx, {
             id: agent.id,
             passwordHash,
             passwordIsTemporary: 0,
           });
-          await endSessions(trx, agent, 'password_changed', {
+          const ending = {
+            reason: 'password_changed',
             except: agent.sessionId,
-          });
+          };
+          await endSessions(trx, agent, ending, now());
         },
       );
       reply.code(204);

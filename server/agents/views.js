@@ -2,27 +2,7 @@ import { byName } from '../../contract/agentOrder.js';
 import { prepared } from '../database/prepared.js';
 import { ACTIVE } from '../database/taskStages.js';
 import { toIso } from '../times.js';
-
-const profiles = prepared((db, $) =>
-  db
-    .selectFrom('agents')
-    .innerJoin('companies', 'companies.id', 'agents.companyId')
-    .select([
-      'agents.id',
-      'agents.name',
-      'companies.name as companyName',
-      'loginId',
-      'availability',
-      'passwordIsTemporary',
-      'seq',
-    ])
-    .where('agents.id', '=', $.id),
-);
-
-export const readOwnProfile = async (db, id) => {
-  const [agent] = await profiles(db, { id });
-  return { ...agent, passwordIsTemporary: Boolean(agent.passwordIsTemporary) };
-};
+import { sumOfPhones } from './rows.js';
 
 const countActiveTasks = eb =>
   eb
@@ -43,11 +23,12 @@ const selectForAdmin = db =>
       'availabilityChangedAt',
       'lastSeenAt',
       'passwordIsTemporary',
-      'waiting',
       'seq',
       'syncedSeq',
     ])
     .select(eb => [
+      sumOfPhones(eb, 'waiting').as('waiting'),
+      sumOfPhones(eb, 'stuck').as('stuck'),
       countActiveTasks(eb).as('activeTasks'),
       countActiveTasks(eb)
         .where('status', '=', 'in_progress')

@@ -1,10 +1,16 @@
+import {
+  claimIdempotencyKey,
+  isIdempotencyKeyUsed,
+} from '../database/idempotencyKeys.js';
 import { ApiError } from '../http/errors.js';
 import { networkOf } from '../http/networkOf.js';
 import {
+  classifyAttempt,
   clearFailures,
   recordFailure,
   recordSuccess,
   refuseIfThrottled,
+  renameAccount,
 } from './throttle.js';
 
 // Agents and admins sign in alike, from different tables.
@@ -16,24 +22,29 @@ const accountOf = ({ table }, name) => `${table}:${name}`;
 /**
  * Checks a password under the throttle. If it is right, gives the result of
  * `then(trx, holder)`, run with the holder's row locked. If not, gives null.
+ * The try comes from an `ip` and perhaps a `deviceId`, or from a `sessionId`.
  */
 export const withPassword = async (
   { database, passwords, now },
-  { kind, name, password, address },
+  { kind, name, password, ip, ...source },
   then,
 ) => {
-  const attempt = {
-    account: accountOf(kind, name),
-    address: networkOf(address),
-  };
-  const holderIn = db =>
-    db.selectFrom(kind.table).selectAll().where(kind.nameColumn, '=', name);
+  const { db } = database;
+  const attempt = await classifyAttempt(
+    db,
+    { ...source, account: accountOf(kind, name), address: ip && networkOf(ip) },
+    now(),
+  );
+  const { own, isFamiliar } = attempt;
+  const holderIn = reader =>
+    reader.selectFrom(kind.table).selectAll().where(kind.nameColumn, '=', name);
 
-  // Judged when its turn comes, so that a burst cannot slip past the count.
-  return passwords.checking(async matches => {
-    await refuseIfThrottled(database.db, attempt, now());
-    const { passwordHash } =
-      (await holderIn(database.db).executeTakeFirst()) ?? {};
+  await refuseIfThrottled(db, attempt, now());
+  const turn = { caller: isFamiliar ? own.account : own.source, isFamiliar };
+  return passwords.checking(turn, async matches => {
+    // Judged again in its turn, so that a burst cannot slip past the count.
+    await refuseIfThrottled(db, attempt, now());
+    const { passwordHash } = (await holderIn(db).executeTakeFirst()) ?? {};
     const isRight = await matches(passwordHash, password);
 
     return database.write(async trx => {
@@ -51,20 +62,36 @@ export const withPassword = async (
 };
 
 // Calls save(trx, passwordHash) if the caller knows their current password.
-export const changeOwnPassword = async (services, caller, body, save) => {
+export const changeOwnPassword = async (services, change, save) => {
+  const { kind, caller, body, headers } = change;
+  const key = headers['idempotency-key'];
+  const claim = key && { ownerId: caller.id, key: `password ${key}` };
+  const isRepeat = () =>
+    claim && isIdempotencyKeyUsed(services.database.db, claim);
+  if (await isRepeat()) {
+    return;
+  }
   const passwordHash = await services.passwords.hashNew(
     body.newPassword,
     'newPassword',
   );
-  const changed = await withPassword(
+  const isChanged = await withPassword(
     services,
-    { ...caller, password: body.currentPassword },
+    {
+      kind,
+      name: caller[kind.nameColumn],
+      password: body.currentPassword,
+      sessionId: caller.sessionId,
+    },
     async trx => {
-      await save(trx, passwordHash);
+      if (!claim || (await claimIdempotencyKey(trx, claim))) {
+        await save(trx, passwordHash);
+      }
       return true;
     },
   );
-  if (!changed) {
+  // The first try may have landed while this one waited for its hash.
+  if (!isChanged && !(await isRepeat())) {
     const message = 'Your current password is incorrect';
     throw new ApiError('wrong_password', message, {
       fields: { currentPassword: message },
@@ -74,3 +101,6 @@ export const changeOwnPassword = async (services, caller, body, save) => {
 
 export const forgiveFailures = (trx, kind, name) =>
   clearFailures(trx, accountOf(kind, name));
+
+export const moveSignInHistory = (trx, kind, from, to) =>
+  renameAccount(trx, accountOf(kind, from), accountOf(kind, to));

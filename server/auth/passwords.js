@@ -1,34 +1,24 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
-import { dictionary } from '@zxcvbn-ts/language-common';
-import pLimit from 'p-limit';
-import { invalid, unavailable } from '../http/errors.js';
+import { invalid } from '../http/errors.js';
+import { SECOND } from '../times.js';
 import { isCommon } from './commonPasswords.js';
+import { createHashQueue } from './hashQueue.js';
 
 // OWASP's settings for Argon2id, which is the library's default algorithm.
 const OWASP_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
-// Half of Node's thread pool, which file reads and writes share.
-const HASHES_AT_ONCE = 2;
-const MOST_WAITING = 2000;
-const WORDS_IN_PASSWORD = 4;
+// The app gives up after 15 s, and must hear before then that we are busy.
+const LONGEST_WAIT = 10 * SECOND;
+const SETTING_PASSWORDS = { caller: 'new passwords', isFamiliar: true };
 
-const SHORT_WORDS = dictionary['diceware-common'].filter(word =>
-  /^[a-z]{4,5}$/.test(word),
-);
-
-// Short lower-case words are easy to read aloud and to type on a phone.
+// Digits are easy to read aloud and to type in any language, and spell nothing.
 export const generatePassword = () =>
-  Array.from(
-    { length: WORDS_IN_PASSWORD },
-    () => SHORT_WORDS[randomInt(SHORT_WORDS.length)],
+  Array.from({ length: 3 }, () =>
+    String(randomInt(10_000)).padStart(4, '0'),
   ).join('-');
 
 export const createPasswords = (cost = OWASP_COST) => {
-  const limit = pLimit(HASHES_AT_ONCE);
-  const inTurn = work =>
-    limit.pendingCount < MOST_WAITING
-      ? limit(work)
-      : Promise.reject(unavailable());
+  const enqueue = createHashQueue(LONGEST_WAIT);
 
   let decoy;
   const decoyHash = () => (decoy ??= hash(randomUUID(), cost));
@@ -45,9 +35,9 @@ export const createPasswords = (cost = OWASP_COST) => {
           [field]: 'That password is too common, and so easy to guess',
         });
       }
-      return inTurn(() => hash(password, cost));
+      return enqueue(SETTING_PASSWORDS, () => hash(password, cost));
     },
-    // Runs work(matches) when a hash may start.
-    checking: work => inTurn(() => work(matches)),
+    // Runs work(matches) when it is the turn of { caller, isFamiliar }.
+    checking: (turn, work) => enqueue(turn, () => work(matches)),
   };
 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { TABLES } from '../database/migrations/001-first-tables.js';
+import { TABLES } from '../database/migrations/index.js';
 import { addCompany } from '../testing/index.js';
 import { answers, serverForTests } from '../testing/suite.js';
 

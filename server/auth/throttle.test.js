@@ -91,10 +91,11 @@ test("an address's ceiling counts failures only, so a depot signs in together", 
   await times(299, index => fail(1, 8, { loginId: `a${index}@example.com` }));
   await times(20, () => answers(login(8, agent), 200));
   await fail(1, 8, agent);
-  assert.equal(await waitOf(login(8, agent)), 900);
-  await answers(login(9, agent), 200);
+  const newcomer = await newAgent();
+  assert.equal(await waitOf(login(8, newcomer)), 900);
+  await answers(login(9, newcomer), 200);
   clock.advance(15 * MINUTE);
-  await answers(login(8, agent), 200);
+  await answers(login(8, newcomer), 200);
 });
 
 test("an admin's sign-in is throttled in the same way", async () => {

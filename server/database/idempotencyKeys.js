@@ -24,3 +24,12 @@ export const taskIdOfKey = async (trx, { ownerId, key }) => {
     .executeTakeFirstOrThrow();
   return taskId;
 };
+
+export const isIdempotencyKeyUsed = async (db, { ownerId, key }) =>
+  Boolean(
+    await db
+      .selectFrom('idempotencyKeys')
+      .select('key')
+      .where(eb => eb.and({ ownerId, key }))
+      .executeTakeFirst(),
+  );

@@ -1,4 +1,4 @@
-import { ApiError } from './errors.js';
+import { ApiError, sendError } from './errors.js';
 import { networkOf } from './networkOf.js';
 import { createRequestRate } from './requestRate.js';
 
@@ -18,19 +18,42 @@ const refuseForeignOrigin = ({ method, headers: { origin }, host }) => {
  * before its body is read. The routes are listed in `app.routeTable`.
  */
 export const guardRoutes = (app, services, authenticate) => {
-  const count = createRequestRate(
+  const rate = createRequestRate(
     services.settings.requestsPerMinute,
     services.now,
   );
 
+  const countSession = ({ sessionId }) => {
+    rate.admit(sessionId);
+    rate.count(sessionId);
+  };
+  const signedOutCaller = request =>
+    `${request.routeOptions.url} ${networkOf(request.ip)}`;
+  const countIfServed = async (request, reply) => {
+    if (reply.statusCode < 400) {
+      rate.count(signedOutCaller(request));
+    }
+  };
+  // Refusals with no valid session have a count of their own, which can only
+  // turn a refusal into a 429. So they shut out nobody else at their address.
+  const countRefusal = (error, request, reply) => {
+    if (request.agent || request.admin) {
+      return sendError(error, request, reply);
+    }
+    const caller = `refused ${request.sessionId ?? networkOf(request.ip)}`;
+    const refusal = rate.refusalOf(caller) ?? error;
+    rate.count(caller);
+    return sendError(refusal, request, reply);
+  };
+
   const agent = async request => {
     request.agent = await authenticate.agent(services, request);
-    count(request.agent.sessionId);
+    countSession(request.agent);
   };
   const admin = async request => {
     refuseForeignOrigin(request);
     request.admin = await authenticate.admin(services, request);
-    count(request.admin.sessionId);
+    countSession(request.admin);
   };
   const guards = {
     agent,
@@ -38,16 +61,18 @@ export const guardRoutes = (app, services, authenticate) => {
     // A browser may hold both, and then the app's token is what counts.
     agentOrAdmin: request =>
       request.headers.authorization ? agent(request) : admin(request),
-    signedOutAgent: async request => count(networkOf(request.ip)),
+    signedOutAgent: async request => rate.admit(signedOutCaller(request)),
     signedOutAdmin: async request => {
       refuseForeignOrigin(request);
-      count(networkOf(request.ip));
+      rate.admit(signedOutCaller(request));
     },
     anyone: async () => {},
   };
 
   app.decorateRequest('agent', null);
   app.decorateRequest('admin', null);
+  // The session that an agent's token belongs to, even if it is refused.
+  app.decorateRequest('sessionId', null);
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
@@ -58,6 +83,10 @@ export const guardRoutes = (app, services, authenticate) => {
       throw new Error(`${method} ${url} does not say who may call it`);
     }
     route.onRequest = guards[access];
+    route.errorHandler = countRefusal;
+    if (access.startsWith('signedOut')) {
+      route.onSend = countIfServed;
+    }
     app.routeTable.push({ method, url, access, schema });
   });
 };

@@ -33,15 +33,18 @@ const setUp = async () => {
   });
   const { body: photo } = await agent.upload(task);
   const sessionsPath = `/admin/agents/${agent.id}/sessions`;
-  const [session] = (await company.admin.get(sessionsPath)).body.sessions;
+  await agent.post('/agent/check-in', { waiting: 2, seq: 0 });
+  const { sessions, unsent } = (await company.admin.get(sessionsPath)).body;
   const fileId = photo.storageUrl.split('/').at(-1);
   const ids = {
     'tasks/:id': task.id,
     'agents/:id': agent.id,
+    'admins/:id': (await company.admin.get('/admin/me')).body.id,
     'photos/:id': fileId,
     'photos/:photoId': photo.id,
     'uploads/:photoId': photo.id,
-    'sessions/:sessionId': session.id,
+    'sessions/:sessionId': sessions[0].id,
+    'unsent/:reportId': unsent[0].id,
   };
   const body = {
     baseVersion: 1,

@@ -6,16 +6,26 @@ export const createRequestRate = (perMinute, now) => {
   const counts = new Map();
   let startedAt = -Infinity;
 
-  return caller => {
+  // The refusal for a caller who has used up their minute, if they have.
+  const refusalOf = caller => {
     const time = now();
     if (Math.abs(time - startedAt) >= MINUTE) {
       counts.clear();
       startedAt = time;
     }
-    const count = (counts.get(caller) ?? 0) + 1;
-    counts.set(caller, count);
-    if (count > perMinute) {
-      throw tooManyTries(startedAt + MINUTE - time);
-    }
+    return counts.get(caller) >= perMinute
+      ? tooManyTries(startedAt + MINUTE - time)
+      : null;
+  };
+
+  return {
+    refusalOf,
+    admit: caller => {
+      const refusal = refusalOf(caller);
+      if (refusal) {
+        throw refusal;
+      }
+    },
+    count: caller => counts.set(caller, (counts.get(caller) ?? 0) + 1),
   };
 };

@@ -32,6 +32,10 @@ const readNews = async (db, { sessionId, place }, now) => {
   if (availabilitySeq !== place.availabilitySeq) {
     texts.push(eventText('availability', { availability, seq }));
   }
+  const { profileVersion } = agent;
+  if (profileVersion !== place.profileVersion) {
+    texts.push(eventText('profile', {}));
+  }
   const entries =
     seq > place.seq
       ? await entriesAfter(db, { agentId, after: place.seq })
@@ -46,7 +50,11 @@ const readNews = async (db, { sessionId, place }, now) => {
   return {
     texts,
     hasMore,
-    place: { availabilitySeq, seq: hasMore ? entries.at(-1).seq : seq },
+    place: {
+      availabilitySeq,
+      profileVersion,
+      seq: hasMore ? entries.at(-1).seq : seq,
+    },
   };
 };
 
@@ -83,7 +91,11 @@ export const createAgentFeed = ({ database, now, settings }, log) => {
 
   return {
     add: (stream, agent, lastEventId = agent.seq) => {
-      stream.place = { availabilitySeq: null, seq: lastEventId };
+      stream.place = {
+        availabilitySeq: null,
+        profileVersion: agent.profileVersion,
+        seq: lastEventId,
+      };
       streams.add(agent.id, stream);
       catchUp(stream);
     },

@@ -26,6 +26,10 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     const { storageUrl } = await bodyOf(agent.upload(task, { bytes: photo }));
     id = url === '/photos/:id' ? storageUrl.split('/').at(-1) : id;
   }
+  if (url === '/admin/admins/:id') {
+    const body = { email: `${randomUUID()}@example.com` };
+    ({ id } = (await bodyOf(company.admin.post('/admin/admins', body))).admin);
+  }
   const { password } = /admin/i.test(access) ? company : agent;
   const isLogin = url === '/auth/login';
   return {
@@ -38,9 +42,17 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     sessionId: colleague.sessionId,
     agentId: agent.id,
     loginId: isLogin ? agent.loginId : `${randomUUID()}@example.com`,
-    email: company.email,
+    email:
+      url === '/admin/login' ? company.email : `${randomUUID()}@example.com`,
     currentPassword: password,
-    newPassword: password,
+    newPassword: 'another long passphrase',
+    reportId: colleague.reportId,
+    changes: [{ id: randomUUID(), availability: 'online', occurredAt: TIME }],
+    country: 'GB',
+    phone: '0113 496 0000',
+    stuck: 1,
+    timeIsApproximate: true,
+    ...each('clockPhoneAt clockServerAt', TIME),
     refreshToken: colleague.refreshToken,
     'idempotency-key': randomUUID(),
     device: { id: 'a', model: 'b', platform: 'ios', appVersion: '1' },
@@ -103,13 +115,18 @@ const send = async (route, scene, spoilt, rawBody) => {
 const newScene = async () => {
   const { company, agent } = await server.withTask();
   const colleague = await company.signedInAgent();
-  const { sessions } = await bodyOf(
+  await colleague.post('/agent/check-in', { waiting: 1, seq: 0 });
+  const { sessions, unsent } = await bodyOf(
     company.admin.get(`/admin/agents/${colleague.id}/sessions`),
   );
   return {
     company,
     agent,
-    colleague: { ...colleague, sessionId: sessions[0].id },
+    colleague: {
+      ...colleague,
+      sessionId: sessions[0].id,
+      reportId: unsent[0].id,
+    },
   };
 };
 
@@ -127,6 +144,7 @@ const badInputsOf = ({ method, schema }) => [
       const bad = {
         photo: damagedPhoto,
         device: fc.record({ model: badValue }),
+        changes: badValue.map(id => [{ id, availability: 'online' }]),
       };
       const value = bad[name] ?? (part === 'body' ? badValue : badText);
       return value.map(spoilt => [{ [name]: spoilt }]);

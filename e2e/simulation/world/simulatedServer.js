@@ -139,7 +139,7 @@ export const startSimulatedServer = async ({
       if (clock.now() - signedInAt > 3_600_000) {
         const login = { email, password: ADMIN_PASSWORD };
         const { headers } = await call('POST', '/admin/login', login, '');
-        [cookie] = headers['set-cookie'].split(';');
+        [cookie] = headers['set-cookie'][0].split(';');
         signedInAt = clock.now();
       }
       const [method, url, payload] = request;

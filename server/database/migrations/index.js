@@ -3,11 +3,22 @@ import {
   TABLES as FIRST_TABLES,
 } from './001-first-tables.js';
 import { createAddresses } from './002-addresses.js';
+import { extendAccounts } from './004-accounts.js';
 import { addOrders, TABLES as ORDER_TABLES } from './006-orders.js';
 
 // Append only: a migration's place in this list is its number. Each is called
 // with the transaction and the dialect's name.
-export const MIGRATIONS = [createFirstTables, createAddresses, addOrders];
+export const MIGRATIONS = [
+  createFirstTables,
+  createAddresses,
+  extendAccounts,
+  addOrders,
+];
 
 // What a backup copies. Each table comes after those that it refers to.
-export const TABLES = [...FIRST_TABLES, 'addresses', ...ORDER_TABLES];
+export const TABLES = [
+  ...FIRST_TABLES,
+  'addresses',
+  'phoneReports',
+  ...ORDER_TABLES,
+];

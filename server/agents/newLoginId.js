@@ -1,0 +1,17 @@
+import { isValidPhoneNumber } from 'libphonenumber-js/max';
+import { invalid } from '../http/errors.js';
+
+const EXTRA_DIGITS = ['2', '22', '222', '2222', '22222', '222222'];
+
+// Sign-in takes any number of a possible length, so that every stored ID works.
+// A new ID is also refused if it is only the start of a real number. One in a
+// range that the library does not list yet is still accepted.
+export const refuseIfCutShort = loginId => {
+  if (
+    !loginId.includes('@') &&
+    !isValidPhoneNumber(loginId) &&
+    EXTRA_DIGITS.some(digits => isValidPhoneNumber(loginId + digits))
+  ) {
+    throw invalid({ loginId: 'That number has digits missing' });
+  }
+};
