@@ -1,8 +1,13 @@
 import * as z from 'zod';
-import { id, paging, time } from './fields.js';
-import { task, taskEvent } from './taskSchemas.js';
+import { count, id, paging, time } from './fields.js';
+import { photo, problem, task, taskEvent } from './taskSchemas.js';
+import { TASK_STEPS } from './taskSteps.js';
 
 const text = z.string().nullable();
+const doneBy = { agentId: id, agentName: z.string() };
+const dated = { at: time, timeIsApproximate: z.boolean() };
+const partOfTask = (...fields) =>
+  task.pick(Object.fromEntries(fields.map(field => [field, true])));
 
 export const adminTask = task.extend({
   createdAt: time,
@@ -10,8 +15,19 @@ export const adminTask = task.extend({
   notOnPhone: z.boolean(),
   hasLateWork: z.boolean(),
   staleLocation: z.boolean(),
+  toCheck: z.array(
+    z.enum([
+      'problem',
+      'reported_done',
+      'late_work',
+      'old_address',
+      'unconfirmed_cancellation',
+    ]),
+  ),
+  problems: z.array(problem.extend({ ...doneBy, ...dated })),
   events: z.array(
     taskEvent.extend({
+      ...dated,
       previous: z.record(z.string(), z.unknown()),
       actorId: id,
       actorName: z.string(),
@@ -23,21 +39,58 @@ export const adminTasksReply = z.object({
   ...paging,
 });
 
-const doneBy = { agentId: id, agentName: z.string() };
-export const adminTaskDetail = adminTask.extend({
-  stillOnPhoneOf: z.array(z.object(doneBy)),
+const taskWithLateWork = adminTask.extend({
   lateWork: z.object({
     actions: z.array(
       z.object({
         ...doneBy,
-        kind: z.enum(['start', 'complete']),
+        ...dated,
+        kind: z.enum(Object.keys(TASK_STEPS)),
+        reason: text,
         note: text,
-        at: time,
         receivedAt: time,
       }),
     ),
-    photos: z.array(
-      z.object({ id, ...doneBy, storageUrl: z.string(), takenAt: time }),
-    ),
+    photos: z.array(photo.extend(doneBy)),
   }),
+});
+export const adminTaskDetail = taskWithLateWork.extend({
+  stillOnPhoneOf: z.array(z.object(doneBy)),
+  stopsBefore: count.nullable(),
+});
+
+export const boardReply = z.object({
+  agents: z.array(
+    z.object({
+      agentId: id,
+      done: count,
+      total: count,
+      overdue: count,
+      problems: count,
+      notOnPhone: count,
+      task: partOfTask(
+        'id',
+        'reference',
+        'status',
+        'recipientName',
+        'address',
+        'stop',
+      ).nullable(),
+    }),
+  ),
+  unassigned: z.object({ count, tasks: z.array(adminTask) }),
+  toCheck: z.object({ count, tasks: z.array(taskWithLateWork) }),
+});
+
+export const bulkReply = z.object({
+  results: z.array(z.object({ id, code: text, message: text })),
+});
+
+export const customersReply = z.object({
+  customers: z.array(
+    partOfTask('recipientName', 'recipientPhone', 'address', 'lat', 'lng'),
+  ),
+});
+export const lastSenderReply = z.object({
+  sender: partOfTask('senderName', 'senderPhone', 'senderAddress').nullable(),
 });

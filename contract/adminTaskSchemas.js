@@ -1,5 +1,13 @@
 import * as z from 'zod';
-import { id, optionalText, requiredText, time, version } from './fields.js';
+import {
+  date,
+  id,
+  optionalText,
+  requiredText,
+  time,
+  timeZone,
+  version,
+} from './fields.js';
 import { LIMITS } from './limits.js';
 
 const degrees = max =>
@@ -39,11 +47,42 @@ export const taskFaults = ({ lat, lng, windowStart, windowEnd }) => {
   return faults;
 };
 
-export const assignBody = z.object({
+const holder = z.object({
   agentId: id.nullable(),
   override: z.boolean().nullish(),
 });
-export const newTaskBody = taskFields.extend(assignBody.partial().shape);
+const seenAt = { baseVersion: version.nullish() };
+
+export const newTaskBody = taskFields.extend(holder.partial().shape);
 export const taskEditBody = taskFields
   .partial()
   .extend({ baseVersion: version });
+export const assignBody = holder.extend(seenAt);
+export const acceptBody = z.object({ agentId: id, ...seenAt });
+
+const listOf = (item, most) =>
+  z.array(item, 'Must be a list').max(most, `Choose ${most} tasks or fewer`);
+
+const bulkAction = (action, fields) =>
+  z.object({
+    tasks: listOf(z.object({ id, ...seenAt }), LIMITS.tasksPerBulkChange),
+    action: z.literal(action),
+    ...fields,
+  });
+export const bulkBody = z.discriminatedUnion(
+  'action',
+  [
+    bulkAction('assign', holder.shape),
+    bulkAction('move', { date, timeZone }),
+    bulkAction('cancel'),
+    bulkAction('checked'),
+  ],
+  'Must be assign, move, cancel or checked',
+);
+
+export const stopsBody = z.object({
+  taskIds: listOf(id, LIMITS.activeTasksPerAgent).refine(
+    ids => new Set(ids).size === ids.length,
+    'Name each task once',
+  ),
+});

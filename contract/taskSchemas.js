@@ -1,12 +1,5 @@
 import * as z from 'zod';
-import {
-  count,
-  id,
-  optionalText,
-  phoneTimes,
-  time,
-  version,
-} from './fields.js';
+import { count, id, optionalText, time, version } from './fields.js';
 import { LIMITS } from './limits.js';
 import { EVENT_KINDS, TASK_STATUSES } from './taskStates.js';
 
@@ -22,6 +15,22 @@ export const taskEvent = z.object({
   receivedAt: time,
 });
 
+export const photo = z.object({
+  id,
+  storageUrl: z.string(),
+  takenAt: time,
+  fromGallery: z.boolean().default(false),
+});
+
+export const problem = z.object({
+  id,
+  reason: z.string(),
+  note: text,
+  at: time,
+  photos: z.array(photo),
+});
+
+// The fields with a default are missing from tasks that 1.0.0 saved.
 export const task = z.object({
   id,
   reference: z.string(),
@@ -43,7 +52,11 @@ export const task = z.object({
   completedAt: time.nullable(),
   completionNote: text,
   updatedAt: time,
-  photos: z.array(z.object({ id, storageUrl: z.string(), takenAt: time })),
+  stop: version.nullable().default(null),
+  hasOpenProblem: z.boolean().default(false),
+  reportedDone: z.boolean().default(false),
+  problems: z.array(problem).default([]),
+  photos: z.array(photo),
   // In the order that the server recorded them.
   events: z.array(taskEvent),
 });
@@ -60,8 +73,6 @@ const seq = { seq: count };
 const taskAndSeq = { task: z.union([task, lostTask]), ...seq };
 
 export const noteForm = z.object({ note: optionalText(LIMITS.note) });
-export const startBody = z.object({ baseVersion: version, ...phoneTimes });
-export const completeBody = startBody.extend(noteForm.shape);
 
 export const taskReply = z.union([task.extend(seq), lostTask.extend(seq)]);
 export const activeTasksReply = z.object({ tasks: z.array(task), ...seq });
@@ -82,3 +93,7 @@ export const conflictReply = z.object({
   ...taskAndSeq,
 });
 export const liveTaskEvent = taskEvent.extend(taskAndSeq);
+export const liveStops = z.object({
+  stops: z.array(task.pick({ id: true, stop: true })),
+  ...seq,
+});

@@ -55,12 +55,12 @@ export const readSeq = async (db, id) => (await seqs(db, { id }))[0].seq;
 const raisedSeqs = prepared((db, $) =>
   db
     .updateTable('agents')
-    .set(eb => ({ seq: eb('seq', '+', eb.lit(1)), seqTag: $.seqTag }))
+    .set(eb => ({ seq: eb('seq', '+', $.by), seqTag: $.seqTag }))
     .where('id', '=', $.id)
     .returning('seq'),
 );
-export const raiseSeq = async (trx, id) =>
-  (await raisedSeqs(trx, { id, seqTag: randomInt(2 ** 31) }))[0].seq;
+export const raiseSeq = async (trx, id, by = 1) =>
+  (await raisedSeqs(trx, { id, by, seqTag: randomInt(2 ** 31) }))[0].seq;
 
 // Wakes the agent's streams, and updates the agent on the company's board.
 export const publishAgent = (trx, { id, companyId }) =>

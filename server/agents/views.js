@@ -1,6 +1,6 @@
 import { byName } from '../../contract/agentOrder.js';
 import { prepared } from '../database/prepared.js';
-import { ACTIVE } from '../database/taskStages.js';
+import { IS_OPEN } from '../database/taskConditions.js';
 import { toIso } from '../times.js';
 import { sumOfPhones } from './rows.js';
 
@@ -9,7 +9,7 @@ const countActiveTasks = eb =>
     .selectFrom('tasks')
     .select(eb.fn.countAll().as('count'))
     .whereRef('tasks.agentId', '=', 'agents.id')
-    .where('tasks.stage', '=', ACTIVE);
+    .where(IS_OPEN);
 
 const selectForAdmin = db =>
   db

@@ -9,12 +9,12 @@ import { migrate } from './migrate.js';
  *   slowDb          the same, for a read that must not hold up other requests
  *   read(work)      several reads from one snapshot
  *   write(work)     one transaction, on disk when the promise resolves
- *   searchTasks(text, pageOf)   gives pageOf(query), where the query is over
- *                   the tasks that hold the text, and the page is newest first
+ *   searchTasks(terms, refine, paging)   a page of the tasks that hold every
+ *                   term. refine(query) selects, filters and orders them
  *   listen()        starts `changes`, which emits 'message' for all that any
  *                   process publishes, and 'gap' if some may have been missed
  *
- * `work` gets its own Kysely, and must await nothing but queries on that.
+ * `work` gets its own Kysely, and must wait for no other read or write.
  * Times are stored as milliseconds, and booleans as 0 or 1.
  */
 export const openDatabase = async ({ dataDir, databaseUrl }) => {

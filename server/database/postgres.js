@@ -1,9 +1,10 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
+import { readPage } from './paging.js';
 import { collectPublished } from './publish.js';
 import { CHANNEL, createListener } from './postgresListener.js';
-import { tasksContaining } from './textSearch.js';
+import { containing } from './textSearch.js';
 
 const SCHEMA_LOCK = 0x666c6565;
 
@@ -52,7 +53,8 @@ export const openPostgres = (connectionString, changes) => {
     lockSchema: trx =>
       sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
     listen: listener.start,
-    searchTasks: (text, pageOf) => pageOf(tasksContaining(db, text)),
+    searchTasks: (terms, refine, paging) =>
+      readPage(refine(db.selectFrom('tasks').$call(containing(terms))), paging),
     close: async () => {
       await listener.stop();
       await db.destroy();

@@ -31,10 +31,11 @@ export const prepared = build => {
   };
 };
 
+// A column whose value is undefined is left out.
 const byColumns = build => {
   const queries = new Map();
   return (db, row) => {
-    const columns = Object.keys(row);
+    const columns = Object.keys(row).filter(name => row[name] !== undefined);
     const shape = columns.join();
     if (!queries.has(shape)) {
       const slotsOf = $ => Object.fromEntries(columns.map(c => [c, $[c]]));

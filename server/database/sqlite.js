@@ -68,7 +68,7 @@ export const openSqlite = (dataDir, changes) => {
     write: commits.write,
     lockSchema: async () => {},
     listen: async () => {},
-    searchTasks: (text, pageOf) => searchTasks(slowDb, text, pageOf),
+    searchTasks: (...search) => searchTasks(slowDb, ...search),
     close: async () => {
       await commits.finish();
       await slowDb.destroy();

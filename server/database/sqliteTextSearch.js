@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { countCharacters } from '../../contract/fields.js';
-import { tasksContaining } from './textSearch.js';
+import { readPage } from './paging.js';
+import { containing } from './textSearch.js';
 
 const TRIGRAM_LENGTH = 3;
 // Text that starts this many trigrams is common, and needs no index.
@@ -25,14 +26,23 @@ const trigramsStartingWith = async (db, text) => {
   return rows.map(row => row.trigram);
 };
 
-const newestMatches = async (db, phrases) => {
+// What the index is asked for one term, or null if the term is too common.
+const indexQueryOf = async (db, term) => {
+  const phrases =
+    countCharacters(term) < TRIGRAM_LENGTH
+      ? await trigramsStartingWith(db, term)
+      : [term];
   const anyPhrase = phrases
     .map(phrase => `"${phrase.replaceAll('"', '""')}"`)
     .join(' OR ');
+  return phrases.length < MOST_TRIGRAMS ? `(${anyPhrase || '""'})` : null;
+};
+
+const newestMatches = async (db, queries) => {
   const { rows } = await sql`
     select "taskId" from "taskText"
     cross join "taskTextKeys" on "taskTextKeys"."id" = "taskText".rowid
-    where "taskText" match ${anyPhrase || '""'}
+    where "taskText" match ${queries.join(' AND ')}
     order by "taskText".rowid desc
     limit ${MOST_MATCHES}`.execute(db);
   return rows.map(row => row.taskId);
@@ -45,19 +55,23 @@ const tasksAmong = (db, ids) =>
     .crossJoin('tasks')
     .whereRef('tasks.id', '=', 'found.value');
 
-// The index gives the newest matches, which mostly fill the page. If filters
-// or paging use them up, the text is common enough to find by reading on.
-export const searchTasks = async (db, text, pageOf) => {
-  const phrases =
-    countCharacters(text) < TRIGRAM_LENGTH
-      ? await trigramsStartingWith(db, text)
-      : [text];
-  if (phrases.length < MOST_TRIGRAMS) {
-    const ids = await newestMatches(db, phrases);
+// The index gives the newest matches: all of them, or enough for a page that is
+// newest first. Otherwise the text is common enough to find by reading on.
+export const searchTasks = async (db, terms, refine, paging) => {
+  const pageOf = tasks =>
+    readPage(refine(tasks.$call(containing(terms))), paging);
+  const queries = (
+    await Promise.all(terms.map(term => indexQueryOf(db, term)))
+  ).filter(Boolean);
+  if (queries.length > 0) {
+    const ids = await newestMatches(db, queries);
     const page = await pageOf(tasksAmong(db, ids));
-    if (page.hasMore || ids.length < MOST_MATCHES) {
+    if (
+      ids.length < MOST_MATCHES ||
+      (page.hasMore && paging.by === 'created')
+    ) {
       return page;
     }
   }
-  return pageOf(tasksContaining(db, text));
+  return pageOf(db.selectFrom('tasks'));
 };

@@ -28,6 +28,7 @@ const setUp = async () => {
   const address = '41 Private Close';
   const { company, agent, task } = await server.withTask({
     address,
+    senderAddress: address,
     lat: 53.123456,
     lng: -1.5,
   });
@@ -48,7 +49,9 @@ const setUp = async () => {
   };
   const body = {
     baseVersion: 1,
-    agentId: null,
+    agentId: agent.id,
+    reason: 'refused',
+    taskIds: [task.id],
     availability: 'offline',
     remarks: 'x',
     active: false,
@@ -60,9 +63,9 @@ const setUp = async () => {
       return `${folder}/${ids[part]}`;
     });
     if (method === 'GET') {
-      return caller.get(
-        `${path}?${new URLSearchParams({ q: address, agentId: agent.id })}`,
-      );
+      const q = url === '/admin/customers' ? task.recipientName : address;
+      const query = { q, agentId: agent.id, timeZone: 'UTC' };
+      return caller.get(`${path}?${new URLSearchParams(query)}`);
     }
     if (schema.consumes) {
       return caller.call(method, `${path}?offset=0&size=9`, Buffer.alloc(1), {
@@ -168,6 +171,30 @@ test("a task cannot be given to another company's agent", async () => {
   const { agent, other } = await setUp();
   await answers(other.assign(await other.addTask(), agent), 404);
   await assert.rejects(other.addTask({ agentId: agent.id }), /404/);
+});
+
+test("a list of ids reaches no other company's task or agent", async () => {
+  const { agent, task, other, snapshot } = await setUp();
+  const before = await snapshot();
+  const own = await other.addAgent();
+  const codesOf = async ({ id }, change) => {
+    const { results } = await answers(other.bulk([{ id }], change), 200);
+    return results.map(result => result.code);
+  };
+  for (const change of [
+    { action: 'assign', agentId: own.id, override: true },
+    { action: 'move', date: '2031-01-01', timeZone: 'UTC' },
+    { action: 'cancel' },
+    { action: 'checked' },
+  ]) {
+    assert.deepEqual(await codesOf(task, change), ['not_found']);
+  }
+  const toTheirs = { action: 'assign', agentId: agent.id, override: true };
+  assert.deepEqual(await codesOf(await other.addTask(), toTheirs), [
+    'not_found',
+  ]);
+  await answers(other.setStops(own, [task]), 204);
+  assert.deepEqual(await snapshot(), before);
 });
 
 test('their streams carry nothing either, live or replayed', async () => {

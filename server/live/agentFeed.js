@@ -1,9 +1,11 @@
+import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { requireSession } from '../agents/sessions.js';
 import { prepared } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { findTask } from '../tasks/rows.js';
 import { agentAccess } from '../tasks/agentAccess.js';
+import { readStops } from '../tasks/stops.js';
 import { eventView } from '../tasks/views.js';
 import { eventText } from './EventStream.js';
 import { createStreamGroups } from './streamGroups.js';
@@ -25,7 +27,7 @@ const entriesAfter = prepared((db, $) =>
 );
 
 // What a stream has not had yet, and the place that it will then be at.
-const readNews = async (db, { sessionId, place }, now) => {
+const readUnsent = async (db, { sessionId, place }, now) => {
   const agent = await requireSession(db, sessionId, now);
   const { id: agentId, companyId, seq, availability, availabilitySeq } = agent;
   const texts = [];
@@ -47,15 +49,15 @@ const readNews = async (db, { sessionId, place }, now) => {
     texts.push(eventText('task', { ...event, task: view(), seq }, entry.seq));
   }
   const hasMore = entries.length === EVENTS_AT_ONCE;
-  return {
-    texts,
-    hasMore,
-    place: {
-      availabilitySeq,
-      profileVersion,
-      seq: hasMore ? entries.at(-1).seq : seq,
-    },
-  };
+  const told = { ...place, availabilitySeq, profileVersion };
+  if (hasMore) {
+    return { texts, hasMore, place: { ...told, seq: entries.at(-1).seq } };
+  }
+  const stops = await readStops(db, { agentId, ifSetAfter: place.stopsSeq });
+  if (stops.length > 0) {
+    texts.push(eventText('stops', { stops, seq }));
+  }
+  return { texts, hasMore, place: { ...told, seq, stopsSeq: seq } };
 };
 
 /**
@@ -64,14 +66,14 @@ const readNews = async (db, { sessionId, place }, now) => {
  */
 export const createAgentFeed = ({ database, now, settings }, log) => {
   const streams = createStreamGroups(settings.streamsPerSession);
-  const inTurn = pLimit(READS_AT_ONCE);
+  const limit = pLimit(READS_AT_ONCE);
 
   const catchUp = coalesceRuns(async stream => {
     try {
       let hasMore = true;
       while (hasMore && stream.isOpen) {
-        const changes = await inTurn(() =>
-          database.read(db => readNews(db, stream, now())),
+        const changes = await limit(() =>
+          database.read(db => readUnsent(db, stream, now())),
         );
         ({ hasMore, place: stream.place } = changes);
         if (changes.texts.length > 0) {
@@ -79,6 +81,7 @@ export const createAgentFeed = ({ database, now, settings }, log) => {
         }
         if (hasMore) {
           await stream.drained();
+          await setImmediate();
         }
       }
     } catch (err) {
@@ -95,6 +98,7 @@ export const createAgentFeed = ({ database, now, settings }, log) => {
         availabilitySeq: null,
         profileVersion: agent.profileVersion,
         seq: lastEventId,
+        stopsSeq: lastEventId,
       };
       streams.add(agent.id, stream);
       catchUp(stream);

@@ -1,13 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
 import { readAdminAgent } from '../agents/views.js';
 import { prepared } from '../database/prepared.js';
-import { findTask } from '../tasks/rows.js';
-import { adminView } from '../tasks/views.js';
+import { findTasks } from '../tasks/rows.js';
+import { adminViews } from '../tasks/views.js';
 import { eventText } from './EventStream.js';
 import { createStreamGroups } from './streamGroups.js';
 import { coalesceRuns } from './coalesceRuns.js';
 
 // A named event, since a browser's EventSource does not report comments.
 const HEARTBEAT = eventText('heartbeat', {});
+// An import publishes thousands together, and requests must get in between.
+const MESSAGES_AT_ONCE = 100;
 
 const openSessions = prepared((db, $) =>
   db
@@ -18,15 +21,20 @@ const openSessions = prepared((db, $) =>
 );
 
 const readTexts = async (db, companyId, messages) => {
+  const ofTasks = messages.filter(message => message.taskId);
+  const ids = ofTasks.map(message => message.taskId);
+  const tasks = await adminViews(db, await findTasks(db, { ids, companyId }));
   const texts = [];
-  for (const { taskId, position } of messages.filter(one => one.taskId)) {
-    const row = await findTask(db, { id: taskId, companyId });
-    const task = await adminView(db, row);
+  for (const { taskId, position } of ofTasks) {
+    const task = tasks.find(({ id }) => id === taskId);
     texts.push(
       position === undefined
         ? eventText('proof', { taskId, task })
         : eventText('task', { ...task.events[position], task }),
     );
+  }
+  for (const { stopsOf } of messages.filter(message => message.stopsOf)) {
+    texts.push(eventText('stops', { agentId: stopsOf }));
   }
   for (const id of new Set(messages.flatMap(one => one.agentIds))) {
     texts.push(eventText('agent', await readAdminAgent(db, id)));
@@ -42,8 +50,14 @@ export const createBoardFeed = ({ database, settings }, log) => {
   const close = () => streams.forEach(stream => stream.end());
 
   const update = coalesceRuns(async companyId => {
-    const messages = unsent.get(companyId) ?? [];
-    unsent.delete(companyId);
+    await setImmediate();
+    const waiting = unsent.get(companyId) ?? [];
+    const messages = waiting.splice(0, MESSAGES_AT_ONCE);
+    if (waiting.length > 0) {
+      update(companyId);
+    } else {
+      unsent.delete(companyId);
+    }
     const readers = streams.of(companyId);
     try {
       const { sessions, texts } = await database.read(async db => ({

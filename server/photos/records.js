@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../contract/limits.js';
 import { isActive } from '../../contract/taskStates.js';
-import { raiseSeq } from '../agents/rows.js';
 import { inserter, prepared } from '../database/prepared.js';
 import { ApiError, notFound } from '../http/errors.js';
-import { publishProof } from '../tasks/changes.js';
-import { refreshLateFlag } from '../tasks/lateWork.js';
-import { findTask, lockTask, proofOf } from '../tasks/rows.js';
+import { afterPhotoChange } from '../tasks/photoChanges.js';
+import { stateOfProblemPhoto } from '../tasks/problems.js';
+import { findTask, lockTask } from '../tasks/rows.js';
 import { agentAccess, taskChanged, taskClosed } from '../tasks/agentAccess.js';
 import { actionTime } from '../times.js';
 
@@ -28,19 +27,11 @@ const loadPhoto = async (trx, loadTask, { agent, taskId, id, baseVersion }) => {
   return { task, access, key, own, known: own.find(one => one.id === id) };
 };
 
-const afterChange = async (trx, task, state) => {
-  if (state === 'proof') {
-    task.photos = await proofOf(trx, task);
-    await raiseSeq(trx, task.agentId);
-  } else {
-    await refreshLateFlag(trx, task);
-  }
-  publishProof(trx, task);
-};
-
 const MOST = {
   proof: LIMITS.photosPerTask,
   late: LIMITS.latePhotosPerAgentAndTask,
+  // Each report can name only a few.
+  problem: Infinity,
 };
 
 export const findPhoto = async (db, upload) => {
@@ -57,7 +48,9 @@ export const recordPhoto = async (trx, upload, now) => {
   if (known) {
     return { photo: known, taskAndSeq: await access.taskAndSeq() };
   }
-  const state = access.inConflict || !isActive(task) ? 'late' : 'proof';
+  const state =
+    (await stateOfProblemPhoto(trx, task, key)) ??
+    (access.inConflict || !isActive(task) ? 'late' : 'proof');
   if (own.filter(one => one.state === state).length >= MOST[state]) {
     throw new ApiError(
       'photo_limit',
@@ -73,7 +66,7 @@ export const recordPhoto = async (trx, upload, now) => {
     updatedAt: now,
   };
   await insertPhoto(trx, photo);
-  await afterChange(trx, task, state);
+  await afterPhotoChange(trx, task, state, { isNew: true });
   return { photo, taskAndSeq: await access.taskAndSeq() };
 };
 
@@ -91,12 +84,18 @@ export const removePhoto = async (trx, removal, now) => {
     if (!isActive(task)) {
       throw taskClosed(task);
     }
+    if (known.state === 'problem') {
+      throw new ApiError(
+        'task_closed',
+        'This photo is in a problem report, and cannot be removed',
+      );
+    }
     await trx
       .updateTable('photos')
       .set(removed)
       .where('fileId', '=', known.fileId)
       .execute();
-    await afterChange(trx, task, known.state);
+    await afterPhotoChange(trx, task, known.state, { isNew: false });
   }
   return access.taskAndSeq();
 };

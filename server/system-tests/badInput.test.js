@@ -18,7 +18,7 @@ const photo = await jpeg();
 // A request with every input right. Spoiling one input at a time then reaches
 // the code behind the validation, and the database behind that.
 const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
-  const needsTask = url.includes('tasks/:id') || url === '/photos/:id';
+  const needsTask = /tasks\/(:id|bulk)|stops|^\/photos/.test(url);
   const task = needsTask && (await company.addTask({ agentId: agent.id }));
   let id = url.includes('/agents/') ? colleague.id : task.id;
   if (url.endsWith('/complete') || url === '/photos/:id') {
@@ -29,6 +29,11 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
   if (url === '/admin/admins/:id') {
     const body = { email: `${randomUUID()}@example.com` };
     ({ id } = (await bodyOf(company.admin.post('/admin/admins', body))).admin);
+  }
+  if (url.endsWith('/accept')) {
+    await bodyOf(company.assign(task, null));
+    await bodyOf(agent.upload(task, { bytes: photo }));
+    await agent.complete(task);
   }
   const { password } = /admin/i.test(access) ? company : agent;
   const isLogin = url === '/auth/login';
@@ -59,18 +64,33 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     platform: 'ios',
     availability: 'offline',
     status: 'active',
+    reason: 'refused',
+    by: 'due',
+    action: 'move',
+    date: '2027-03-02',
+    timeZone: 'Europe/London',
+    photoIds: [randomUUID()],
+    taskIds: [task.id],
+    tasks: [{ id: task.id }],
+    ...each('assigned overdue toCheck', true),
+    ...each('clockPhoneAt clockServerAt', TIME),
     ...each('active override fromGallery timeIsApproximate', true),
     ...each('baseVersion waiting seq page limit lat lng last-event-id', 1),
     ...each('occurredAt sentAt from to windowStart windowEnd', TIME),
     ...each('name companyName token note q reference remarks', 'Some text'),
-    ...each('senderName senderPhone senderAddress', 'Some text'),
+    ...each('words senderName senderPhone senderAddress', 'Some text'),
     ...each('recipientName recipientPhone address', '12 High Street'),
+    ...(url.endsWith('/accept') && { baseVersion: 3 }),
   };
 };
 
 const each = (names, value) =>
   Object.fromEntries(names.split(' ').map(name => [name, value]));
-const namesIn = schema => Object.keys(schema?.shape ?? {});
+const namesIn = schema => [
+  ...new Set(
+    (schema?.options ?? [schema]).flatMap(one => Object.keys(one?.shape ?? {})),
+  ),
+];
 
 const send = async (route, scene, spoilt, rawBody) => {
   const { method, url, access, schema } = route;

@@ -1,68 +1,55 @@
 import { sql } from 'kysely';
-import { readPage, within } from '../database/paging.js';
-import { loadTasks } from './rows.js';
-import { searchTermOf } from './searchText.js';
-import { stageOf } from '../database/taskStages.js';
+import { inBatches } from '../batches.js';
+import { readPage } from '../database/paging.js';
+import { containing } from '../database/textSearch.js';
+import { matching, ORDERS, termsOf } from './filters.js';
+import { findTasks } from './rows.js';
 import { adminViews } from './views.js';
 
-export const UNASSIGNED = 'none';
+const IDS_PER_READ = 5000;
+const TASKS_PER_BATCH = 100;
 
-// `status` may also name the stage of both active ones.
-const withStatus = status => query => {
-  if (!status) {
-    return query;
-  }
-  const stage = stageOf({ status });
-  const inStage = query.where('stage', '=', stage);
-  return status === stage ? inStage : inStage.where('status', '=', status);
-};
-
-const heldBy = agentId => query => {
-  if (!agentId) {
-    return query;
-  }
-  return agentId === UNASSIGNED
-    ? query.where('agentId', 'is', null)
-    : query.where('agentId', '=', agentId);
-};
-
-// Few of an agent's tasks are not completed, and those are best found by agent
-// and stage. The expression keeps the company's indexes from being chosen.
-const companyColumnFor = ({ agentId, status }) =>
-  agentId && status && status !== 'completed'
-    ? sql`("companyId" || '')`
-    : 'companyId';
+const viewsOf = (database, companyId, rows) =>
+  database.read(async db => {
+    const ids = rows.map(row => row.id);
+    return adminViews(db, await findTasks(db, { ids, companyId }));
+  });
 
 // The page is chosen apart from loading it, so that a slow search runs where
 // it holds nothing up.
-export const listTasks = async (database, companyId, filters) => {
-  const pageOf = tasks =>
-    readPage(
-      tasks
-        .select('tasks.id')
-        .where(companyColumnFor(filters), '=', companyId)
-        .$call(withStatus(filters.status))
-        .$call(heldBy(filters.agentId))
-        .$call(within('createdAt', filters))
-        .orderBy('createdAt', 'desc')
-        .orderBy('number', 'desc'),
-      filters,
-    );
-  const { rows: chosen, ...paging } = await (filters.q
-    ? database.searchTasks(searchTermOf(filters.q), pageOf)
-    : pageOf(database.slowDb.selectFrom('tasks')));
-  const ids = chosen.map(row => row.id);
-  if (ids.length === 0) {
-    return { tasks: [], ...paging };
-  }
-  return database.read(async db => {
-    const rows = await db
-      .selectFrom('tasks')
-      .selectAll()
-      .where('id', 'in', ids)
-      .execute();
-    rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
-    const tasks = await adminViews(db, await loadTasks(db, rows));
-    return { tasks, ...paging };
-  });
+export const listTasks = async (database, companyId, filters, now) => {
+  const terms = termsOf(filters);
+  const refine = tasks =>
+    tasks.select('tasks.id').$call(matching(companyId, filters, now));
+  const { rows, ...paging } = await (terms.length > 0
+    ? database.searchTasks(terms, refine, filters)
+    : readPage(refine(database.slowDb.selectFrom('tasks')), filters));
+  return { tasks: await viewsOf(database, companyId, rows), ...paging };
 };
+
+// Every match, in the list's order, as batches of the admin's views. Each read
+// goes on from the last row of the one before, so memory stays flat.
+export async function* matchingTasks(database, companyId, filters, now) {
+  const { key, direction } = ORDERS[filters.by];
+  const first = database.slowDb
+    .selectFrom('tasks')
+    .select(['id', 'number', key.as('time')])
+    .$call(containing(termsOf(filters)))
+    .$call(matching(companyId, filters, now))
+    .limit(IDS_PER_READ);
+  const after = ({ time, number }) => {
+    const beyond = direction === 'asc' ? '>' : '<';
+    return first
+      .where(key, `${beyond}=`, time)
+      .where(sql`(${key}, "number")`, beyond, sql`(${time}, ${number})`);
+  };
+
+  let query = first;
+  while (query) {
+    const rows = await query.execute();
+    for await (const batch of inBatches(rows, TASKS_PER_BATCH)) {
+      yield await viewsOf(database, companyId, batch);
+    }
+    query = rows.length === IDS_PER_READ ? after(rows.at(-1)) : null;
+  }
+}

@@ -1,52 +1,29 @@
 import * as z from 'zod';
+import { adminTask, bulkReply } from '../../contract/adminTaskReplies.js';
 import {
-  adminTask,
-  adminTaskDetail,
-  adminTasksReply,
-} from '../../contract/adminTaskReplies.js';
-import {
+  acceptBody,
   assignBody,
+  bulkBody,
   newTaskBody,
+  stopsBody,
   taskEditBody,
 } from '../../contract/adminTaskSchemas.js';
-import { id, optionalText } from '../../contract/fields.js';
-import { LIMITS } from '../../contract/limits.js';
-import { isActive, TASK_STATUSES } from '../../contract/taskStates.js';
 import { forAdmin } from '../http/routeOptions.js';
-import { idParams, keyHeaders, periodQuery } from '../http/validation.js';
-import { cancelTask, createTask, editTask } from './adminActions.js';
-import { listTasks, UNASSIGNED } from './adminList.js';
+import { idParams, keyHeaders, noContent } from '../http/validation.js';
+import { taskReadingRoutes } from './adminReadRoutes.js';
 import { assignTask } from './assignment.js';
+import { changeInBulk } from './bulk.js';
 import { byAdmin } from './changes.js';
-import { readUnawareHolders } from './formerHolders.js';
-import { readLateWork } from './lateWork.js';
-import { findTask, lockTask } from './rows.js';
-import { ACTIVE } from '../database/taskStages.js';
-import { taskClosed } from './agentAccess.js';
+import { createTask } from './creation.js';
+import { cancelTask, editTask, markChecked } from './editing.js';
+import { acceptCompletion } from './lateCompletion.js';
+import { lockTask } from './rows.js';
+import { setStops } from './stops.js';
 import { adminView } from './views.js';
 
-const filtersQuery = periodQuery.extend({
-  status: z.enum([...TASK_STATUSES, ACTIVE]).optional(),
-  agentId: z
-    .union([id, z.literal(UNASSIGNED)], `Must be a UUID or ${UNASSIGNED}`)
-    .optional(),
-  q: optionalText(LIMITS.address),
-});
-
-const taskInPath = ({ params, admin }) => ({
-  id: params.id,
-  companyId: admin.companyId,
-});
-
-export const taskManagementRoutes = (app, { database, now }) => {
-  app.get(
-    '/admin/tasks',
-    forAdmin("The company's tasks, newest first", {
-      querystring: filtersQuery,
-      response: { 200: adminTasksReply },
-    }),
-    ({ admin, query }) => listTasks(database, admin.companyId, query),
-  );
+export const taskManagementRoutes = (app, services) => {
+  const { database, now } = services;
+  taskReadingRoutes(app, services);
 
   app.post(
     '/admin/tasks',
@@ -64,38 +41,16 @@ export const taskManagementRoutes = (app, { database, now }) => {
     },
   );
 
-  app.get(
-    '/admin/tasks/:id',
-    forAdmin('One task, with its late work', {
-      params: idParams,
-      response: { 200: adminTaskDetail },
-    }),
-    request =>
-      database.read(async db => {
-        const task = await findTask(db, taskInPath(request));
-        const view = await adminView(db, task);
-        return {
-          ...view,
-          lateWork: await readLateWork(db, task),
-          stillOnPhoneOf: await readUnawareHolders(db, task),
-        };
-      }),
-  );
-
-  const changeRoute = (summary, body, change) => ({
+  const changeRoute = (summary, bodySchema, change) => ({
     ...forAdmin(summary, {
       params: idParams,
-      body,
+      body: bodySchema,
       response: { 200: adminTask },
     }),
-    handler: request =>
+    handler: ({ admin, params: { id }, body }) =>
       database.write(async trx => {
-        const task = await lockTask(trx, taskInPath(request));
-        if (!isActive(task)) {
-          throw taskClosed(task);
-        }
-        const by = byAdmin(request.admin);
-        await change(trx, task, request.body, { by, now: now() });
+        const task = await lockTask(trx, { id, companyId: admin.companyId });
+        await change(trx, task, body, { by: byAdmin(admin), now: now() });
         return adminView(trx, task);
       }),
   });
@@ -110,5 +65,39 @@ export const taskManagementRoutes = (app, { database, now }) => {
   app.post(
     '/admin/tasks/:id/cancel',
     changeRoute('Cancel a task', z.object({}), cancelTask),
+  );
+  app.post(
+    '/admin/tasks/:id/accept',
+    changeRoute('Accept a late completion', acceptBody, acceptCompletion),
+  );
+  app.post(
+    '/admin/tasks/:id/checked',
+    changeRoute('Take a task out of To check', z.object({}), markChecked),
+  );
+
+  app.post(
+    '/admin/tasks/bulk',
+    forAdmin('Assign, move, cancel or check many tasks', {
+      body: bulkBody,
+      response: { 200: bulkReply },
+    }),
+    async ({ admin, body }) => ({
+      results: await changeInBulk(services, admin, body),
+    }),
+  );
+
+  app.put(
+    '/admin/agents/:id/stops',
+    forAdmin("Put an agent's tasks in order", {
+      params: idParams,
+      body: stopsBody,
+      response: noContent,
+    }),
+    async ({ admin: { companyId }, params, body: { taskIds } }, reply) => {
+      await database.write(trx =>
+        setStops(trx, { companyId, agentId: params.id, taskIds }),
+      );
+      return reply.code(204).send();
+    },
   );
 };

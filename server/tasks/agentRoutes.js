@@ -1,14 +1,13 @@
 import * as z from 'zod';
 import {
   activeTasksReply,
-  completeBody,
   conflictReply,
   historyReply,
-  startBody,
   taskReply,
 } from '../../contract/taskSchemas.js';
+import { TASK_STEPS } from '../../contract/taskSteps.js';
 import { callerHas, setEtag } from '../http/etags.js';
-import { jsonBody, sendJsonBody, takesGzip } from '../http/jsonBody.js';
+import { jsonBody } from '../http/jsonBody.js';
 import { forAgent } from '../http/routeOptions.js';
 import {
   idParams,
@@ -16,16 +15,14 @@ import {
   notModified,
   periodQuery,
 } from '../http/validation.js';
-import { COMPLETE, START, takeStep } from './agentActions.js';
-import { createActiveLists, readHistory } from './agentLists.js';
+import { readActiveList, readHistory } from './agentLists.js';
 import { findTask } from './rows.js';
 import { agentAccess, taskChanged } from './agentAccess.js';
+import { takeStep } from './steps.js';
 
 const flatten = ({ task, seq }) => Object.assign(task, { seq });
 
 export const taskRoutes = (app, { database, now }) => {
-  const activeListOf = createActiveLists(database);
-
   app.get(
     '/tasks',
     forAgent('Your assigned and in-progress tasks, by window start', {
@@ -38,8 +35,8 @@ export const taskRoutes = (app, { database, now }) => {
       if (callerHas(request, tagAt(agent.seq))) {
         return setEtag(reply, tagAt(agent.seq)).code(304).send();
       }
-      const { seq, body } = await activeListOf(agent, takesGzip(request));
-      return sendJsonBody(setEtag(reply, tagAt(seq)), body);
+      const list = await database.read(db => readActiveList(db, agent.id));
+      return jsonBody(request, setEtag(reply, tagAt(list.seq)), list);
     },
   );
 
@@ -53,7 +50,7 @@ export const taskRoutes = (app, { database, now }) => {
       const history = await database.read(db =>
         readHistory(db, request.agent.id, request.query),
       );
-      return sendJsonBody(reply, await jsonBody(history, takesGzip(request)));
+      return jsonBody(request, reply, history);
     },
   );
 
@@ -71,19 +68,19 @@ export const taskRoutes = (app, { database, now }) => {
       }),
   );
 
-  const addStep = (step, summary, bodySchema) =>
+  for (const step of Object.values(TASK_STEPS)) {
     app.post(
       `/tasks/:id/${step.kind}`,
-      forAgent(summary, {
+      forAgent(step.summary, {
         params: idParams,
         headers: keyHeaders,
-        body: bodySchema,
+        body: step.body,
         response: { 200: taskReply, 409: conflictReply },
       }),
-      async ({ agent, params, body, headers }) => {
+      async ({ agent, params: { id: taskId }, body, headers }) => {
         const key = headers['idempotency-key'];
         const { inConflict, taskAndSeq } = await database.write(trx =>
-          takeStep(trx, step, { agent, taskId: params.id, body, key }, now()),
+          takeStep(trx, { step, agent, taskId, body, key, now: now() }),
         );
         if (inConflict) {
           throw taskChanged(taskAndSeq);
@@ -91,6 +88,5 @@ export const taskRoutes = (app, { database, now }) => {
         return flatten(taskAndSeq);
       },
     );
-  addStep(START, 'Start a task', startBody);
-  addStep(COMPLETE, 'Complete a task', completeBody);
+  }
 };

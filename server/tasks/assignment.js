@@ -1,74 +1,89 @@
 import { LIMITS } from '../../contract/limits.js';
 import { lockAgent } from '../agents/rows.js';
 import { prepared } from '../database/prepared.js';
+import { IS_OPEN } from '../database/taskConditions.js';
 import { ApiError } from '../http/errors.js';
 import { changeTask } from './changes.js';
 import { turnProofIntoLateWork } from './lateWork.js';
-import { ACTIVE } from '../database/taskStages.js';
+import { refuseIfFinished, refuseIfHolderOrStatusChanged } from './refusals.js';
 
-const activeCounts = prepared((db, $) =>
+const openCounts = prepared((db, $) =>
   db
     .selectFrom('tasks')
     .select(eb => eb.fn.countAll().as('count'))
     .where('agentId', '=', $.id)
-    .where('stage', '=', ACTIVE),
+    .where(IS_OPEN),
 );
 
-const refuseUnlessFree = async (trx, agent, { override, holderId }) => {
+const recordLoss = prepared((db, { taskId, agentId, reference, version }) =>
+  db
+    .insertInto('lostTasks')
+    .values({ taskId, agentId, reference, version })
+    .onConflict(conflict =>
+      conflict
+        .columns(['taskId', 'agentId'])
+        .doUpdateSet({ reference, version }),
+    ),
+);
+
+// Gives a Map of the agents by id. `ids` may hold nulls and repeats.
+export const lockAgents = async (trx, companyId, ids) => {
+  const agents = new Map();
+  for (const id of [...new Set(ids)].filter(Boolean).sort()) {
+    agents.set(id, await lockAgent(trx, { id, companyId }));
+  }
+  return agents;
+};
+
+// Checks that a locked agent may be given `added` more tasks.
+export const refuseUnlessFree = async (trx, agent, { override, added }) => {
   if (!agent.active) {
     throw new ApiError('agent_disabled', `${agent.name} is disabled`);
   }
   if (agent.availability === 'offline' && !override) {
     throw new ApiError('agent_offline', `${agent.name} is Offline`);
   }
-  const [{ count }] = await activeCounts(trx, agent);
-  if (agent.id !== holderId && count >= LIMITS.activeTasksPerAgent) {
+  const [{ count }] = await openCounts(trx, agent);
+  const most = LIMITS.activeTasksPerAgent;
+  if (count + added > most) {
     throw new ApiError(
       'task_limit',
-      `${agent.name} already has ${count} active tasks, the most allowed`,
+      `${agent.name} already has ${count} active tasks, and ${most} is the most allowed`,
     );
   }
 };
 
-// Locks the present and the next holder, and checks that the next may have it.
-export const prepareHandover = async (
-  trx,
-  { companyId, agentId: holderId },
-  { agentId, override },
-) => {
-  for (const id of [holderId, agentId].filter(Boolean).sort()) {
-    const agent = await lockAgent(trx, { id, companyId });
-    if (id === agentId) {
-      await refuseUnlessFree(trx, agent, { override, holderId });
-    }
+// Gives a task to an agent, or to nobody, to be started afresh.
+export const handOver = async (trx, task, agentId, event) => {
+  const holderId = task.agentId;
+  await turnProofIntoLateWork(trx, task);
+  await changeTask(trx, task, {
+    ...event,
+    fields: {
+      agentId,
+      status: 'assigned',
+      startedAt: null,
+      stop: null,
+      hasOpenProblem: false,
+    },
+  });
+  if (holderId) {
+    await recordLoss(trx, { ...task, taskId: task.id, agentId: holderId });
   }
 };
 
-const recordLoss = (trx, { id, reference, version }, agentId) =>
-  trx
-    .insertInto('lostTasks')
-    .values({ taskId: id, agentId, reference, version })
-    .onConflict(conflict =>
-      conflict
-        .columns(['taskId', 'agentId'])
-        .doUpdateSet({ reference, version }),
-    )
-    .execute();
-
 export const assignTask = async (trx, task, body, { by, now }) => {
-  const holderId = task.agentId;
-  await prepareHandover(trx, task, body);
-  if (body.agentId === holderId) {
-    return;
+  const { agentId, override, baseVersion } = body;
+  await refuseIfHolderOrStatusChanged(trx, task, baseVersion);
+  refuseIfFinished(task);
+  const isNewHolder = agentId !== task.agentId;
+  const agents = await lockAgents(trx, task.companyId, [task.agentId, agentId]);
+  if (agentId) {
+    const added = Number(isNewHolder);
+    await refuseUnlessFree(trx, agents.get(agentId), { override, added });
   }
-  await turnProofIntoLateWork(trx, task);
-  await changeTask(trx, task, {
-    kind: holderId ? 'reassigned' : 'assigned',
-    fields: { agentId: body.agentId, status: 'assigned', startedAt: null },
-    by,
-    now,
-  });
-  if (holderId) {
-    await recordLoss(trx, task, holderId);
+  if (isNewHolder) {
+    const kind = task.agentId ? 'reassigned' : 'assigned';
+    await handOver(trx, task, agentId, { kind, by, now });
   }
 };

@@ -3,7 +3,6 @@ import { raiseSeq } from '../agents/rows.js';
 import { publish } from '../database/publish.js';
 import { inserter } from '../database/prepared.js';
 import { updateTask } from './rows.js';
-import { stageOf } from '../database/taskStages.js';
 import { taskFieldsView } from './views.js';
 
 const insertEvent = inserter('taskEvents');
@@ -20,46 +19,61 @@ export const byAgent = agent => ({
   actorName: agent.name,
 });
 
-/**
- * Adds an event to a task's history, and to the stream of each agent in
- * `tell`. Gives the holder's new seq, or 0 if they were not told.
- */
-export const recordEvent = async (trx, task, details) => {
-  const { kind, previous = {}, by, now, at = now, tell } = details;
-  const { id: taskId, companyId, version } = task;
-  const position = task.events.length;
+// Adds an event to a loaded task's history, and gives its row.
+export const addEvent = (task, details) => {
+  const { kind, previous = {}, by, now, at = now } = details;
   const event = {
     id: randomUUID(),
-    taskId,
-    position,
-    version,
+    taskId: task.id,
+    position: task.events.length,
+    version: task.version,
     kind,
     previous: JSON.stringify(previous),
     ...by,
     at,
+    phoneTime: details.phoneTime ?? null,
+    timeIsApproximate: details.timeIsApproximate ?? 0,
     receivedAt: now,
   };
-  await insertEvent(trx, event);
   task.events.push(event);
+  return event;
+};
 
-  const agentIds = [...new Set(tell)].filter(Boolean);
-  let holderSeq = 0;
+export const publishEvent = (trx, { id, companyId }, { position }, agentIds) =>
+  publish(trx, { companyId, agentIds, taskId: id, position });
+
+// Stores an event, and puts it in each agent's stream. Gives their new seqs.
+const recordEvent = async (trx, task, details, agentIds) => {
+  const event = addEvent(task, details);
+  const { taskId, position } = event;
+  await insertEvent(trx, event);
+  const seqs = new Map();
   for (const agentId of agentIds) {
     const seq = await raiseSeq(trx, agentId);
     await insertAgentEvent(trx, { agentId, seq, taskId, position });
-    if (agentId === task.agentId) {
-      holderSeq = seq;
-    }
+    seqs.set(agentId, seq);
   }
-  publish(trx, { companyId, agentIds, taskId, position });
-  return holderSeq;
+  publishEvent(trx, task, event, agentIds);
+  return seqs;
 };
 
-// Those of `fields` that differ from what the task has.
-export const differences = (task, fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([field, value]) => task[field] !== value),
-  );
+// Those of `fields` that differ from what the task has, as they are stored.
+export const differences = (task, fields) => {
+  const changed = {};
+  for (const [field, given] of Object.entries(fields)) {
+    const value = typeof given === 'boolean' ? Number(given) : given;
+    if (task[field] !== value) {
+      changed[field] = value;
+    }
+  }
+  return changed;
+};
+
+// Sets the server's own notes on a locked task, with no event or new version.
+export const setColumns = (trx, task, columns) => {
+  Object.assign(task, columns);
+  return updateTask(trx, { id: task.id, ...columns });
+};
 
 /**
  * Makes the next version of a locked task, in the database and in `task`.
@@ -68,25 +82,24 @@ export const differences = (task, fields) =>
 export const changeTask = async (trx, task, { fields, columns, ...event }) => {
   const before = taskFieldsView(task);
   const changed = differences(task, fields);
-  const previous = Object.fromEntries(
-    Object.keys(changed).map(field => [field, before[field]]),
-  );
+  const previous = {
+    ...Object.fromEntries(Object.keys(changed).map(f => [f, before[f]])),
+    ...event.previous,
+  };
   const changes = {
     ...changed,
-    ...differences(task, { stage: stageOf(fields.status ? fields : task) }),
-    ...columns,
+    ...differences(task, columns ?? {}),
     version: task.version + 1,
     updatedAt: event.now,
   };
   Object.assign(task, changes);
 
-  const tell = [before.agentId, task.agentId];
-  const holderSeq = await recordEvent(trx, task, { ...event, previous, tell });
+  const agentIds = [...new Set([before.agentId, task.agentId])].filter(Boolean);
+  const seqs = await recordEvent(trx, task, { ...event, previous }, agentIds);
   if (event.by.actor === 'admin') {
-    changes.adminChangeSeq = holderSeq;
-    task.adminChangeSeq = holderSeq;
+    changes.adminChangeSeq = seqs.get(task.agentId) ?? 0;
   }
-  await updateTask(trx, { id: task.id, ...changes });
+  await setColumns(trx, task, changes);
 };
 
 // Photos and late work make no event, but the dashboard's open views follow.

@@ -1,72 +1,91 @@
 import { randomUUID } from 'node:crypto';
 import { inserter } from '../database/prepared.js';
-import { withIsoTimes } from '../times.js';
-import { publishProof } from './changes.js';
-import { updateTask } from './rows.js';
+import { toIso } from '../times.js';
+import { publishProof, setColumns } from './changes.js';
+import { setPhotoState } from './rows.js';
 import { photoView } from './views.js';
 
 const insertAction = inserter('lateActions');
 
-const lateActions = (db, task) =>
-  db.selectFrom('lateActions').where('taskId', '=', task.id);
-const latePhotos = (db, task) =>
+const selectLate = (db, table, task) =>
   db
-    .selectFrom('photos')
-    .where('taskId', '=', task.id)
-    .where('state', '=', 'late');
+    .selectFrom(table)
+    .innerJoin('agents', 'agents.id', `${table}.agentId`)
+    .selectAll(table)
+    .select('agents.name as agentName')
+    .where('taskId', '=', task.id);
 
-// Lists flag late work by a column, which is set again whenever it changes.
-export const refreshLateFlag = async (trx, task) => {
-  const any = query => query.select('id').limit(1).executeTakeFirst();
-  const found =
-    (await any(lateActions(trx, task))) ?? (await any(latePhotos(trx, task)));
-  task.hasLateWork = found ? 1 : 0;
-  await updateTask(trx, { id: task.id, hasLateWork: task.hasLateWork });
+export const readLateActions = async (db, task) =>
+  task.hasLateWork
+    ? selectLate(db, 'lateActions', task)
+        .orderBy('at')
+        .orderBy('kind', 'desc')
+        .execute()
+    : [];
+
+export const readLatePhotos = async (db, task) =>
+  task.hasLateWork
+    ? selectLate(db, 'photos', task)
+        .where('state', '=', 'late')
+        .orderBy('takenAt')
+        .execute()
+    : [];
+
+export const flagLateWork = (trx, task) =>
+  setColumns(trx, task, { hasLateWork: 1, lateWorkToCheck: 1 });
+
+// For when some late work has gone, which may have been the last.
+export const refreshLateFlags = async (trx, task) => {
+  const left = [
+    ...(await readLateActions(trx, task)),
+    ...(await readLatePhotos(trx, task)),
+  ];
+  if (left.length === 0) {
+    await setColumns(trx, task, { hasLateWork: 0, lateWorkToCheck: 0 });
+  }
 };
 
 export const keepLateAction = async (trx, task, action) => {
-  await insertAction(trx, { id: randomUUID(), taskId: task.id, ...action });
-  await refreshLateFlag(trx, task);
+  const { step, agent, body, at, timeIsApproximate, now } = action;
+  await insertAction(trx, {
+    id: randomUUID(),
+    taskId: task.id,
+    agentId: agent.id,
+    kind: step.kind,
+    baseVersion: body.baseVersion,
+    reason: body.reason ?? null,
+    note: body.note ?? null,
+    photoIds: JSON.stringify(body.photoIds ?? []),
+    at,
+    timeIsApproximate,
+    receivedAt: now,
+  });
+  await flagLateWork(trx, task);
   publishProof(trx, task);
 };
 
 // The next agent needs proof of their own.
 export const turnProofIntoLateWork = async (trx, task) => {
   if (task.photos.length > 0) {
-    await trx
-      .updateTable('photos')
-      .set({ state: 'late' })
-      .where('taskId', '=', task.id)
-      .where('state', '=', 'proof')
-      .execute();
-    task.photos = [];
-    await refreshLateFlag(trx, task);
+    await setPhotoState(trx, task.photos.splice(0), 'late');
+    await flagLateWork(trx, task);
   }
 };
 
-export const readLateWork = async (db, task) => {
-  const withAgent = query =>
-    query
-      .innerJoin('agents', 'agents.id', 'agentId')
-      .select(['agentId', 'agents.name as agentName'])
-      .execute();
-  const actions = await withAgent(
-    lateActions(db, task)
-      .select(['kind', 'note', 'at', 'receivedAt'])
-      .orderBy('at')
-      .orderBy('kind', 'desc'),
-  );
-  const photos = await withAgent(
-    latePhotos(db, task)
-      .select(['photos.id', 'fileId', 'takenAt'])
-      .orderBy('takenAt'),
-  );
-  return {
-    actions: actions.map(withIsoTimes),
-    photos: photos.map(({ agentId, agentName, ...photo }) => ({
-      ...photoView(photo),
-      agentId,
-      agentName,
-    })),
-  };
-};
+const doneBy = ({ agentId, agentName }) => ({ agentId, agentName });
+
+export const readLateWork = async (db, task) => ({
+  actions: (await readLateActions(db, task)).map(action => ({
+    ...doneBy(action),
+    kind: action.kind,
+    reason: action.reason,
+    note: action.note,
+    at: toIso(action.at),
+    timeIsApproximate: Boolean(action.timeIsApproximate),
+    receivedAt: toIso(action.receivedAt),
+  })),
+  photos: (await readLatePhotos(db, task)).map(photo => ({
+    ...doneBy(photo),
+    ...photoView(photo),
+  })),
+});

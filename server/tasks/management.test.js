@@ -10,7 +10,7 @@ import {
   serverForTests,
   times,
 } from '../testing/suite.js';
-import { createTask } from './adminActions.js';
+import { createTask } from './creation.js';
 
 const server = serverForTests();
 const LEAST = { recipientName: 'Ben Okafor', address: '12 High Street' };

@@ -1,33 +1,50 @@
 import { prepared, updater } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
 
-// A loaded task is its row, with its `events` and its proof `photos`.
+// A loaded task is its row, with its `events`, its proof `photos`, and its
+// `problems`, which have `photos` of their own.
 
 export const updateTask = updater('tasks');
 
 const selectEvents = db =>
   db.selectFrom('taskEvents').selectAll().orderBy('taskId').orderBy('position');
-const selectProof = db =>
+const selectProblems = db =>
+  db.selectFrom('problems').selectAll().orderBy('at').orderBy('position');
+const selectPhotos = db =>
   db
     .selectFrom('photos')
-    .select(['taskId', 'id', 'fileId', 'takenAt'])
-    .where('state', '=', 'proof')
+    .selectAll()
+    .where('state', 'in', ['proof', 'problem'])
     .orderBy('takenAt')
     .orderBy('updatedAt')
     .orderBy('id');
+const selectTasks = (db, companyId) =>
+  db.selectFrom('tasks').selectAll().where('companyId', '=', companyId);
 const selectTask = (db, $) =>
-  db
-    .selectFrom('tasks')
-    .selectAll()
-    .where('id', '=', $.id)
-    .where('companyId', '=', $.companyId);
+  selectTasks(db, $.companyId).where('id', '=', $.id);
 
-const eventsOf = prepared((db, $) =>
-  selectEvents(db).where('taskId', '=', $.id),
-);
-export const proofOf = prepared((db, $) =>
-  selectProof(db).where('taskId', '=', $.id),
-);
+const ofOneTask = select =>
+  prepared((db, $) => select(db).where('taskId', '=', $.id));
+const eventsOf = ofOneTask(selectEvents);
+const problemsOf = ofOneTask(selectProblems);
+const photosOf = ofOneTask(selectPhotos);
+
+// A photo's id comes from the phone, so it counts only with its agent.
+export const namesPhoto = ({ agentId, photoIds }, photo) =>
+  agentId === photo.agentId && JSON.parse(photoIds).includes(photo.id);
+
+const placePhotos = (task, photos) => {
+  const inState = state => photos.filter(photo => photo.state === state);
+  task.photos = inState('proof');
+  for (const problem of task.problems) {
+    problem.photos = inState('problem').filter(photo =>
+      namesPhoto(problem, photo),
+    );
+  }
+};
+
+export const loadPhotos = async (db, task) =>
+  placePhotos(task, await photosOf(db, task));
 
 const oneTask =
   query =>
@@ -37,7 +54,8 @@ const oneTask =
       throw notFound('task');
     }
     task.events = await eventsOf(db, task);
-    task.photos = await proofOf(db, task);
+    task.problems = task.problemCount > 0 ? await problemsOf(db, task) : [];
+    await loadPhotos(db, task);
     return task;
   };
 
@@ -46,20 +64,56 @@ export const lockTask = oneTask(
   prepared((db, $) => selectTask(db, $).forNoKeyUpdate()),
 );
 
-// Loads the events and photos of many tasks, in two queries.
+// Reads the rows of many tasks in one query. Gives a Map by the task's id.
+const ofEachTask = async (query, tasks) => {
+  const groups = new Map(tasks.map(task => [task.id, []]));
+  if (groups.size > 0) {
+    const rows = await query
+      .where('taskId', 'in', [...groups.keys()])
+      .execute();
+    rows.forEach(row => groups.get(row.taskId).push(row));
+  }
+  return groups;
+};
+
 export const loadTasks = async (db, rows) => {
-  const tasks = new Map(
-    rows.map(row => [row.id, Object.assign(row, { events: [], photos: [] })]),
+  const events = await ofEachTask(selectEvents(db), rows);
+  const photos = await ofEachTask(selectPhotos(db), rows);
+  const problems = await ofEachTask(
+    selectProblems(db),
+    rows.filter(row => row.problemCount > 0),
   );
-  if (tasks.size > 0) {
-    const ofThese = query =>
-      query.where('taskId', 'in', [...tasks.keys()]).execute();
-    for (const event of await ofThese(selectEvents(db))) {
-      tasks.get(event.taskId).events.push(event);
-    }
-    for (const photo of await ofThese(selectProof(db))) {
-      tasks.get(photo.taskId).photos.push(photo);
-    }
+  for (const task of rows) {
+    task.events = events.get(task.id);
+    task.problems = problems.get(task.id) ?? [];
+    placePhotos(task, photos.get(task.id));
   }
   return rows;
+};
+
+const manyRows =
+  refine =>
+  async (db, { ids, companyId }) => {
+    const query = selectTasks(db, companyId).where('id', 'in', ids);
+    const rows = ids.length > 0 ? await refine(query).execute() : [];
+    const byId = new Map(rows.map(row => [row.id, row]));
+    return [...new Set(ids)].flatMap(id => byId.get(id) ?? []);
+  };
+
+// These give the company's tasks among `ids`, in that order.
+const findRows = manyRows(query => query);
+export const lockRows = manyRows(query => query.orderBy('id').forNoKeyUpdate());
+export const findTasks = async (db, which) =>
+  loadTasks(db, await findRows(db, which));
+
+// A photo's state is `proof`, `problem`, `late` or `removed`.
+export const setPhotoState = async (trx, photos, state) => {
+  const fileIds = photos.map(photo => photo.fileId);
+  if (fileIds.length > 0) {
+    await trx
+      .updateTable('photos')
+      .set({ state })
+      .where('fileId', 'in', fileIds)
+      .execute();
+  }
 };

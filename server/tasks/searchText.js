@@ -1,6 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { readLoginId } from '../../contract/loginId.js';
 import { searchable } from '../../contract/plainText.js';
+import { holdsText } from '../database/textSearch.js';
 
 const SEARCHED_FIELDS = [
   'reference',
@@ -22,4 +23,18 @@ export const searchTermOf = typed => {
   return loginId?.startsWith('+')
     ? parsePhoneNumberFromString(loginId).nationalNumber
     : searchable(typed).replace(/^0{1,2}(?=\d{7,}$)/, '') || typed;
+};
+
+// Each word is a term, but a phone number is one however it is spaced.
+export const searchTermsOf = typed => {
+  const words = typed.split(/[\s,]+/).filter(searchable);
+  return /\p{L}/u.test(typed) && words.length > 0
+    ? [...new Set(words.map(searchTermOf))]
+    : [searchTermOf(typed)];
+};
+
+// Whether the term is in the lines that hold the recipient's name and phone.
+export const recipientHolds = term => {
+  const linesBefore = SEARCHED_FIELDS.indexOf('recipientName');
+  return holdsText(term, `${'%\n'.repeat(linesBefore)}%`, '%\n%');
 };

@@ -6,13 +6,16 @@ export const photoView = photo => ({
   id: photo.id,
   storageUrl: storageUrlOf(photo),
   takenAt: toIso(photo.takenAt),
+  fromGallery: Boolean(photo.fromGallery),
 });
+
+export const changedFieldsOf = event => Object.keys(JSON.parse(event.previous));
 
 export const eventView = event => ({
   id: event.id,
   taskId: event.taskId,
   kind: event.kind,
-  changedFields: Object.keys(JSON.parse(event.previous)),
+  changedFields: changedFieldsOf(event),
   actor: event.actor,
   at: toIso(event.at),
   receivedAt: toIso(event.receivedAt),
@@ -39,41 +42,84 @@ export const taskFieldsView = task => ({
   completedAt: toIso(task.completedAt),
   completionNote: task.completionNote,
   updatedAt: toIso(task.updatedAt),
+  stop: task.stop,
+  hasOpenProblem: Boolean(task.hasOpenProblem),
+  reportedDone: Boolean(task.reportedDone),
 });
 
-export const taskView = (task, viewEvent = eventView) =>
+const problemView = (problem, photos) => ({
+  id: problem.id,
+  reason: problem.reason,
+  note: problem.note,
+  at: toIso(problem.at),
+  photos: photos.map(photoView),
+});
+
+// A task as its agent sees it, which is without another agent's photos.
+export const taskView = task =>
   Object.assign(taskFieldsView(task), {
+    problems: task.problems.map(problem =>
+      problemView(
+        problem,
+        problem.agentId === task.agentId ? problem.photos : [],
+      ),
+    ),
     photos: task.photos.map(photoView),
-    events: task.events.map(viewEvent),
+    events: task.events.map(eventView),
   });
 
 const adminEventView = event =>
   Object.assign(eventView(event), {
+    timeIsApproximate: Boolean(event.timeIsApproximate),
     previous: JSON.parse(event.previous),
     actorId: event.actorId,
     actorName: event.actorName,
   });
 
-// Tasks as their company's admins see them.
-export const adminViews = async (db, tasks) => {
-  const agentIds = [...new Set(tasks.map(task => task.agentId))].filter(
-    Boolean,
-  );
-  const agents = agentIds.length
+const reasonsToCheck = (task, notOnPhone) =>
+  [
+    task.hasOpenProblem && 'problem',
+    task.reportedDone && 'reported_done',
+    task.lateWorkToCheck && 'late_work',
+    task.locationToCheck && 'old_address',
+    task.cancellationToCheck && notOnPhone && 'unconfirmed_cancellation',
+  ].filter(Boolean);
+
+// The tasks' holders and those who reported their problems, in a Map by id.
+const readAgentsOf = async (db, tasks) => {
+  const named = tasks.flatMap(task => [task, ...task.problems]);
+  const ids = [...new Set(named.map(one => one.agentId))].filter(Boolean);
+  const agents = ids.length
     ? await db
         .selectFrom('agents')
         .select(['id', 'name', 'syncedSeq'])
-        .where('id', 'in', agentIds)
+        .where('id', 'in', ids)
         .execute()
     : [];
+  return new Map(agents.map(agent => [agent.id, agent]));
+};
+
+// Tasks as their company's admins see them.
+export const adminViews = async (db, tasks) => {
+  const agents = await readAgentsOf(db, tasks);
   return tasks.map(task => {
-    const agent = agents.find(({ id }) => id === task.agentId);
-    return Object.assign(taskView(task, adminEventView), {
+    const agent = agents.get(task.agentId);
+    const notOnPhone = Boolean(agent) && task.adminChangeSeq > agent.syncedSeq;
+    return Object.assign(taskFieldsView(task), {
+      problems: task.problems.map(problem => ({
+        ...problemView(problem, problem.photos),
+        timeIsApproximate: Boolean(problem.timeIsApproximate),
+        agentId: problem.agentId,
+        agentName: agents.get(problem.agentId).name,
+      })),
+      photos: task.photos.map(photoView),
+      events: task.events.map(adminEventView),
       createdAt: toIso(task.createdAt),
       agentName: agent?.name ?? null,
-      notOnPhone: Boolean(agent) && task.adminChangeSeq > agent.syncedSeq,
+      notOnPhone,
       hasLateWork: Boolean(task.hasLateWork),
       staleLocation: Boolean(task.staleLocation),
+      toCheck: reasonsToCheck(task, notOnPhone),
     });
   });
 };

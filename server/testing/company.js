@@ -33,6 +33,9 @@ export const signInAgent = async (server, { loginId, password }, device) => {
     password,
     start: step('start'),
     complete: step('complete'),
+    problem: (task, body) =>
+      step('problem')(task, { reason: 'nobody_home', ...body }),
+    unstart: step('unstart'),
     upload: async (task, { key, bytes, ...fields } = {}) =>
       api.post(
         `/tasks/${task.id}/photos`,
@@ -103,5 +106,20 @@ export const addCompany = async (server, details) => {
         override: true,
       }),
     cancel: task => admin.post(`/admin/tasks/${task.id}/cancel`, {}),
+    accept: (task, agent, body) =>
+      admin.post(`/admin/tasks/${task.id}/accept`, {
+        agentId: agent.id,
+        ...body,
+      }),
+    check: task => admin.post(`/admin/tasks/${task.id}/checked`, {}),
+    bulk: (tasks, change) =>
+      admin.post('/admin/tasks/bulk', {
+        tasks: tasks.map(({ id, version }) => ({ id, baseVersion: version })),
+        ...change,
+      }),
+    setStops: (agent, tasks) =>
+      admin.put(`/admin/agents/${agent.id}/stops`, {
+        taskIds: tasks.map(task => task.id),
+      }),
   };
 };

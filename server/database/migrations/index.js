@@ -3,6 +3,7 @@ import {
   TABLES as FIRST_TABLES,
 } from './001-first-tables.js';
 import { createAddresses } from './002-addresses.js';
+import { addProblemsAndStops } from './003-problems-and-stops.js';
 import { extendAccounts } from './004-accounts.js';
 import { addOrders, TABLES as ORDER_TABLES } from './006-orders.js';
 
@@ -11,6 +12,7 @@ import { addOrders, TABLES as ORDER_TABLES } from './006-orders.js';
 export const MIGRATIONS = [
   createFirstTables,
   createAddresses,
+  addProblemsAndStops,
   extendAccounts,
   addOrders,
 ];
@@ -19,6 +21,7 @@ export const MIGRATIONS = [
 export const TABLES = [
   ...FIRST_TABLES,
   'addresses',
+  'problems',
   'phoneReports',
   ...ORDER_TABLES,
 ];

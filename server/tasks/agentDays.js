@@ -1,0 +1,107 @@
+// Agents' open tasks in the order that their phones list them.
+import { daysAhead, groupTasks, isOverdue } from '../../contract/taskOrder.js';
+import { isInProgress } from '../../contract/taskStates.js';
+import { inBatches } from '../batches.js';
+import { IS_COMPLETED, IS_OPEN } from '../database/taskConditions.js';
+import { dayBounds, dayOf } from '../days.js';
+import { DAY, MINUTE } from '../times.js';
+
+const AGENTS_PER_READ = 100;
+// In every time zone, days begin on a quarter of an hour.
+const QUARTER = 15 * MINUTE;
+
+const SHOWN = ['id', 'reference', 'status', 'recipientName', 'address', 'stop'];
+
+const readOpenTasks = (db, agentIds) =>
+  db
+    .selectFrom('tasks')
+    .select([...SHOWN, 'agentId', 'windowStart', 'windowEnd', 'createdAt'])
+    .select(['hasOpenProblem', 'reportedDone', 'adminChangeSeq'])
+    .where('agentId', 'in', agentIds)
+    .where(IS_OPEN)
+    .execute();
+
+// For contract/taskOrder.js. Finding a time's day is slow, so it is remembered.
+const calendarOf = ({ timeZone, now }) => {
+  const days = new Map();
+  const numberOfDay = time => {
+    const quarter = Math.floor(time / QUARTER);
+    if (!days.has(quarter)) {
+      days.set(quarter, Date.parse(dayOf(time, timeZone)) / DAY);
+    }
+    return days.get(quarter);
+  };
+  return { now, dayOf: numberOfDay };
+};
+
+// A started task is today's work, whenever it is due.
+const workDayOf = (task, calendar) =>
+  isInProgress(task) ? 0 : daysAhead(task, calendar);
+
+// The stops that are still to be driven to, `day` days from today.
+const stopsLeftOn = (day, tasks, calendar) =>
+  groupTasks(
+    tasks.filter(task => workDayOf(task, calendar) === day),
+    calendar,
+  )
+    .filter(group => group.key !== 'waiting')
+    .flatMap(group => group.tasks);
+
+export const countStopsBefore = async (db, task, today) => {
+  const calendar = calendarOf(today);
+  const tasks = await readOpenTasks(db, [task.agentId]);
+  const stops = stopsLeftOn(workDayOf(task, calendar), tasks, calendar);
+  const place = stops.findIndex(({ id }) => id === task.id);
+  return place < 0 ? null : place;
+};
+
+const progressOf = ({ id, done, syncedSeq }, tasks, calendar) => {
+  const count = isCounted => tasks.filter(isCounted).length;
+  const [next] = stopsLeftOn(0, tasks, calendar);
+  return {
+    agentId: id,
+    done,
+    total: done + count(task => workDayOf(task, calendar) === 0),
+    overdue: count(task => isOverdue(task, calendar.now)),
+    problems: count(task => task.hasOpenProblem),
+    notOnPhone: count(task => task.adminChangeSeq > syncedSeq),
+    task: next ? Object.fromEntries(SHOWN.map(key => [key, next[key]])) : null,
+  };
+};
+
+// Today so far, for each agent who has open tasks or has completed any.
+export const readProgress = async (db, companyId, today) => {
+  const { timeZone, now } = today;
+  const calendar = calendarOf(today);
+  const { from, to } = dayBounds(dayOf(now, timeZone), timeZone);
+  const agents = await db
+    .selectFrom('agents')
+    .select(eb => [
+      'id',
+      'syncedSeq',
+      eb
+        .selectFrom('tasks')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('tasks.agentId', '=', 'agents.id')
+        .where(IS_COMPLETED)
+        .where('completedAt', '>=', from)
+        .where('completedAt', '<', to)
+        .as('done'),
+    ])
+    .where('companyId', '=', companyId)
+    .execute();
+
+  const progress = [];
+  for await (const batch of inBatches(agents, AGENTS_PER_READ)) {
+    const open = new Map(batch.map(agent => [agent.id, []]));
+    for (const task of await readOpenTasks(db, [...open.keys()])) {
+      open.get(task.agentId).push(task);
+    }
+    progress.push(
+      ...batch
+        .filter(agent => agent.done + open.get(agent.id).length > 0)
+        .map(agent => progressOf(agent, open.get(agent.id), calendar)),
+    );
+  }
+  return progress;
+};

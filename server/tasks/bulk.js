@@ -1,0 +1,66 @@
+import { inBatches } from '../batches.js';
+import { ApiError, notFound } from '../http/errors.js';
+import { assignTask } from './assignment.js';
+import { byAdmin } from './changes.js';
+import { cancelTask, markChecked, moveTask } from './editing.js';
+import { loadTasks, lockRows } from './rows.js';
+
+// Short transactions, so that agents' writes get their turn in between.
+const TASKS_PER_WRITE = 20;
+
+// Each refuses, if it does, before it writes. So a refusal needs no rollback.
+const ACTIONS = {
+  assign: assignTask,
+  move: moveTask,
+  cancel: cancelTask,
+  checked: markChecked,
+};
+
+// Everything is locked first, since task by task would be out of order.
+const lockBatch = async (trx, companyId, entries, { agentId }) => {
+  const ids = entries.map(({ id }) => id);
+  const tasks = await loadTasks(trx, await lockRows(trx, { ids, companyId }));
+  await trx
+    .selectFrom('agents')
+    .select('id')
+    .where('companyId', '=', companyId)
+    .where('id', 'in', [agentId ?? null, ...tasks.map(task => task.agentId)])
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return new Map(tasks.map(task => [task.id, task]));
+};
+
+const refusalOf = async change => {
+  try {
+    await change();
+    return { code: null, message: null };
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return error;
+    }
+    throw error;
+  }
+};
+
+// Gives a result for each of `tasks`, in their order.
+export const changeInBulk = async ({ database, now }, admin, body) => {
+  const { tasks: entries, action, ...details } = body;
+  const results = [];
+  for await (const batch of inBatches(entries, TASKS_PER_WRITE)) {
+    await database.write(async trx => {
+      const tasks = await lockBatch(trx, admin.companyId, batch, details);
+      const context = { by: byAdmin(admin), now: now() };
+      for (const { id, baseVersion } of batch) {
+        const task = tasks.get(id);
+        const { code, message } = task
+          ? await refusalOf(() =>
+              ACTIONS[action](trx, task, { ...details, baseVersion }, context),
+            )
+          : notFound('task');
+        results.push({ id, code, message });
+      }
+    });
+  }
+  return results;
+};

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+import { EDITABLE_FIELDS } from '../../contract/taskStates.js';
+import { raiseSeq } from '../agents/rows.js';
+import { inBatches } from '../batches.js';
+import {
+  claimIdempotencyKey,
+  taskIdOfKey,
+} from '../database/idempotencyKeys.js';
+import { rememberPin } from '../geocode/pinned.js';
+import { lockAgents, refuseUnlessFree } from './assignment.js';
+import { addEvent, byAdmin, publishEvent } from './changes.js';
+import { fieldsSent, refuseFaults } from './fields.js';
+import { numberTasks } from './references.js';
+import { findTask } from './rows.js';
+import { searchTextOf } from './searchText.js';
+import { createStopCounter } from './stops.js';
+
+const TASKS_PER_INSERT = 25;
+const BLANK_TASK = {
+  ...Object.fromEntries(EDITABLE_FIELDS.map(field => [field, null])),
+  status: 'assigned',
+  version: 1,
+  startedAt: null,
+  completedAt: null,
+  completionNote: null,
+  stop: null,
+  adminChangeSeq: 0,
+};
+
+const rowOf = ({ id, body, number, reference }, companyId, now) => {
+  const row = {
+    ...BLANK_TASK,
+    ...fieldsSent(body),
+    id,
+    companyId,
+    number,
+    reference,
+    agentId: body.agentId ?? null,
+    createdAt: now,
+    updatedAt: now,
+  };
+  refuseFaults(row);
+  row.searchText = searchTextOf(row);
+  return row;
+};
+
+// Stores new rows with their first events, and gives them as loaded tasks.
+const insertTasks = async (trx, rows, { by, now }) => {
+  const tables = { tasks: rows, taskEvents: [], agentEvents: [] };
+  const tasks = rows.map(row => {
+    const task = { ...row, events: [], photos: [], problems: [] };
+    const { id: taskId, agentId, adminChangeSeq: seq } = task;
+    publishEvent(trx, task, addEvent(task, { kind: 'created', by, now }), []);
+    if (agentId) {
+      const previous = { agentId: null };
+      const event = addEvent(task, { kind: 'assigned', previous, by, now });
+      const { position } = event;
+      tables.agentEvents.push({ agentId, seq, taskId, position });
+      publishEvent(trx, task, event, [agentId]);
+    }
+    tables.taskEvents.push(...task.events);
+    return task;
+  });
+  for (const [table, values] of Object.entries(tables)) {
+    if (values.length > 0) {
+      await trx.insertInto(table).values(values).execute();
+    }
+  }
+  for (const task of tasks) {
+    await rememberPin(trx, task.companyId, task);
+  }
+  return tasks;
+};
+
+const lockFreeAgents = async (trx, companyId, { bodies, override }) => {
+  const ids = bodies.map(body => body.agentId);
+  const agents = await lockAgents(trx, companyId, ids);
+  for (const agent of agents.values()) {
+    const added = ids.filter(id => id === agent.id).length;
+    await refuseUnlessFree(trx, agent, { override, added });
+  }
+  return agents;
+};
+
+/**
+ * Creates a task from each of `bodies`, under `ids` if given. With a
+ * `timeZone`, each agent's become stops, in order, after the last of their day.
+ */
+export const createTasks = async (trx, request, now) => {
+  const { admin, bodies, ids = [], timeZone } = request;
+  const { companyId } = admin;
+  const numbers = await numberTasks(trx, companyId, bodies);
+  const agents = await lockFreeAgents(trx, companyId, request);
+  const nextStop = createStopCounter(trx, timeZone);
+  const plans = bodies.map((body, index) => ({
+    id: ids[index] ?? randomUUID(),
+    body,
+    ...numbers[index],
+  }));
+
+  const tasks = [];
+  for await (const batch of inBatches(plans, TASKS_PER_INSERT)) {
+    const rows = batch.map(plan => rowOf(plan, companyId, now));
+    for (const row of rows.filter(({ agentId }) => agentId)) {
+      const agent = agents.get(row.agentId);
+      agent.seq += 1;
+      row.adminChangeSeq = agent.seq;
+      row.stop = timeZone ? await nextStop(row) : null;
+    }
+    tasks.push(...(await insertTasks(trx, rows, { by: byAdmin(admin), now })));
+  }
+  for (const id of agents.keys()) {
+    await raiseSeq(trx, id, tasks.filter(task => task.agentId === id).length);
+  }
+  return tasks;
+};
+
+// A repeated key gives the task that it first made, as that task now is.
+export const createTask = async (trx, { admin, body, key }, now) => {
+  const { companyId } = admin;
+  const keyed = { ownerId: companyId, key, taskId: randomUUID() };
+  if (key && !(await claimIdempotencyKey(trx, keyed))) {
+    return findTask(trx, { id: await taskIdOfKey(trx, keyed), companyId });
+  }
+  const [task] = await createTasks(
+    trx,
+    { admin, bodies: [body], ids: [keyed.taskId], override: body.override },
+    now,
+  );
+  return task;
+};

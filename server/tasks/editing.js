@@ -1,0 +1,97 @@
+import { LOCATION_FIELDS } from '../../contract/taskStates.js';
+import { addDays, dayOf, daysBetween, wholeDayWindow } from '../days.js';
+import { rememberPin } from '../geocode/pinned.js';
+import { toIso } from '../times.js';
+import {
+  changeTask,
+  differences,
+  publishProof,
+  setColumns,
+} from './changes.js';
+import { fieldsSent, refuseFaults, WINDOW_FIELDS } from './fields.js';
+import { refuseIfFieldsChanged, refuseIfFinished } from './refusals.js';
+import { searchTextOf } from './searchText.js';
+
+export const editTask = async (trx, task, body, { by, now }) => {
+  refuseIfFinished(task);
+  const sent = fieldsSent(body);
+  // A task always has a reference, so a blank one leaves it as it is.
+  sent.reference ??= task.reference;
+  const changed = Object.keys(differences(task, sent));
+  await refuseIfFieldsChanged(trx, task, changed, body.baseVersion);
+  if (changed.length === 0) {
+    return;
+  }
+
+  const changesAny = fields => fields.some(field => changed.includes(field));
+  const fields = {
+    // The old pin belongs to the old address.
+    ...(changesAny(['address']) && { lat: null, lng: null }),
+    ...sent,
+    ...(changesAny(WINDOW_FIELDS) && { stop: null, hasOpenProblem: false }),
+  };
+  const edited = { ...task, ...fields };
+  refuseFaults(edited);
+
+  const columns = { searchText: searchTextOf(edited) };
+  if (changesAny(LOCATION_FIELDS)) {
+    columns.locationVersion = task.version + 1;
+  }
+  const before = { ...task };
+  await changeTask(trx, task, { kind: 'edited', fields, columns, by, now });
+  await rememberPin(trx, task.companyId, task, before);
+};
+
+const windowOn = (task, { date, timeZone }) => {
+  const firstEnd = task.windowStart ?? task.windowEnd;
+  if (firstEnd === null) {
+    return wholeDayWindow(date, timeZone);
+  }
+  const days = daysBetween(dayOf(firstEnd, timeZone), date);
+  const moved = time => (time === null ? null : addDays(time, days, timeZone));
+  return {
+    windowStart: moved(task.windowStart),
+    windowEnd: moved(task.windowEnd),
+  };
+};
+
+// The agent's phone must hear when a task no longer waits for the office.
+const clearFlags = async (trx, task, flags, { by, now }) => {
+  if (flags.some(flag => task[flag])) {
+    const fields = Object.fromEntries(flags.map(flag => [flag, false]));
+    await changeTask(trx, task, { kind: 'edited', fields, by, now });
+  }
+};
+
+export const moveTask = async (trx, task, body, context) => {
+  const { windowStart, windowEnd } = windowOn(task, body);
+  const edit = {
+    baseVersion: body.baseVersion,
+    windowStart: toIso(windowStart),
+    windowEnd: toIso(windowEnd),
+  };
+  await editTask(trx, task, edit, context);
+  // Moving a task to the day that it already has means "try again that day".
+  await clearFlags(trx, task, ['hasOpenProblem'], context);
+};
+
+export const cancelTask = (trx, task, body, { by, now }) => {
+  refuseIfFinished(task);
+  return changeTask(trx, task, {
+    kind: 'cancelled',
+    fields: { status: 'cancelled', hasOpenProblem: false, reportedDone: false },
+    columns: { cancelledAt: now, cancellationToCheck: 1 },
+    by,
+    now,
+  });
+};
+
+export const markChecked = async (trx, task, body, context) => {
+  await clearFlags(trx, task, ['hasOpenProblem', 'reportedDone'], context);
+  await setColumns(trx, task, {
+    lateWorkToCheck: 0,
+    locationToCheck: 0,
+    cancellationToCheck: 0,
+  });
+  publishProof(trx, task);
+};
