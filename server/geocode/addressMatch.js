@@ -3,7 +3,7 @@ import {
   isKindOfStreet,
   isNumber,
   namesNoHouse,
-} from './addressWords.js';
+} from '../addressWords.js';
 import {
   areaCodesDisagree,
   disagree,

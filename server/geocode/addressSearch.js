@@ -6,7 +6,7 @@ import {
   namesNoHouse,
   readAddress,
   UNSPACED_TEXT,
-} from './addressWords.js';
+} from '../addressWords.js';
 import { addressToSave, readFlatBeforeHouse } from './flats.js';
 
 const MOST_CANDIDATES = 60;

@@ -1,4 +1,4 @@
-import { addressKey } from './addressWords.js';
+import { addressKey } from '../addressWords.js';
 
 export const EARLIER_TASK = 'earlier_task';
 export const ADDRESS_FILE = 'address_file';

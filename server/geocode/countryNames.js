@@ -1,5 +1,5 @@
 import { getCountries } from 'libphonenumber-js/min';
-import { readAddress } from './addressWords.js';
+import { readAddress } from '../addressWords.js';
 
 const ALSO_WRITTEN = [
   'England',

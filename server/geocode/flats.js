@@ -1,4 +1,4 @@
-import { isNumber, readAddress } from './addressWords.js';
+import { isNumber, readAddress } from '../addressWords.js';
 import { hasAll } from './wordRuns.js';
 
 const FLAT =

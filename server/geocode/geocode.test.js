@@ -217,6 +217,34 @@ test('an address that was corrected gives up the pin that the task kept', async 
   assert.deepEqual(await labelsFor(company, 'mill lane'), ['40 Mill Lane']);
 });
 
+test('a cancelled task gives its address back the pin that it had before', async () => {
+  const company = await addCompany(server);
+  const pinsOffered = async () =>
+    (await lookUp(company, '4 Mill Lane')).results.map(({ lat }) => lat);
+  const good = await company.addTask({
+    address: '4 Mill Lane',
+    lat: 53.8,
+    lng: -1.54,
+  });
+  const mistyped = await company.addTask({
+    address: '4 Mill Ln',
+    lat: 35.8,
+    lng: -1.54,
+  });
+  const copied = await company.addTask({
+    address: '4 Mill Ln',
+    lat: 35.8,
+    lng: -1.54,
+  });
+
+  await bodyOf(company.cancel(copied));
+  assert.deepEqual(await pinsOffered(), [35.8]);
+  await bodyOf(company.bulk([mistyped], { action: 'cancel' }));
+  assert.deepEqual(await pinsOffered(), [53.8]);
+  await bodyOf(company.cancel(good));
+  assert.deepEqual(await pinsOffered(), []);
+});
+
 test('pasted places name their source, and nothing sure gives a hint', async () => {
   const company = await addCompany(server);
   for (const [text, source, lat] of [

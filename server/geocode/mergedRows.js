@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { addressKey } from './addressWords.js';
+import { addressKey } from '../addressWords.js';
 
 /**
  * Looks for rows of a file that read as one address though they have different

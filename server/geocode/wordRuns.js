@@ -1,4 +1,4 @@
-import { isNumber } from './addressWords.js';
+import { isNumber } from '../addressWords.js';
 
 // One side may write as up to this many words what the other writes as one.
 const MOST_JOINED = 3;

@@ -6,7 +6,7 @@ import {
   claimIdempotencyKey,
   taskIdOfKey,
 } from '../database/idempotencyKeys.js';
-import { rememberPin } from '../geocode/pinned.js';
+import { rememberPins } from '../geocode/pinned.js';
 import { lockAgents, refuseUnlessFree } from './assignment.js';
 import { addEvent, byAdmin, publishEvent } from './changes.js';
 import { fieldsSent, refuseFaults } from './fields.js';
@@ -66,9 +66,7 @@ const insertTasks = async (trx, rows, { by, now }) => {
       await trx.insertInto(table).values(values).execute();
     }
   }
-  for (const task of tasks) {
-    await rememberPin(trx, task.companyId, task);
-  }
+  await rememberPins(trx, tasks);
   return tasks;
 };
 

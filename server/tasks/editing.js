@@ -1,6 +1,6 @@
 import { LOCATION_FIELDS } from '../../contract/taskStates.js';
 import { addDays, dayOf, daysBetween, wholeDayWindow } from '../days.js';
-import { rememberPin } from '../geocode/pinned.js';
+import { repin, withdrawPin } from '../geocode/pinned.js';
 import { toIso } from '../times.js';
 import {
   changeTask,
@@ -39,7 +39,7 @@ export const editTask = async (trx, task, body, { by, now }) => {
   }
   const before = { ...task };
   await changeTask(trx, task, { kind: 'edited', fields, columns, by, now });
-  await rememberPin(trx, task.companyId, task, before);
+  await repin(trx, task, before);
 };
 
 const windowOn = (task, { date, timeZone }) => {
@@ -75,9 +75,10 @@ export const moveTask = async (trx, task, body, context) => {
   await clearFlags(trx, task, ['hasOpenProblem'], context);
 };
 
-export const cancelTask = (trx, task, body, { by, now }) => {
+export const cancelTask = async (trx, task, body, { by, now }) => {
   refuseIfFinished(task);
-  return changeTask(trx, task, {
+  await withdrawPin(trx, task);
+  await changeTask(trx, task, {
     kind: 'cancelled',
     fields: { status: 'cancelled', hasOpenProblem: false, reportedDone: false },
     columns: { cancelledAt: now, cancellationToCheck: 1 },

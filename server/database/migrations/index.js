@@ -6,6 +6,7 @@ import { createAddresses } from './002-addresses.js';
 import { addProblemsAndStops } from './003-problems-and-stops.js';
 import { extendAccounts } from './004-accounts.js';
 import { addOrders, TABLES as ORDER_TABLES } from './006-orders.js';
+import { addPinsAndSizes } from './007-pins-and-sizes.js';
 
 // Append only: a migration's place in this list is its number. Each is called
 // with the transaction and the dialect's name.
@@ -15,6 +16,7 @@ export const MIGRATIONS = [
   addProblemsAndStops,
   extendAccounts,
   addOrders,
+  addPinsAndSizes,
 ];
 
 // What a backup copies. Each table comes after those that it refers to.
@@ -24,4 +26,5 @@ export const TABLES = [
   'problems',
   'phoneReports',
   ...ORDER_TABLES,
+  'taskPins',
 ];

@@ -1,4 +1,4 @@
-import { foldText } from '../../contract/plainText.js';
+import { foldText } from '../contract/plainText.js';
 
 // "St" may be either of two words, so all three get one spelling.
 const SPELLINGS = new Map(
