@@ -25,6 +25,7 @@ export const ERROR_STATUS = {
   task_closed: 422,
   task_limit: 422,
   wrong_password: 422,
+  https_required: 426,
   too_many_tries: 429,
   server_error: 500,
   unavailable: 503,

@@ -10,6 +10,7 @@ import { guardRoutes } from './http/access.js';
 import { notFound, sendError } from './http/errors.js';
 import { logEveryRequest, loggerOptions } from './http/logging.js';
 import { describeRoutes } from './http/openApi.js';
+import { refusePlainHttpFromOthers } from './http/plainHttp.js';
 import { finishRequestsOnClose } from './http/shutdown.js';
 import { validateWithZod } from './http/validation.js';
 import { PACKAGE_ROOT, serveWebBuilds } from './http/webBuilds.js';
@@ -67,6 +68,9 @@ export const buildApp = async ({
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
+  if (trustProxy && !https) {
+    refusePlainHttpFromOthers(app, trustProxy);
+  }
   if (log?.level === 'debug') {
     logEveryRequest(app);
   }

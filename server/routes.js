@@ -9,6 +9,7 @@ import { geocodeRoutes } from './geocode/routes.js';
 import { forAnyone } from './http/routeOptions.js';
 import { liveRoutes } from './live/routes.js';
 import { photoRoutes } from './photos/routes.js';
+import { spaceRoutes } from './photos/spaceRoutes.js';
 import { taskManagementRoutes } from './tasks/adminRoutes.js';
 import { taskRoutes } from './tasks/agentRoutes.js';
 import { version } from './version.js';
@@ -48,4 +49,5 @@ export const ROUTES = [
   agentManagementRoutes,
   taskManagementRoutes,
   geocodeRoutes,
+  spaceRoutes,
 ];

@@ -1,32 +1,13 @@
-import { readFile, rename, rm } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { needsSetup } from '../admins/firstStart.js';
 import { copyTables } from '../database/copy.js';
 import { usingDatabase } from '../database/index.js';
 import { sqlitePath } from '../database/sqlite.js';
-import {
-  BACKUP_FORMAT,
-  copyPhotos,
-  copyPrivately,
-  fillEmptyFolder,
-  MANIFEST,
-} from './folders.js';
-
-const readManifest = async folder => {
-  const manifest = await readFile(join(folder, MANIFEST), 'utf8')
-    .then(JSON.parse)
-    .catch(error => {
-      throw new Error(
-        `${folder} is not a finished backup: ${MANIFEST} could not be read (${error.code ?? error.name}).`,
-      );
-    });
-  if (manifest.format > BACKUP_FORMAT) {
-    throw new Error(
-      `This backup was made by a newer Fleet Field (${manifest.version}). Upgrade Fleet Field. Nothing was changed.`,
-    );
-  }
-  return manifest;
-};
+import { startNewReferenceSeries } from '../tasks/references.js';
+import { copyPhotos } from './copyPhotos.js';
+import { copyPrivately, fillEmptyFolder } from './folders.js';
+import { readManifest } from './manifest.js';
 
 // A phone that stayed signed in would trust what it saw after the backup over
 // the restored data. Signed out, it starts afresh and sends its queue again.
@@ -45,7 +26,7 @@ const refuseIfInUse = async ({ db }) => {
 
 // The backup is only read. Its copy is migrated to one side, and becomes the
 // live database last, so an interrupted restore is never served.
-export const restore = async (folder, storage) => {
+export const restore = async (folder, storage, { onProgress } = {}) => {
   const { dataDir, databaseUrl } = storage;
   const manifest = await readManifest(folder);
   const staging = join(dataDir, 'restoring');
@@ -56,13 +37,18 @@ export const restore = async (folder, storage) => {
     }
     await copyPrivately(sqlitePath(folder), sqlitePath(staging));
     await usingDatabase({ dataDir: staging }, async staged => {
-      const { copied, missing } = await copyPhotos(staged, folder, dataDir);
+      const { copied, missing } = await copyPhotos(staged, {
+        from: folder,
+        to: dataDir,
+        onProgress,
+      });
       if ((await needsSetup(staged.db)) || copied < manifest.photos.copied) {
         throw new Error(
           `The backup is damaged: it has ${copied} of its ${manifest.photos.copied} photos${missing[0] ? `, and lacks ${missing[0]}.jpg` : ', and no company'}. Nothing was restored.`,
         );
       }
       await staged.write(endEverySession);
+      await staged.write(startNewReferenceSeries);
       if (databaseUrl) {
         await usingDatabase(storage, live => copyTables(staged, live));
       }

@@ -3,6 +3,7 @@ import { after, before, test } from 'node:test';
 import {
   addCompany,
   client,
+  createStorage,
   runCli,
   signInAdmin,
   spawnServer,
@@ -101,5 +102,11 @@ test('a mistake is answered with its cause', async () => {
     /No admin has/,
   );
   await failsWith(run('serve --port 70000'), /65535 or less/);
-  await failsWith(run(`serve --port ${server.port}`), /is in use/);
+  const elsewhere = await createStorage();
+  await failsWith(
+    runCli(elsewhere, ['serve', '--port', String(server.port)]).finally(
+      elsewhere.remove,
+    ),
+    /is in use/,
+  );
 });

@@ -1,11 +1,13 @@
 import { newCompany } from '../../contract/adminSchemas.js';
 import { addCompany } from '../admins/accounts.js';
+import { needsSetup } from '../admins/firstStart.js';
+import { usingDatabase } from '../database/index.js';
 import {
   checkedBy,
   dataCommand,
   emailOption,
+  namedStorage,
   option,
-  withDatabase,
 } from './options.js';
 import { passwordOption, readPasswordHash } from './passwordInput.js';
 
@@ -22,11 +24,22 @@ export const addCompanyCommands = program => {
     .action(async options => {
       const { name: companyName, adminEmail: email } = options;
       const passwordHash = await readPasswordHash();
-      await withDatabase(options, database =>
-        database.write(trx =>
-          addCompany(trx, { companyName, email, passwordHash }, Date.now()),
-        ),
+      const isFirst = await usingDatabase(namedStorage(options), database =>
+        database.write(async trx => {
+          const wasEmpty = await needsSetup(trx);
+          await addCompany(
+            trx,
+            { companyName, email, passwordHash },
+            Date.now(),
+          );
+          return wasEmpty;
+        }),
       );
       console.log(`Created ${companyName}, with ${email} as its admin.`);
+      if (isFirst) {
+        console.log(
+          'It is the first company in a new database. To add it to a server that you already run, give that server’s --data.',
+        );
+      }
     });
 };

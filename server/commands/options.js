@@ -41,5 +41,12 @@ export const storageOf = ({ data, databaseUrl }) => {
   return { dataDir: resolve(data), databaseUrl };
 };
 
+// The default folder depends on where a command is run, so each says which it used.
+export const namedStorage = options => {
+  const storage = storageOf(options);
+  console.log(`Data folder: ${storage.dataDir}`);
+  return storage;
+};
+
 export const withDatabase = (options, work) =>
-  usingDatabase(storageOf(options), work);
+  usingDatabase({ ...namedStorage(options), mustExist: true }, work);

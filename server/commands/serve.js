@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { issueSetupPath } from '../admins/firstStart.js';
 import { scheduleCleanUp } from '../cleanUp.js';
+import { lockForServing } from '../database/serveLock.js';
 import { wholeNumberText } from '../http/validation.js';
 import { DEFAULT_SETTINGS } from '../settings.js';
 import { checkedBy, dataCommand, option, storageOf } from './options.js';
@@ -48,9 +49,8 @@ const serveOptions = () => [
     .default('info'),
 ];
 
-const serve = async options => {
+const runServer = async (options, transport) => {
   const { port, host } = options;
-  const transport = await transportOf(options);
   // Loaded here so that the other commands start quickly.
   const { buildApp } = await import('../app.js');
   const app = await buildApp({
@@ -72,6 +72,7 @@ const serve = async options => {
         `Fleet Field is listening on ${url}`,
         `  Dashboard    ${url}/dashboard/`,
         `  Agents' app  ${url}/app/`,
+        `  Data folder  ${app.services.dataDir}`,
         ...(setupPath
           ? [
               '\nOpen this link to create your company. It works once:',
@@ -89,6 +90,13 @@ const serve = async options => {
     stopCleanUp();
     await app.close();
   }
+};
+
+const serve = async options => {
+  const transport = await transportOf(options);
+  const { dataDir, databaseUrl } = storageOf(options);
+  const unlock = databaseUrl ? null : lockForServing(dataDir);
+  await runServer(options, transport).finally(unlock);
 };
 
 export const addServeCommand = program => {

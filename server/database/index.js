@@ -1,6 +1,16 @@
 import { EventEmitter } from 'node:events';
+import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { migrate } from './migrate.js';
+import { openSqlite, sqlitePath } from './sqlite.js';
+
+const noData = place =>
+  new Error(
+    `There is no Fleet Field data in ${place}. Check --data and --database-url.`,
+  );
+
+const holdsData = async ({ db }) =>
+  (await db.introspection.getTables()).some(({ name }) => name === 'companies');
 
 /**
  * Opens and migrates the database. Both dialects give the same object:
@@ -17,13 +27,20 @@ import { migrate } from './migrate.js';
  * `work` gets its own Kysely, and must wait for no other read or write.
  * Times are stored as milliseconds, and booleans as 0 or 1.
  */
-export const openDatabase = async ({ dataDir, databaseUrl }) => {
-  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+export const openDatabase = async ({ dataDir, databaseUrl, mustExist }) => {
+  if (!mustExist) {
+    await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  } else if (!databaseUrl && !existsSync(sqlitePath(dataDir))) {
+    throw noData(dataDir);
+  }
   const changes = new EventEmitter();
   const database = databaseUrl
     ? (await import('./postgres.js')).openPostgres(databaseUrl, changes)
-    : (await import('./sqlite.js')).openSqlite(dataDir, changes);
+    : openSqlite(dataDir, changes);
   try {
+    if (mustExist && !(await holdsData(database))) {
+      throw noData('that database');
+    }
     await migrate(database);
   } catch (error) {
     await database.close();

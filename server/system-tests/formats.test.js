@@ -68,7 +68,11 @@ test('commands refuse newer data, and leave it untouched', async t => {
   const rows = await rowsOf(server);
   const number = MIGRATIONS.length + 1;
 
-  const files = async () => JSON.stringify(await contentsOf(server.dataDir));
+  const files = async () =>
+    JSON.stringify({
+      ...(await contentsOf(server.dataDir)),
+      'serve.lock': undefined,
+    });
   const onPostgres = server.databaseUrl && (await openDatabase(server));
   await usingDatabase(server, ({ write }) =>
     write(trx => trx.insertInto('migrations').values({ number }).execute()),

@@ -30,8 +30,8 @@ export const addWorkday = async (server, scratch, details) => {
   await agent.deliver(delivered, { note: 'Left with "Zoë" 📦' });
 
   const started = await forAgent('STARTED');
-  await bodyOf(agent.start(started));
-  await bodyOf(company.edit(started, { remarks: 'Ring twice' }));
+  await bodyOf(agent.start(await bodyOf(agent.problem(started))));
+  await bodyOf(company.edit(started, { recipientName: 'Next door' }));
   await bodyOf(agent.upload(started));
   const blurred = await bodyOf(agent.upload(started));
   await bodyOf(agent.delete(`/tasks/${started.id}/photos/${blurred.id}`));
@@ -45,7 +45,7 @@ export const addWorkday = async (server, scratch, details) => {
   await company.addTask({ reference: 'UNASSIGNED' });
   // Caught up, so that nothing the admin sees depends on the phone's session.
   const { seq } = await bodyOf(agent.get('/agent'));
-  await bodyOf(agent.post('/agent/check-in', { waiting: 0, seq }));
+  await bodyOf(agent.post('/agent/check-in', { waiting: 1, seq }));
 
   const file = join(scratch, 'addresses.csv');
   await writeFile(file, 'address,lat,lon\n3 Quay Road,50.1,-5.1\n');

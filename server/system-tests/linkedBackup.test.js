@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { rm, stat, truncate } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { photosDir } from '../photos/files.js';
+import {
+  addCompany,
+  bodyOf,
+  createStorage,
+  runCli,
+  startServer,
+} from '../testing/index.js';
+import { times } from '../testing/suite.js';
+import {
+  contentsOf,
+  filesIn,
+  owned,
+  scratchFolder,
+} from './testing/support.js';
+
+const setUp = async t => {
+  const scratch = await scratchFolder(t);
+  const server = await owned(t, startServer());
+  const company = await addCompany(server);
+  const agent = await company.signedInAgent();
+  const addPhotos = async count => {
+    const task = await company.addTask({ agentId: agent.id });
+    await times(count, () => bodyOf(agent.upload(task)));
+  };
+  const [monday, tuesday] = ['monday', 'tuesday'].map(day =>
+    join(scratch, day),
+  );
+  return { server, addPhotos, monday, tuesday };
+};
+
+const outputOf = async (storage, ...args) => {
+  const { code, stdout, stderr } = await runCli(storage, args);
+  assert.equal(code, 0, stderr);
+  return stdout;
+};
+
+test('a linked backup shares the earlier one’s whole photos, and outlives it', async t => {
+  const { server, addPhotos, monday, tuesday } = await setUp(t);
+  await addPhotos(3);
+  await outputOf(server, 'backup', monday);
+  const [damaged] = await filesIn(photosDir(monday));
+  await truncate(join(photosDir(monday), damaged), 10);
+  await addPhotos(1);
+
+  await outputOf(server, 'backup', tuesday, '--link-to', monday);
+  const files = await filesIn(photosDir(tuesday));
+  const stats = await Promise.all(
+    files.map(file => stat(join(photosDir(tuesday), file))),
+  );
+  assert.deepEqual(stats.map(({ nlink }) => nlink).sort(), [1, 1, 2, 2]);
+
+  await rm(monday, { recursive: true });
+  const restored = await owned(t, createStorage());
+  await outputOf(restored, 'restore', tuesday);
+  assert.deepEqual(
+    await contentsOf(photosDir(restored.dataDir)),
+    await contentsOf(photosDir(server.dataDir)),
+  );
+});
+
+test('linking to a folder that is no backup is refused before any work', async t => {
+  const { server, monday, tuesday } = await setUp(t);
+  const { code, stderr } = await runCli(server, [
+    'backup',
+    tuesday,
+    '--link-to',
+    monday,
+  ]);
+  assert.equal(code, 1);
+  assert.match(stderr, /monday is not a finished backup/);
+  assert.equal(existsSync(tuesday), false);
+});
+
+test('long runs show progress, and a restore says what went back in time', async t => {
+  const { server, addPhotos, monday } = await setUp(t);
+  await times(25, () => addPhotos(5));
+  assert.match(
+    await outputOf(server, 'backup', monday),
+    /^80% of 125 photos$/m,
+  );
+
+  const output = await outputOf(
+    await owned(t, createStorage()),
+    'restore',
+    monday,
+  );
+  assert.match(output, /^80% of 125 photos$/m);
+  assert.match(
+    output,
+    /backup of \d{4}-\d\d-\d\dT.*\nAgents disabled.* passwords changed since then are as they were/,
+  );
+});
