@@ -78,7 +78,7 @@ export const boardReply = z.object({
       ).nullable(),
     }),
   ),
-  unassigned: z.object({ count, tasks: z.array(adminTask) }),
+  unassigned: z.object({ count, overdue: count, tasks: z.array(adminTask) }),
   toCheck: z.object({ count, tasks: z.array(taskWithLateWork) }),
 });
 

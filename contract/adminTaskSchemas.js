@@ -58,6 +58,7 @@ export const taskEditBody = taskFields
   .partial()
   .extend({ baseVersion: version });
 export const assignBody = holder.extend(seenAt);
+export const checkedBody = z.object(seenAt);
 export const acceptBody = z.object({ agentId: id, ...seenAt });
 
 const listOf = (item, most) =>

@@ -81,6 +81,8 @@ export const version = z
   .int('Must be a whole number')
   .min(1, 'Must be 1 or more');
 export const paging = { page: version, hasMore: z.boolean() };
+// Any reply may carry this.
+export const oldestApp = { minAppVersion: z.string().optional() };
 export const availability = z.enum(['online', 'offline']);
 
 // What dates a queued action. The two `clock` times are one moment before it,

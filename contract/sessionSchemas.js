@@ -3,6 +3,7 @@ import {
   availability,
   count,
   id,
+  oldestApp,
   optionalText,
   password,
   phoneTimes,
@@ -76,6 +77,7 @@ export const agentReply = z.object({
   sessionNumber: count,
   passwordIsTemporary: z.boolean(),
   seq: count,
+  ...oldestApp,
 });
 export const tokensReply = z.object({
   accessToken: z.string(),

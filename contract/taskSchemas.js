@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { count, id, optionalText, time, version } from './fields.js';
+import { count, id, oldestApp, optionalText, time, version } from './fields.js';
 import { LIMITS } from './limits.js';
 import { EVENT_KINDS, TASK_STATUSES } from './taskStates.js';
 
@@ -75,8 +75,9 @@ const taskAndSeq = { task: z.union([task, lostTask]), ...seq };
 export const noteForm = z.object({ note: optionalText(LIMITS.note) });
 
 export const taskReply = z.union([task.extend(seq), lostTask.extend(seq)]);
-export const activeTasksReply = z.object({ tasks: z.array(task), ...seq });
-export const historyReply = activeTasksReply.extend({
+const taskList = z.object({ tasks: z.array(task), ...seq });
+export const activeTasksReply = taskList.extend(oldestApp);
+export const historyReply = taskList.extend({
   page: version,
   hasMore: z.boolean(),
 });

@@ -55,7 +55,8 @@ const registerDevice = async (trx, { agent, body }, now) => {
     .execute();
 };
 
-export const agentRoutes = (app, { database, now }) => {
+export const agentRoutes = (app, { database, now, settings }) => {
+  const { minAppVersion } = settings;
   const writing = work => request =>
     database.write(trx => work(trx, request, now()));
 
@@ -71,7 +72,7 @@ export const agentRoutes = (app, { database, now }) => {
       body: checkInBody,
       response: { 200: agentReply },
     }),
-    writing(checkIn),
+    async request => ({ ...(await writing(checkIn)(request)), minAppVersion }),
   );
 
   app.put(

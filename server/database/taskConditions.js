@@ -11,3 +11,6 @@ export const IS_TO_CHECK = sql`"tasks"."hasOpenProblem" + "tasks"."lateWorkToChe
 export const IS_UNCHECKED_CANCELLATION = sql`"tasks"."cancellationToCheck" = 1`;
 
 export const DUE_AT = sql`coalesce("tasks"."windowStart", "tasks"."windowEnd", "tasks"."createdAt")`;
+
+export const isOverdueAt = now =>
+  sql`${IS_OPEN} and "tasks"."windowEnd" < ${now}`;

@@ -1,64 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { requireSession } from '../agents/sessions.js';
-import { prepared } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
-import { findTask } from '../tasks/rows.js';
-import { agentAccess } from '../tasks/agentAccess.js';
-import { readStops } from '../tasks/stops.js';
-import { eventView } from '../tasks/views.js';
-import { eventText } from './EventStream.js';
-import { createStreamGroups } from './streamGroups.js';
+import { firstPlace, readUnsent } from './agentMessages.js';
 import { coalesceRuns } from './coalesceRuns.js';
+import { createStreamGroups } from './streamGroups.js';
 
 const HEARTBEAT = ':\n\n';
-const EVENTS_AT_ONCE = 25;
 // When every stream catches up together, requests still get a connection.
 const READS_AT_ONCE = 4;
-
-const entriesAfter = prepared((db, $) =>
-  db
-    .selectFrom('agentEvents')
-    .select(['seq', 'taskId', 'position'])
-    .where('agentId', '=', $.agentId)
-    .where('seq', '>', $.after)
-    .orderBy('seq')
-    .limit(EVENTS_AT_ONCE),
-);
-
-// What a stream has not had yet, and the place that it will then be at.
-const readUnsent = async (db, { sessionId, place }, now) => {
-  const agent = await requireSession(db, sessionId, now);
-  const { id: agentId, companyId, seq, availability, availabilitySeq } = agent;
-  const texts = [];
-  if (availabilitySeq !== place.availabilitySeq) {
-    texts.push(eventText('availability', { availability, seq }));
-  }
-  const { profileVersion } = agent;
-  if (profileVersion !== place.profileVersion) {
-    texts.push(eventText('profile', {}));
-  }
-  const entries =
-    seq > place.seq
-      ? await entriesAfter(db, { agentId, after: place.seq })
-      : [];
-  for (const entry of entries) {
-    const task = await findTask(db, { id: entry.taskId, companyId });
-    const { view } = await agentAccess(db, task, agentId);
-    const event = eventView(task.events[entry.position]);
-    texts.push(eventText('task', { ...event, task: view(), seq }, entry.seq));
-  }
-  const hasMore = entries.length === EVENTS_AT_ONCE;
-  const told = { ...place, availabilitySeq, profileVersion };
-  if (hasMore) {
-    return { texts, hasMore, place: { ...told, seq: entries.at(-1).seq } };
-  }
-  const stops = await readStops(db, { agentId, ifSetAfter: place.stopsSeq });
-  if (stops.length > 0) {
-    texts.push(eventText('stops', { stops, seq }));
-  }
-  return { texts, hasMore, place: { ...told, seq, stopsSeq: seq } };
-};
 
 /**
  * A published change only wakes a stream, which then reads on from its own place
@@ -93,13 +42,9 @@ export const createAgentFeed = ({ database, now, settings }, log) => {
   });
 
   return {
-    add: (stream, agent, lastEventId = agent.seq) => {
-      stream.place = {
-        availabilitySeq: null,
-        profileVersion: agent.profileVersion,
-        seq: lastEventId,
-        stopsSeq: lastEventId,
-      };
+    add: (stream, agent, { lastEventId, isCompact }) => {
+      stream.place = firstPlace(agent, lastEventId);
+      stream.isCompact = isCompact;
       streams.add(agent.id, stream);
       catchUp(stream);
     },

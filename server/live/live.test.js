@@ -171,3 +171,27 @@ test('the board hears of agents, tasks, photos and late work', async () => {
     event => event.taskId === task.id && event.task.hasLateWork,
   );
 });
+
+test('on a compact stream, 100 missed edits of a task take under 100 KB', async () => {
+  const { company, agent, task } = await server.withTask();
+  for (let version = 1; version <= 100; version += 1) {
+    await company.edit({ ...task, version }, { remarks: `Edit ${version}` });
+  }
+  const stream = await agent.events('/events?compact=true', {
+    'last-event-id': 1,
+  });
+  const compact = await take(stream, 100);
+  assert.ok(JSON.stringify(stream.received).length < 100_000);
+
+  // The plain stream has the same events, each with the task.
+  const { task: sentOnce } = compact[0].data;
+  assert.deepEqual(
+    await take(await open(agent, 1), 100),
+    compact.map(event => ({
+      ...event,
+      data: { ...event.data, task: sentOnce },
+    })),
+  );
+  await company.cancel(task);
+  assert.equal((await stream.next('task')).data.task.status, 'cancelled');
+});

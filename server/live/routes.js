@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { unavailable } from '../http/errors.js';
 import { forAdmin, forAgent } from '../http/routeOptions.js';
-import { wholeNumberText } from '../http/validation.js';
+import { flagText, wholeNumberText } from '../http/validation.js';
 import { SECOND } from '../times.js';
 import { createAgentFeed } from './agentFeed.js';
 import { createBoardFeed } from './boardFeed.js';
@@ -50,11 +50,15 @@ export const liveRoutes = (app, services) => {
   app.get(
     '/events',
     forAgent('Your task and availability events', {
+      querystring: z.object({ compact: flagText }),
       headers: resumeHeaders,
       ...EVENTS,
     }),
-    ({ agent, headers }, reply) => {
-      agentFeed.add(openStream(reply, agent), agent, headers['last-event-id']);
+    ({ agent, query, headers }, reply) => {
+      agentFeed.add(openStream(reply, agent), agent, {
+        lastEventId: headers['last-event-id'],
+        isCompact: query.compact,
+      });
     },
   );
 

@@ -72,7 +72,7 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     photoIds: [randomUUID()],
     taskIds: [task.id],
     tasks: [{ id: task.id }],
-    ...each('assigned overdue toCheck', true),
+    ...each('assigned overdue toCheck compact', true),
     ...each('clockPhoneAt clockServerAt', TIME),
     ...each('active override fromGallery timeIsApproximate', true),
     ...each('baseVersion waiting seq page limit lat lng last-event-id', 1),

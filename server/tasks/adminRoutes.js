@@ -4,6 +4,7 @@ import {
   acceptBody,
   assignBody,
   bulkBody,
+  checkedBody,
   newTaskBody,
   stopsBody,
   taskEditBody,
@@ -72,7 +73,7 @@ export const taskManagementRoutes = (app, services) => {
   );
   app.post(
     '/admin/tasks/:id/checked',
-    changeRoute('Take a task out of To check', z.object({}), markChecked),
+    changeRoute('Take a task out of To check', checkedBody, markChecked),
   );
 
   app.post(

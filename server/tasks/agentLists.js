@@ -15,12 +15,16 @@ const activeRows = prepared((db, $) =>
     .orderBy('number'),
 );
 
+const seqsAndTags = prepared((db, $) =>
+  db.selectFrom('agents').select(['seq', 'seqTag']).where('id', '=', $.agentId),
+);
+
 const viewsOf = async (db, rows) =>
   (await loadTasks(db, rows)).map(task => taskView(task));
 
 export const readActiveList = async (db, agentId) => ({
   tasks: await viewsOf(db, await activeRows(db, { agentId })),
-  seq: await readSeq(db, agentId),
+  ...(await seqsAndTags(db, { agentId }))[0],
 });
 
 export const readHistory = async (db, agentId, query) => {

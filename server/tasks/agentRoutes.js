@@ -22,7 +22,9 @@ import { takeStep } from './steps.js';
 
 const flatten = ({ task, seq }) => Object.assign(task, { seq });
 
-export const taskRoutes = (app, { database, now }) => {
+export const taskRoutes = (app, { database, now, settings }) => {
+  const { minAppVersion } = settings;
+
   app.get(
     '/tasks',
     forAgent('Your assigned and in-progress tasks, by window start', {
@@ -31,12 +33,15 @@ export const taskRoutes = (app, { database, now }) => {
     }),
     async (request, reply) => {
       const { agent } = request;
-      const tagAt = seq => `${agent.id}.${seq}`;
-      if (callerHas(request, tagAt(agent.seq))) {
-        return setEtag(reply, tagAt(agent.seq)).code(304).send();
+      // Data that was rolled back can reach the same seq again, but not its tag.
+      const etagOf = ({ seq, seqTag }) => `${agent.id}.${seq}.${seqTag}`;
+      if (callerHas(request, etagOf(agent))) {
+        return setEtag(reply, etagOf(agent)).code(304).send();
       }
       const list = await database.read(db => readActiveList(db, agent.id));
-      return jsonBody(request, setEtag(reply, tagAt(list.seq)), list);
+      const { tasks, seq } = list;
+      setEtag(reply, etagOf(list));
+      return jsonBody(request, reply, { tasks, seq, minAppVersion });
     },
   );
 

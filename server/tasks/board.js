@@ -4,6 +4,7 @@ import {
   IS_OPEN,
   IS_TO_CHECK,
   IS_UNCHECKED_CANCELLATION,
+  isOverdueAt,
 } from '../database/taskConditions.js';
 import { readProgress } from './agentDays.js';
 import { readLateWork } from './lateWork.js';
@@ -55,18 +56,23 @@ const countAndFirst = async (db, companyId, select, limit) => {
   };
 };
 
-const readLists = async (db, companyId) => {
+const readLists = async (db, companyId, now) => {
   const read = (select, limit) => countAndFirst(db, companyId, select, limit);
   const unassigned = await read(selectUnassigned, UNASSIGNED_SHOWN);
+  const { overdue } = await selectUnassigned(db, companyId)
+    .clearSelect()
+    .select(eb => eb.fn.countAll().as('overdue'))
+    .where(isOverdueAt(now))
+    .executeTakeFirst();
   const toCheck = await read(selectToCheck, TO_CHECK_SHOWN);
   for (const task of toCheck.tasks) {
     task.lateWork = await readLateWork(db, task);
   }
-  return { unassigned, toCheck };
+  return { unassigned: { ...unassigned, overdue }, toCheck };
 };
 
 // `today` is { timeZone, now }.
 export const readBoard = async (database, companyId, today) => ({
   agents: await readProgress(database.db, companyId, today),
-  ...(await database.read(db => readLists(db, companyId))),
+  ...(await database.read(db => readLists(db, companyId, today.now))),
 });

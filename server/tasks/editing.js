@@ -9,7 +9,11 @@ import {
   setColumns,
 } from './changes.js';
 import { fieldsSent, refuseFaults, WINDOW_FIELDS } from './fields.js';
-import { refuseIfFieldsChanged, refuseIfFinished } from './refusals.js';
+import {
+  refuseIfFieldsChanged,
+  refuseIfFinished,
+  refuseIfReportedSince,
+} from './refusals.js';
 import { searchTextOf } from './searchText.js';
 
 export const editTask = async (trx, task, body, { by, now }) => {
@@ -64,6 +68,7 @@ const clearFlags = async (trx, task, flags, { by, now }) => {
 };
 
 export const moveTask = async (trx, task, body, context) => {
+  await refuseIfReportedSince(trx, task, body.baseVersion);
   const { windowStart, windowEnd } = windowOn(task, body);
   const edit = {
     baseVersion: body.baseVersion,
@@ -88,6 +93,7 @@ export const cancelTask = async (trx, task, body, { by, now }) => {
 };
 
 export const markChecked = async (trx, task, body, context) => {
+  await refuseIfReportedSince(trx, task, body.baseVersion);
   await clearFlags(trx, task, ['hasOpenProblem', 'reportedDone'], context);
   await setColumns(trx, task, {
     lateWorkToCheck: 0,

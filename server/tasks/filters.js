@@ -9,7 +9,9 @@ import {
   IS_COMPLETED,
   IS_OPEN,
   IS_TO_CHECK,
+  isOverdueAt,
 } from '../database/taskConditions.js';
+import { flagText } from '../http/validation.js';
 import { LOWER_REFERENCE } from './references.js';
 import { searchTermOf, searchTermsOf } from './searchText.js';
 
@@ -30,19 +32,14 @@ export const ORDERS = {
   completed: { key: sql.ref('completedAt'), direction: 'desc' },
 };
 
-const onlyIfTrue = z
-  .enum(['true', 'false'], 'Must be true or false')
-  .transform(text => text === 'true')
-  .optional();
-
 export const taskFilters = z.object({
   status: z.enum(Object.keys(STATUS_CONDITIONS)).optional(),
   agentId: z
     .union([id, z.literal(UNASSIGNED)], `Must be a UUID or ${UNASSIGNED}`)
     .optional(),
-  assigned: onlyIfTrue,
-  overdue: onlyIfTrue,
-  toCheck: onlyIfTrue,
+  assigned: flagText,
+  overdue: flagText,
+  toCheck: flagText,
   by: z.enum(Object.keys(ORDERS)).default('created'),
   from: time.optional(),
   to: time.optional(),
@@ -87,7 +84,7 @@ export const matching = (companyId, filters, now) => query => {
         STATUS_CONDITIONS[status],
         agentId && holderCondition(agentId),
         assigned && sql`"agentId" is not null`,
-        overdue && sql`${IS_OPEN} and "windowEnd" < ${now}`,
+        overdue && isOverdueAt(now),
         by === 'completed' && IS_COMPLETED,
       ]),
     )

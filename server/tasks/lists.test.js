@@ -252,3 +252,30 @@ test('one or two characters are found anywhere, even at the very end', async () 
     assert.deepEqual(await found(q), idsOf(tasks).sort(), q);
   }
 });
+
+test('a list that was rolled back and reached the same seq has another ETag', async () => {
+  const { company, agent, task } = await server.withTask();
+  await company.setStops(agent, [task]);
+  const before = await agent.get('/tasks');
+  await server.app.services.database.write(trx =>
+    trx
+      .updateTable('agents')
+      .set({ seq: 1 })
+      .where('id', '=', agent.id)
+      .execute(),
+  );
+  await company.addTask({ agentId: agent.id });
+  const etag = { 'if-none-match': before.headers.get('etag') };
+  const after = await answers(agent.get('/tasks', etag), 200);
+  assert.deepEqual([after.seq, after.tasks.length], [before.body.seq, 2]);
+});
+
+test('the list and the check-in name the oldest app that still works', async () => {
+  const { agent } = await server.withTask();
+  for (const call of [
+    agent.get('/tasks'),
+    agent.post('/agent/check-in', { waiting: 0, seq: 0 }),
+  ]) {
+    assert.equal((await answers(call, 200)).minAppVersion, '1.0.0');
+  }
+});

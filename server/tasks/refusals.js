@@ -5,6 +5,7 @@ import {
   LOCATION_FIELDS,
   STATUS_LABELS,
 } from '../../contract/taskStates.js';
+import { waitsForOffice } from '../../contract/taskOrder.js';
 import { ApiError } from '../http/errors.js';
 import { taskClosed } from './agentAccess.js';
 import { WINDOW_FIELDS } from './fields.js';
@@ -66,6 +67,18 @@ export const refuseIfHolderOrStatusChanged = async (trx, task, baseVersion) => {
       'stale_edit',
       `${change.actorName} changed this task since you opened it. It is now ${describeState(view)}`,
       { task: view },
+    );
+  }
+};
+
+// A stale page must not dismiss a report that nobody has seen.
+export const refuseIfReportedSince = async (trx, task, baseVersion) => {
+  const report = latestChange(task, ['problems', 'reportedDone'], baseVersion);
+  if (report && waitsForOffice(task)) {
+    throw new ApiError(
+      'stale_edit',
+      `${report.actorName} reported on this task since you opened it`,
+      { task: await adminView(trx, task) },
     );
   }
 };

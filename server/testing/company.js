@@ -91,6 +91,9 @@ export const addCompany = async (server, details) => {
         }),
       ),
     readTask: task => bodyOf(admin.get(`/admin/tasks/${task.id}`)),
+    listTasks: async query =>
+      (await bodyOf(admin.get(`/admin/tasks?${new URLSearchParams(query)}`)))
+        .tasks,
     readAgent: async agent =>
       (await bodyOf(admin.get('/admin/agents'))).agents.find(
         ({ id }) => id === agent.id,
@@ -111,7 +114,8 @@ export const addCompany = async (server, details) => {
         agentId: agent.id,
         ...body,
       }),
-    check: task => admin.post(`/admin/tasks/${task.id}/checked`, {}),
+    check: (task, body = {}) =>
+      admin.post(`/admin/tasks/${task.id}/checked`, body),
     bulk: (tasks, change) =>
       admin.post('/admin/tasks/bulk', {
         tasks: tasks.map(({ id, version }) => ({ id, baseVersion: version })),

@@ -3,6 +3,7 @@ import { after, before } from 'node:test';
 import * as z from 'zod';
 import { ERROR_STATUS, errorReply } from '../../contract/errors.js';
 import { addCompany } from './company.js';
+import { assertFirstAppReadsReply } from './firstApp.js';
 import { startServer } from './startServer.js';
 
 const routeOf = (app, method, path) =>
@@ -15,12 +16,13 @@ const routeOf = (app, method, path) =>
 // The server does not check its replies as it sends them, so every test does.
 // Parsing drops unknown fields, so the comparison also catches a leaked column.
 const checkReply = (app, method, path, { status, body }) => {
-  if (status >= 400) {
-    assert.equal(ERROR_STATUS[errorReply.parse(body).code], status);
-    return;
-  }
   const route = routeOf(app, method, path);
   if (route) {
+    assertFirstAppReadsReply(route, { status, body });
+  }
+  if (status >= 400) {
+    assert.equal(ERROR_STATUS[errorReply.parse(body).code], status);
+  } else if (route) {
     const schema = route.schema.response[status];
     assert.ok(schema, `${method} ${route.url} does not declare ${status}`);
     if (!Buffer.isBuffer(body)) {
@@ -90,6 +92,10 @@ export const refusesFields = async (call, ...names) => {
   assert.deepEqual(Object.keys(fields).sort(), names.sort());
   return fields;
 };
+
+// Asserts the fields that `expected` names, and passes over the rest.
+export const hasFields = (actual, expected) =>
+  assert.deepEqual(actual, { ...actual, ...expected });
 
 export const times = (count, work) =>
   Promise.all(Array.from({ length: count }, (_, index) => work(index)));
