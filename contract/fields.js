@@ -62,7 +62,9 @@ export const time = z
       !/^(0000|9999)/.test(value) || /^\d/.test(new Date(value).toJSON()),
     'That year is out of range',
   );
-export const date = z.iso.date('Must be a date, such as 2026-03-02');
+export const date = z.iso
+  .date('Must be a date, such as 2026-03-02')
+  .startsWith('20', 'Check the year');
 
 const isTimeZone = name => {
   try {

@@ -105,6 +105,8 @@ test('a malformed or oversized bulk change is refused whole', async () => {
   const { company, task } = await server.withTask();
   const move = { action: 'move', date: '2027-02-30', timeZone: 'Mars/Olympus' };
   await refusesFields(company.bulk([task], move), 'date', 'timeZone');
+  const yearTypedShort = { ...move, date: '0027-01-20', timeZone: 'UTC' };
+  await refusesFields(company.bulk([task], yearTypedShort), 'date');
   await refusesFields(company.bulk([task], { action: 'delete' }), 'action');
   await refusesFields(company.bulk([task], { action: 'assign' }), 'agentId');
   await refusesFields(
