@@ -9,37 +9,79 @@ const [clock, thisYear, anyYear] = [
   { ...DATE, year: 'numeric' },
 ].map(options => new Intl.DateTimeFormat(undefined, options));
 
-export const timeZone = clock.resolvedOptions().timeZone.replaceAll('_', ' ');
+// As the server takes it, and as people read it.
+export const timeZoneId = clock.resolvedOptions().timeZone;
+export const timeZone = timeZoneId.replaceAll('_', ' ');
 
-const isSameDay = (a, b) => a.toDateString() === b.toDateString();
-
-// Has the day only when that is not today.
-export const formatShortTime = time => {
-  const date = new Date(time);
-  const now = new Date();
-  if (isSameDay(date, now)) {
-    return clock.format(date);
+// YYYY-MM-DDTHH:MM in the browser's zone.
+export const toLocalInput = time => {
+  if (!time) {
+    return '';
   }
-  const day = date.getFullYear() === now.getFullYear() ? thisYear : anyYear;
-  return `${day.format(date)}, ${clock.format(date)}`;
+  const date = new Date(time);
+  return new Date(date - date.getTimezoneOffset() * MINUTE)
+    .toISOString()
+    .slice(0, 16);
+};
+
+// A day is YYYY-MM-DD in the browser's zone, as a date input gives it.
+export const dayOf = time => toLocalInput(time).slice(0, 10);
+export const clockTimeOf = time => toLocalInput(time).slice(11);
+
+// The first instant of a day, or of a later one.
+export const startOfDay = (day, daysLater = 0) => {
+  const date = new Date(`${day}T12:00`);
+  date.setDate(date.getDate() + daysLater);
+  date.setHours(0);
+  return date.toJSON();
+};
+
+export const today = () => dayOf(Date.now());
+export const tomorrow = () => dayOf(startOfDay(today(), 1));
+
+// A date input reads a year typed as 27 as the year 27.
+export const withCentury = day => day.replace(/^00(?=\d\d-)/, '20');
+
+// Why a typed day cannot be meant, if it cannot.
+export const dayFault = day =>
+  day && !withCentury(day).startsWith('20') && 'Check the year';
+
+// The window that means "any time that day".
+export const WHOLE_DAY = { from: '00:00', until: '23:59' };
+
+export const isWholeDays = ({ windowStart, windowEnd }) =>
+  clockTimeOf(windowStart) === WHOLE_DAY.from &&
+  clockTimeOf(windowEnd) === WHOLE_DAY.until;
+
+export const formatDay = time => {
+  const date = new Date(time);
+  const isThisYear = date.getFullYear() === new Date().getFullYear();
+  return (
+    { [today()]: 'Today', [tomorrow()]: 'Tomorrow' }[dayOf(time)] ??
+    (isThisYear ? thisYear : anyYear).format(date)
+  );
 };
 
 export const formatTime = time =>
-  (isSameDay(new Date(time), new Date()) ? 'Today, ' : '') +
-  formatShortTime(time);
+  `${formatDay(time)}, ${clock.format(new Date(time))}`;
 
-export const formatWindow = ({ windowStart, windowEnd }) => {
-  if (windowStart && windowEnd) {
-    const end = new Date(windowEnd);
-    const until = isSameDay(new Date(windowStart), end)
-      ? clock.format(end)
-      : formatTime(end);
-    return `${formatTime(windowStart)} – ${until}`;
+// Has the day only when that is not today, or the day given.
+export const formatShortTime = (time, knownDay = today()) =>
+  dayOf(time) === knownDay ? clock.format(new Date(time)) : formatTime(time);
+
+export const formatWindow = task => {
+  const { windowStart: start, windowEnd: end } = task;
+  if (isWholeDays(task)) {
+    const days = new Set([formatDay(start), formatDay(end)]);
+    return `${[...days].join(' – ')}, any time`;
   }
-  if (windowStart) {
-    return `${formatTime(windowStart)} or later`;
+  if (start && end) {
+    return `${formatTime(start)} – ${formatShortTime(end, dayOf(start))}`;
   }
-  return windowEnd ? `${formatTime(windowEnd)} at the latest` : 'Any time';
+  if (start) {
+    return `${formatTime(start)} or later`;
+  }
+  return end ? `${formatTime(end)} at the latest` : 'Any time';
 };
 
 export const formatDuration = milliseconds => {
@@ -59,22 +101,4 @@ export const formatDuration = milliseconds => {
 export const formatAgo = (time, now) => {
   const age = now - new Date(time);
   return age < MINUTE ? 'Just now' : `${formatDuration(age)} ago`;
-};
-
-// The value of a datetime-local input, which is in the browser's zone.
-export const toLocalInput = time => {
-  if (!time) {
-    return '';
-  }
-  const date = new Date(time);
-  return new Date(date - date.getTimezoneOffset() * MINUTE)
-    .toISOString()
-    .slice(0, 16);
-};
-
-// The first instant of a YYYY-MM-DD day in the browser's zone, or of a later one.
-export const startOfDay = (day, daysLater = 0) => {
-  const date = new Date(`${day}T00:00`);
-  date.setDate(date.getDate() + daysLater);
-  return date.toJSON();
 };

@@ -9,10 +9,10 @@ import {
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 const MARKUP = `<img src=x onerror="throw 1"><b>${'W'.repeat(120)}</b>`;
-const TABLET = { width: 768, height: 1024 };
 
 for (const [colorScheme, viewport] of [
-  ['light', TABLET],
+  ['light', { width: 360, height: 740 }],
+  ['light', { width: 768, height: 1024 }],
   ['dark', { width: 1280, height: 800 }],
 ]) {
   test(`every page is accessible, fits ${viewport.width} px and shows text as text in ${colorScheme}`, async ({
@@ -30,12 +30,14 @@ for (const [colorScheme, viewport] of [
     await company.addTask({ recipientName: MARKUP });
     await phone.start(task);
     await phone.upload(task);
+    await phone.problem(task, { reason: 'other', note: MARKUP });
     await phone.checkIn({ waiting: 1 });
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
 
     for (const path of [
       '',
+      '?show=check',
       'tasks',
       `tasks/${task.id}`,
       `tasks/${task.id}/edit`,

@@ -3,12 +3,13 @@ import {
   button,
   card,
   chooseAgent,
+  dialog,
   link,
+  references,
   row,
 } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
-
-const liveState = page => page.getByRole('status', { name: 'Live updates' });
+import { wholeDay } from '../support/londonDays.js';
 
 test('the board follows availability, tasks and waiting changes by itself', async ({
   dashboard: page,
@@ -21,14 +22,18 @@ test('the board follows availability, tasks and waiting changes by itself', asyn
   await expect(ben).toContainText('Offline');
 
   await phone.setAvailability('online');
-  await expect(ben).toContainText(/OnlineSince \d+:\d\dJust now/);
+  await expect(ben).toContainText(
+    /OnlineSince \d+:\d\dNo stops todayHeard just now/,
+  );
   await expect(page.getByRole('rowheader').first()).toContainText('Ben Okafor');
 
   const task = await phone.receiveTask({ reference: 'JOB-1' });
-  await expect(ben).toContainText(/JOB-1.*Not on the phone yet/);
+  await expect(ben).toContainText(
+    /0 of 1 done.*JOB-1.*Next.*1 not on the phone yet/,
+  );
   await phone.checkIn({ waiting: 2 });
   await expect(ben).toContainText('2 changes waiting');
-  await expect(ben).not.toContainText('Not on the phone yet');
+  await expect(ben).not.toContainText('not on the phone yet');
 
   await button(page, '1 To check').click();
   await expect(page.getByRole('rowheader')).toContainText(['Ben Okafor']);
@@ -36,11 +41,11 @@ test('the board follows availability, tasks and waiting changes by itself', asyn
 
   await Promise.all([2, 3, 4, 5].map(() => phone.receiveTask()));
   await phone.start(task);
-  await expect(ben).toContainText(/JOB-1.*In progress.*2 more tasks/);
+  await expect(ben).toContainText(/0 of 5 done.*JOB-1.*In progress/);
   await phone.upload(task);
   await phone.complete(task);
   await expect(ben).not.toContainText('JOB-1');
-  await expect(ben).toContainText('1 more task');
+  await expect(ben).toContainText('1 of 5 done');
 });
 
 test('a long, quiet shift is pointed out, and the admin can end it', async ({
@@ -51,18 +56,25 @@ test('a long, quiet shift is pointed out, and the admin can end it', async ({
   const ana = row(page, 'Ana Silva');
   await page.clock.install();
   await page.reload();
-  await expect(ana).toContainText('Just now');
+  await expect(ana).toContainText('Heard just now');
   await expect(page.getByRole('main')).not.toContainText('Quiet');
 
   await page.clock.fastForward('11:50:00');
-  await expect(ana).toContainText(/11 h \d+ min ago.*may be in the background/);
+  await expect(ana).toContainText(/Quiet · Heard 11 h \d+ min ago/);
   await expect(page.getByText('Quiet does not mean off work')).toBeVisible();
   await expect(ana).not.toContainText('Over 12 hours');
   await page.clock.fastForward('00:15:00');
   await expect(ana).toContainText('Over 12 hours');
 
+  await link(page, 'New task').click();
+  await page.getByRole('combobox', { name: 'Agent' }).click();
+  await expect(page.getByRole('option', { name: 'Ana Silva' })).toContainText(
+    'Quiet for 12 h',
+  );
+  await page.goBack();
+
   await button(ana, 'Set Offline: Ana Silva').click();
-  await button(page.getByRole('dialog'), 'Set Offline').click();
+  await button(dialog(page), 'Set Offline').click();
   await expect(ana).not.toContainText('Online');
   expect((await phone.profile()).availability).toBe('offline');
 
@@ -111,7 +123,7 @@ test('an unassigned task is handed out from the board', async ({
   await company.addTask({ reference: 'JOB-1' });
   await button(card(page, 'Unassigned'), 'Assign JOB-1').click();
   await chooseAgent(page, 'Ana Silva');
-  await button(page.getByRole('dialog'), 'Assign').click();
+  await button(dialog(page), 'Assign').click();
   await expect(row(page, 'Ana Silva')).toContainText('JOB-1');
   await expect(card(page, 'Unassigned')).toContainText('No task is waiting');
 });
@@ -124,43 +136,48 @@ test('the Assign dialog says when another admin got there first', async ({
   const task = await company.addTask({ reference: 'JOB-1' });
   await button(card(page, 'Unassigned'), 'Assign JOB-1').click();
   await company.assign(task, agent);
-  await expect(page.getByRole('dialog')).toContainText(
-    'Ana Silva has this task now',
-  );
+  await expect(dialog(page)).toContainText('Ana Silva has this task now');
 });
 
-test('a dropped stream is announced, and what was missed arrives afterwards', async ({
+test('a line counts today’s stops with earlier ones, and leads to those left', async ({
   dashboard: page,
   company,
-  server,
 }) => {
-  const phone = await addPhone(company, { name: 'Ana Silva', online: false });
-  const ana = row(page, 'Ana Silva');
-  await expect(ana).toContainText('Offline');
+  const phone = await addPhone(company, { name: 'Ana Silva' });
+  await phone.deliver(await phone.receiveTask(wholeDay(0)));
+  await phone.receiveTask({ reference: 'TOMORROW', ...wholeDay(1) });
+  await phone.receiveTask({ reference: 'TODAY', ...wholeDay(0) });
+  await phone.receiveTask({ reference: 'MISSED', ...wholeDay(-1) });
+  await company.addTask({ reference: 'FORGOTTEN', ...wholeDay(-2) });
 
-  await page.route('**/admin/events', route => route.abort());
-  await server.restart();
-  await expect(liveState(page)).toHaveText('Not live');
-  await expect(page.getByText('What you see may be out of date')).toBeVisible();
-  await phone.setAvailability('online');
-  await phone.receiveTask({ reference: 'JOB-1' });
-  await expect(ana).not.toContainText('Online');
-
-  await page.unroute('**/admin/events');
-  await expect(liveState(page)).toHaveText('Live');
-  await expect(ana).toContainText(/Online.*JOB-1/);
+  await link(row(page, 'Ana Silva'), '1 of 3 done · 1 overdue').click();
+  await expect(references(page)).toHaveText(['MISSED', 'TODAY']);
+  await page.goBack();
+  await link(page, '2 Overdue').click();
+  await expect(references(page)).toHaveText(['FORGOTTEN', 'MISSED']);
 });
 
-test('a stream that goes silent counts as dropped', async ({
+test('Unassigned has a count, and puts the soonest first', async ({
   dashboard: page,
+  company,
 }) => {
-  await page.clock.install();
-  await page.reload();
-  await expect(liveState(page)).toHaveText('Live');
-  await page.route('**/admin/events', route => route.abort());
-  // Retried in case a heartbeat was on its way during the jump.
-  await expect(async () => {
-    await page.clock.fastForward('01:00');
-    await expect(liveState(page)).toHaveText('Not live', { timeout: 1000 });
-  }).toPass();
+  await company.addTask({ reference: 'TODAY', ...wholeDay(0) });
+  for (let count = 0; count < 7; count += 1) {
+    await company.addTask(wholeDay(1));
+  }
+  const unassigned = card(page, 'Unassigned');
+  await expect(unassigned).toContainText(/^Unassigned8TODAY/);
+  await link(unassigned, 'All 8 unassigned tasks').click();
+  await expect(references(page)).toHaveCount(8);
+  await expect(references(page).first()).toHaveText('TODAY');
+});
+
+test('work that is stuck on a phone shows on its agent’s line', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company, { name: 'Ana Silva' });
+  await phone.checkIn({ waiting: 3, stuck: 2 });
+  await button(page, '1 To check').click();
+  await expect(row(page, 'Ana Silva')).toContainText('2 stuck on the phone');
 });

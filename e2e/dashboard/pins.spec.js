@@ -74,6 +74,30 @@ test('an earlier task’s pin is offered with its source, never taken unasked', 
   await expect(card(page, 'Recipient')).toContainText('51.5034, -0.1276');
 });
 
+test('Use address and pin keeps the flat that was typed', async ({
+  dashboard: page,
+  company,
+}) => {
+  await company.addTask({
+    ...PINNED,
+    address: 'Flat 7, 40 Dock Street, Leeds',
+  });
+  await link(page, 'New task').click();
+  await fill(page, {
+    Address: 'Flat 3, 40 Dock Street',
+    'Find a pin': '40 dock',
+  });
+  await expect(button(page, 'Use pin')).toBeVisible();
+  await expect(button(page, 'Use address and pin')).toHaveCount(0);
+
+  await fill(page, { 'Find a pin': '' });
+  await button(page, 'Use address and pin').click();
+  await expect(field(page, 'Address')).toHaveValue(
+    'Flat 3, 40 Dock Street, Leeds',
+  );
+  await expect(page.getByText('Pinned at 51.5034, -0.1276')).toBeVisible();
+});
+
 test('changing the address says that the pin goes, unless it is kept', async ({
   dashboard: page,
   company,

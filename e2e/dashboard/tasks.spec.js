@@ -3,13 +3,16 @@ import {
   button,
   card,
   chooseAgent,
+  dialog,
   fill,
   heading,
   link,
   openSection,
+  references,
   row,
 } from '../support/dashboardSteps.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { londonDay, wholeDay } from '../support/londonDays.js';
 
 const expectPhoto = (scope, name) =>
   expect
@@ -17,11 +20,6 @@ const expectPhoto = (scope, name) =>
       scope.getByRole('img', { name }).evaluate(img => img.naturalWidth),
     )
     .toBeGreaterThan(0);
-
-const londonDay = daysFromNow =>
-  new Date(Date.now() + daysFromNow * 86_400_000).toLocaleDateString('en-CA', {
-    timeZone: 'Europe/London',
-  });
 
 test('the list is paged and filtered, with filters and the open task in the URL', async ({
   dashboard: page,
@@ -37,35 +35,131 @@ test('the list is paged and filtered, with filters and the open task in the URL'
   for (let number = 1; number <= 20; number += 1) {
     await company.addTask({ reference: `JOB-${number}` });
   }
-  const references = page.getByRole('rowheader').getByRole('link');
   await openSection(page, 'Tasks');
-  await expect(references).toHaveCount(20);
+  await expect(references(page)).toHaveCount(20);
   await button(page, 'Next').click();
-  await expect(references).toHaveText(['SECOND', 'OLDEST']);
+  await expect(references(page)).toHaveText(['SECOND', 'OLDEST']);
 
   await page.getByRole('searchbox').fill('quinn');
-  await expect(references).toHaveText(['OLDEST']);
+  await expect(references(page)).toHaveText(['OLDEST']);
   await fill(page, { 'Created from': londonDay(2) });
   await button(page, 'Clear the filters').click();
-  await expect(references).toHaveCount(20);
+  await expect(references(page)).toHaveCount(20);
 
   await chooseAgent(page, 'Ana Silva');
-  await expect(references).toHaveText(['SECOND', 'OLDEST']);
+  await expect(references(page)).toHaveText(['SECOND', 'OLDEST']);
   await page.getByLabel('Status').selectOption('In progress');
   await fill(page, {
     'Created from': londonDay(-1),
     'Created to': londonDay(0),
   });
-  await expect(references).toHaveText(['OLDEST']);
+  await expect(references(page)).toHaveText(['OLDEST']);
 
-  await references.click();
+  await references(page).click();
   await page.reload();
   await expect(heading(page)).toHaveText('OLDEST');
   await link(page, 'Back to tasks').click();
-  await expect(references).toHaveText(['OLDEST']);
+  await expect(references(page)).toHaveText(['OLDEST']);
   await expect(page.getByRole('combobox', { name: 'Agent' })).toHaveValue(
     'Ana Silva',
   );
+});
+
+test('the list is filtered by the day due or completed, and by overdue', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company);
+  for (const [reference, day] of [
+    ['MISSED', -1],
+    ['TODAY', 0],
+    ['TOMORROW', 1],
+  ]) {
+    await phone.receiveTask({ reference, ...wholeDay(day) });
+  }
+  await phone.deliver(
+    await phone.receiveTask({ reference: 'EARLY', ...wholeDay(2) }),
+  );
+  await openSection(page, 'Tasks');
+
+  await button(page, 'Overdue').click();
+  await expect(references(page)).toHaveText(['MISSED']);
+  await expect(row(page, 'MISSED')).toContainText('Overdue');
+  await button(page, 'Overdue').click();
+  await button(page, 'Tomorrow').click();
+  await expect(references(page)).toHaveText(['TOMORROW']);
+  await button(page, 'Today').click();
+  await expect(references(page)).toHaveText(['TODAY']);
+  await page.getByLabel('By date').selectOption('Completed');
+  await expect(references(page)).toHaveText(['EARLY']);
+  await expect(row(page, 'EARLY')).toContainText(/CompletedToday, \d\d:\d\d$/);
+});
+
+test('search takes words in any order, and Assigned leaves out Unassigned', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company);
+  await phone.receiveTask({ reference: 'HELD' });
+  await company.addTask({
+    reference: 'SPARE',
+    recipientName: "Zoë O'Brien-Müller",
+  });
+  await openSection(page, 'Tasks');
+  for (const words of ['Zoe Muller', 'muller zoe']) {
+    await page.getByRole('searchbox').fill(words);
+    await expect(references(page)).toHaveText(['SPARE']);
+    await page.getByRole('searchbox').clear();
+    await expect(references(page)).toHaveCount(2);
+  }
+  await page.getByLabel('Status').selectOption('Assigned');
+  await expect(references(page)).toHaveText(['HELD']);
+});
+
+test('the photo viewer steps through photos, and says which failed or came from the gallery', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company);
+  const task = await phone.receiveTask();
+  await phone.start(task);
+  await phone.upload(task);
+  await phone.upload(task, { fromGallery: 'true' });
+  const missing = (await phone.upload(task)).body.storageUrl;
+  await page.route(`**${missing}`, route => route.abort());
+  await page.goto(`/dashboard/tasks/${task.id}`);
+  const thumbnails = card(page, 'Proof').getByRole('button');
+  await expect(thumbnails).toHaveText([/\d$/, /from the gallery$/, /\d$/]);
+
+  await thumbnails.first().click();
+  await button(dialog(page), 'Next').click();
+  await expect(dialog(page)).toContainText(/2 of 3.*Chosen from the gallery/);
+  await page.keyboard.press('ArrowRight');
+  await expect(dialog(page)).toContainText('This photo could not be loaded');
+  await page.unrouteAll();
+  await button(dialog(page), 'Try again').click();
+  await expectPhoto(dialog(page), 'Today');
+  await button(dialog(page), 'Previous').click();
+  await expect(dialog(page)).toContainText('Proof photo 2 of 3');
+});
+
+test('a time that the phone was unsure of is marked as approximate', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company);
+  await phone.deliver(await phone.receiveTask({ reference: 'JOB-1' }), {
+    timeIsApproximate: true,
+  });
+  await openSection(page, 'Tasks');
+  await expect(row(page, 'JOB-1')).toContainText('(approximate)');
+  await link(page, 'JOB-1').click();
+  await expect(card(page, 'Proof')).toContainText('(approximate)');
+  await expect(
+    card(page, 'History')
+      .getByRole('listitem')
+      .filter({ hasText: 'approximate' }),
+  ).toHaveText([/^Completed/]);
 });
 
 test('a page left open overnight stops calling yesterday today', async ({
@@ -123,11 +217,11 @@ test('an open task shows progress, proof and late-received times as they come', 
   await expect(link(page, 'Edit')).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Proof photo 1' }).click();
-  await expectPhoto(page.getByRole('dialog'), 'Today');
+  await expectPhoto(dialog(page), 'Today');
   await expectAccessible(page);
 });
 
-test('work done on a reassigned, then cancelled task is kept as late work', async ({
+test('work done on a reassigned, then cancelled task is kept as unapplied work', async ({
   dashboard: page,
   company,
 }) => {
@@ -135,31 +229,30 @@ test('work done on a reassigned, then cancelled task is kept as late work', asyn
   await addPhone(company, { name: 'Ben Okafor' });
   const task = await phone.receiveTask({ reference: 'JOB-1' });
   await phone.start(task);
-  const dialog = page.getByRole('dialog');
   await page.goto(`/dashboard/tasks/${task.id}`);
 
   await button(page, 'Reassign').click();
-  await expect(dialog).toContainText('Ana Silva has started this task');
-  await expect(dialog.getByRole('combobox')).toHaveValue('Ana Silva');
-  await expect(dialog).not.toContainText('Assign anyway');
+  await expect(dialog(page)).toContainText('Ana Silva has started this task');
+  await expect(dialog(page).getByRole('combobox')).toHaveValue('Ana Silva');
+  await expect(dialog(page)).not.toContainText('Assign anyway');
   await chooseAgent(page, 'Ben Okafor');
-  await button(dialog, 'Reassign').click();
+  await button(dialog(page), 'Reassign').click();
   await expect(card(page, 'Job')).toContainText('Ben Okafor');
   await button(page, 'Cancel task').click();
-  await button(dialog, 'Cancel task').click();
+  await button(dialog(page), 'Cancel task').click();
   await expect(card(page, 'History')).toContainText(
     /Assigned to Ana Silva.*Reassigned to Ben Okafor.*Cancelled/,
   );
 
   await phone.upload(task);
   await phone.complete(task, { note: 'Handed over at the gate' });
-  const late = card(page, 'Late work');
+  const late = card(page, 'Unapplied work');
   await expect(late).toContainText(
     /Ana Silva completed it.*Done.*Handed over at the gate/,
   );
-  await expectPhoto(late, 'Late photo 1');
+  await expectPhoto(late, 'Unapplied photo 1');
   await openSection(page, 'Tasks');
-  await expect(row(page, 'JOB-1')).toContainText(/Cancelled.*Late work/);
+  await expect(row(page, 'JOB-1')).toContainText(/Cancelled.*Unapplied work/);
 });
 
 test('a delivery made before a correction arrived shows the old address', async ({

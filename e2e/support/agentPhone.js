@@ -12,9 +12,11 @@ export const addPhone = async (company, { online = true, ...fields } = {}) => {
     profile,
     receiveTask: task => company.addTask({ agentId: agent.id, ...task }),
     // Reports that the phone has caught up with everything.
-    checkIn: async ({ waiting = 0 } = {}) => {
+    checkIn: async unsent => {
       const { seq } = await profile();
-      await bodyOf(agent.post('/agent/check-in', { waiting, seq }));
+      await bodyOf(
+        agent.post('/agent/check-in', { waiting: 0, ...unsent, seq }),
+      );
     },
   };
 };

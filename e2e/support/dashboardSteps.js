@@ -17,6 +17,22 @@ export const heading = page => page.getByRole('heading', { level: 1 });
 export const row = (page, text) =>
   page.getByRole('row').filter({ hasText: text });
 
+export const dialog = page => page.getByRole('dialog');
+
+export const liveState = page =>
+  page.getByRole('status', { name: 'Live updates' });
+
+// Those of the task list, in its order.
+export const references = page => page.getByRole('rowheader').getByRole('link');
+
+export const toCheck = (page, reference) =>
+  card(page, 'Tasks to check')
+    .getByRole('listitem')
+    .filter({ hasText: reference });
+
+export const tick = (scope, name) =>
+  scope.getByRole('checkbox', { name, exact: true }).check();
+
 export const openSection = (page, name) =>
   link(page.getByRole('navigation'), name).click();
 
@@ -26,8 +42,12 @@ export const fill = async (scope, values) => {
   }
 };
 
+// An open dialog's comes after the page's own.
+export const agentPicker = page =>
+  page.getByRole('combobox', { name: 'Agent' }).last();
+
 export const chooseAgent = async (page, name) => {
-  const select = page.getByRole('combobox', { name: 'Agent' });
+  const select = agentPicker(page);
   await select.click();
   await page.getByRole('option', { name }).click();
   await expect(select).toHaveValue(name);
@@ -46,6 +66,10 @@ export const addAgent = async (page, { name, loginId }) => {
   await button(page, 'Done').click();
   return password;
 };
+
+// Newest first, as the server has them.
+export const savedTasks = async company =>
+  (await company.admin.get('/admin/tasks')).body.tasks;
 
 export const saveTask = async page => {
   await button(page, 'Save').click();

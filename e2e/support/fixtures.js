@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { addCompany, spawnServer } from '../../server/testing/index.js';
 import { createBrowserGuard } from './browserGuard.js';
+import { liveState } from './dashboardSteps.js';
 
 export { expectAccessible } from './accessibility.js';
 export { expect };
@@ -47,22 +48,23 @@ export const test = base.extend({
     await Promise.all(contexts.map(context => context.close()));
   },
 
-  // The live board, signed in as the company's admin in a browser of its own.
-  dashboard: async ({ newBrowserPage, company }, provide) => {
-    const page = await newBrowserPage({
-      ...DESK,
-      isMobile: false,
-      hasTouch: false,
-    });
-    const { email, password } = company;
-    await page.request.post('/admin/login', {
-      data: { email, password },
-      failOnStatusCode: true,
-    });
-    await page.goto('/dashboard/');
-    await expect(page.getByRole('status', { name: 'Live updates' })).toHaveText(
-      'Live',
-    );
-    await provide(page);
-  },
+  // Opens the live board as an admin, in a browser of their own.
+  openDashboard: ({ newBrowserPage }, provide) =>
+    provide(async ({ email, password }) => {
+      const page = await newBrowserPage({
+        ...DESK,
+        isMobile: false,
+        hasTouch: false,
+      });
+      await page.request.post('/admin/login', {
+        data: { email, password },
+        failOnStatusCode: true,
+      });
+      await page.goto('/dashboard/');
+      await expect(liveState(page)).toHaveText('Live');
+      return page;
+    }),
+
+  dashboard: async ({ openDashboard, company }, provide) =>
+    provide(await openDashboard(company)),
 });

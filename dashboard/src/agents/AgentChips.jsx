@@ -1,4 +1,11 @@
-import { Ban, CircleDot, Clock, Moon, RefreshCw } from 'lucide-react';
+import {
+  Ban,
+  CircleDot,
+  Clock,
+  CloudAlert,
+  Moon,
+  RefreshCw,
+} from 'lucide-react';
 import { countOf } from '../../../contract/messages.js';
 import { Chip } from '../widgets/Chip.jsx';
 import { isOnline, isOnLongShift, LONG_SHIFT_HOURS } from './agentState.js';
@@ -31,7 +38,14 @@ export const LongShiftChip = ({ agent, now }) =>
 
 export const WaitingChip = ({ agent }) =>
   agent.waiting > 0 && (
-    <Chip tone="warning" icon={RefreshCw}>
-      {countOf(agent.waiting, 'change')} waiting
-    </Chip>
+    <>
+      <Chip tone="warning" icon={RefreshCw}>
+        {countOf(agent.waiting, 'change')} waiting
+      </Chip>
+      {agent.stuck > 0 && (
+        <Chip tone="danger" icon={CloudAlert}>
+          {agent.stuck} stuck on the phone
+        </Chip>
+      )}
+    </>
   );

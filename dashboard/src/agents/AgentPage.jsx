@@ -1,8 +1,7 @@
-import { Anchor, Button, Group, Stack } from '@mantine/core';
+import { Button, Group, Stack } from '@mantine/core';
 import { useState } from 'react';
-import { Link } from 'wouter';
 import { useAgent } from '../api/agents.js';
-import { HeldTasks } from '../tasks/HeldTasks.jsx';
+import { StopsCard } from '../tasks/stops/StopsCard.jsx';
 import { Card } from '../widgets/Card.jsx';
 import { Fact, Facts } from '../widgets/Facts.jsx';
 import { Loaded, NotFound } from '../widgets/Loaded.jsx';
@@ -21,7 +20,6 @@ import { ResetPasswordDialog } from './IssueDialogs.jsx';
 import { LastHeard } from './LastHeard.jsx';
 import { PhonesCard } from './PhonesCard.jsx';
 
-const TASKS_SHOWN = 8;
 const ACTIONS = [
   { label: 'Set Offline', Dialog: SetOfflineDialog, when: isOnline },
   { label: 'Edit', Dialog: EditAgentDialog },
@@ -76,6 +74,7 @@ const AgentDetail = ({ agent }) => {
     >
       <div className="columns">
         <Stack>
+          <StopsCard agentId={agent.id} />
           <Card title="Account">
             <Facts>
               <Fact label="Login ID">{agent.loginId}</Fact>
@@ -88,21 +87,6 @@ const AgentDetail = ({ agent }) => {
                 <LastHeard agent={agent} now={now} />
               </Fact>
             </Facts>
-          </Card>
-          <Card
-            title="Active tasks"
-            action={
-              <Anchor
-                component={Link}
-                href={`/tasks?agentId=${agent.id}`}
-                size="sm"
-                fw={600}
-              >
-                All their tasks
-              </Anchor>
-            }
-          >
-            <HeldTasks agent={agent} limit={TASKS_SHOWN} />
           </Card>
           <PhonesCard agentId={agent.id} />
         </Stack>

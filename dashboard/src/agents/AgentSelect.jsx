@@ -1,8 +1,11 @@
-import { Select } from '@mantine/core';
+import { Combobox, Input, TextInput, useCombobox } from '@mantine/core';
 import { useState } from 'react';
 import { countOf } from '../../../contract/messages.js';
+import { searchable } from '../../../contract/plainText.js';
 import { useAgents } from '../api/agents.js';
-import { isOnline, searchAgents } from './agentState.js';
+import { formatDuration } from '../time.js';
+import { useNow } from '../widgets/useNow.js';
+import { isOnline, isQuiet, searchAgents } from './agentState.js';
 
 const SHOWN_PER_GROUP = 15;
 const GROUPS = {
@@ -11,59 +14,151 @@ const GROUPS = {
   Disabled: agent => !agent.active,
 };
 
-const optionOf = agent => ({ value: agent.id, label: agent.name, agent });
-
-const groupsOf = agents =>
-  Object.entries(GROUPS).map(([group, belongs]) => {
-    const members = agents.filter(belongs);
-    const hasMore = members.length > SHOWN_PER_GROUP;
-    return {
-      // No count: a new heading rebuilds its options, and a click on one is lost.
-      group: hasMore ? `${group} (type to find more)` : group,
-      items: members.slice(0, SHOWN_PER_GROUP).map(optionOf),
-    };
-  });
-
-const Option = ({ option: { label, agent } }) => (
-  <div style={{ minWidth: 0 }}>
-    <bdi>{label}</bdi>
-    {agent && (
-      <div className="note">
-        {agent.loginId} · {countOf(agent.activeTasks, 'active task')}
-      </div>
-    )}
-  </div>
+const Quiet = ({ agent, now }) => (
+  <span className="warning-text">
+    Quiet for {formatDuration(now - new Date(agent.lastSeenAt))}
+  </span>
 );
 
-// Picks an agent, Online ones first. `first` is an option to put above them.
-export const AgentSelect = ({ value, first, withDisabled, ...select }) => {
-  const { data: agents = [] } = useAgents();
-  const [typed, setTyped] = useState('');
-  const groups = groupsOf(
-    searchAgents(agents, typed).filter(agent => agent.active || withDisabled),
+const AgentGroup = ({ name, agents, chosenId, now }) =>
+  agents.length > 0 && (
+    <Combobox.Group
+      label={
+        agents.length > SHOWN_PER_GROUP ? `${name} (type to find more)` : name
+      }
+    >
+      {agents.slice(0, SHOWN_PER_GROUP).map(agent => (
+        <Combobox.Option
+          key={agent.id}
+          value={agent.id}
+          active={agent.id === chosenId}
+        >
+          <bdi>{agent.name}</bdi>
+          <div className="note">
+            {agent.loginId} · {countOf(agent.activeTasks, 'active task')}
+            {isQuiet(agent, now) && (
+              <div>
+                <Quiet agent={agent} now={now} />
+              </div>
+            )}
+          </div>
+        </Combobox.Option>
+      ))}
+    </Combobox.Group>
   );
-  // The chosen agent's name must be known even when they are not among these.
-  const offered = groups.flatMap(({ items }) => items.map(item => item.value));
-  const known = agents.filter(({ id }) => id === value || offered.includes(id));
+
+// "Van 1" means Van 1, though it also finds Van 10.
+const bestMatches = (matches, typed) => {
+  const exact = matches.filter(({ name, loginId }) =>
+    [name, loginId].map(searchable).includes(searchable(typed)),
+  );
+  return exact.length > 0 ? exact : matches;
+};
+
+/**
+ * Picks an agent, Online ones first. `first` is a {value, label} above them.
+ * Text that is typed and left counts as picking the one agent that it names.
+ * Otherwise it is undone or, given `onUnmatched`, stays and is reported.
+ */
+export const AgentSelect = ({
+  value,
+  first,
+  withDisabled,
+  clearable,
+  onChange,
+  onUnmatched,
+  ...input
+}) => {
+  const { data: agents = [] } = useAgents();
+  const now = useNow();
+  const [typed, setTyped] = useState(null);
+  const combobox = useCombobox({
+    onDropdownClose: () => combobox.resetSelectedOption(),
+  });
+  const chosen = agents.find(agent => agent.id === value);
+  const matches = searchAgents(agents, typed ?? '').filter(
+    agent => agent.active || withDisabled,
+  );
+
+  const pick = next => {
+    setTyped(null);
+    combobox.closeDropdown();
+    onChange(next);
+  };
+  const pickTyped = () => {
+    combobox.closeDropdown();
+    const best = bestMatches(matches, typed);
+    if (['', searchable(first.label)].includes(searchable(typed))) {
+      pick(clearable && !typed ? null : first.value);
+    } else if (best.length === 1) {
+      pick(best[0].id);
+    } else if (onUnmatched) {
+      onUnmatched();
+    } else {
+      setTyped(null);
+    }
+  };
+  const pickOnEnter = event => {
+    const isOnOption = combobox.getSelectedOptionIndex() >= 0;
+    if (event.key === 'Enter' && typed !== null && !isOnOption) {
+      event.preventDefault();
+      pickTyped();
+    }
+  };
+  const canClear = clearable && value;
 
   return (
-    <Select
-      label="Agent"
-      searchable
-      selectFirstOptionOnChange={typed !== ''}
-      allowDeselect={false}
-      value={value}
-      data={[first, ...known.map(optionOf)]}
-      filter={() => (typed ? groups : [first, ...groups])}
-      onInput={({ target }) => setTyped(target.value)}
-      onDropdownClose={() => setTyped('')}
-      onFocus={({ target }) => target.select()}
-      renderOption={Option}
-      maxDropdownHeight={320}
-      comboboxProps={{ shadow: 'md', keepMounted: false }}
-      nothingFoundMessage="No agent matches"
-      clearButtonProps={{ 'aria-label': 'Clear the agent' }}
-      {...select}
-    />
+    <Combobox store={combobox} onOptionSubmit={pick}>
+      <Combobox.Target withExpandedAttribute>
+        <TextInput
+          label="Agent"
+          value={
+            typed ?? (value === first.value ? first.label : chosen?.name) ?? ''
+          }
+          onChange={({ target }) => {
+            setTyped(target.value);
+            combobox.openDropdown();
+            combobox.resetSelectedOption();
+          }}
+          onClick={() => combobox.openDropdown()}
+          onFocus={({ target }) => target.select()}
+          onBlur={() =>
+            typed === null ? combobox.closeDropdown() : pickTyped()
+          }
+          onKeyDown={pickOnEnter}
+          rightSectionPointerEvents={canClear ? 'auto' : 'none'}
+          rightSection={
+            canClear ? (
+              <Input.ClearButton
+                aria-label="Clear the agent"
+                onClick={() => pick(null)}
+              />
+            ) : (
+              <Combobox.Chevron />
+            )
+          }
+          {...input}
+        />
+      </Combobox.Target>
+      <Combobox.Dropdown onMouseDown={event => event.preventDefault()}>
+        <Combobox.Options aria-label="Agents">
+          {!typed && (
+            <Combobox.Option value={first.value}>{first.label}</Combobox.Option>
+          )}
+          {Object.entries(GROUPS).map(([name, belongs]) => (
+            <AgentGroup
+              key={name}
+              name={name}
+              agents={matches.filter(belongs)}
+              chosenId={value}
+              now={now}
+            />
+          ))}
+          {typed && matches.length === 0 && (
+            <Combobox.Empty>No agent matches</Combobox.Empty>
+          )}
+        </Combobox.Options>
+      </Combobox.Dropdown>
+    </Combobox>
   );
 };

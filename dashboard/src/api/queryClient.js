@@ -22,9 +22,18 @@ export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',
-      retry: (failures, error) => !error.code && failures < 1,
+      // A failed first load offers Try again. The live stream retries the rest.
+      retry: false,
     },
     // A save must fail where the admin can see it, not wait for a network.
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
+
+// Calls `listener` when data that is being shown could not be reloaded.
+export const onRefetchFailure = listener =>
+  queryClient.getQueryCache().subscribe(({ action, query }) => {
+    if (action?.type === 'error' && query.state.data !== undefined) {
+      listener();
+    }
+  });

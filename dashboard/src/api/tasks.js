@@ -1,69 +1,93 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { LIMITS } from '../../../contract/limits.js';
+import { timeZoneId } from '../time.js';
 import { queryClient } from './queryClient.js';
 import { request } from './request.js';
 
 export const TASKS_KEY = ['tasks'];
 
-export const useTasks = query =>
-  useQuery({
-    queryKey: [...TASKS_KEY, { query }],
-    queryFn: () => request('GET', '/tasks', { query }),
-    placeholderData: keepPreviousData,
-  });
+const IN_THIS_ZONE = { query: { timeZone: timeZoneId } };
 
-const taskQuery = id => ({
-  queryKey: [...TASKS_KEY, { id }],
-  queryFn: () => request('GET', `/tasks/${encodeURIComponent(id)}`),
-});
-
-export const useTask = id => useQuery(taskQuery(id));
-
-// Reloads only the queries that these changes can have touched.
-export const refreshTasks = (changed, checkedInAgents = []) => {
-  const ids = new Set(changed.map(task => task.id));
-  const holders = new Set(changed.map(task => task.agentId ?? 'none'));
-  const checkedIn = new Set(checkedInAgents.map(agent => agent.id));
-  const isOutdated = task =>
-    ids.has(task.id) ||
-    (task.notOnPhone && checkedIn.has(task.agentId)) ||
-    task.stillOnPhoneOf?.some(({ agentId }) => checkedIn.has(agentId));
-  const mayHaveGained = ({ agentId }) =>
-    agentId ? holders.has(agentId) : ids.size > 0;
+// Reloads only the queries that these changes can have touched. Each query
+// under TASKS_KEY judges that in `meta.isOutdated(data, changes)`.
+export const refreshTasks = (tasks, agents = []) => {
+  const changes = {
+    taskIds: new Set(tasks.map(task => task.id)),
+    holderIds: new Set(tasks.map(task => task.agentId ?? 'none')),
+    agentIds: new Set(agents.map(agent => agent.id)),
+  };
   return queryClient.invalidateQueries({
     queryKey: TASKS_KEY,
-    predicate: ({ queryKey: [, { query }], state: { data } }) =>
-      data &&
-      (query
-        ? mayHaveGained(query) || data.tasks.some(isOutdated)
-        : isOutdated(data)),
+    predicate: ({ meta, state: { data } }) =>
+      data && meta.isOutdated(data, changes),
   });
 };
 
-const saveTask = async (method, path, options) => {
-  const task = await request(method, `/tasks${path}`, options);
-  queryClient.setQueryData(
-    taskQuery(task.id).queryKey,
-    detail => detail && { ...detail, ...task },
+const affects = (task, { taskIds, agentIds }) =>
+  taskIds.has(task.id) ||
+  [task, ...(task.stillOnPhoneOf ?? [])].some(({ agentId }) =>
+    agentIds.has(agentId),
   );
-  refreshTasks([task]);
-  return task;
+
+const listMeta = ({ agentId }) => ({
+  isOutdated: ({ tasks }, changes) =>
+    (agentId ? changes.holderIds.has(agentId) : changes.taskIds.size > 0) ||
+    tasks.some(task => affects(task, changes)),
+});
+
+export const useTasks = query =>
+  useQuery({
+    queryKey: [...TASKS_KEY, 'list', query],
+    queryFn: () => request('GET', '/tasks', { query }),
+    placeholderData: keepPreviousData,
+    meta: listMeta(query),
+  });
+
+// The matches of every page, up to `most`, and whether there are more.
+export const fetchMatchingTasks = async (filters, most) => {
+  const tasks = [];
+  let hasMore = true;
+  for (let page = 1; hasMore && tasks.length < most; page += 1) {
+    const query = { ...filters, page, limit: LIMITS.pageSize };
+    const reply = await request('GET', '/tasks', { query });
+    tasks.push(...reply.tasks);
+    hasMore = reply.hasMore;
+  }
+  return { tasks, hasMore };
 };
 
-// The key makes it safe to save again after a reply was lost.
-export const createTask = (body, key) =>
-  saveTask('POST', '', { body, headers: { 'Idempotency-Key': key } });
+export const taskKey = id => [...TASKS_KEY, 'one', id];
 
-export const editTask = (id, body) => saveTask('PATCH', `/${id}`, { body });
-
-export const assignTask = (id, body) =>
-  saveTask('POST', `/${id}/assign`, { body });
-
-export const cancelTask = id => saveTask('POST', `/${id}/cancel`, { body: {} });
-
-export const usePinSuggestions = q =>
+export const useTask = id =>
   useQuery({
-    queryKey: ['geocode', q],
-    queryFn: () => request('GET', '/geocode', { query: { q } }),
-    enabled: q !== '',
-    gcTime: 0,
+    queryKey: taskKey(id),
+    queryFn: () =>
+      request('GET', `/tasks/${encodeURIComponent(id)}`, IN_THIS_ZONE),
+    meta: { isOutdated: affects },
+  });
+
+// All of an agent's open tasks.
+export const useStops = agentId =>
+  useQuery({
+    queryKey: [...TASKS_KEY, 'stops', agentId],
+    queryFn: () =>
+      fetchMatchingTasks(
+        { agentId, status: 'active' },
+        LIMITS.activeTasksPerAgent,
+      ),
+    meta: listMeta({ agentId }),
+  });
+
+const isBoardOutdated = ({ agents, toCheck }, changes) =>
+  changes.taskIds.size > 0 ||
+  [...agents, ...toCheck.tasks].some(
+    ({ agentId, notOnPhone }) => notOnPhone && changes.agentIds.has(agentId),
+  );
+
+export const useBoard = day =>
+  useQuery({
+    queryKey: [...TASKS_KEY, 'board', day],
+    queryFn: () => request('GET', '/board', IN_THIS_ZONE),
+    placeholderData: keepPreviousData,
+    meta: { isOutdated: isBoardOutdated },
   });

@@ -1,6 +1,6 @@
 import './board.css';
-import { Button, Stack, ThemeIcon, UnstyledButton } from '@mantine/core';
-import { Users } from 'lucide-react';
+import { Button, Stack } from '@mantine/core';
+import { AlarmClock, Users } from 'lucide-react';
 import { useState } from 'react';
 import { Link } from 'wouter';
 import { SetOfflineDialog } from '../agents/AgentDialogs.jsx';
@@ -8,25 +8,36 @@ import { isQuiet, onlineFirst } from '../agents/agentState.js';
 import { AgentTable } from '../agents/AgentTable.jsx';
 import { QUIET_PHONES } from '../agents/LastHeard.jsx';
 import { useAgents } from '../api/agents.js';
+import { useBoard } from '../api/tasks.js';
+import { listHref } from '../tasks/list/listQuery.js';
 import { NewTaskButton } from '../tasks/NewTaskButton.jsx';
 import { Empty } from '../widgets/Empty.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { Page } from '../widgets/Page.jsx';
-import { useNow } from '../widgets/useNow.js';
+import { toneStyle } from '../widgets/tone.js';
+import { useDayChange, useNow } from '../widgets/useNow.js';
 import { useUrlFilters } from '../widgets/useUrlFilters.js';
 import { BOARD_COLUMNS, BoardRow } from './BoardRow.jsx';
+import { Progress } from './Progress.jsx';
+import { ToCheckCard } from './ToCheckCard.jsx';
 import { UnassignedCard } from './UnassignedCard.jsx';
 import { isOnBoard, VIEWS } from './views.js';
 
-const Tile = ({ view: { label, tone, icon: Icon }, count, ...button }) => (
-  <UnstyledButton className="card tile" {...button}>
-    <ThemeIcon component="span" variant="light" color={tone} size={44}>
-      <Icon size={22} />
-    </ThemeIcon>
-    <span>
-      <b>{count}</b> <span className="note">{label}</span>
-    </span>
-  </UnstyledButton>
+const sumOf = (board, name) =>
+  board.agents.reduce((sum, day) => sum + day[name], 0);
+
+const Tile = ({
+  as: Control = 'button',
+  label,
+  tone,
+  icon: Icon,
+  count,
+  ...control
+}) => (
+  <Control className="card tile" style={toneStyle(tone)} {...control}>
+    <Icon size={36} />
+    <b>{count}</b> <span>{label}</span>
+  </Control>
 );
 
 const NoAgents = () => (
@@ -44,63 +55,105 @@ const NoAgents = () => (
   </Empty>
 );
 
-const Board = ({ agents, aside, onSetOffline }) => {
+const AgentLines = ({ agents, board, now }) => {
+  const [goingOffline, setGoingOffline] = useState(null);
+  return (
+    <>
+      <AgentTable
+        agents={onlineFirst(agents)}
+        columns={BOARD_COLUMNS}
+        Row={BoardRow}
+        days={new Map(board.agents.map(day => [day.agentId, day]))}
+        now={now}
+        onSetOffline={setGoingOffline}
+      />
+      {agents.some(agent => isQuiet(agent, now)) && (
+        <div className="note board-foot">{QUIET_PHONES}</div>
+      )}
+      {goingOffline && (
+        <SetOfflineDialog
+          agent={goingOffline}
+          onClose={() => setGoingOffline(null)}
+        />
+      )}
+    </>
+  );
+};
+
+const Board = ({ agents, board }) => {
   const { filters, setFilter } = useUrlFilters();
   const now = useNow();
   const current = VIEWS.find(view => view.id === filters.show) ?? VIEWS[0];
-  const agentsIn = view => agents.filter(agent => view.has(agent, now));
+  const agentsIn = ({ has }) => agents.filter(agent => has(agent, now));
+  const shown = agentsIn(current);
   return (
     <>
-      <div className="tiles" role="group" aria-label="Who to show">
-        {VIEWS.map(view => (
+      <div className="tiles" role="group" aria-label="What to show">
+        {VIEWS.map(({ id, has, hasTasks, ...look }) => (
           <Tile
-            key={view.id}
-            view={view}
-            count={agentsIn(view).length}
-            aria-pressed={view === current}
-            onClick={() => setFilter('show', view.id)}
+            key={id}
+            {...look}
+            count={
+              agentsIn({ has }).length + (hasTasks ? board.toCheck.count : 0)
+            }
+            aria-pressed={id === current.id}
+            onClick={() => setFilter('show', id)}
           />
         ))}
+        <Tile
+          as={Link}
+          href={listHref({ overdue: true, by: 'due' })}
+          label="Overdue"
+          tone="danger"
+          icon={AlarmClock}
+          count={sumOf(board, 'overdue') + board.unassigned.overdue}
+        />
       </div>
-      <div className="columns" style={{ '--side': '296px' }}>
-        <Stack gap={8}>
-          <div className="card">
-            {agents.length === 0 ? (
-              <NoAgents />
-            ) : (
-              <AgentTable
-                agents={onlineFirst(agentsIn(current))}
-                columns={BOARD_COLUMNS}
-                Row={BoardRow}
-                now={now}
-                onSetOffline={onSetOffline}
-              />
-            )}
-          </div>
-          {agents.some(agent => isQuiet(agent, now)) && (
-            <div className="note">{QUIET_PHONES}</div>
+      <div className="columns board-columns">
+        <Stack>
+          {(shown.length > 0 || !current.hasTasks) && (
+            <div className="card board stacks-rows">
+              {agents.length === 0 ? (
+                <NoAgents />
+              ) : (
+                <AgentLines agents={shown} board={board} now={now} />
+              )}
+            </div>
           )}
+          {current.hasTasks && <ToCheckCard {...board.toCheck} now={now} />}
         </Stack>
-        {aside}
+        <UnassignedCard {...board.unassigned} now={now} />
       </div>
     </>
   );
 };
 
-const LiveBoard = props => (
-  <Loaded query={useAgents()}>
-    {agents => <Board agents={agents.filter(isOnBoard)} {...props} />}
-  </Loaded>
-);
+const DayTotal = ({ board }) =>
+  board &&
+  sumOf(board, 'total') > 0 && (
+    <div className="day-total" role="group" aria-label="Today">
+      <Progress
+        done={sumOf(board, 'done')}
+        total={sumOf(board, 'total')}
+        overdue={sumOf(board, 'overdue')}
+      />
+    </div>
+  );
 
 const BoardPage = () => {
-  const [resting, setResting] = useState(null);
+  const agentsQuery = useAgents();
+  const boardQuery = useBoard(useDayChange());
   return (
-    <Page title="Live board" actions={<NewTaskButton />}>
-      <LiveBoard aside={<UnassignedCard />} onSetOffline={setResting} />
-      {resting && (
-        <SetOfflineDialog agent={resting} onClose={() => setResting(null)} />
-      )}
+    <Page
+      title="Live board"
+      badge={<DayTotal board={boardQuery.data} />}
+      actions={<NewTaskButton />}
+    >
+      <Loaded query={agentsQuery.data ? boardQuery : agentsQuery}>
+        {board => (
+          <Board agents={agentsQuery.data.filter(isOnBoard)} board={board} />
+        )}
+      </Loaded>
     </Page>
   );
 };

@@ -1,59 +1,121 @@
+import { Moon } from 'lucide-react';
 import { memo } from 'react';
 import { Link } from 'wouter';
+import { countOf } from '../../../contract/messages.js';
+import { isInProgress } from '../../../contract/taskStates.js';
 import {
   AvailabilityChip,
   LongShiftChip,
   WaitingChip,
 } from '../agents/AgentChips.jsx';
-import { isOnline } from '../agents/agentState.js';
-import { LastHeard } from '../agents/LastHeard.jsx';
-import { HeldTasks } from '../tasks/HeldTasks.jsx';
-import { formatShortTime } from '../time.js';
-
-const TASKS_SHOWN = 3;
+import { isOnline, isQuiet } from '../agents/agentState.js';
+import { listHref } from '../tasks/list/listQuery.js';
+import { TaskLink } from '../tasks/TaskLink.jsx';
+import { dayOf, formatAgo, formatShortTime } from '../time.js';
+import { Progress } from './Progress.jsx';
 
 export const BOARD_COLUMNS = {
-  Agent: '19%',
-  Availability: 148,
-  'Last heard': 180,
-  'Active tasks': undefined,
+  Agent: '15%',
+  Availability: '19%',
+  Today: '22%',
+  'Present or next stop': undefined,
+  Phone: '18%',
 };
 
-export const BoardRow = memo(({ agent, now, onSetOffline }) => (
+const Availability = ({ agent, now, onSetOffline }) => (
+  <div className="availability">
+    <div className="chips">
+      <AvailabilityChip agent={agent} />
+      {agent.availabilityChangedAt && (
+        <span className="note">
+          Since {formatShortTime(agent.availabilityChangedAt)}
+        </span>
+      )}
+      <LongShiftChip agent={agent} now={now} />
+    </div>
+    {isOnline(agent) && (
+      <button
+        className="icon-button"
+        title="Set Offline"
+        aria-label={`Set Offline: ${agent.name}`}
+        onClick={() => onSetOffline(agent)}
+      >
+        <Moon size={16} />
+      </button>
+    )}
+  </div>
+);
+
+const Stop = ({ task }) => (
+  <>
+    <TaskLink task={task} className="text-link one-line" />
+    <div className="note one-line">
+      <b className={isInProgress(task) ? 'present-stop' : undefined}>
+        {isInProgress(task) ? 'In progress' : 'Next'}
+      </b>
+      {task.stop && ` · Stop ${task.stop}`} · <bdi>{task.address}</bdi>
+    </div>
+  </>
+);
+
+const Phone = ({ agent, notOnPhone, now }) => (
+  <>
+    <div className="note">
+      {isQuiet(agent, now) && <span className="warning-text">Quiet · </span>}
+      {agent.lastSeenAt
+        ? `Heard ${formatAgo(agent.lastSeenAt, now).toLowerCase()}`
+        : 'Has not signed in yet'}
+    </div>
+    <WaitingChip agent={agent} />
+    {notOnPhone > 0 && (
+      <div className="note warning-text">{notOnPhone} not on the phone yet</div>
+    )}
+  </>
+);
+
+const AgentLine = memo(({ agent, day, now, onSetOffline }) => (
   <tr>
     <th scope="row">
       <Link href={`/agents/${agent.id}`} className="name-link clamped">
         {agent.name}
       </Link>
-      {isOnline(agent) && (
-        <button
-          className="small-action"
-          aria-label={`Set Offline: ${agent.name}`}
-          onClick={() => onSetOffline(agent)}
-        >
-          Set Offline
-        </button>
-      )}
     </th>
     <td>
-      <div className="lines">
-        <AvailabilityChip agent={agent} />
-        {agent.availabilityChangedAt && (
-          <div className="note">
-            Since {formatShortTime(agent.availabilityChangedAt)}
-          </div>
-        )}
-        <LongShiftChip agent={agent} now={now} />
-      </div>
+      <Availability agent={agent} now={now} onSetOffline={onSetOffline} />
     </td>
     <td>
-      <div className="lines">
-        <LastHeard agent={agent} now={now} />
-        <WaitingChip agent={agent} />
-      </div>
+      {day?.total > 0 ? (
+        <Link
+          className="progress-link"
+          title="Show the stops that are left"
+          href={listHref({
+            agentId: agent.id,
+            status: 'active',
+            by: 'due',
+            to: dayOf(now),
+          })}
+        >
+          <Progress {...day} />
+        </Link>
+      ) : (
+        <span className="note">No stops today</span>
+      )}
     </td>
     <td>
-      <HeldTasks agent={agent} limit={TASKS_SHOWN} />
+      {day?.task && <Stop task={day.task} />}
+      {!day?.task && day?.problems > 0 && (
+        <span className="note">
+          {countOf(day.problems, 'problem')} to check
+        </span>
+      )}
+    </td>
+    <td>
+      <Phone agent={agent} notOnPhone={day?.notOnPhone} now={now} />
     </td>
   </tr>
 ));
+
+// `days` maps each agent's id to their summary of today.
+export const BoardRow = ({ days, ...line }) => (
+  <AgentLine day={days.get(line.agent.id)} {...line} />
+);

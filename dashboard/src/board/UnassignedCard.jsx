@@ -1,69 +1,52 @@
-import { Box, Button, Group, Text } from '@mantine/core';
-import { useState } from 'react';
+import { Text } from '@mantine/core';
 import { Link } from 'wouter';
-import { useTasks } from '../api/tasks.js';
-import { AssignDialog } from '../tasks/AssignDialog.jsx';
-import { formatWindow } from '../time.js';
+import { useChangeDialog } from '../tasks/change/useChangeDialog.jsx';
+import { listHref } from '../tasks/list/listQuery.js';
+import { TaskLink } from '../tasks/TaskLink.jsx';
+import { TimeWindow } from '../tasks/TimeWindow.jsx';
 import { Card } from '../widgets/Card.jsx';
-import { Loaded } from '../widgets/Loaded.jsx';
-import { useDayChange } from '../widgets/useNow.js';
+import { SmallButton } from '../widgets/SmallButton.jsx';
 
-const UNASSIGNED = { agentId: 'none', status: 'active' };
+const ALL_UNASSIGNED = listHref({
+  agentId: 'none',
+  status: 'active',
+  by: 'due',
+});
 const TASKS_SHOWN = 6;
 
-const WaitingTask = ({ task, onAssign }) => (
-  <Group component="li" wrap="nowrap" gap={8}>
-    <Box flex={1} miw={0}>
-      <Link href={`/tasks/${task.id}`} className="name-link clamped">
-        <bdi>{task.reference}</bdi> · <bdi>{task.recipientName}</bdi>
-      </Link>
-      <bdi className="note clamped">{task.address}</bdi>
-      <div className="note">{formatWindow(task)}</div>
-    </Box>
-    <Button
-      variant="light"
-      px="sm"
-      aria-label={`Assign ${task.reference}`}
-      onClick={() => onAssign(task)}
-    >
-      Assign
-    </Button>
-  </Group>
-);
-
-export const UnassignedCard = () => {
-  useDayChange();
-  const [assigning, setAssigning] = useState(null);
-  const list = ({ tasks, hasMore }) =>
-    tasks.length === 0 ? (
-      <Text c="dimmed" size="sm">
-        No task is waiting for an agent.
-      </Text>
-    ) : (
-      <ul className="rows">
-        {tasks.map(task => (
-          <WaitingTask key={task.id} task={task} onAssign={setAssigning} />
-        ))}
-        {hasMore && (
-          <li>
-            <Link
-              href={`/tasks?${new URLSearchParams(UNASSIGNED)}`}
-              className="name-link"
-            >
-              All unassigned tasks
-            </Link>
-          </li>
-        )}
-      </ul>
-    );
+export const UnassignedCard = ({ count, tasks, now }) => {
+  const { dialog, open } = useChangeDialog();
   return (
-    <Card title="Unassigned">
-      <Loaded query={useTasks({ ...UNASSIGNED, limit: TASKS_SHOWN })}>
-        {list}
-      </Loaded>
-      {assigning && (
-        <AssignDialog task={assigning} onClose={() => setAssigning(null)} />
+    <Card title="Unassigned" action={<b className="count">{count}</b>}>
+      {count === 0 ? (
+        <Text c="dimmed" size="sm">
+          No task is waiting for an agent.
+        </Text>
+      ) : (
+        <ul className="rows">
+          {tasks.slice(0, TASKS_SHOWN).map(task => (
+            <li key={task.id} className="unassigned-task">
+              <TaskLink task={task} className="name-link one-line" />
+              <div className="note">
+                <bdi className="one-line">{task.address}</bdi>
+                <TimeWindow task={task} now={now} />
+              </div>
+              <SmallButton
+                aria-label={`Assign ${task.reference}`}
+                onClick={() => open('assign', [task])}
+              >
+                Assign
+              </SmallButton>
+            </li>
+          ))}
+        </ul>
       )}
+      {count > 1 && (
+        <Link href={ALL_UNASSIGNED} className="name-link">
+          All {count} unassigned tasks
+        </Link>
+      )}
+      {dialog}
     </Card>
   );
 };

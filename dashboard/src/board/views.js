@@ -28,5 +28,6 @@ export const VIEWS = [
     tone: 'warning',
     has: (agent, now) =>
       agent.waiting > 0 || !agent.active || isOnLongShift(agent, now),
+    hasTasks: true,
   },
 ];

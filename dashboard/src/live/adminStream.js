@@ -3,11 +3,15 @@ import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
 import { adminHeader } from '../api/request.js';
 
 const SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
-const FIRST_RETRY_MS = 500;
-const LONGEST_RETRY_MS = 8000;
 
-// EventSource hides the status, so it cannot tell an outage from a sign-out.
-const readUntilDropped = async ({ signal, onOpen, onEvent, onSignedOut }) => {
+// Reads the company's stream until it ends. EventSource is not used because it
+// hides the status, and so cannot tell an outage from a sign-out.
+export const readAdminStream = async ({
+  signal,
+  onOpen,
+  onEvent,
+  onSignedOut,
+}) => {
   const silence = new AbortController();
   const watch = () => setTimeout(() => silence.abort(), SILENCE_MS);
   let watchdog = watch();
@@ -39,23 +43,5 @@ const readUntilDropped = async ({ signal, onOpen, onEvent, onSignedOut }) => {
     // However it broke, the caller reports the drop and connects again.
   } finally {
     clearTimeout(watchdog);
-  }
-};
-
-// Keeps the company's stream open until `signal` aborts.
-export const followAdminStream = async ({ onOpen, onDrop, ...listeners }) => {
-  let wait = FIRST_RETRY_MS;
-  const opened = () => {
-    wait = FIRST_RETRY_MS;
-    onOpen();
-  };
-  while (!listeners.signal.aborted) {
-    await readUntilDropped({ ...listeners, onOpen: opened });
-    if (!listeners.signal.aborted) {
-      onDrop();
-      const jittered = wait * (0.5 + Math.random() / 2);
-      await new Promise(resolve => setTimeout(resolve, jittered));
-      wait = Math.min(2 * wait, LONGEST_RETRY_MS);
-    }
   }
 };

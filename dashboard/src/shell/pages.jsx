@@ -24,13 +24,15 @@ export const preloadPages = () =>
 
 export const SignInPage = lazyPage(() => import('../account/SignInPage.jsx'));
 export const SetupPage = lazyPage(() => import('../account/SetupPage.jsx'));
+const NewTaskPage = lazyPage(() => import('../tasks/form/NewTaskPage.jsx'));
 
 export const PAGES = {
   '/': lazyPage(() => import('../board/BoardPage.jsx')),
-  '/tasks': lazyPage(() => import('../tasks/TasksPage.jsx')),
-  '/tasks/new': lazyPage(() => import('../tasks/form/NewTaskPage.jsx')),
+  '/tasks': lazyPage(() => import('../tasks/list/TasksPage.jsx')),
+  '/tasks/new': NewTaskPage,
   '/tasks/:id': lazyPage(() => import('../tasks/detail/TaskPage.jsx')),
   '/tasks/:id/edit': lazyPage(() => import('../tasks/form/EditTaskPage.jsx')),
+  '/tasks/:id/duplicate': NewTaskPage,
   '/agents': lazyPage(() => import('../agents/AgentsPage.jsx')),
   '/agents/:id': lazyPage(() => import('../agents/AgentPage.jsx')),
   '/password': lazyPage(() => import('../account/PasswordPage.jsx')),

@@ -1,14 +1,23 @@
 import {
+  AlarmClock,
   Ban,
   CircleCheck,
   CircleDashed,
+  ClipboardCheck,
   CloudOff,
   History,
   MapPinOff,
+  TriangleAlert,
   Truck,
   UserRound,
 } from 'lucide-react';
-import { isActive, STATUS_LABELS } from '../../../contract/taskStates.js';
+import { isOverdue } from '../../../contract/taskOrder.js';
+import {
+  isActive,
+  isCompleted,
+  labelOfProblem,
+  STATUS_LABELS,
+} from '../../../contract/taskStates.js';
 import { Chip } from '../widgets/Chip.jsx';
 
 const STATUS_LOOKS = {
@@ -19,13 +28,18 @@ const STATUS_LOOKS = {
 };
 
 // Once the agent has completed a task, nothing depends on its reaching them.
-export const isAwaitingPhone = task =>
-  task.notOnPhone && task.status !== 'completed';
+export const isAwaitingPhone = task => task.notOnPhone && !isCompleted(task);
 
+// Each gives its label if it applies.
 const FLAGS = [
-  { has: isAwaitingPhone, label: 'Not on the phone yet', icon: CloudOff },
-  { has: task => task.hasLateWork, label: 'Late work', icon: History },
-  { has: task => task.staleLocation, label: 'Old address', icon: MapPinOff },
+  [
+    TriangleAlert,
+    task => task.hasOpenProblem && labelOfProblem(task.problems.at(-1)),
+  ],
+  [ClipboardCheck, task => task.reportedDone && 'Reported done'],
+  [History, task => task.hasLateWork && !task.reportedDone && 'Unapplied work'],
+  [MapPinOff, task => task.staleLocation && 'Old address'],
+  [CloudOff, task => isAwaitingPhone(task) && 'Not on the phone yet'],
 ];
 
 export const StatusChip = ({ task }) =>
@@ -37,9 +51,16 @@ export const StatusChip = ({ task }) =>
     <Chip {...STATUS_LOOKS[task.status]}>{STATUS_LABELS[task.status]}</Chip>
   );
 
+export const OverdueChip = ({ task, now }) =>
+  isOverdue(task, now) && (
+    <Chip tone="danger" icon={AlarmClock}>
+      Overdue
+    </Chip>
+  );
+
 export const FlagChips = ({ task }) =>
-  FLAGS.filter(({ has }) => has(task)).map(({ label, icon }) => (
-    <Chip key={label} tone="warning" icon={icon}>
-      {label}
+  FLAGS.filter(([, labelOf]) => labelOf(task)).map(([icon, labelOf]) => (
+    <Chip key={labelOf(task)} tone="warning" icon={icon}>
+      {labelOf(task)}
     </Chip>
   ));

@@ -9,7 +9,7 @@ a:not([class]) {
   color: var(--primary);
 }
 
-:where(a, main, [role='region']):focus-visible {
+:where(a, button, main, [role='region']):focus-visible {
   outline: 2px solid var(--primary);
   outline-offset: 2px;
 }
@@ -70,7 +70,7 @@ a:not([class]) {
 }
 
 .mantine-Menu-dropdown,
-.mantine-Select-dropdown {
+.mantine-Combobox-dropdown {
   background: var(--card);
   border-color: var(--fieldBorder);
 }
@@ -80,11 +80,16 @@ a:not([class]) {
 }
 
 .mantine-Menu-item:is(:hover, :focus),
-.mantine-Select-option:hover {
+.mantine-Combobox-option:hover {
   background: var(--neutralTint);
 }
 
-.mantine-Select-option[data-combobox-selected] {
+.mantine-Combobox-options {
+  max-height: 320px;
+  overflow-y: auto;
+}
+
+.mantine-Combobox-option[data-combobox-selected] {
   background: var(--primaryTint);
   color: var(--text);
   outline: 2px solid var(--primary);
@@ -103,6 +108,28 @@ a:not([class]) {
 .note {
   color: var(--mutedText);
   font-size: 0.8125rem;
+}
+
+.warning-text {
+  color: var(--warning);
+  font-weight: 600;
+}
+
+.danger-text {
+  color: var(--danger);
+  font-weight: 600;
+}
+
+.overdue {
+  font-size: 0.8125rem;
+}
+
+.one-line {
+  display: block;
+  overflow: hidden;
+  text-align: left;
+  text-overflow: ellipsis;
+  white-space: nowrap;
 }
 
 .clamped {

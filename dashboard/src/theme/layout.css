@@ -18,7 +18,7 @@ html {
   flex-wrap: wrap;
   gap: 0 16px;
   align-items: center;
-  padding-inline: max(24px, (100% - 1232px) / 2);
+  padding-inline: max(24px, (100% - 1392px) / 2);
   background: var(--header);
   color: var(--onHeader);
 }
@@ -69,7 +69,7 @@ html {
 }
 
 main.page {
-  max-width: 1280px;
+  max-width: 1440px;
   margin: auto;
   padding: 24px 24px 48px;
   outline: none;
@@ -108,7 +108,7 @@ main.page {
 }
 
 /* These stay in view, so focusing them must not scroll the page. */
-:is(.header, .form-foot) :is(a, button) {
+:is(.header, .form-foot, .selection-bar) :is(a, button) {
   scroll-margin-block: -128px;
 }
 
@@ -136,6 +136,7 @@ main.page {
 .rows {
   margin: 0;
   padding: 0;
+  outline: none;
   list-style: none;
   font-size: 0.9375rem;
 }
@@ -238,7 +239,8 @@ main.page {
 
   .header {
     justify-content: space-between;
-    padding-top: 8px;
+    gap: 0 8px;
+    padding: 8px 12px 0;
   }
 
   .header nav {
@@ -247,6 +249,41 @@ main.page {
   }
 
   .nav-link {
+    flex: 1 0 auto;
+    justify-content: center;
     height: 48px;
+    padding-inline: 6px;
+  }
+
+  main.page {
+    padding: 16px 12px 32px;
+  }
+
+  .facts {
+    grid-template-columns: 88px minmax(0, 1fr);
+  }
+
+  .form-foot {
+    padding-inline: 12px;
+  }
+
+  /* Each row of such a table becomes a small grid, laid out by its page. */
+  .stacks-rows :is(.table, thead, thead tr, tbody) {
+    display: block;
+    min-width: 0;
+  }
+
+  .stacks-rows :is(thead th, td:empty) {
+    display: none;
+  }
+
+  .stacks-rows tbody tr {
+    display: grid;
+    gap: 4px 8px;
+    padding: 10px 16px;
+  }
+
+  .stacks-rows .table tbody tr > :is(th, td) {
+    padding: 0;
   }
 }

@@ -74,7 +74,7 @@ export const theme = createTheme({
     Textarea: field,
     PasswordInput: defaults({ size: 'md', visibilityToggleFocusable: true }),
     NativeSelect: field,
-    Select: field,
+    Combobox: defaults({ size: 'md', shadow: 'md', keepMounted: false }),
     Checkbox: defaults({ size: 'md', radius: 4, iconColor: 'var(--card)' }),
     InputWrapper: defaults({
       inputWrapperOrder: ['label', 'input', 'error', 'description'],

@@ -10,11 +10,13 @@ export const Dialog = props => {
   return <Modal opened size={520} returnFocus={false} {...props} />;
 };
 
+// Closes once `onConfirm` has succeeded, unless it `staysOpen`.
 export const ConfirmDialog = ({
   title,
   confirmLabel,
   backLabel = 'Go back',
   tone = 'danger',
+  staysOpen,
   onConfirm,
   onClose,
   children,
@@ -32,7 +34,9 @@ export const ConfirmDialog = ({
           <Button
             color={tone}
             loading={isPending}
-            onClick={() => mutate(undefined, { onSuccess: onClose })}
+            onClick={() =>
+              mutate(undefined, { onSuccess: staysOpen ? undefined : onClose })
+            }
           >
             {confirmLabel}
           </Button>

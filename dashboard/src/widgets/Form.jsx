@@ -4,6 +4,8 @@ import { useRef } from 'react';
 import { FormProvider, useController, useFormContext } from 'react-hook-form';
 import { ErrorNotice } from './Notice.jsx';
 
+const ALTERNATIVE = 'alternative';
+
 // Refusals that are about one field, though the reply need not name it.
 const FIELD_OF_CODE = {
   login_id_taken: 'loginId',
@@ -26,13 +28,15 @@ const showRefusal = (form, { code, message, fields }) => {
 };
 
 // Saves once however often it is submitted, and shows a refusal by its field.
+// `onSave` gets the values, and whether the alternative button was pressed.
 export const Form = ({ form, onSave, children }) => {
   const isSaving = useRef(false);
   const { mutateAsync } = useMutation({
-    mutationFn: values => onSave(values),
+    mutationFn: ({ values, submitter }) =>
+      onSave(values, { isAlternative: submitter?.name === ALTERNATIVE }),
   });
-  const save = form.handleSubmit(values =>
-    mutateAsync(values).catch(error => showRefusal(form, error)),
+  const save = form.handleSubmit((values, { nativeEvent: { submitter } }) =>
+    mutateAsync({ values, submitter }).catch(error => showRefusal(form, error)),
   );
   const submit = async event => {
     event.preventDefault();
@@ -65,27 +69,32 @@ export const Field = ({ as: Input, name, onBlur, ...input }) => {
   );
 };
 
-// A quick refusal must not let the rest of a double click answer it.
-const ignoreSecondClick = event => event.detail > 1 && event.preventDefault();
-
-export const FormActions = ({ label, onCancel }) => {
+// `alternative` labels a second way to save. It follows the main button in the
+// document, because Enter presses the first.
+export const FormActions = ({ label, alternative, onCancel }) => {
   const { errors, isSubmitting } = useFormContext().formState;
   return (
     <>
       <ErrorNotice error={errors.root?.server} />
       <Group justify="flex-end" gap={8} mt={8} grow={!onCancel}>
         {onCancel && (
-          <Button variant="default" onClick={onCancel}>
+          <Button variant="default" style={{ order: -2 }} onClick={onCancel}>
             Cancel
           </Button>
         )}
-        <Button
-          type="submit"
-          loading={isSubmitting}
-          onClick={ignoreSecondClick}
-        >
+        <Button type="submit" loading={isSubmitting}>
           {label}
         </Button>
+        {alternative && (
+          <Button
+            type="submit"
+            name={ALTERNATIVE}
+            variant="outline"
+            style={{ order: -1 }}
+          >
+            {alternative}
+          </Button>
+        )}
       </Group>
     </>
   );

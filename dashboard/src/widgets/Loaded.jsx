@@ -2,7 +2,6 @@ import { Button, Center, Loader } from '@mantine/core';
 import { CircleAlert, SearchX } from 'lucide-react';
 import { Link } from 'wouter';
 import { Empty } from './Empty.jsx';
-import { Notice } from './Notice.jsx';
 
 export const Loading = () => (
   <Center p={48} role="status" aria-label="Loading">
@@ -24,21 +23,11 @@ export const NotFound = () => (
   </Empty>
 );
 
-// Shows a query's data, or why there is none.
+// Shows a query's data, or why there is none. The header says if it is stale.
 export const Loaded = ({ query, children }) => {
   const { data, error } = query;
   if (data !== undefined) {
-    return (
-      <>
-        {/* A lost connection already has the banner. */}
-        {error?.code && (
-          <Notice tone="warning" title="This may be out of date">
-            {error.message}
-          </Notice>
-        )}
-        {children(data)}
-      </>
-    );
+    return children(data);
   }
   if (!error) {
     return <Loading />;

@@ -1,5 +1,6 @@
 import { useInterval } from '@mantine/hooks';
 import { useState } from 'react';
+import { today } from '../time.js';
 
 const TICK_MS = 15_000;
 
@@ -12,5 +13,5 @@ const useClock = read => {
 // The time, often enough for "5 min ago" to stay true.
 export const useNow = () => useClock(Date.now);
 
-// Draws its caller again after midnight, when "Today" becomes a date.
-export const useDayChange = () => useClock(() => new Date().toDateString());
+// Gives today, and draws its caller again after midnight.
+export const useDayChange = () => useClock(today);

@@ -13,6 +13,7 @@ export const useUrlFilters = () => {
     filters,
     page: Math.max(1, Number.parseInt(page, 10) || 1),
     setFilter: (name, value) => show({ ...filters, [name]: value }),
+    setFilters: changes => show({ ...filters, ...changes }),
     setPage: next => show({ ...filters, page: next > 1 && next }),
     clear: () => show({}),
   };

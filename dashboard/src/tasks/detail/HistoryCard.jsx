@@ -1,26 +1,57 @@
 import './history.css';
+import { stepOfEvent } from '../../../../contract/taskSteps.js';
 import { useAgent } from '../../api/agents.js';
 import { Card } from '../../widgets/Card.jsx';
-import { DoneAt } from './DoneAt.jsx';
 import { describeFields, taskBefore } from '../describeFields.js';
+import { DoneAt } from '../work/DoneAt.jsx';
 
 const AgentName = ({ id }) => <bdi>{useAgent(id).data?.name}</bdi>;
 
-const EventTitle = ({ event: { kind, previous }, agentId }) => {
-  const isHandover = 'agentId' in previous;
-  if (isHandover && !agentId) {
-    return <b>Unassigned</b>;
+// An edit that changes none of the admin's fields sets or clears a mark.
+const labelOf = (event, edits) => {
+  const { kind, previous } = event;
+  if (kind === 'edited' && edits.length === 0) {
+    return previous.reportedDone === false ? 'Reported done' : 'Checked';
   }
   return (
-    <b>
-      {kind[0].toUpperCase() + kind.slice(1)}
-      {isHandover && (
-        <>
-          {' '}
-          to <AgentName id={agentId} />
-        </>
-      )}
-    </b>
+    stepOfEvent(event)?.eventLabel ?? kind[0].toUpperCase() + kind.slice(1)
+  );
+};
+
+const Handover = ({ label, agentId }) =>
+  agentId ? (
+    <>
+      {label} to <AgentName id={agentId} />
+    </>
+  ) : (
+    'Unassigned'
+  );
+
+const HistoryItem = ({ task, index }) => {
+  const event = task.events[index];
+  const edits = describeFields(taskBefore(task, index), event.changedFields);
+  const label = labelOf(event, edits);
+  return (
+    <li>
+      <b>
+        {'agentId' in event.previous ? (
+          <Handover
+            label={label}
+            agentId={taskBefore(task, index + 1).agentId}
+          />
+        ) : (
+          label
+        )}
+      </b>
+      <div className="note">
+        <DoneAt {...event} /> · <bdi>{event.actorName}</bdi>
+      </div>
+      {edits.map(([field, value]) => (
+        <div key={field} className="note typed">
+          {field} was: <bdi>{value}</bdi>
+        </div>
+      ))}
+    </li>
   );
 };
 
@@ -28,23 +59,7 @@ export const HistoryCard = ({ task }) => (
   <Card title="History">
     <ol className="history">
       {task.events.map((event, index) => (
-        <li key={event.id}>
-          <EventTitle
-            event={event}
-            agentId={taskBefore(task, index + 1).agentId}
-          />
-          <div className="note">
-            <DoneAt {...event} /> · <bdi>{event.actorName}</bdi>
-          </div>
-          {event.kind === 'edited' &&
-            describeFields(taskBefore(task, index), event.changedFields).map(
-              ([label, value]) => (
-                <div key={label} className="note typed">
-                  {label} was: <bdi>{value}</bdi>
-                </div>
-              ),
-            )}
-        </li>
+        <HistoryItem key={event.id} task={task} index={index} />
       ))}
     </ol>
   </Card>

@@ -1,45 +1,38 @@
-import { Button, Text } from '@mantine/core';
-import { useState } from 'react';
+import { Button } from '@mantine/core';
 import { Link } from 'wouter';
-import { cancelTask } from '../../api/tasks.js';
-import { ConfirmDialog } from '../../widgets/Dialog.jsx';
-import { AssignDialog, assignLabel } from '../AssignDialog.jsx';
+import { isActive } from '../../../../contract/taskStates.js';
+import { assignLabel } from '../change/AssignDialog.jsx';
+import { useChangeDialog } from '../change/useChangeDialog.jsx';
 import { useWithFilters } from '../useWithFilters.js';
 
 export const TaskActions = ({ task }) => {
   const withFilters = useWithFilters();
-  const [dialog, setDialog] = useState(null);
-  const close = () => setDialog(null);
+  const { dialog, open } = useChangeDialog();
+  const linkTo = page => ({
+    component: Link,
+    href: withFilters(`/tasks/${task.id}/${page}`),
+  });
   return (
     <>
-      <Button
-        variant="outline"
-        color="danger"
-        onClick={() => setDialog('cancel')}
-      >
-        Cancel task
+      <Button variant="default" {...linkTo('duplicate')}>
+        Duplicate
       </Button>
-      <Button variant="default" onClick={() => setDialog('assign')}>
-        {assignLabel(task)}
-      </Button>
-      <Button component={Link} href={withFilters(`/tasks/${task.id}/edit`)}>
-        Edit
-      </Button>
-      {dialog === 'assign' && <AssignDialog task={task} onClose={close} />}
-      {dialog === 'cancel' && (
-        <ConfirmDialog
-          title={`Cancel ${task.reference}?`}
-          confirmLabel="Cancel task"
-          backLabel="Keep task"
-          onConfirm={() => cancelTask(task.id)}
-          onClose={close}
-        >
-          <Text>
-            This cannot be undone.{' '}
-            {task.agentId && 'The agent is told on their phone.'}
-          </Text>
-        </ConfirmDialog>
+      {isActive(task) && (
+        <>
+          <Button
+            variant="outline"
+            color="danger"
+            onClick={() => open('cancel', [task])}
+          >
+            Cancel task
+          </Button>
+          <Button variant="default" onClick={() => open('assign', [task])}>
+            {assignLabel(task)}
+          </Button>
+          <Button {...linkTo('edit')}>Edit</Button>
+        </>
       )}
+      {dialog}
     </>
   );
 };

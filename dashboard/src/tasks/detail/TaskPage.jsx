@@ -1,24 +1,30 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { Link } from 'wouter';
+import { useHistoryState } from 'wouter/use-browser-location';
+import { countOf } from '../../../../contract/messages.js';
 import { formatPin } from '../../../../contract/navigationLinks.js';
 import { isActive } from '../../../../contract/taskStates.js';
 import { AvailabilityChip } from '../../agents/AgentChips.jsx';
 import { useAgent } from '../../api/agents.js';
 import { useTask } from '../../api/tasks.js';
-import { formatTime, formatWindow } from '../../time.js';
+import { formatWindow } from '../../time.js';
 import { Card } from '../../widgets/Card.jsx';
 import { Fact, Facts } from '../../widgets/Facts.jsx';
 import { Loaded } from '../../widgets/Loaded.jsx';
 import { Page } from '../../widgets/Page.jsx';
-import { useDayChange } from '../../widgets/useNow.js';
+import { useNow } from '../../widgets/useNow.js';
 import { NavigationLinks } from '../NavigationLinks.jsx';
-import { StatusChip } from '../TaskChips.jsx';
+import { NewTaskWarnings } from '../NewTaskWarnings.jsx';
+import { OverdueChip, StatusChip } from '../TaskChips.jsx';
 import { useWithFilters } from '../useWithFilters.js';
+import { formatCompletionTime } from '../work/DoneAt.jsx';
+import { Photos } from '../work/Photos.jsx';
 import { HistoryCard } from './HistoryCard.jsx';
 import { LateWorkCard } from './LateWorkCard.jsx';
-import { Photos } from './Photos.jsx';
+import { ProblemsCard } from './ProblemsCard.jsx';
 import { TaskActions } from './TaskActions.jsx';
 import { TaskWarnings } from './TaskWarnings.jsx';
+import { ToCheckNotice } from './ToCheckNotice.jsx';
 
 const Holder = ({ task }) => {
   const agent = useAgent(task.agentId).data;
@@ -32,6 +38,15 @@ const Holder = ({ task }) => {
   );
 };
 
+const describeStop = ({ stop, stopsBefore }) =>
+  [
+    stop && `Stop ${stop}`,
+    stopsBefore === 0 && 'No stops before it',
+    stopsBefore > 0 && `${countOf(stopsBefore, 'stop')} before it`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
 const JobCard = ({ task }) => (
   <Card title="Job">
     <Facts>
@@ -39,6 +54,7 @@ const JobCard = ({ task }) => (
         {task.agentId ? <Holder task={task} /> : 'Nobody'}
       </Fact>
       <Fact label="Time window">{formatWindow(task)}</Fact>
+      <Fact label="Order">{describeStop(task)}</Fact>
       <Fact label="Remarks">{task.remarks}</Fact>
     </Facts>
   </Card>
@@ -80,7 +96,7 @@ const ProofCard = ({ task }) => (
   <Card title="Proof">
     {task.completedAt && (
       <Facts>
-        <Fact label="Completed">{formatTime(task.completedAt)}</Fact>
+        <Fact label="Completed">{formatCompletionTime(task)}</Fact>
         <Fact label="Note">{task.completionNote}</Fact>
       </Facts>
     )}
@@ -92,13 +108,26 @@ const ProofCard = ({ task }) => (
   </Card>
 );
 
-const TaskDetail = ({ task }) => (
+// The task form leaves this state when it opens the task that it created.
+const JustCreated = ({ task }) => {
+  const { isNew, earlier } = useHistoryState() ?? {};
+  return isNew && <NewTaskWarnings task={task} earlier={earlier} />;
+};
+
+const TaskDetail = ({ task, now }) => (
   <Page
     title={task.reference}
-    badge={<StatusChip task={task} />}
+    badge={
+      <div className="chips">
+        <StatusChip task={task} />
+        <OverdueChip task={task} now={now} />
+      </div>
+    }
     back={{ href: useWithFilters()('/tasks'), label: 'Back to tasks' }}
-    actions={isActive(task) && <TaskActions task={task} />}
+    actions={<TaskActions task={task} />}
   >
+    <JustCreated task={task} />
+    <ToCheckNotice task={task} />
     <TaskWarnings task={task} />
     <div className="columns">
       <Stack>
@@ -106,6 +135,7 @@ const TaskDetail = ({ task }) => (
         {(task.startedAt || task.photos.length > 0) && (
           <ProofCard task={task} />
         )}
+        {task.problems.length > 0 && <ProblemsCard problems={task.problems} />}
         <JobCard task={task} />
         <RecipientCard task={task} />
         <SenderCard task={task} />
@@ -116,10 +146,10 @@ const TaskDetail = ({ task }) => (
 );
 
 const TaskPage = ({ params }) => {
-  useDayChange();
+  const now = useNow();
   return (
     <Loaded query={useTask(params.id)}>
-      {task => <TaskDetail task={task} />}
+      {task => <TaskDetail task={task} now={now} />}
     </Loaded>
   );
 };

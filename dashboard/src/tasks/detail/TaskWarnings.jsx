@@ -1,6 +1,7 @@
 import { formatPin } from '../../../../contract/navigationLinks.js';
 import { LOCATION_FIELDS } from '../../../../contract/taskStates.js';
 import { Notice } from '../../widgets/Notice.jsx';
+import { CallAgent } from '../CallAgent.jsx';
 import { taskBefore } from '../describeFields.js';
 import { isAwaitingPhone } from '../TaskChips.jsx';
 
@@ -37,7 +38,7 @@ export const TaskWarnings = ({ task }) => (
     {isAwaitingPhone(task) && (
       <Notice tone="warning" title="Not on the phone yet">
         The agent’s phone has not confirmed the latest change. It gets it when
-        the app is next open with signal. Call them if it cannot wait.
+        the app is next open with signal. <CallAgent {...task} />
       </Notice>
     )}
     {task.stillOnPhoneOf.map(({ agentId, agentName }) => (
@@ -46,8 +47,8 @@ export const TaskWarnings = ({ task }) => (
         tone="warning"
         title={`${agentName} may still be on the way`}
       >
-        Their phone has not confirmed that this task was taken from them. Call
-        them if it cannot wait.
+        Their phone has not confirmed that this task was taken from them.{' '}
+        <CallAgent agentId={agentId} agentName={agentName} />
       </Notice>
     ))}
   </>

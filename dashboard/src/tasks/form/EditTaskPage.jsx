@@ -1,13 +1,15 @@
-import { useState } from 'react';
-import { isActive } from '../../../../contract/taskStates.js';
-import { editTask, useTask } from '../../api/tasks.js';
+import { useEffect, useState } from 'react';
+import { isFinished } from '../../../../contract/taskStates.js';
+import { editTask } from '../../api/taskChanges.js';
+import { useTask } from '../../api/tasks.js';
 import { Loaded } from '../../widgets/Loaded.jsx';
 import { Notice } from '../../widgets/Notice.jsx';
 import { Page } from '../../widgets/Page.jsx';
 import { describeFields } from '../describeFields.js';
 import { TaskForm } from './TaskForm.jsx';
-import { changesSince, valuesOf } from './taskValues.js';
+import { changesTo, updatesFor, valuesOf } from './taskValues.js';
 import { useDraftForm } from './useDraftForm.js';
+import { useLeave } from './useLeave.js';
 
 const ClashNotice = ({ clash }) => (
   <Notice tone="danger" title="Not saved: this task was changed meanwhile">
@@ -28,44 +30,56 @@ const isPartOf = (clash, shown) =>
   );
 
 const EditTask = ({ task }) => {
-  const draft = useDraftForm({
-    name: task.id,
-    basis: { ...task, events: undefined },
-    values: valuesOf(task),
+  const draft = useDraftForm(task.id, {
+    ...valuesOf(task),
+    baseVersion: task.version,
   });
+  const { form } = draft;
+  const leaveFor = useLeave(draft);
+  const showTask = () => leaveFor(`/tasks/${task.id}`);
   const [clash, setClash] = useState(null);
 
-  const save = async body => {
-    const changes = changesSince(draft.basis, body);
-    if (Object.keys(changes).length === 0) {
-      return task;
+  // Inputs that the admin has not touched follow the task, so that the form
+  // always shows what saving would leave.
+  useEffect(() => {
+    if (task.version !== form.getValues('baseVersion')) {
+      for (const [name, value] of updatesFor(form.getValues(), task)) {
+        form.setValue(name, value);
+      }
     }
-    const saveOver = ({ version: baseVersion }) =>
-      editTask(task.id, { ...changes, baseVersion }).catch(error => {
+  }, [form, task]);
+
+  const save = (body, { isAlternative: replaces }) => {
+    const changes = changesTo(task, body);
+    const saveOver = baseVersion =>
+      editTask(task.id, { ...changes, baseVersion }).then(showTask, error => {
         if (error.code !== 'stale_edit') {
           throw error;
         }
         // Only an admin who has been shown the other edit can save over it.
-        return clash && isPartOf(error, clash)
-          ? saveOver(error.task)
+        return replaces && isPartOf(error, clash)
+          ? saveOver(error.task.version)
           : setClash(error);
       });
-    return saveOver(draft.basis);
+    return Object.keys(changes).length > 0
+      ? saveOver(form.getValues('baseVersion'))
+      : showTask();
   };
 
   return (
     <Page title={`Edit ${task.reference}`}>
-      {!isActive(task) && (
+      {isFinished(task) && (
         <Notice tone="warning">
           This task is {task.status}, so it can no longer be changed.
         </Notice>
       )}
       <TaskForm
+        task={task}
         draft={draft}
-        cancelPath={`/tasks/${task.id}`}
         notice={clash && <ClashNotice clash={clash} />}
-        saveLabel={clash ? 'Replace with mine' : undefined}
+        alternative={clash && 'Replace with mine'}
         onSave={save}
+        onCancel={showTask}
       />
     </Page>
   );

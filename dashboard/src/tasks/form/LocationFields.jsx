@@ -70,7 +70,7 @@ export const LocationFields = () => {
           as={TextInput}
           name="pinSearch"
           label={pin ? 'Find another pin' : 'Find a pin'}
-          placeholder="Paste coordinates, a map link or a plus code"
+          placeholder="Coordinates, map link or plus code"
           description={
             !pin &&
             'Optional. Without a pin, the agent’s app searches for the address.'

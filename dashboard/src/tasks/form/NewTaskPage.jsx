@@ -1,55 +1,83 @@
-import { assignTask, createTask, editTask } from '../../api/tasks.js';
+import { useState } from 'react';
+import { Link } from 'wouter';
+import { useTask } from '../../api/tasks.js';
+import { formatWindow } from '../../time.js';
+import { Loaded } from '../../widgets/Loaded.jsx';
+import { Notice } from '../../widgets/Notice.jsx';
 import { Page } from '../../widgets/Page.jsx';
-import { AssigneeFields } from '../AssigneeFields.jsx';
+import { NewTaskWarnings } from '../NewTaskWarnings.jsx';
+import { saveNewTask } from './saveNewTask.js';
 import { TaskForm } from './TaskForm.jsx';
-import { changesSince, valuesOf } from './taskValues.js';
+import { valuesOf } from './taskValues.js';
 import { useDraftForm } from './useDraftForm.js';
+import { useLeave } from './useLeave.js';
+import { isPast } from './windowValues.js';
 
-const isAnotherJob = (body, task) =>
-  body.recipientName !== task.recipientName && body.address !== task.address;
-
-// After a lost reply the server answers with the task from the first try, so
-// whatever was typed since then is applied to it, unless it is another job.
-const saveNewTask = async (body, form) => {
-  const create = () => createTask(body, form.getValues('key'));
-  let task = await create();
-  if (isAnotherJob(body, task)) {
-    form.setValue('key', crypto.randomUUID());
-    task = await create();
-  }
-  const reference = body.reference ?? task.reference;
-  const changes = changesSince(task, { ...body, reference });
-  if (Object.keys(changes).length > 0) {
-    await editTask(task.id, { ...changes, baseVersion: task.version });
-  }
-  const { agentId, override } = body;
-  if (agentId !== task.agentId) {
-    await assignTask(task.id, { agentId, override });
-  }
-  return task;
+const NewTaskForm = ({ draftName, startFrom, onAddAnother }) => {
+  const draft = useDraftForm(draftName, {
+    ...valuesOf(startFrom),
+    agentId: null,
+    override: false,
+    key: null,
+  });
+  const leaveFor = useLeave(draft);
+  const save = async (body, { isAlternative: addsAnother }) => {
+    const { task, earlier } = await saveNewTask(draft.form, body);
+    if (addsAnother) {
+      draft.discard();
+      onAddAnother({ task, earlier });
+    } else {
+      leaveFor(`/tasks/${task.id}`, { isNew: true, earlier });
+    }
+  };
+  return (
+    <TaskForm
+      draft={draft}
+      alternative="Save and add another"
+      onSave={save}
+      onCancel={() => leaveFor('/tasks')}
+    />
+  );
 };
 
-const NewTaskPage = () => {
-  const draft = useDraftForm({
-    name: 'new',
-    values: {
-      ...valuesOf(),
-      agentId: null,
-      override: false,
-      key: crypto.randomUUID(),
-    },
-  });
+const SavedNotice = ({ task }) => (
+  <Notice tone="success">
+    Saved <Link href={`/tasks/${task.id}`}>{task.reference}</Link> for{' '}
+    <bdi>{task.recipientName}</bdi> · {formatWindow(task)} ·{' '}
+    <bdi>{task.agentName ?? 'Unassigned'}</bdi>
+  </Notice>
+);
+
+const copyOf = ({ reference, windowStart, windowEnd, ...task }) =>
+  isPast({ windowStart, windowEnd })
+    ? task
+    : { ...task, windowStart, windowEnd };
+
+const NewTask = ({ original }) => {
+  const [saved, setSaved] = useState(null);
+  const isCopy = original && !saved;
   return (
-    <Page title="New task">
-      <TaskForm
-        draft={draft}
-        cancelPath="/tasks"
-        referenceHint="Generated if left empty"
-        assignee={<AssigneeFields />}
-        onSave={body => saveNewTask(body, draft.form)}
+    <Page title="New task" lead={isCopy && `A copy of ${original.reference}`}>
+      {saved && <SavedNotice task={saved.task} />}
+      {saved && <NewTaskWarnings {...saved} />}
+      <NewTaskForm
+        key={saved?.task.id}
+        draftName={original ? `copy of ${original.id}` : 'new'}
+        startFrom={isCopy ? copyOf(original) : {}}
+        onAddAnother={result => {
+          setSaved(result);
+          window.scrollTo(0, 0);
+        }}
       />
     </Page>
   );
 };
+
+const DuplicateTask = ({ id }) => (
+  <Loaded query={useTask(id)}>{task => <NewTask original={task} />}</Loaded>
+);
+
+const NewTaskPage = ({ params }) =>
+  params.id ? <DuplicateTask id={params.id} /> : <NewTask />;
 
 export default NewTaskPage;

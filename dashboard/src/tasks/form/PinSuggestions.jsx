@@ -1,33 +1,39 @@
 import { Box, Button, Group, Text } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { formatPin } from '../../../../contract/navigationLinks.js';
-import { usePinSuggestions } from '../../api/tasks.js';
+import { usePinSuggestions } from '../../api/taskLookups.js';
 
-const PAUSE_MS = 250;
 const SOURCES = {
-  coordinates: { origin: 'From the coordinates' },
-  link: { origin: 'From the map link' },
-  plus_code: { origin: 'From the plus code' },
-  earlier_task: { origin: 'From an earlier task', isAddress: true },
-  address_file: { origin: 'From your address file', isAddress: true },
+  coordinates: 'From the coordinates',
+  link: 'From the map link',
+  plus_code: 'From the plus code',
+  earlier_task: 'From an earlier task',
+  address_file: 'From your address file',
 };
 
-const Suggestion = ({ result, address, onChoose }) => {
-  const { origin, isAddress } = SOURCES[result.source];
-  const offersAddress = isAddress && result.label !== address;
+const Suggestion = ({ result, text, address, onChoose }) => {
+  // A search for other text knows nothing of the flat in the typed address.
+  const offersAddress =
+    result.address &&
+    result.address !== address &&
+    ['', text].includes(address);
   return (
     <Group component="li" gap={8}>
       <Box flex="1 1 200px" className="typed">
         <bdi>{result.label}</bdi>
         <div className="note">
-          {origin} · {formatPin(result)}
+          {SOURCES[result.source]} · {formatPin(result)}
         </div>
+        {offersAddress && result.address !== result.label && (
+          <div className="note">
+            The address would be <bdi>{result.address}</bdi>
+          </div>
+        )}
       </Box>
       {offersAddress && (
         <Button
           variant="outline"
           px="sm"
-          onClick={() => onChoose(result, result.label)}
+          onClick={() => onChoose(result, result.address)}
         >
           Use address and pin
         </Button>
@@ -45,16 +51,15 @@ const Suggestion = ({ result, address, onChoose }) => {
 
 // Nothing is ever picked for the admin: a wrong pin is worse than none.
 export const PinSuggestions = ({ text, ...choosing }) => {
-  const [settled] = useDebouncedValue(text, PAUSE_MS);
-  const { data, error } = usePinSuggestions(settled);
+  const { data, error } = usePinSuggestions(text);
   if (text === '') {
     return null;
   }
-  if (settled === text && data?.results.length > 0) {
+  if (data?.results.length > 0) {
     return (
       <Box component="ul" className="rows" pt={8} aria-label="Suggested pins">
         {data.results.map((result, index) => (
-          <Suggestion key={index} result={result} {...choosing} />
+          <Suggestion key={index} result={result} text={text} {...choosing} />
         ))}
       </Box>
     );
@@ -62,7 +67,7 @@ export const PinSuggestions = ({ text, ...choosing }) => {
   const outcome = error ? (error.fields?.q ?? error.message) : data?.hint;
   return (
     <Text size="sm" c="dimmed" role="status">
-      {(settled === text && outcome) || 'Looking for a pin…'}
+      {outcome || 'Looking for a pin…'}
     </Text>
   );
 };

@@ -1,53 +1,45 @@
+import './taskForm.css';
 import { Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { useState } from 'react';
-import { useLocation } from 'wouter';
-import { FIELD_LABELS } from '../../../../contract/taskStates.js';
-import { timeZone } from '../../time.js';
+import { useWatch } from 'react-hook-form';
+import { useTaskWithReference } from '../../api/taskLookups.js';
 import { Card } from '../../widgets/Card.jsx';
 import { ConfirmDialog } from '../../widgets/Dialog.jsx';
-import { Field, Form, FormActions } from '../../widgets/Form.jsx';
+import { Form, FormActions } from '../../widgets/Form.jsx';
 import { Notice } from '../../widgets/Notice.jsx';
-import { useWithFilters } from '../useWithFilters.js';
+import { AssigneeFields } from '../AssigneeFields.jsx';
+import { CustomerInput } from './CustomerInput.jsx';
 import { LocationFields } from './LocationFields.jsx';
+import { PhoneField } from './PhoneField.jsx';
+import { SenderCard } from './SenderCard.jsx';
+import { TaskField } from './TaskField.jsx';
+import { WindowFields } from './WindowFields.jsx';
 
-const TaskField = props => (
-  <Field
-    as={TextInput}
-    label={FIELD_LABELS[props.name]}
-    autoComplete="off"
-    dir="auto"
-    {...props}
-  />
-);
+const ReferenceField = ({ task }) => {
+  const reference = useWatch({ name: 'reference' }).trim();
+  const other = useTaskWithReference(reference, task?.id);
+  return (
+    <TaskField
+      name="reference"
+      placeholder={task?.reference ?? 'Generated if left empty'}
+      warning={
+        other && `Already in use, on the task for ${other.recipientName}`
+      }
+    />
+  );
+};
 
-const TimeField = props => (
-  <TaskField type="datetime-local" max="9998-12-31T23:59" {...props} />
-);
-
-// `onSave` gives the saved task, or nothing if the form must stay open.
+// `task` is the one being edited. A new task has none.
 export const TaskForm = ({
+  task,
   draft,
-  cancelPath,
-  referenceHint,
-  assignee,
   notice,
-  saveLabel = 'Save',
+  alternative,
   onSave,
+  onCancel,
 }) => {
-  const [, navigate] = useLocation();
-  const withFilters = useWithFilters();
   const [isLeaving, setIsLeaving] = useState(false);
-  const leaveFor = path => {
-    draft.discard();
-    navigate(withFilters(path), { replace: true });
-  };
-  const save = async body => {
-    const task = await onSave(body);
-    if (task) {
-      leaveFor(`/tasks/${task.id}`);
-    }
-  };
-
+  const RecipientInput = task ? TextInput : CustomerInput;
   return (
     <>
       {draft.wasRestored && (
@@ -55,55 +47,42 @@ export const TaskForm = ({
           This is what you had typed and not yet saved. Cancel discards it.
         </Notice>
       )}
-      <Form form={draft.form} onSave={save}>
-        <div className="columns">
+      <Form form={draft.form} onSave={onSave}>
+        <div className="columns" style={{ '--side': '440px' }}>
           <Stack>
             <Card title="Recipient">
               <div className="field-row">
                 <TaskField
+                  as={RecipientInput}
                   name="recipientName"
                   withAsterisk
                   aria-required
                   autoFocus
                 />
-                <TaskField name="recipientPhone" type="tel" />
+                <PhoneField as={RecipientInput} name="recipientPhone" />
               </div>
               <LocationFields />
             </Card>
-            <Card title="Sender">
-              <div className="field-row">
-                <TaskField name="senderName" />
-                <TaskField name="senderPhone" type="tel" />
-              </div>
-              <TaskField as={Textarea} name="senderAddress" rows={2} />
-            </Card>
+            <SenderCard />
           </Stack>
           <Card title="Job">
-            {assignee}
-            <div className="field-row">
-              <TimeField name="windowStart" label="Window start" />
-              <TimeField
-                name="windowEnd"
-                label="Window end"
-                description={`Times are in this browser’s zone, ${timeZone}.`}
-              />
-            </div>
+            {!task && <AssigneeFields />}
+            <WindowFields />
             <TaskField
               as={Textarea}
               name="remarks"
-              rows={4}
+              rows={3}
               resize="vertical"
             />
-            <TaskField name="reference" placeholder={referenceHint} />
+            <ReferenceField task={task} />
           </Card>
         </div>
         <div className="card form-foot">
           {notice}
           <FormActions
-            label={saveLabel}
-            onCancel={() =>
-              draft.exists() ? setIsLeaving(true) : leaveFor(cancelPath)
-            }
+            label="Save"
+            alternative={alternative}
+            onCancel={() => (draft.exists() ? setIsLeaving(true) : onCancel())}
           />
         </div>
       </Form>
@@ -112,7 +91,7 @@ export const TaskForm = ({
           title="Discard what you typed?"
           confirmLabel="Discard"
           backLabel="Keep editing"
-          onConfirm={() => leaveFor(cancelPath)}
+          onConfirm={onCancel}
           onClose={() => setIsLeaving(false)}
         >
           <Text>It has not been saved.</Text>

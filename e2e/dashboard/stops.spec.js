@@ -1,0 +1,59 @@
+import { addPhone } from '../support/agentPhone.js';
+import { button, card } from '../support/dashboardSteps.js';
+import { expect, test } from '../support/fixtures.js';
+import { wholeDay } from '../support/londonDays.js';
+
+const stops = page => card(page, 'Stops').getByRole('listitem');
+
+const moveUpByKeyboard = async (page, reference, place) => {
+  await button(page, `Move ${reference}`).press('Space');
+  // The library begins to listen for arrow keys a moment after the pick-up.
+  await expect(
+    page.getByText(`${reference} is at place ${place + 1}`),
+  ).toBeAttached();
+  await page.keyboard.press('ArrowUp');
+  await expect(
+    page.getByText(`${reference} is at place ${place}`),
+  ).toBeAttached();
+  await page.keyboard.press('Space');
+};
+
+const openDay = async (page, company) => {
+  const phone = await addPhone(company);
+  for (const reference of ['A', 'B', 'C']) {
+    await phone.receiveTask({ reference });
+  }
+  await phone.receiveTask({ reference: 'LATER', ...wholeDay(1) });
+  await page.goto(`/dashboard/agents/${phone.id}`);
+  await expect(stops(page)).toHaveText([/^–A/, /^–B/, /^–C/]);
+  return phone;
+};
+
+test('an agent’s day is put in order by dragging and by keyboard', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await openDay(page, company);
+  await button(page, 'Move C').dragTo(button(page, 'Move A'), { steps: 5 });
+  await expect(stops(page)).toHaveText([/^1C/, /^2A/, /^3B/]);
+  await moveUpByKeyboard(page, 'B', 2);
+  await expect(stops(page)).toHaveText([/^1C/, /^2B/, /^3A/]);
+
+  const { tasks } = (await phone.get('/tasks?status=active')).body;
+  expect(
+    Object.fromEntries(tasks.map(task => [task.reference, task.stop])),
+  ).toEqual({ C: 1, B: 2, A: 3, LATER: null });
+  await stops(page).last().getByRole('link').click();
+  await expect(card(page, 'Job')).toContainText('Stop 3 · 2 stops before it');
+});
+
+test('an order that could not be saved is put back, and says so', async ({
+  dashboard: page,
+  company,
+}) => {
+  await openDay(page, company);
+  await page.route('**/stops', route => route.abort());
+  await moveUpByKeyboard(page, 'B', 1);
+  await expect(page.getByRole('alert')).toContainText('was not saved');
+  await expect(stops(page)).toHaveText([/^–A/, /^–B/, /^–C/]);
+});
