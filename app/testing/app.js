@@ -3,15 +3,15 @@ import { endProcess, phone, startProcess } from './phone.js';
 const WAIT_MS = 15_000;
 let running;
 
-// A real server in its own process, for the tests of one file. `addCompany`
+// A real server, for the tests of one file. `addCompany`
 // is the server harness's, bound to this server.
 export const withServer = options => {
   const server = {};
   beforeAll(async () => {
     const harness = await global.outside.importServerHarness();
-    const spawned = await harness.spawnServer(options);
-    Object.assign(server, spawned, {
-      addCompany: () => harness.addCompany(spawned),
+    const started = await harness.startServer(options);
+    Object.assign(server, started, {
+      addCompany: () => harness.addCompany(started),
     });
   });
   afterAll(() => server.stop());
