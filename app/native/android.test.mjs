@@ -6,6 +6,7 @@ import { APP_SCHEME } from '../../contract/signInLink.js';
 import { fonts } from '../src/Device/fonts.js';
 import { darkPalette, lightPalette } from '../src/Theme/palettes.js';
 import { FIREBASE_FILES } from './firebase.js';
+import { codeOf, readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
 import {
   APP_ID,
   captures,
@@ -13,6 +14,7 @@ import {
   missing,
   read,
   readJson,
+  readScript,
   readXml,
   schemesAskedAbout,
 } from './testing/projectFiles.mjs';
@@ -22,13 +24,44 @@ const SOURCES = `${MAIN}/java/${APP_ID.replaceAll('.', '/')}`;
 const [manifest] = readXml(MAIN, 'AndroidManifest.xml').manifest;
 const [application] = manifest.application;
 const [activity] = application.activity;
-const appGradle = read('android/app/build.gradle');
+const appGradle = readScript('android/app/build.gradle');
 
 const namesOf = elements => elements.map(element => element['android:name']);
 const schemesOf = intents =>
   intents
     .filter(({ action }) => namesOf(action)[0] === 'android.intent.action.VIEW')
     .flatMap(({ data }) => data.map(each => each['android:scheme']));
+
+test('the Kotlin parses', () => {
+  for (const file of readdirSync(inApp(SOURCES))) {
+    assert.deepEqual(syntaxErrorsIn('kotlin', read(SOURCES, file)), [], file);
+  }
+});
+
+test('the parser notices broken Kotlin, and leaves comments out', () => {
+  for (const broken of [
+    'class A { fun b() { c(1 } }',
+    'class A { fun b() {}',
+  ]) {
+    assert.notDeepEqual(syntaxErrorsIn('kotlin', broken), [], broken);
+  }
+  assert.equal(codeOf('kotlin', 'a() /* b() */\n// c()'), 'a() \n');
+});
+
+test('the HTTP client is set up before React Native loads', () => {
+  const kotlin = readCode(SOURCES, 'MainApplication.kt');
+  assert.match(
+    kotlin,
+    /setOkHttpClientFactory { createHttpClient\(\) }\s+loadReactNative/,
+  );
+  assert.match(kotlin, /protocols\(listOf\(Protocol\.HTTP_1_1\)\)/);
+  assert.match(kotlin, /connectTimeout\(10, TimeUnit\.SECONDS\)/);
+  assert.match(kotlin, /maxRequestsPerHost = 32/);
+});
+
+test('right-to-left is off', () => {
+  assert.equal(application['android:supportsRtl'], 'false');
+});
 
 test('the manifest asks for what the app uses, and no more', () => {
   const asked = manifest['uses-permission'].filter(p => !p['tools:node']);
@@ -40,6 +73,7 @@ test('the manifest asks for what the app uses, and no more', () => {
       'POST_NOTIFICATIONS',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_SPECIAL_USE',
+      'WAKE_LOCK',
     ],
   );
   assert.equal(application['android:allowBackup'], 'false');
@@ -63,7 +97,7 @@ test('a sign-in link reaches the one running activity', () => {
 });
 
 test('a restored activity forgets the tap or link that first opened it, and keeps a new one', () => {
-  const kotlin = read(SOURCES, 'MainActivity.kt');
+  const kotlin = readCode(SOURCES, 'MainActivity.kt');
   assert.match(kotlin, /isFromRecents = .+LAUNCHED_FROM_HISTORY/);
   assert.match(
     kotlin,
@@ -76,15 +110,19 @@ test('a phone stays upright, as on iOS, since the fixed header and footer need i
   assert.equal(activity['android:screenOrientation'], 'portrait');
 });
 
-test('the service is declared with the type that the app starts it with', () => {
-  const [service] = application.service;
-  assert.equal(service['android:name'], 'app.notifee.core.ForegroundService');
-  assert.equal(service['android:foregroundServiceType'], 'specialUse');
-  assert.equal(service['tools:replace'], 'android:foregroundServiceType');
-  assert.deepEqual(namesOf(service.property), [
-    'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+test('each service is declared with the type that the app starts it with', () => {
+  assert.deepEqual(namesOf(application.service), [
+    'app.notifee.core.ForegroundService',
+    'com.asterinet.react.bgactions.RNBackgroundActionsTask',
   ]);
-  assert.match(read('src/Device/notifier.js'), /SERVICE_TYPE_SPECIAL_USE/);
+  for (const service of application.service) {
+    assert.equal(service['android:foregroundServiceType'], 'specialUse');
+    assert.deepEqual(namesOf(service.property), [
+      'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+    ]);
+  }
+  const [notifee] = application.service;
+  assert.equal(notifee['tools:replace'], 'android:foregroundServiceType');
 });
 
 test('the app has one id and one name throughout', () => {
@@ -94,10 +132,13 @@ test('the app has one id and one name throughout', () => {
     APP_ID,
   ]);
   for (const className of namesOf([application, activity])) {
-    const source = read(SOURCES, `${className.slice(1)}.kt`);
+    const source = readCode(SOURCES, `${className.slice(1)}.kt`);
     assert.ok(source.startsWith(`package ${APP_ID}\n`));
+    assert.ok(source.includes(`\nclass ${className.slice(1)} : `));
   }
-  assert.ok(read(SOURCES, 'MainActivity.kt').includes(`String = "${name}"`));
+  assert.ok(
+    readCode(SOURCES, 'MainActivity.kt').includes(`String = "${name}"`),
+  );
   assert.ok(read(MAIN, 'res/values/strings.xml').includes(`>${displayName}<`));
 });
 
@@ -140,8 +181,8 @@ test('the window has the colours of the palette', () => {
 test('every path that Gradle names exists', () => {
   const scripts = ['settings.gradle', 'build.gradle', 'app/build.gradle'];
   const paths = scripts.flatMap(script =>
-    captures(read('android', script), /"((?:\.\.|app)\/[^"]+)"/g).map(named =>
-      path.posix.join('android', path.dirname(script), named),
+    captures(readScript('android', script), /"((?:\.\.|app)\/[^"]+)"/g).map(
+      named => path.posix.join('android', path.dirname(script), named),
     ),
   );
   assert.ok(paths.includes(FIREBASE_FILES.android));
@@ -173,7 +214,7 @@ test("Firebase's Gradle plugins are the versions that its library asks for", () 
     '../node_modules/@react-native-firebase/app/package.json',
   ).sdkVersions.android;
   assert.deepEqual(
-    captures(read('android/build.gradle'), /"com\.google\..+:([\d.]+)"/g),
+    captures(readScript('android/build.gradle'), /"com\.google\..+:([\d.]+)"/g),
     [wanted.gmsGoogleServicesGradle, wanted.firebaseCrashlyticsGradle],
   );
 });

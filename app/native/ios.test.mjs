@@ -10,6 +10,7 @@ import xcode from 'xcode';
 import { APP_SCHEME } from '../../contract/signInLink.js';
 import { fonts } from '../src/Device/fonts.js';
 import { FIREBASE_FILES } from './firebase.js';
+import { codeOf, readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
 import {
   APP_ID,
   captures,
@@ -17,6 +18,7 @@ import {
   missing,
   read,
   readJson,
+  readScript,
   readXml,
   schemesAskedAbout,
 } from './testing/projectFiles.mjs';
@@ -24,6 +26,8 @@ import {
 const SOURCES = 'ios/FleetField';
 const PROJECT = 'ios/FleetField.xcodeproj';
 const info = parsePlist(read(SOURCES, 'Info.plist'));
+const swift = readCode(SOURCES, 'AppDelegate.swift');
+const podfile = readScript('ios/Podfile');
 const { objects } = xcode.project(inApp(PROJECT, 'project.pbxproj')).parseSync()
   .hash.project;
 
@@ -31,13 +35,31 @@ const unquoted = text => text.replaceAll('"', '');
 const all = kind =>
   Object.values(objects[kind]).filter(each => typeof each === 'object');
 
+test('the Swift parses', () => {
+  const text = read(SOURCES, 'AppDelegate.swift');
+  assert.deepEqual(syntaxErrorsIn('swift', text), []);
+});
+
+test('the parser notices broken Swift, and leaves comments out', () => {
+  for (const broken of [
+    'class A { func b() { c(1 } }',
+    'class A { func b() {}',
+  ]) {
+    assert.notDeepEqual(syntaxErrorsIn('swift', broken), [], broken);
+  }
+  assert.equal(codeOf('swift', 'a() /* b() */\n// c()'), 'a() \n');
+});
+
+test('right-to-left is off', () => {
+  assert.match(swift, /RCTI18nUtil\.sharedInstance\(\)\.allowRTL\(false\)/);
+});
+
 test('LSApplicationQueriesSchemes holds each scheme that the Navigate sheet asks about', () => {
   assert.deepEqual(info.LSApplicationQueriesSchemes, schemesAskedAbout('ios'));
 });
 
 test('a sign-in link reaches React Native', () => {
   assert.deepEqual(info.CFBundleURLTypes[0].CFBundleURLSchemes, [APP_SCHEME]);
-  const swift = read(SOURCES, 'AppDelegate.swift');
   assert.match(swift, /launchOptions\[\.url] = /);
   assert.match(swift, /openURLContexts[^}]+RCTLinkingManager\.application/);
 });
@@ -46,7 +68,6 @@ test('a scene makes the window, and no pod targets an iOS that Xcode refuses', (
   const [scene] =
     info.UIApplicationSceneManifest.UISceneConfigurations
       .UIWindowSceneSessionRoleApplication;
-  const swift = read(SOURCES, 'AppDelegate.swift');
   assert.deepEqual(
     captures(swift, /class (\w+):.*UIWindowSceneDelegate/g).map(
       name => `$(PRODUCT_MODULE_NAME).${name}`,
@@ -54,10 +75,7 @@ test('a scene makes the window, and no pod targets an iOS that Xcode refuses', (
     [scene.UISceneDelegateClassName],
   );
   assert.deepEqual(captures(swift, /UIWindow\((\w+):/g), ['windowScene']);
-  assert.match(
-    read('ios/Podfile'),
-    /DEPLOYMENT_TARGET'] = min_ios_version_supported/,
-  );
+  assert.match(podfile, /DEPLOYMENT_TARGET'] = min_ios_version_supported/);
 });
 
 test('with frameworks, which Firebase needs, React Native is built from source', () => {
@@ -65,10 +83,7 @@ test('with frameworks, which Firebase needs, React Native is built from source',
     read('../node_modules/react-native/scripts/react_native_pods.rb'),
     /ENV\['(RCT_USE_\w+)'] == '0' \? '0' : '1'/g,
   );
-  const [withFrameworks] = captures(
-    read('ios/Podfile'),
-    /use_frameworks!(.+?)^end/gms,
-  );
+  const [withFrameworks] = captures(podfile, /use_frameworks!(.+?)^end/gms);
   assert.ok(prebuiltParts.includes('RCT_USE_PREBUILT_RNCORE'));
   assert.deepEqual(
     captures(withFrameworks, /ENV\['(\w+)'] = '0'/g).sort(),
@@ -97,8 +112,8 @@ test('the app has one id, name and version throughout', () => {
   const expected = [APP_ID, version, `${SOURCES}/Info.plist`];
   assert.deepEqual(settings, [expected, expected]);
   assert.equal(info.CFBundleDisplayName, displayName);
-  assert.ok(read(SOURCES, 'AppDelegate.swift').includes(`Name: "${name}"`));
-  assert.ok(read('ios/Podfile').includes(`target '${name}'`));
+  assert.ok(swift.includes(`Name: "${name}"`));
+  assert.ok(podfile.includes(`target '${name}'`));
 });
 
 test('every object and file that the project names exists', () => {
@@ -199,5 +214,5 @@ test('the build phase refuses a release over http, and copies the Firebase file'
   await writeFile(path.join(app, FIREBASE_FILES.ios), '');
   assert.equal((await build('Release', 'https://fleet.example')).status, 0);
   assert.ok((await readdir(app)).includes(path.basename(FIREBASE_FILES.ios)));
-  assert.ok(read('ios/Podfile').includes(FIREBASE_FILES.ios.slice(4)));
+  assert.ok(podfile.includes(FIREBASE_FILES.ios.slice(4)));
 });

@@ -12,6 +12,9 @@ export const APP_ID = 'com.fleetfield.agent';
 export const inApp = (...parts) => path.join(APP, ...parts);
 export const read = (...parts) => readFileSync(inApp(...parts), 'utf8');
 export const readJson = (...parts) => JSON.parse(read(...parts));
+// A Gradle script or the Podfile, less its comments.
+export const readScript = (...parts) =>
+  read(...parts).replace(/^ *((\/\/|#).*|\/\*[^]*?\*\/)\n/gm, '');
 export const missing = files => files.filter(file => !existsSync(inApp(file)));
 
 export const captures = (text, pattern) =>

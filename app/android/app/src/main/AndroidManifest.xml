@@ -6,6 +6,7 @@
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE_SPECIAL_USE" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
 
     <!-- Libraries ask for these. The app uses none, and Google Play would want each justified. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
@@ -34,7 +35,7 @@
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:theme="@style/AppTheme"
         android:usesCleartextTraffic="${usesCleartextTraffic}"
-        android:supportsRtl="true">
+        android:supportsRtl="false">
 
         <activity
             android:name=".MainActivity"
@@ -66,6 +67,16 @@
             <property
                 android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
                 android:value="Holds a connection to the employer's own dispatch server, so that a signed-in driver hears of new and changed tasks at once." />
+        </service>
+
+        <!-- Takes the place of the one above while the agent works. It holds a wake lock. -->
+        <service
+            android:name="com.asterinet.react.bgactions.RNBackgroundActionsTask"
+            android:exported="false"
+            android:foregroundServiceType="specialUse">
+            <property
+                android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
+                android:value="While a driver is on duty, keeps reconnecting to the employer's own dispatch server and sends proof of delivery as signal returns." />
         </service>
 
         <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsKey}" />
