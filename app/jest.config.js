@@ -26,7 +26,8 @@ const project = (platform, testMatch) => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transform: {
-    'node_modules/.+\\.(js|jsx|mjs|ts|tsx)$': '<rootDir>/testing/transformer.js',
+    'node_modules/.+\\.(js|jsx|mjs|ts|tsx)$':
+      '<rootDir>/testing/transformer.js',
     '\\.(js|jsx|mjs|ts|tsx)$': [
       'babel-jest',
       { configFile: require.resolve('./babel.config.js') },

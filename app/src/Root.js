@@ -17,8 +17,12 @@ import { createRuntime } from './Workflows/createRuntime.js';
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
 
-// The runtime is outside the error boundary, so sync outlives a screen's crash.
-export const App = ({ runtime }) => (
+// Sync starts with the process and not with a screen, since Android can run the
+// app with none. It also outlives a screen's crash.
+const runtime = createRuntime({ device });
+runtime.account.start();
+
+const Root = () => (
   <GestureRoot style={styles.fill}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
@@ -28,7 +32,7 @@ export const App = ({ runtime }) => (
             <DoubleTapGuard>
               <ErrorBoundary
                 FallbackComponent={CrashScreen}
-                onError={error => runtime.device.reportError(error)}
+                onError={error => device.reportError(error)}
               >
                 <Routes />
               </ErrorBoundary>
@@ -39,12 +43,6 @@ export const App = ({ runtime }) => (
       </KeyboardProvider>
     </SafeAreaProvider>
   </GestureRoot>
-);
-
-// Android can mount the root again in a process that is still syncing.
-let processRuntime;
-const Root = () => (
-  <App runtime={(processRuntime ??= createRuntime({ device }))} />
 );
 
 export default Root;

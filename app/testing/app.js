@@ -3,8 +3,8 @@ import { endProcess, phone, startProcess } from './phone.js';
 const WAIT_MS = 15_000;
 let running;
 
-// A real server, for the tests of one file. `addCompany`
-// is the server harness's, bound to this server.
+// A real server, for the tests of one file. `addCompany` is the server
+// harness's, bound to this server.
 export const withServer = options => {
   const server = {};
   beforeAll(async () => {
@@ -57,16 +57,15 @@ export const openScreens = async () => {
   return { ...library, user: library.userEvent.setup() };
 };
 
-// Starts the app afresh from index.js, killing the one before. Gives the
-// testing library for this launch: { screen, user, waitFor, within, act... }.
-export const launchApp = async ({ url }) => {
+// Runs index.js afresh, killing the app before, and draws no screen.
+export const launchProcess = async ({ url }, state = 'background') => {
   await closeApp();
   jest.resetModules();
   jest.doMock('../build-settings.json', () => ({
     serverUrl: url,
     androidMapsKey: phone.system.androidMapsKey,
   }));
-  phone.system.state = 'active';
+  phone.system.state = state;
   startProcess();
   const stopTimers = trackTimers();
   const library = require('@testing-library/react-native/pure');
@@ -79,6 +78,12 @@ export const launchApp = async ({ url }) => {
   const registered = jest.spyOn(AppRegistry, 'registerComponent');
   require('../index.js');
   running.Root = registered.mock.calls[0][1]();
+  return library;
+};
+
+// Gives the testing library for this launch: { screen, user, waitFor, within... }.
+export const launchApp = async server => {
+  await launchProcess(server, 'active');
   return openScreens();
 };
 

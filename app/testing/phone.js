@@ -2,6 +2,7 @@ import { createCamera } from './doubles/camera.js';
 import { createFiles } from './doubles/files.js';
 import { createNetwork } from './doubles/network.js';
 import { createNotifications } from './doubles/notifications.js';
+import { createServices } from './doubles/services.js';
 import { createKeychain, createStorage } from './doubles/storage.js';
 import { createSystem } from './doubles/system.js';
 
@@ -18,6 +19,7 @@ const PARTS = {
   network: createNetwork(phone),
   system: createSystem(phone),
   notifications: createNotifications(phone),
+  services: createServices(phone),
 };
 Object.assign(phone, PARTS);
 
@@ -73,5 +75,5 @@ export const startProcess = () => {
 export const endProcess = () => {
   phone.process.alive = false;
   phone.network.dropConnections();
-  phone.notifications.service = null;
+  phone.services.endProcess();
 };

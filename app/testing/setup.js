@@ -47,6 +47,8 @@ const loggedErrors = jest.spyOn(console, 'error');
 afterEach(async () => {
   await closeApp();
   phone.network.dropConnections();
+  const { crashes } = phone.services;
   resetPhone();
+  expect(crashes).toEqual([]);
   expect(loggedErrors.mock.calls.splice(0)).toEqual([]);
 });

@@ -95,7 +95,12 @@ test('the camera stays open for more, previews each photo, and can remove one', 
 
   await chooseFromGallery(page, [Buffer.from('not a picture')]);
   await expect(page.getByRole('alert')).toContainText(
-    'This photo could not be saved',
+    'Your browser cannot read this file as a photo',
+  );
+  const heicHeader = '\0\0\0\x18ftypheic\0\0\0\0mif1heic';
+  await chooseFromGallery(page, [Buffer.from(heicHeader)]);
+  await expect(page.getByRole('alert')).toContainText(
+    'Your browser cannot read this HEIC file as a photo',
   );
   await button(page, 'Done').click();
   await expectAllSent(page);

@@ -5,6 +5,7 @@ import {
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
+import { useIsForeground } from './appState.js';
 
 // After one refusal Android still says "not determined", so only the answer to
 // a request tells whether to offer the settings.
@@ -13,6 +14,8 @@ export const requestCameraAccess = async () =>
   VisionCamera.requestCameraPermission();
 
 export const CameraView = ({ ref, style, active, onError }) => {
+  // The library leaves the camera on in the background, until the system takes it.
+  const isInFront = useIsForeground();
   const photoOutput = usePhotoOutput({
     containerFormat: 'jpeg',
     // The smallest size above the 1600 pixels that are kept.
@@ -22,7 +25,10 @@ export const CameraView = ({ ref, style, active, onError }) => {
     ref,
     () => ({
       async capture() {
-        const { filePath } = await photoOutput.capturePhotoToFile({}, {});
+        const { filePath } = await photoOutput.capturePhotoToFile(
+          { flashMode: 'auto' },
+          {},
+        );
         return `file://${filePath}`;
       },
     }),
@@ -32,7 +38,7 @@ export const CameraView = ({ ref, style, active, onError }) => {
     <Camera
       device="back"
       outputs={[photoOutput]}
-      isActive={active}
+      isActive={active && isInFront}
       onError={onError}
       style={style}
     />

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsForeground } from './appState.js';
 
 const openCamera = () =>
   navigator.mediaDevices.getUserMedia({
@@ -24,10 +25,12 @@ const videoStyle = {
 
 export const CameraView = ({ ref, style, active, onError }) => {
   const video = useRef(null);
+  // A phone takes the camera from a hidden page, and may not give it back.
+  const isOn = useIsForeground() && active;
   const fail = useEffectEvent(error => onError(error));
 
   useEffect(() => {
-    if (!active) {
+    if (!isOn) {
       return;
     }
     const element = video.current;
@@ -36,7 +39,7 @@ export const CameraView = ({ ref, style, active, onError }) => {
     return () => {
       opening.then(close, () => {});
     };
-  }, [active]);
+  }, [isOn]);
 
   useImperativeHandle(ref, () => ({
     async capture() {

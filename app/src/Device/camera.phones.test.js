@@ -16,14 +16,27 @@ const receivedPhoto = async ({ company, tasks, waitFor }) => {
   const url = await waitFor(
     async () => (await company.readTask(tasks[0])).photos[0].storageUrl,
   );
-  return global.outside.sharp((await company.admin.get(url)).body).metadata();
+  return global.outside.sharp((await company.admin.get(url)).body);
 };
 
-test('a photo from the camera reaches the admin at 1600 pixels', async () => {
-  phone.camera.scene = await plainPhoto(1440, 1920);
+test('the camera rests during a call and returns by itself, and its photo reaches the admin lit, at 1600 pixels', async () => {
+  phone.camera.scene = await plainPhoto(1440, 1920, 'white');
+  phone.camera.isDark = true;
   const app = await openCamera();
+  const camera = () => app.screen.UNSAFE_getByType('Camera').props;
+  await app.waitFor(() => expect(camera().isActive).toBe(true));
+
+  phone.system.setState('background');
+  await app.waitFor(() => expect(camera().isActive).toBe(false));
+  camera().onError(new Error('Another app has the camera'));
+  await app.screen.findByText('The camera did not start');
+  phone.system.setState('active');
+  await app.waitFor(() => expect(camera().isActive).toBe(true));
+
   await press(app, 'Take photo');
-  expect(await receivedPhoto(app)).toMatchObject({ width: 1200, height: 1600 });
+  const photo = await receivedPhoto(app);
+  expect(await photo.metadata()).toMatchObject({ width: 1200, height: 1600 });
+  expect((await photo.stats()).channels[0].mean).toBeGreaterThan(240);
 });
 
 test('acceptance check 11: a refusal offers the settings and the gallery', async () => {
@@ -34,7 +47,9 @@ test('acceptance check 11: a refusal offers the settings and the gallery', async
 
   phone.camera.gallery = [await plainPhoto(800, 600)];
   await press(app, 'Choose from gallery');
-  expect(await receivedPhoto(app)).toMatchObject({ width: 800 });
+  expect(await (await receivedPhoto(app)).metadata()).toMatchObject({
+    width: 800,
+  });
 });
 
 test('coming back from the settings opens the camera only if it was allowed there', async () => {

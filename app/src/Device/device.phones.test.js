@@ -17,13 +17,20 @@ const keep = async bytes => {
 
 describe('a kept photo', () => {
   test('is an upright JPEG of 1600 pixels with no location', async () => {
-    const sideways = await sharp(await plainPhoto(4000, 3000))
+    // The tag says to turn it clockwise, which brings the left edge to the top.
+    const sky = { input: await plainPhoto(200, 1500, 'blue'), top: 0, left: 0 };
+    const sideways = await sharp(await plainPhoto(2000, 1500, 'black'))
+      .composite([sky])
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } })
       .toBuffer();
-    const kept = await sharp(await keep(sideways)).metadata();
-    expect(kept).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
-    expect(kept.exif).toBeUndefined();
+    const kept = sharp(await keep(sideways));
+    const { exif, ...shape } = await kept.metadata();
+    expect(shape).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+    expect(exif).toBeUndefined();
+    const topCentre = { left: 600, top: 10, width: 1, height: 1 };
+    const [, , blue] = await kept.extract(topCentre).raw().toBuffer();
+    expect(blue).toBeGreaterThan(240);
   });
 
   test('is not enlarged, and is a JPEG whatever it was', async () => {
@@ -31,7 +38,7 @@ describe('a kept photo', () => {
       .png()
       .toBuffer();
     const kept = await sharp(await keep(png)).metadata();
-    expect(kept).toMatchObject({ format: 'jpeg', width: 300 });
+    expect(kept).toMatchObject({ format: 'jpeg', width: 300, height: 200 });
   });
 
   test('fits in 1 MB however noisy, leaving no drafts or source behind', async () => {
@@ -46,6 +53,11 @@ describe('a kept photo', () => {
     phone.files.items.set('/Pictures/own.jpg', await plainPhoto());
     await photoFiles.keep('file:///Pictures/own.jpg', 'a.jpg');
     expect(phone.files.items.has('/Pictures/own.jpg')).toBe(true);
+  });
+
+  test('leaves no copy behind when it cannot be read', async () => {
+    await expect(keep(Buffer.from('not a picture'))).rejects.toThrow();
+    expect(phone.files.items.size).toBe(0);
   });
 
   test('is listed until removed, and removing twice is fine', async () => {
@@ -64,6 +76,25 @@ test('the gallery gives the chosen photos, and none on Cancel', async () => {
   expect(await pickFromGallery(2)).toHaveLength(2);
 });
 
+test('the gallery’s copies are all removed, but none that is still to be kept', async () => {
+  phone.camera.gallery = [await plainPhoto()];
+  const uris = [...(await pickFromGallery(1)), ...(await pickFromGallery(1))];
+  await photoFiles.keep(uris[0], 'a.jpg');
+  await photoFiles.keep(uris[1], 'b.jpg');
+  expect([...phone.files.items.keys()]).toEqual(phone.files.kept());
+});
+
+if (phone.platform === 'ios') {
+  test('saved tasks and photos stay out of iCloud', async () => {
+    jest.isolateModules(() => require('./storage'));
+    await keep(await plainPhoto());
+    expect([...phone.files.notBackedUp]).toEqual([
+      '/app/Library/Application Support',
+      '/app/Documents/photos',
+    ]);
+  });
+}
+
 test('a first refusal of the camera is a no, and the settings can undo it', async () => {
   phone.camera.answer = false;
   expect(await requestCameraAccess()).toBe(false);
@@ -71,7 +102,7 @@ test('a first refusal of the camera is a no, and the settings can undo it', asyn
   expect(await requestCameraAccess()).toBe(true);
 });
 
-test('news still shows for an agent who never clears the tray', async () => {
+test('a change still shows for an agent who never clears the tray', async () => {
   const ids = Array.from({ length: 60 }, (_, index) => `change-${index}`);
   const data = { agentId: 'agent' };
   await device.notifier.requestPermission();

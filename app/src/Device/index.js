@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import uuid from 'react-native-uuid';
 import { isForeground, onForeground } from './appState.js';
+import { background } from './background';
 import { reportError } from './crashReports.js';
 import { appVersion, describe } from './identity';
 import * as links from './links.js';
@@ -28,6 +29,7 @@ export const device = {
   onConnectivityChange,
   onForeground,
   isForeground,
+  background,
   reportError,
   notifier,
   links,

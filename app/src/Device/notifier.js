@@ -4,16 +4,19 @@ import notifee, {
   AndroidStyle,
   AuthorizationStatus,
   EventType,
+  TriggerType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { lightPalette } from '../Theme/palettes.js';
 import { reportError } from './crashReports.js';
 import { createTapInbox } from './notificationTaps.js';
+import { createServiceTask } from './serviceTask.js';
 
 const isAndroid = Platform.OS === 'android';
 const taps = createTapInbox();
-let endServiceTask;
+const serviceTask = createServiceTask();
 
+export const SMALL_ICON = 'ic_notification';
 const MOST_IN_TRAY = 15;
 const TASKS_CHANNEL = {
   id: 'tasks',
@@ -31,27 +34,33 @@ const SERVICE_CHANNEL = {
 const asText = text =>
   isAndroid ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
 
-const display = async ({ title, body, android, ...rest }, channel) =>
-  notifee.displayNotification({
-    ...rest,
-    title: asText(title),
-    body: asText(body),
-    ...(isAndroid
-      ? {
-          android: {
-            channelId: await notifee.createChannel(channel),
-            smallIcon: 'ic_notification',
-            color: lightPalette.header,
-            onlyAlertOnce: true,
-            // Otherwise a long address is cut off.
-            style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
-            // Without this a tap does nothing.
-            pressAction: { id: 'default', launchActivity: 'default' },
-            ...android,
-          },
-        }
-      : { ios: { sound: 'default' } }),
-  });
+const androidOptions = async (channel, body, options) => ({
+  channelId: await notifee.createChannel(channel),
+  smallIcon: SMALL_ICON,
+  color: lightPalette.header,
+  onlyAlertOnce: true,
+  // Otherwise a long address is cut off.
+  style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
+  // Without this a tap does nothing.
+  pressAction: { id: 'default', launchActivity: 'default' },
+  ...options,
+});
+
+// iOS alerts again whenever a notification is replaced, unless it is passive.
+const iosOptions = isUpdate =>
+  isUpdate ? { interruptionLevel: 'passive' } : { sound: 'default' };
+
+const build = async ({ title, body, isUpdate, android, ...rest }, channel) => ({
+  ...rest,
+  title: asText(title),
+  body: asText(body),
+  ...(isAndroid
+    ? { android: await androidOptions(channel, body, android) }
+    : { ios: iosOptions(isUpdate) }),
+});
+
+const display = async (notification, channel) =>
+  notifee.displayNotification(await build(notification, channel));
 
 const clear = id => notifee.cancelDisplayedNotification(id);
 
@@ -83,10 +92,7 @@ export const registerNotificationHandlers = () => {
   notifee
     .getInitialNotification()
     .then(initial => taps.put(initial?.notification.data), reportError);
-  // Android runs JavaScript timers in the background only while this is pending.
-  notifee.registerForegroundService(
-    () => new Promise(resolve => (endServiceTask = resolve)),
-  );
+  notifee.registerForegroundService(serviceTask.run);
 };
 
 export const notifier = {
@@ -100,31 +106,45 @@ export const notifier = {
   },
   clear,
   clearAll: () => notifee.cancelDisplayedNotifications(),
+  // The system shows it after the delay, whether or not the app is running.
+  // Scheduling the same id again replaces it.
+  schedule: async (notification, delayMs) =>
+    notifee.createTriggerNotification(
+      await build(notification, TASKS_CHANNEL),
+      { type: TriggerType.TIMESTAMP, timestamp: Date.now() + delayMs },
+    ),
+  // Also takes it out of the tray.
+  unschedule: id => notifee.cancelNotification(id),
   onTap: taps.listen,
-
-  // Android's foreground service, which keeps the live stream open.
-  service: isAndroid && {
-    start: text =>
-      display(
-        {
-          ...text,
-          id: 'service',
-          android: {
-            asForegroundService: true,
-            ongoing: true,
-            autoCancel: false,
-            foregroundServiceTypes: [
-              AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
-            ],
-          },
-        },
-        SERVICE_CHANNEL,
-      ),
-    async stop() {
-      await notifee.stopForegroundService();
-      endServiceTask?.();
-    },
-    isBatteryRestricted: () => notifee.isBatteryOptimizationEnabled(),
-    openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+  battery: isAndroid && {
+    isRestricted: () => notifee.isBatteryOptimizationEnabled(),
+    openSettings: () => notifee.openBatteryOptimizationSettings(),
   },
+};
+
+const SERVICE_NOTIFICATION = {
+  id: 'service',
+  android: {
+    asForegroundService: true,
+    ongoing: true,
+    autoCancel: false,
+    foregroundServiceTypes: [
+      AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_SPECIAL_USE,
+    ],
+  },
+};
+
+// Notifee does not notice when Android stops its service. Until the task ends
+// it then skips startForeground, for which Android kills the app. Ending the
+// task is also the safe way to stop: stopForegroundService can overtake the
+// next start, with the same result.
+export const notifeeService = {
+  isHeld: serviceTask.isRunning,
+  hold(wording) {
+    serviceTask.end();
+    return serviceTask.startWith(() =>
+      display({ ...SERVICE_NOTIFICATION, ...wording }, SERVICE_CHANNEL),
+    );
+  },
+  release: async () => serviceTask.end(),
 };

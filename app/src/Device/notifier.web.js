@@ -41,6 +41,8 @@ export const notifier = {
     ),
   clear: id => close({ tag: id }),
   clearAll: () => close(),
+  // A page cannot schedule a notification, so none is ever pending.
+  unschedule: async () => {},
   onTap: taps.listen,
-  service: false,
+  battery: false,
 };

@@ -61,13 +61,16 @@ const removeCopy = async uri => {
 
 export const photoFiles = {
   async keep(sourceUri, fileName) {
-    const photo = await encodeToFit(
-      quality => resize(sourceUri, quality),
-      tooLarge => unlink(tooLarge.path),
-    );
-    await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
-    await moveFile(photo.path, pathOf(fileName));
-    await removeCopy(sourceUri).catch(reportError);
+    try {
+      const photo = await encodeToFit(
+        quality => resize(sourceUri, quality),
+        tooLarge => unlink(tooLarge.path),
+      );
+      await mkdir(FOLDER, { NSURLIsExcludedFromBackupKey: true });
+      await moveFile(photo.path, pathOf(fileName));
+    } finally {
+      await removeCopy(sourceUri).catch(reportError);
+    }
   },
   exists: fileName => exists(pathOf(fileName)),
   remove: fileName => removeIfPresent(pathOf(fileName)),

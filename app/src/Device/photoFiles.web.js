@@ -21,11 +21,22 @@ export const photosLoaded = onlyTab.then(async () => {
 // The first read of storage meets this failure too, and shows it.
 photosLoaded.catch(console.warn);
 
+// The format is read from the bytes, since a HEIC photo is often named .jpg.
+const unreadablePhoto = async sourceUri => {
+  const { fileTypeFromBlob } = await import('file-type');
+  const type = await fileTypeFromBlob(await (await fetch(sourceUri)).blob());
+  const what = type ? `this ${type.ext.toUpperCase()} file` : 'this file';
+  const message = `Your browser cannot read ${what} as a photo. Take a new photo, or choose another.`;
+  return Object.assign(new Error(message), { name: 'UnreadablePhotoError' });
+};
+
 // Drawing applies the orientation tag and leaves all metadata behind.
 const drawToSize = async sourceUri => {
   const image = new Image();
   image.src = sourceUri;
-  await image.decode();
+  await image.decode().catch(async () => {
+    throw await unreadablePhoto(sourceUri);
+  });
   const scale = Math.min(1, LONGEST_SIDE / Math.max(image.width, image.height));
   const scaled = side => Math.max(1, Math.round(side * scale));
   const canvas = new OffscreenCanvas(scaled(image.width), scaled(image.height));

@@ -1,24 +1,18 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext } from 'react';
 import { Provider, useSelector } from 'react-redux';
 
 const RuntimeContext = createContext(null);
 
-export const RuntimeProvider = ({ runtime, children }) => {
-  useEffect(() => {
-    runtime.account.start();
-  }, [runtime]);
-
-  return (
-    <RuntimeContext.Provider value={runtime}>
-      <Provider store={runtime.store}>
-        <QueryClientProvider client={runtime.queryClient}>
-          {children}
-        </QueryClientProvider>
-      </Provider>
-    </RuntimeContext.Provider>
-  );
-};
+export const RuntimeProvider = ({ runtime, children }) => (
+  <RuntimeContext.Provider value={runtime}>
+    <Provider store={runtime.store}>
+      <QueryClientProvider client={runtime.queryClient}>
+        {children}
+      </QueryClientProvider>
+    </Provider>
+  </RuntimeContext.Provider>
+);
 
 export const useRuntime = () => useContext(RuntimeContext);
 

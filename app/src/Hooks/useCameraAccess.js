@@ -6,8 +6,12 @@ import { useRuntime } from './runtime.js';
 export const useCameraAccess = () => {
   const { device } = useRuntime();
   const [access, setAccess] = useState('asking');
-  const isInSettings = useRef(false);
-  const markBroken = useCallback(() => setAccess('broken'), []);
+  const asksOnReturn = useRef(false);
+  // A video call, for one, takes the camera only until it ends.
+  const markBroken = useCallback(() => {
+    asksOnReturn.current = true;
+    setAccess('broken');
+  }, []);
   const ask = useCallback(
     () =>
       requestCameraAccess().then(
@@ -21,15 +25,15 @@ export const useCameraAccess = () => {
     ask();
     // Android's own prompt also ends in a return to the foreground.
     return device.onForeground(() => {
-      if (isInSettings.current) {
-        isInSettings.current = false;
+      if (asksOnReturn.current) {
+        asksOnReturn.current = false;
         ask();
       }
     });
   }, [ask, device]);
 
   const openSettings = () => {
-    isInSettings.current = true;
+    asksOnReturn.current = true;
     return device.links.openSettings();
   };
   return { access, ask, markBroken, openSettings };

@@ -20,13 +20,13 @@ export const useTaskToOpen = open => {
 export const useNotificationSettings = () => {
   const { device } = useRuntime();
   const { notifier, links } = device;
-  const { service } = notifier;
+  const { battery } = notifier;
   const session = useSession();
   const { data, refetch } = useQuery({
     queryKey: ['notificationSettings'],
     queryFn: async () => ({
       allowed: await notifier.isAllowed(),
-      batteryRestricted: service && (await service.isBatteryRestricted()),
+      batteryRestricted: battery && (await battery.isRestricted()),
     }),
     initialData: { allowed: true, batteryRestricted: false },
   });
@@ -35,11 +35,11 @@ export const useNotificationSettings = () => {
 
   return {
     ...data,
-    canRunInBackground: Boolean(service),
+    canRunInBackground: 'plainService' in device.background,
     onlyWhileOnline: usePreferences().backgroundOnlyWhileOnline,
     setOnlyWhileOnline: backgroundOnlyWhileOnline =>
       session.setPreferences({ backgroundOnlyWhileOnline }),
-    openBatterySettings: () => service.openBatterySettings(),
+    openBatterySettings: () => battery.openSettings(),
     // Asks first, for as long as the system will still show its question.
     openSettings: async () =>
       (await notifier.requestPermission()) ? refetch() : links.openSettings(),

@@ -1,6 +1,7 @@
 import { systemClock } from '../../../contract/systemClock.js';
 import { createQueryClient } from '../Store/createQueryClient.js';
 import { createStore } from '../Store/createStore.js';
+import { startBackgroundWork } from './Background/startBackgroundWork.js';
 import { createConnection } from './createConnection.js';
 import { createAccount } from './Session/createAccount.js';
 
@@ -16,6 +17,7 @@ export const createRuntime = ({ device, clock = systemClock }) => {
     queryClient,
     connection,
   });
+  const backgroundWork = startBackgroundWork({ device, clock, store });
   return {
     device,
     store,
@@ -24,6 +26,7 @@ export const createRuntime = ({ device, clock = systemClock }) => {
     account,
     stop: async () => {
       await account.stop();
+      await backgroundWork.stop();
       connection.stop();
       queryClient.clear();
     },

@@ -1,12 +1,15 @@
-export const plainPhoto = (width = 640, height = 480) =>
+const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
+
+export const plainPhoto = (width = 640, height = 480, background = 'peru') =>
   global.outside
-    .sharp({ create: { width, height, channels: 3, background: 'peru' } })
+    .sharp({ create: { width, height, channels: 3, background } })
     .jpeg()
     .toBuffer();
 
 // The camera and the gallery.
 //   answer    what the agent says when asked for the camera
 //   scene     the bytes that a capture gives, or null for a plain photo
+//   isDark    a capture comes out black unless the flash may fire
 //   gallery   the bytes of each photo that the agent picks; none is Cancel
 //   handOver  a promise that the gallery waits for, as for photos in the cloud
 export const createCamera = phone => {
@@ -17,6 +20,7 @@ export const createCamera = phone => {
         answer: true,
         refusals: 0,
         scene: null,
+        isDark: false,
         gallery: [],
         handOver: null,
       }),
@@ -29,9 +33,13 @@ export const createCamera = phone => {
   };
 
   const photoOutput = {
-    capturePhotoToFile: async () => ({
-      filePath: phone.files.addTemporary(camera.scene ?? (await plainPhoto())),
-    }),
+    async capturePhotoToFile({ flashMode = 'off' }) {
+      const isLit = !camera.isDark || flashMode !== 'off';
+      const bytes = await (isLit
+        ? (camera.scene ?? plainPhoto())
+        : plainPhoto(640, 480, 'black'));
+      return { filePath: phone.files.addTemporary(bytes) };
+    },
   };
 
   const visionCamera = {
@@ -56,10 +64,19 @@ export const createCamera = phone => {
     },
   };
 
+  // Android makes a second copy while it looks up the original's path.
+  const copyOfPicked = bytes => {
+    if (phone.platform === 'ios') {
+      return phone.files.addTemporary(bytes);
+    }
+    phone.files.addTemporary(bytes, PICKER_PREFIX);
+    return phone.files.addTemporary(bytes, PICKER_PREFIX);
+  };
+
   const launchImageLibrary = async (_options, done) => {
     await camera.handOver;
     const assets = camera.gallery.map(bytes => ({
-      uri: `file://${phone.files.addTemporary(bytes)}`,
+      uri: `file://${copyOfPicked(bytes)}`,
     }));
     done(assets.length ? { assets } : { didCancel: true });
   };

@@ -3,6 +3,8 @@ import { posix as path } from 'node:path';
 
 const DOCUMENTS = '/app/Documents';
 const CACHES = '/app/Caches';
+const LIBRARY = '/app/Library';
+const FITS = { contain: 'inside', cover: 'outside', stretch: 'fill' };
 
 // The file system and the image resizer. `items` maps a path to its bytes.
 export const createFiles = phone => {
@@ -11,6 +13,7 @@ export const createFiles = phone => {
       Object.assign(files, {
         items: new Map(),
         folders: new Set([DOCUMENTS, CACHES]),
+        notBackedUp: new Set(),
         failWrites: false,
       }),
 
@@ -30,7 +33,8 @@ export const createFiles = phone => {
       return file;
     },
 
-    addTemporary: bytes => files.write(`${CACHES}/${randomUUID()}.jpg`, bytes),
+    addTemporary: (bytes, prefix = '') =>
+      files.write(`${CACHES}/${prefix}${randomUUID()}.jpg`, bytes),
 
     // The paths that outlive a purge of the caches.
     kept: () => [...files.items.keys()].filter(f => f.startsWith(DOCUMENTS)),
@@ -46,11 +50,15 @@ export const createFiles = phone => {
       DocumentDirectoryPath: DOCUMENTS,
       CachesDirectoryPath: CACHES,
       TemporaryDirectoryPath: CACHES,
+      LibraryDirectoryPath: phone.platform === 'ios' ? LIBRARY : undefined,
     }),
     exists: async file => files.items.has(file) || files.folders.has(file),
     stat: async file => ({ size: files.read(file).length }),
-    async mkdir(folder) {
+    async mkdir(folder, { NSURLIsExcludedFromBackupKey }) {
       files.folders.add(folder);
+      if (NSURLIsExcludedFromBackupKey) {
+        files.notBackedUp.add(folder);
+      }
     },
     async readDir(folder) {
       if (!files.folders.has(folder)) {
@@ -74,12 +82,14 @@ export const createFiles = phone => {
   };
 
   const createResizedImage = async (uri, width, height, ...settings) => {
-    const [format, quality, , onlyScaleDown, , , keepMeta] = settings;
+    const [format, quality, mode, onlyScaleDown, rotation, , keepMeta] =
+      settings;
     const image = global.outside
       .sharp(files.read(uri))
       .autoOrient()
+      .rotate(rotation)
       .resize(width, height, {
-        fit: 'inside',
+        fit: FITS[mode],
         withoutEnlargement: onlyScaleDown,
       })
       .toFormat(format.toLowerCase(), { quality });

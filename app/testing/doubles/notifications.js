@@ -1,6 +1,6 @@
 const EVENT = 'app.notifee.notification-event';
-const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const PRESS = 1;
+const ONLY_DISPLAYED = 1;
 const FULL_ANDROID_TRAY = 20;
 const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 
@@ -8,14 +8,16 @@ const [NOT_DETERMINED, DENIED, AUTHORIZED] = [-1, 0, 1];
 //   answer    what the agent says when asked for permission
 //   blocked   the ids of the Android channels that the agent turned off
 //   shown     the notifications in the tray
-//   service   the notification of Android's running service, or null
+//   scheduled the notifications that the system will show later, by id
 //   tap(n)    a tap on one, by the route that the app's state gives it
 export const createNotifications = phone => {
-  const runHeadless = (task, data) =>
-    require('react-native').AppRegistry.startHeadlessTask(0, task, data);
   const settings = () => ({ authorizationStatus: notifications.permission });
   const remove = id => {
     notifications.shown = notifications.shown.filter(each => each.id !== id);
+  };
+  const cancel = id => {
+    remove(id);
+    notifications.scheduled.delete(id);
   };
 
   const notifications = {
@@ -26,11 +28,21 @@ export const createNotifications = phone => {
         shown: [],
         channels: new Set(),
         blocked: [],
-        service: null,
+        scheduled: new Map(),
         launchedBy: null,
         batteryRestricted: true,
         batterySettingsOpened: 0,
       }),
+
+    // Shows what falls due if the app does not run for this long.
+    async passTime(ms) {
+      for (const [id, { notification, timestamp }] of notifications.scheduled) {
+        if (timestamp <= Date.now() + ms) {
+          notifications.scheduled.delete(id);
+          await nativeModule.displayNotification(notification);
+        }
+      }
+    },
 
     tap(notification) {
       if (phone.platform === 'android' && !notification.android.pressAction) {
@@ -47,7 +59,7 @@ export const createNotifications = phone => {
       } else if (phone.platform === 'ios') {
         phone.process.emit(`${EVENT}-background`, event);
       } else {
-        runHeadless(EVENT, event);
+        phone.services.runHeadless(EVENT, event);
       }
       phone.system.setState('active');
     },
@@ -67,16 +79,6 @@ export const createNotifications = phone => {
     const { launchedBy } = notifications;
     notifications.launchedBy = null;
     return launchedBy;
-  };
-
-  const startService = notification => {
-    if (phone.system.state !== 'active') {
-      throw new Error('ForegroundServiceStartNotAllowedException');
-    }
-    if (!notifications.service) {
-      runHeadless(SERVICE_TASK, { notification });
-    }
-    notifications.service = notification;
   };
 
   const nativeModule = {
@@ -99,27 +101,27 @@ export const createNotifications = phone => {
         (notifications.channels.has(android.channelId) &&
           notifications.shown.length < FULL_ANDROID_TRAY);
       if (android?.asForegroundService) {
-        startService(notification);
+        phone.services.startNotifee(notification);
       } else if (hasPlace && notifications.permission === AUTHORIZED) {
         remove(notification.id);
         notifications.shown.push(notification);
       }
     },
     getDisplayedNotifications: async () =>
-      [notifications.service, ...notifications.shown]
-        .filter(Boolean)
-        .map((notification, order) => ({
-          id: notification.id,
-          date: String(order),
-          notification,
-        })),
+      notifications.shown.map((notification, order) => ({
+        id: notification.id,
+        date: String(order),
+        notification,
+      })),
     cancelDisplayedNotification: async id => remove(id),
-    cancelAllNotificationsWithIds: async ids => ids.forEach(remove),
+    async createTriggerNotification(notification, { timestamp }) {
+      notifications.scheduled.set(notification.id, { notification, timestamp });
+    },
+    cancelNotification: async id => cancel(id),
+    cancelAllNotificationsWithIds: async (ids, type) =>
+      ids.forEach(type === ONLY_DISPLAYED ? remove : cancel),
     async cancelDisplayedNotifications() {
       notifications.shown = [];
-    },
-    async stopForegroundService() {
-      notifications.service = null;
     },
     getInitialNotification: async () => takeLaunchTap(),
     isBatteryOptimizationEnabled: async () => notifications.batteryRestricted,

@@ -21,20 +21,34 @@ const createItems = connect => {
   return store;
 };
 
+// Each call names all of its keys in one query, a write too, since it reads them
+// back. Before Android 12, SQLite takes 999.
+const inOneQuery = keys => {
+  if (keys.length > 999) {
+    throw new Error('too many SQL variables');
+  }
+  return keys;
+};
+
 // `items` maps a key to its text.
 export const createStorage = () =>
   createItems((storage, read, write) => ({
     RNAsyncStorage: {
       getValues: read((_database, keys) =>
-        keys.map(key => ({ key, value: storage.items.get(key) ?? null })),
+        inOneQuery(keys).map(key => ({
+          key,
+          value: storage.items.get(key) ?? null,
+        })),
       ),
       getKeys: read(() => [...storage.items.keys()]),
       setValues: write((_database, entries) => {
-        entries.forEach(({ key, value }) => storage.items.set(key, value));
+        inOneQuery(entries).forEach(({ key, value }) =>
+          storage.items.set(key, value),
+        );
         return entries;
       }),
       removeValues: write((_database, keys) =>
-        keys.forEach(key => storage.items.delete(key)),
+        inOneQuery(keys).forEach(key => storage.items.delete(key)),
       ),
     },
   }));

@@ -16,7 +16,7 @@ scenario('the stream resumes after the last event, and tells once', async s => {
   await s.world.pass(3);
   assert.deepEqual(
     s.phone.notifier.shown.map(({ body }) => body),
-    ['Changed: Recipient phone'],
+    ['Changed: Remarks', 'Changed: Recipient phone'],
   );
   assert.deepEqual(s.view(s.task).changedFields, ['remarks', 'recipientPhone']);
 });

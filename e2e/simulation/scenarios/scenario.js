@@ -43,14 +43,14 @@ export const handsOn = (world, phone) => {
 };
 
 // A test that begins with an agent signed in and caught up, holding two tasks.
-export const scenario = (name, run) =>
+export const scenario = (name, run, phoneOptions) =>
   test(name, async t => {
     const world = await createWorld(server);
     t.after(world.end);
     const agent = await world.addAgent();
     const task = await world.addTask(agent, { reference: 'A' });
     const other = await world.addTask(agent, { reference: 'B' });
-    const phone = await world.addPhone(agent);
+    const phone = await world.addPhone(agent, phoneOptions);
     await world.pass(3);
     await run({ world, agent, task, other, phone, ...handsOn(world, phone) });
     assert.deepEqual(

@@ -60,8 +60,8 @@ export const createWorld = async (server, { seed = 1 } = {}) => {
       });
       return { ...agent, password: PASSWORD };
     },
-    addPhone: async agent => {
-      const phone = createPhone(world);
+    addPhone: async (agent, options) => {
+      const phone = createPhone(world, options);
       phones.push(phone);
       await phone.boot();
       if (agent) {

@@ -1,19 +1,34 @@
-// The phone's notification tray.
-export const createNotifier = () => {
-  const shown = [];
-  return {
-    shown,
+import { systemClock } from '../../../contract/systemClock.js';
+
+// The phone's notification tray. It outlives the app, as does what is scheduled.
+// `posted` is everything that was ever shown, updates included.
+export const createNotifier = (clock = systemClock) => {
+  const scheduled = new Map();
+  const notifier = {
+    shown: [],
+    posted: [],
     requestPermission: async () => true,
     show: async notification => {
-      shown.push(notification);
-    },
-    clearAll: async () => {
-      shown.length = 0;
+      notifier.clear(notification.id);
+      notifier.shown.push(notification);
+      notifier.posted.push(notification);
     },
     clear: async id => {
-      shown.splice(0, Infinity, ...shown.filter(other => other.id !== id));
+      notifier.shown = notifier.shown.filter(other => other.id !== id);
+    },
+    clearAll: async () => {
+      notifier.shown = [];
+    },
+    schedule: async (notification, delayMs) => {
+      clock.clearTimeout(scheduled.get(notification.id));
+      const show = () => notifier.show(notification);
+      scheduled.set(notification.id, clock.setTimeout(show, delayMs));
+    },
+    unschedule: async id => {
+      clock.clearTimeout(scheduled.get(id));
+      notifier.clear(id);
     },
     onTap: () => () => {},
-    service: false,
   };
+  return notifier;
 };

@@ -3,6 +3,7 @@ import { createListeners } from '../../../app/src/Workflows/createListeners.js';
 import { createRuntime } from '../../../app/src/Workflows/createRuntime.js';
 import { createLink } from './simulatedLink.js';
 import { createNotifier } from './simulatedNotifier.js';
+import { createSystem } from './simulatedSystem.js';
 
 const DISK_MS = 2;
 const NEVER = new Promise(() => {});
@@ -23,8 +24,8 @@ const queryable = keys => {
 };
 
 // The real app, less its screens, on a phone whose disk, clock and link can
-// fail. What it stored outlives a kill; nothing else does.
-export const createPhone = world => {
+// fail. What it stored outlives a kill, and so does its tray.
+export const createPhone = (world, { platform = 'android' } = {}) => {
   const { clock } = world;
   const phone = {
     disk: new Map(),
@@ -32,6 +33,7 @@ export const createPhone = world => {
     files: new Map(),
     gallery: new Map(),
     link: createLink(world),
+    notifier: createNotifier(clock),
     errors: [],
     clockOffsetMs: 0,
     isFull: false,
@@ -44,7 +46,7 @@ export const createPhone = world => {
   const id = randomUUID();
   let life = null;
 
-  const createDevice = ({ isAlive, signals, foregrounds }) => {
+  const createDevice = ({ isAlive, signals, system }) => {
     const slowly =
       operation =>
       (...args) =>
@@ -77,12 +79,13 @@ export const createPhone = world => {
         operation(...args);
       });
     const { disk, keychain, files } = phone;
+    const { httpAdapter, openStream } = phone.link.connect(isAlive);
 
     return {
       serverUrl: '',
-      platform: 'android',
+      ...system.device,
       newId: randomUUID,
-      describe: async () => ({ id, model: 'Simulated', platform: 'android' }),
+      describe: async () => ({ id, model: 'Simulated', platform }),
       storage: {
         getAllKeys: slowly(() => [...disk.keys()]),
         getMany: slowly(keys =>
@@ -127,30 +130,38 @@ export const createPhone = world => {
           return form;
         },
       },
-      ...phone.link.connect(isAlive),
+      httpAdapter: system.gate(httpAdapter),
+      openStream: system.gate(openStream),
       onConnectivityChange: signals.add,
-      onForeground: foregrounds.add,
-      isForeground: () => true,
       reportError: error => phone.errors.push(error),
-      notifier: (phone.notifier = createNotifier()),
+      notifier: phone.notifier,
     };
   };
 
-  // Resolves once the app has decided between Tasks and Sign-in.
-  const boot = async () => {
+  // Resolves once the app has decided between Tasks and Sign-in. With
+  // `asService`, Android is restarting the service, and there is no screen.
+  const boot = async ({ asService = false } = {}) => {
     const own = {
       isAlive: () => life === own,
       signals: createListeners(),
-      foregrounds: createListeners(),
+      system: createSystem(world, {
+        platform,
+        onSuspend: () => own.isAlive() && phone.link.cutConnections(),
+      }),
     };
     life = own;
+    if (asService) {
+      own.system.held.add('wakeLockService');
+      own.system.background();
+    }
     const runtime = createRuntime({
       device: createDevice(own),
       clock: {
         ...clock,
+        ...own.system.timers,
         now: () => clock.now() + phone.clockOffsetMs,
         setTimeout: (callback, ms) =>
-          clock.setTimeout(() => {
+          own.system.timers.setTimeout(() => {
             if (own.isAlive()) {
               callback();
             }
@@ -180,8 +191,13 @@ export const createPhone = world => {
       life && phone.state().session.status === 'signedIn'
         ? phone.runtime.account.session()
         : null,
-    reportSignal: isConnected => life?.signals.emit(isConnected),
-    foreground: () => life?.foregrounds.emit(),
+    reportSignal: isConnected =>
+      life?.system.deliver(life.signals.emit.bind(null, isConnected)),
+    foreground: () => life?.system.foreground(),
+    background: () => life?.system.background(),
+    // Its timers have stopped.
+    isSuspended: () => Boolean(life?.system.isSuspended()),
+    held: () => [...life.system.held],
     setSignal: hasSignal => {
       phone.link.setCondition(hasSignal ? 'good' : 'down');
       phone.reportSignal(hasSignal);

@@ -6,7 +6,7 @@ import { TEST_WORDING, wordingOf } from './wording.js';
 // A PushChannel is all that the app knows of push:
 //   register()          gives the server this phone's token
 //   onMessage(handler)  { id, title, body, taskId, delivery } for each change.
-//                       Messages that were held back together share `delivery`
+//                       Messages that arrive together share `delivery`
 //   onOpen(handler)     { taskId } for each notification that is tapped
 // This one needs no vendor: its messages come from the live stream.
 export const createLocalPushChannel = context => {
@@ -25,7 +25,8 @@ export const createLocalPushChannel = context => {
         const { id, taskId, seq } = event;
         const wording = wordingOf(event, selectTask(store.getState(), taskId));
         if (wording) {
-          // Every event replayed after a gap carries the same, present seq.
+          // The events of one bulk change, or of a replay after a gap, all carry
+          // the same, present seq.
           handler({ ...wording, id, taskId, delivery: seq });
         }
       });

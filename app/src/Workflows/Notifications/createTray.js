@@ -1,63 +1,104 @@
-import { createSerial } from '../../Store/createSerial.js';
+import pLimit from 'p-limit';
 import { summaryWording } from './wording.js';
 
+const BURST_ENDS_AFTER_MS = 10_000;
 const MOST_SHOWN_SINGLY = 3;
+// Android drops updates that come faster than five a second, the last included.
+const UPDATE_EVERY_MS = 1000;
 
-// Shows each message once, or one summary when many were held back together.
-// It uses no timer, since Android can freeze those in the background.
-export const createTray = ({ device: { notifier, reportError }, agentId }) => {
-  const inTurn = createSerial();
-  let batch = null;
+// Shows each message once. Those that arrive together, or more than three in
+// quick succession, become one notification that is kept up to date.
+export const createTray = ({ device, clock, agentId }) => {
+  const { notifier, reportError } = device;
+  const runExclusive = pLimit(1);
+  let current = null;
   let isClosed = false;
 
-  const show = ({ id, title, body, taskId }) =>
+  const enqueue = action =>
+    runExclusive(() => !isClosed && action()).catch(reportError);
+
+  const show = ({ taskId, id, title, body, isUpdate }) =>
     notifier.show({
       id,
       title,
       body,
+      isUpdate,
       data: { messageId: id, agentId, taskId: taskId ?? '' },
     });
 
-  const showNews = async ({ messages, shownIds }) => {
-    const unshown = messages.filter(({ id }) => !shownIds.has(id));
-    if (isClosed || unshown.length === 0) {
-      return;
-    }
-    const earlier = [...shownIds];
-    unshown.forEach(({ id }) => shownIds.add(id));
-    if (messages.length <= MOST_SHOWN_SINGLY) {
-      await Promise.all(unshown.map(show));
-      return;
-    }
-    // A long replay arrives in pieces, and each brings the summary up to date.
-    await Promise.all(earlier.slice(0, MOST_SHOWN_SINGLY).map(notifier.clear));
+  // The summary takes the place of the burst's first notification.
+  const showSummary = async burst => {
+    const { messages, shownIds } = burst;
+    const [{ id, taskId }] = messages;
+    const count = messages.length;
+    clock.setTimeout(() => {
+      burst.isThrottled = false;
+      if (messages.length > count) {
+        updateSummary(burst);
+      }
+    }, UPDATE_EVERY_MS);
+    burst.shownIds = [id];
     await show({
       ...summaryWording(messages),
-      id: `summary-${messages[0].id}`,
+      id,
+      taskId: messages.every(other => other.taskId === taskId) ? taskId : null,
+      isUpdate: shownIds.length > 0,
     });
+    await Promise.all(shownIds.slice(1).map(notifier.clear));
+  };
+
+  const updateSummary = burst => {
+    if (!burst.isThrottled) {
+      burst.isThrottled = true;
+      enqueue(() => showSummary(burst));
+    }
+  };
+
+  const showSingly = async (burst, message) => {
+    if (!burst.isSummary) {
+      burst.shownIds.push(message.id);
+      await show(message);
+    }
+  };
+
+  // Judged by the clock, since a sleeping phone runs no timers.
+  const joinBurst = () => {
+    const now = clock.now();
+    if (!current || Math.abs(now - current.lastAt) > BURST_ENDS_AFTER_MS) {
+      current = { messages: [], shownIds: [], keys: new Set() };
+    }
+    return Object.assign(current, { lastAt: now });
   };
 
   return {
     add(message) {
-      if (batch?.delivery !== message.delivery) {
-        const { delivery } = message;
-        batch = { delivery, messages: [], shownIds: new Set() };
+      const burst = joinBurst();
+      const { delivery, taskId, title, body } = message;
+      const key = JSON.stringify([delivery, taskId, title, body]);
+      if (burst.keys.has(key)) {
+        return;
       }
-      const current = batch;
-      const isRepeat = current.messages.some(
-        ({ taskId, title, body }) =>
-          taskId === message.taskId &&
-          title === message.title &&
-          body === message.body,
-      );
-      if (!isRepeat) {
-        current.messages.push(message);
-        inTurn(() => showNews(current)).catch(reportError);
+      burst.keys.add(key);
+      burst.isSummary ||=
+        burst.messages.length >= MOST_SHOWN_SINGLY ||
+        burst.messages.some(other => other.delivery === delivery);
+      burst.messages.push(message);
+      if (burst.isSummary) {
+        updateSummary(burst);
+      } else {
+        enqueue(() => showSingly(burst, message));
       }
     },
+    // Once the agent has opened a notification, the next change alerts again.
+    endBurst() {
+      current = null;
+    },
+    // For a notification that is never folded into a summary.
+    showAlone: message => enqueue(() => show(message)),
+    clear: id => enqueue(() => notifier.clear(id)),
     close() {
       isClosed = true;
-      return inTurn(notifier.clearAll);
+      return runExclusive(notifier.clearAll);
     },
   };
 };

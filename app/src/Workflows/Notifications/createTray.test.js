@@ -1,8 +1,8 @@
-import { device } from '../../Device/index.js';
+import { createVirtualClock } from '../../../../e2e/simulation/world/virtualClock.js';
 import { phone } from '../../../testing/phone.js';
+import { notifier } from '../../Device/notifier';
 import { createTray } from './createTray.js';
 
-const settle = () => new Promise(setImmediate);
 const titles = () => phone.notifications.shown.map(({ title }) => title);
 const message = (id, delivery, title = id) => ({
   id,
@@ -12,38 +12,69 @@ const message = (id, delivery, title = id) => ({
   taskId: title,
 });
 
+let clock;
 let tray;
 beforeEach(async () => {
-  await device.notifier.requestPermission();
-  tray = createTray({ device, agentId: 'agent' });
+  await notifier.requestPermission();
+  clock = createVirtualClock(0);
+  const device = { notifier, reportError: console.error };
+  tray = createTray({ device, clock, agentId: 'agent' });
 });
 
-test('live changes stay single, however quickly they come', async () => {
-  [...'abcde'].forEach((id, seq) => tray.add(message(id, seq)));
-  await settle();
-  expect(titles()).toEqual([...'abcde']);
-});
-
-test('a replay that arrives in pieces ends as one summary, and spares older news', async () => {
-  tray.add(message('older', 1));
-  for (const id of 'abcde') {
-    tray.add(message(id, 9));
-    await settle();
+const addEvery = async (ms, ids) => {
+  for (const id of ids) {
+    tray.add(message(id, id));
+    await clock.advance(ms);
   }
-  expect(titles()).toEqual(['older', '5 changes to your tasks']);
+};
+
+test('three quick changes stay single, as do any number with pauses between', async () => {
+  await addEvery(11_000, 'abcd');
+  await addEvery(100, 'efg');
+  expect(titles()).toEqual([...'abcdefg']);
 });
 
-test('the same news twice in one replay is told once', async () => {
+test('500 in a minute make one, updated quietly and at most once a second', async () => {
+  const show = jest.spyOn(notifier, 'show');
+  const ids = Array.from({ length: 500 }, (_, index) => `T-${index + 1}`);
+  await addEvery(120, ids);
+  await clock.advance(1000);
+  expect(phone.notifications.shown).toMatchObject([
+    {
+      title: '500 changes to your tasks',
+      body: 'T-500; T-499; T-498; T-497; T-496; and 495 more',
+      ios: { interruptionLevel: 'passive' },
+    },
+  ]);
+  expect(show.mock.calls.length).toBeLessThan(66);
+});
+
+test('changes that arrive together make one that alerts, and leave older ones alone', async () => {
+  await addEvery(11_000, ['older']);
+  tray.add(message('a', 9));
+  tray.add(message('b', 9));
+  await clock.advance(0);
+  expect(titles()).toEqual(['older', '2 changes to your tasks']);
+  expect(phone.notifications.shown[1].ios.sound).toBe('default');
+});
+
+test('a change after the agent has opened the summary is shown by itself', async () => {
+  await addEvery(1000, 'abcd');
+  tray.endBurst();
+  await addEvery(1000, 'e');
+  expect(titles()).toEqual(['4 changes to your tasks', 'e']);
+});
+
+test('the same change twice in one replay is told once', async () => {
   tray.add(message('first', 9, 'a'));
   tray.add(message('second', 9, 'a'));
-  await settle();
+  await clock.advance(0);
   expect(titles()).toEqual(['a']);
 });
 
 test('nothing appears once it is closed, not even what was on its way', async () => {
-  tray.add(message('a', 1));
+  await addEvery(100, 'abcde');
   await tray.close();
-  tray.add(message('b', 2));
-  await settle();
+  await addEvery(11_000, 'fg');
   expect(titles()).toEqual([]);
 });

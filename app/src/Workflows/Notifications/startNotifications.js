@@ -1,7 +1,6 @@
 import { createLoop } from '../Timing/createLoop.js';
 import { createLocalPushChannel } from './createLocalPushChannel.js';
 import { createTray } from './createTray.js';
-import { startBackgroundService } from './startBackgroundService.js';
 
 // One session's notifications. Sync never depends on them, so a refused
 // permission changes nothing else.
@@ -9,7 +8,6 @@ export const startNotifications = context => {
   const { device, clock } = context;
   const channel = createLocalPushChannel(context);
   const tray = createTray(context);
-  const service = device.notifier.service && startBackgroundService(context);
   const stopMessages = channel.onMessage(tray.add);
   const registration = createLoop({ clock, device, step: channel.register });
 
@@ -18,12 +16,16 @@ export const startNotifications = context => {
 
   return {
     // A tap from before there was a handler, as on a cold start, comes at once.
-    onOpen: channel.onOpen,
+    onOpen: handler =>
+      channel.onOpen(opened => {
+        tray.endBurst();
+        handler(opened);
+      }),
     sendTest: channel.sendTest,
     async stop() {
       stopMessages();
       registration.stop();
-      await Promise.all([tray.close(), service && service.stop()]);
+      await tray.close();
     },
   };
 };

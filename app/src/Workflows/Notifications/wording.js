@@ -1,9 +1,12 @@
+import { countOf } from '../../../../contract/messages.js';
 import {
   isActive,
   isLost,
   labelsOfFields,
   LOCATION_FIELDS,
 } from '../../../../contract/taskStates.js';
+
+const TITLES_IN_SUMMARY = 5;
 
 const editWording = ({ task, changedFields }, { destinationChanged }) =>
   destinationChanged && changedFields.some(f => LOCATION_FIELDS.includes(f))
@@ -17,7 +20,7 @@ const editWording = ({ task, changedFields }, { destinationChanged }) =>
       };
 
 // What to tell the agent about a live event, or null for nothing. The event
-// carries the task as it is now, so news that was overtaken is left out.
+// carries the task as it is now, so a change that was overtaken is left out.
 // `shown` is the phone's own view of the task.
 export const wordingOf = (event, shown = {}) => {
   const { kind, actor, task } = event;
@@ -39,6 +42,12 @@ export const wordingOf = (event, shown = {}) => {
   if (!isActive(task)) {
     return null;
   }
+  if (task.reportedDone && event.changedFields.includes('reportedDone')) {
+    return {
+      title: `Reported done: ${task.reference}`,
+      body: 'Another agent says that they completed it. Check with the office before you go.',
+    };
+  }
   return kind === 'edited'
     ? editWording(event, shown)
     : {
@@ -47,10 +56,15 @@ export const wordingOf = (event, shown = {}) => {
       };
 };
 
-export const summaryWording = messages => ({
-  title: `${messages.length} changes to your tasks`,
-  body: messages.map(({ title }) => title).join('; '),
-});
+// Names the latest changes, newest first.
+export const summaryWording = messages => {
+  const titles = messages.slice(-TITLES_IN_SUMMARY).map(({ title }) => title);
+  const more = messages.length - titles.length;
+  return {
+    title: `${messages.length} changes to your tasks`,
+    body: titles.reverse().join('; ') + (more > 0 ? `; and ${more} more` : ''),
+  };
+};
 
 export const TEST_WORDING = {
   title: 'Notifications work',
@@ -61,3 +75,14 @@ export const SERVICE_WORDING = {
   title: 'Listening for tasks',
   body: 'Fleet Field stays connected while you use other apps.',
 };
+
+export const reminderWording = unsentCount =>
+  unsentCount > 0
+    ? {
+        title: `Open Fleet Field to send ${countOf(unsentCount, 'change')}`,
+        body: 'Your work is saved on this phone, but your admin cannot see it yet.',
+      }
+    : {
+        title: 'Open Fleet Field to get your tasks',
+        body: 'Your phone stopped the app, so new and changed tasks cannot reach you.',
+      };

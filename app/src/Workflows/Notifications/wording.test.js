@@ -2,6 +2,7 @@ import { wordingOf } from './wording.js';
 
 const TASKS = {
   open: { reference: 'A-1', status: 'assigned' },
+  reported: { reference: 'A-1', status: 'assigned', reportedDone: true },
   cancelled: { reference: 'A-1', status: 'cancelled' },
   completed: { reference: 'A-1', status: 'completed' },
   lost: { reference: 'A-1', reassigned: true },
@@ -12,6 +13,8 @@ test.each([
   ['reassigned', 'lost', [], 'Task reassigned: A-1'],
   ['edited', 'open', ['lat', 'lng'], 'Destination changed: A-1'],
   ['edited', 'open', ['remarks'], 'Task updated: A-1'],
+  ['edited', 'reported', ['reportedDone'], 'Reported done: A-1'],
+  ['edited', 'reported', ['remarks'], 'Task updated: A-1'],
   ['assigned', 'cancelled', [], undefined],
   ['assigned', 'lost', [], undefined],
   ['edited', 'completed', ['address'], undefined],

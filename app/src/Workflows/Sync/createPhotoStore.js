@@ -42,6 +42,9 @@ export const createPhotoStore = ({ device, store, agentId }) => {
       runExclusive(async () => {
         const fileName = photoFileName(agentId, photoId);
         await device.photoFiles.keep(sourceUri, fileName).catch(cause => {
+          if (cause.name === 'UnreadablePhotoError') {
+            throw cause;
+          }
           throw new Error(
             'This photo could not be saved. Try another, or free some storage space.',
             { cause },

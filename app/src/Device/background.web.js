@@ -1,0 +1,2 @@
+// A page cannot ask to keep running once it is hidden.
+export const background = {};

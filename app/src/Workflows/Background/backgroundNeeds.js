@@ -1,0 +1,25 @@
+import { isInProgress } from '../../../../contract/taskStates.js';
+import {
+  selectActiveTasks,
+  selectAvailability,
+  selectPreferences,
+  selectWaitingCount,
+} from '../../Store/selectors.js';
+
+const hasWorkToSend = state => selectWaitingCount(state) > 0;
+
+// When each of `device.background`'s means is needed. If the app stops running
+// meanwhile, the agent is asked to open it within `remindWithinMs`.
+export const NEEDS = {
+  wakeLockService: {
+    isNeeded: state =>
+      hasWorkToSend(state) ||
+      selectAvailability(state).availability === 'online' ||
+      selectActiveTasks(state).some(isInProgress),
+    remindWithinMs: 6 * 60_000,
+  },
+  plainService: {
+    isNeeded: state => !selectPreferences(state).backgroundOnlyWhileOnline,
+  },
+  extraTime: { isNeeded: hasWorkToSend, remindWithinMs: 30_000 },
+};
