@@ -21,7 +21,7 @@ test('the demo prints credentials that work, and leaves nothing behind', async t
 
   const server = { url: /(\S+)\/dashboard\/$/m.exec(printed)[1] };
   assert.ok(printed.includes(`${server.url}/app/`));
-  const [admin, ...agents] = Array.from(
+  const [admin, secondAdmin, ...agents] = Array.from(
     printed.matchAll(/^ {2}.{16}(\S+) +(\S+)$/gm),
     ([, loginId, password]) => ({ loginId, email: loginId, password }),
   );
@@ -31,6 +31,12 @@ test('the demo prints credentials that work, and leaves nothing behind', async t
     new Set(tasks.map(({ status }) => status)),
     new Set(['assigned', 'in_progress', 'completed']),
   );
+  const office = await signInAdmin(server, secondAdmin);
+  const toCheck = await bodyOf(
+    office.get('/admin/tasks?toCheck=true&limit=100'),
+  );
+  assert.ok(toCheck.tasks.some(task => task.hasOpenProblem));
+  assert.ok(toCheck.tasks.some(task => task.reportedDone));
   assert.equal(agents.length, 12);
   await Promise.all(agents.map(agent => signInAgent(server, agent)));
 

@@ -65,6 +65,14 @@ export const NOTES = [
   'Left at reception',
 ];
 
+export const PROBLEMS = [
+  { reason: 'nobody_home', note: 'Rang twice and called.' },
+  { reason: 'nobody_home' },
+  { reason: 'no_access', note: 'The gate code does not work.' },
+  { reason: 'wrong_address', note: 'They moved out last month.' },
+  { reason: 'refused' },
+];
+
 export const PARCEL_AT_A_DOOR = `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
   <path fill="#d9cfc0" d="M0 0h900v1200H0z"/><path fill="#8d8f94" d="M0 930h900v270H0z"/>
   <path fill="#fff" d="M190 70h520v860H190z"/><path fill="#1f4a5f" d="M225 105h450v825H225z"/>

@@ -20,6 +20,10 @@ const addPeople = async server => {
     email: DISPATCHERS[0],
     password: generatePassword(),
   });
+  await bodyOf(company.admin.patch('/admin/company', COMPANY));
+  const second = await bodyOf(
+    company.admin.post('/admin/admins', { email: DISPATCHERS[1] }),
+  );
   const phones = await Promise.all(
     AGENTS.map(async agent =>
       signInAgent(server, await company.addAgent(agent), {
@@ -27,7 +31,7 @@ const addPeople = async server => {
       }),
     ),
   );
-  return { company, admins: [company], phones };
+  return { company, admins: [company, { ...second, ...second.admin }], phones };
 };
 
 const loginLine = ({ name = 'Admin', email, loginId = email, password }) =>

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { bodyOf } from '../../server/testing/index.js';
 import { DAY, HOUR, MINUTE } from '../../server/times.js';
-import { NOTES, PARCEL_AT_A_DOOR } from './company.js';
+import { NOTES, PARCEL_AT_A_DOOR, PROBLEMS } from './company.js';
 import { between, newOrder, oneIn, oneOf } from './orders.js';
 
 const STOPS_A_ROUND = 20;
@@ -11,21 +11,33 @@ const STOPS_BEFORE_BREAKDOWN = 6;
 
 /**
  * Plans a short yesterday, a today of 250 stops that is half done at `now`, and
- * some of tomorrow. The third van breaks down. Gives [{ time, act }] up to `now`.
+ * some of tomorrow. One of today's stops in ten fails, and the third van breaks
+ * down. Gives [{ time, act }] up to `now`.
  */
 export const planWorkday = async ({ company, phones, now }) => {
   const bytes = await sharp(Buffer.from(PARCEL_AT_A_DOOR)).jpeg().toBuffer();
   const plan = [];
   const at = (time, act) => plan.push({ time, act });
 
-  const finish = async (phone, task) => {
+  const finish = async (phone, task, fails) => {
     await bodyOf(phone.upload(task, { bytes }));
     await bodyOf(
-      phone.complete(task, { note: oneIn(2) ? oneOf(NOTES) : null }),
+      fails
+        ? phone.problem(task, oneOf(PROBLEMS))
+        : phone.complete(task, { note: oneIn(2) ? oneOf(NOTES) : null }),
     );
   };
 
-  const planRound = (phone, start, { stops, visited = stops }) => {
+  // Delivered with no signal, while the office gave the task to a colleague.
+  const deliverLate = async (phone, colleague) => {
+    const task = await company.addTask({ ...newOrder(now), agentId: phone.id });
+    await bodyOf(company.assign(task, colleague));
+    await phone.start(task);
+    await phone.upload(task, { bytes });
+    await phone.complete(task, { note: oneOf(NOTES) });
+  };
+
+  const planRound = (phone, start, { stops, visited = stops, canFail }) => {
     const tasks = [];
     const plannedPace = 24 * MINUTE;
     const pace = between(20, oneIn(3) ? 48 : 28) * MINUTE;
@@ -37,10 +49,13 @@ export const planWorkday = async ({ company, phones, now }) => {
         const order = newOrder(start + stop * plannedPace);
         tasks.push(await company.addTask({ ...order, agentId: phone.id }));
       }
+      await bodyOf(company.setStops(phone, tasks));
     });
     for (let stop = 0; stop < visited; stop += 1) {
       at(start + stop * pace, () => bodyOf(phone.start(tasks[stop])));
-      at(start + (stop + 0.8) * pace, () => finish(phone, tasks[stop]));
+      at(start + (stop + 0.8) * pace, () =>
+        finish(phone, tasks[stop], canFail && oneIn(10)),
+      );
     }
     at(start + visited * pace, () => bodyOf(phone.setAvailability('offline')));
   };
@@ -50,9 +65,11 @@ export const planWorkday = async ({ company, phones, now }) => {
     planRound(phone, start - DAY, { stops: between(5, 10) });
     planRound(phone, start, {
       stops: STOPS_A_ROUND,
+      canFail: true,
       visited: index === 2 ? STOPS_BEFORE_BREAKDOWN : STOPS_A_ROUND,
     });
   });
+  at(now - 20 * MINUTE, () => deliverLate(phones[4], phones[5]));
   for (const [count, from] of [
     [UNASSIGNED_TODAY, now],
     [UNASSIGNED_TOMORROW, start + DAY],
