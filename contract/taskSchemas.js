@@ -62,7 +62,7 @@ export const task = z.object({
 });
 
 // All that an agent may see of a task that was taken from them.
-const lostTask = z.object({
+export const lostTask = z.object({
   id,
   reference: z.string(),
   version,

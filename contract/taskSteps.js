@@ -25,7 +25,10 @@ export const problemForm = noteForm
  *   fields          what else it sets on the task, given the body and its time
  *   lists           how it changes the task's photos and problems
  *   refusal         the error, if the task is not ready for it
+ *   missingStep     by error code, the step that the phone then sends again
+ *   isOffered       false where the phone hides a step that the server would take
  *   waitsForPhotos  the phone sends it only once the task's photos are up
+ *   endsVisit       photos and Starts made after it belong to the next visit
  *   label, icon     for the step while it waits on the phone
  *   eventLabel      for its event in a task's history
  */
@@ -61,6 +64,7 @@ const STEPS = [
         code: 'photo_required',
         message: 'Add at least one proof photo',
       }),
+    missingStep: { not_started: 'start' },
     waitsForPhotos: true,
     summary: 'Complete a task',
     label: 'Completion',
@@ -79,6 +83,9 @@ const STEPS = [
     }),
     fields: () => ({ startedAt: null, hasOpenProblem: true }),
     lists: (task, { reason, note, photoIds }, record) => {
+      if (task.problems.some(problem => problem.id === record.id)) {
+        return {};
+      }
       const isShown = photo => photoIds?.includes(photo.id) ?? true;
       const photos = task.photos.filter(isShown);
       return {
@@ -89,6 +96,8 @@ const STEPS = [
         ],
       };
     },
+    isOffered: task => !task.hasOpenProblem,
+    endsVisit: true,
     summary: 'Report a problem with a task',
     label: 'Problem report',
     icon: 'warning',
@@ -107,6 +116,7 @@ const STEPS = [
         code: 'has_photos',
         message: 'Remove the photos before taking back the Start',
       },
+    endsVisit: true,
     summary: 'Take back a Start that was made by mistake',
     label: 'Undoing the Start',
     icon: 'arrow-undo',
@@ -118,15 +128,22 @@ const DEFAULTS = {
   eventField: null,
   lists: () => ({}),
   refusal: () => false,
+  missingStep: {},
+  isOffered: () => true,
   waitsForPhotos: false,
+  endsVisit: false,
 };
 
 export const TASK_STEPS = Object.fromEntries(
   STEPS.map(step => [step.kind, { ...DEFAULTS, ...step }]),
 );
 
-export const canTakeStep = (step, task) =>
-  step.from.includes(task.status) && !step.refusal(task);
+// The kinds of step that an agent can take next.
+export const offeredSteps = task =>
+  Object.values(TASK_STEPS)
+    .filter(step => step.from.includes(task.status))
+    .filter(step => step.isOffered(task) && !step.refusal(task))
+    .map(step => step.kind);
 
 // The task after a step. `record` is the step's own { id, at }.
 export const applyStep = (step, task, body, record) => ({

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { oldestApp } from '../contract/fields.js';
 import { healthReply } from '../contract/sessionSchemas.js';
 import { companyRoutes } from './admins/companyRoutes.js';
 import { adminAccountRoutes } from './admins/routes.js';
@@ -14,13 +15,15 @@ import { taskManagementRoutes } from './tasks/adminRoutes.js';
 import { taskRoutes } from './tasks/agentRoutes.js';
 import { version } from './version.js';
 
-const serviceRoutes = app => {
+const serviceRoutes = (app, { settings: { minAppVersion } }) => {
   app.get(
     '/health',
     forAnyone('Whether the server is up', {
-      response: { 200: healthReply.extend({ version: z.string() }) },
+      response: {
+        200: healthReply.extend({ version: z.string(), ...oldestApp }),
+      },
     }),
-    () => ({ service: 'fleet-field', version }),
+    () => ({ service: 'fleet-field', version, minAppVersion }),
   );
   app.head(
     '/health',

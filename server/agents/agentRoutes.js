@@ -10,6 +10,7 @@ import { requireSession } from './sessions.js';
 import { hashToken } from '../auth/tokens.js';
 import { forAgent } from '../http/routeOptions.js';
 import { keyHeaders, noContent } from '../http/validation.js';
+import { toIso } from '../times.js';
 import { chooseAsAgent } from './availability.js';
 import { reportWaiting } from './phoneReports.js';
 import { readProfile } from './profile.js';
@@ -63,7 +64,10 @@ export const agentRoutes = (app, { database, now, settings }) => {
   app.get(
     '/agent',
     forAgent('Who is signed in', { response: { 200: agentReply } }),
-    ({ agent }) => readProfile(database.db, agent),
+    async ({ agent }) => ({
+      ...(await readProfile(database.db, agent)),
+      minAppVersion,
+    }),
   );
 
   app.post(
@@ -72,7 +76,12 @@ export const agentRoutes = (app, { database, now, settings }) => {
       body: checkInBody,
       response: { 200: agentReply },
     }),
-    async request => ({ ...(await writing(checkIn)(request)), minAppVersion }),
+    async (request, reply) => {
+      const profile = await writing(checkIn)(request);
+      // By this a phone can show later that its clock was changed.
+      reply.header('server-time', toIso(now()));
+      return { ...profile, minAppVersion };
+    },
   );
 
   app.put(

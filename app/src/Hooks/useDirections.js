@@ -51,7 +51,7 @@ export const useDirections = ({ task, isPickup }) => {
     if (await openDirections(device, route)) {
       onOpened();
       await Promise.all([
-        session.setOff(task.id, { isPickup }),
+        session.setOff(task.id, { place: isPickup ? 'sender' : 'recipient' }),
         session.setPreferences({ navigationApp: app.id }),
       ]);
     } else {

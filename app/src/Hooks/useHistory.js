@@ -1,13 +1,11 @@
-import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import moment from 'moment';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
 import { selectCompletedTasks, selectSaved } from '../Store/selectors.js';
-import { newestFirst } from '../Store/taskFacts.js';
-import { viewUnsavedTask } from '../Store/viewTask.js';
 import { useSession } from './runtime.js';
-import { taskQueryKey } from './useTasks.js';
+import { useOldTasksKept } from './useTasks.js';
 
 // Both days count whole, in the phone's zone.
 const rangeOfDays = (firstDay, lastDay) => ({
@@ -17,11 +15,11 @@ const rangeOfDays = (firstDay, lastDay) => ({
     : undefined,
 });
 
-// Completed tasks, newest first: the phone's own, pending ones included, and
-// then the server's pages. `firstDay` and `lastDay` are Dates or null.
+// Completed tasks, newest first, pending ones included. The store holds them all,
+// and the query knows only how far its pages reach. `firstDay` and `lastDay`
+// are Dates or null.
 export const useHistory = ({ firstDay, lastDay }) => {
   const session = useSession();
-  const queryClient = useQueryClient();
   const { from, to } = rangeOfDays(firstDay, lastDay);
   const saved = useSelector(selectCompletedTasks, shallowEqual);
   const hasSavedPage = useSelector(state => selectSaved(state).hasHistory);
@@ -29,26 +27,16 @@ export const useHistory = ({ firstDay, lastDay }) => {
   const query = useInfiniteQuery({
     queryKey: [session?.key, 'history', from, to],
     queryFn: async ({ pageParam: page }) => {
-      const reply = await session.loadHistory({ from, to, page });
-      reply.tasks.forEach(task =>
-        queryClient.setQueryData(taskQueryKey(session, task.id), task),
-      );
-      return reply;
+      const { tasks, hasMore } = await session.loadHistory({ from, to, page });
+      return { page, hasMore, oldestAt: tasks.at(-1)?.completedAt };
     },
     initialPageParam: 1,
     getNextPageParam: ({ page, hasMore }) => (hasMore ? page + 1 : undefined),
+    // The store forgets older pages once no screen shows them.
+    gcTime: 0,
   });
   const { data, refetch } = query;
-
-  // A new completion shifts every page, so those that are loaded are read again.
-  const confirmedIds = saved.map(task => !task.isPending && task.id).join();
-  const loadedFor = useRef(confirmedIds);
-  useEffect(() => {
-    if (loadedFor.current !== confirmedIds) {
-      loadedFor.current = confirmedIds;
-      refetch({ cancelRefetch: false });
-    }
-  }, [confirmedIds, refetch]);
+  useOldTasksKept();
 
   // The agent can reach the end of the saved rows while a page is still loading.
   const [wantsMore, setWantsMore] = useState(false);
@@ -62,18 +50,18 @@ export const useHistory = ({ firstDay, lastDay }) => {
     }
   }, [wantsMore, isFetching, hasNextPage, fetchNextPage]);
 
-  const fetched = useMemo(
-    () => data?.pages.flatMap(page => page.tasks.map(viewUnsavedTask)) ?? [],
-    [data],
+  // Below the last page the store may have gaps.
+  const shownFrom = hasNextPage ? data.pages.at(-1).oldestAt : '';
+  const tasks = useMemo(
+    () =>
+      saved.filter(
+        ({ completedAt, isPending }) =>
+          (!from || completedAt >= from) &&
+          (!to || completedAt < to) &&
+          (isPending || completedAt >= shownFrom),
+      ),
+    [saved, from, to, shownFrom],
   );
-  const tasks = useMemo(() => {
-    const inRange = saved.filter(
-      ({ completedAt }) =>
-        (!from || completedAt >= from) && (!to || completedAt < to),
-    );
-    const byId = new Map([...fetched, ...inRange].map(task => [task.id, task]));
-    return [...byId.values()].sort(newestFirst);
-  }, [fetched, saved, from, to]);
 
   // A saved page that is not full is all the history there is.
   const isWhole = data

@@ -1,14 +1,21 @@
 import { useSelector } from 'react-redux';
 import {
   selectAvailability,
-  selectHasProblem,
   selectIsReachable,
   selectNotices,
   selectSaved,
   selectWaitingCount,
   selectWaitingItems,
 } from '../Store/selectors.js';
+import {
+  selectHasFailed,
+  selectStrandedWork,
+  selectStuckWork,
+  selectSyncWarning,
+  selectTaskSyncState,
+} from '../Store/syncSelectors.js';
 
+export { describeItem, isPhoto } from '../Store/queueItems.js';
 export { taskOfItem } from '../Workflows/Sync/createWorkCommands.js';
 
 // { availability, isConfirmed }
@@ -22,7 +29,20 @@ export const useCannotSave = () =>
 
 export const useWaitingCount = () => useSelector(selectWaitingCount);
 
-export const useHasProblem = () => useSelector(selectHasProblem);
+export const useHasFailed = () => useSelector(selectHasFailed);
+
+// null, or { kind, title, text }: updateApp, noConnection or outOfDate.
+export const useSyncWarning = () => useSelector(selectSyncWarning);
+
+// null, or { count, since }
+export const useStuckWork = () => useSelector(selectStuckWork);
+
+// [{ taskId, reference, actions, photos }]
+export const useStrandedWork = () => useSelector(selectStrandedWork);
+
+// sent, sending, waiting or failed
+export const useTaskSyncState = taskId =>
+  useSelector(state => selectTaskSyncState(state, taskId));
 
 export const useWaitingItems = () => useSelector(selectWaitingItems);
 

@@ -1,17 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isActive } from '../../../contract/taskStates.js';
 import {
   selectActiveTasks,
+  selectMarks,
   selectPreferences,
   selectSaved,
   selectTask,
 } from '../Store/selectors.js';
-import { viewUnsavedTask } from '../Store/viewTask.js';
 import { useSession } from './runtime.js';
-
-export const taskQueryKey = (session, taskId) => [session?.key, 'task', taskId];
 
 const selectActiveIds = state => selectActiveTasks(state).map(task => task.id);
 
@@ -38,21 +36,27 @@ export const useRefresh = () => {
 export const useSavedTask = taskId =>
   useSelector(state => selectTask(state, taskId));
 
-// The same, fetched if the phone lacks it. `task` is null if it is not theirs.
+// For a screen that may show a task from beyond the saved page of History.
+export const useOldTasksKept = () => {
+  const session = useSession();
+  useEffect(() => session?.keepOldTasks(), [session]);
+};
+
+// A saved task, or one fetched if the phone lacks it. `task` is null if it is not theirs.
 export const useTask = taskId => {
   const session = useSession();
   const saved = useSavedTask(taskId);
-  const { data, error, refetch } = useQuery({
-    queryKey: taskQueryKey(session, taskId),
+  const {
+    data: isTheirs,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: [session?.key, 'task', taskId],
     queryFn: () => session.loadTask(taskId),
     enabled: !saved,
   });
-  // An open task is shown only from the store, where the queue lies over it.
-  const fetched = useMemo(
-    () => data && (isActive(data) ? undefined : viewUnsavedTask(data)),
-    [data],
-  );
-  const task = saved ?? fetched;
+  useOldTasksKept();
+  const task = saved ?? (isTheirs === false ? null : undefined);
   return { task, error: task === undefined ? error : null, retry: refetch };
 };
 
@@ -62,6 +66,6 @@ export const useNoteDraft = taskId =>
 // The open task that the agent left for a navigation app, until forgetReturn().
 export const useTaskToReturnTo = () =>
   useSelector(state => {
-    const task = selectTask(state, selectSaved(state).returnToTaskId);
+    const task = selectTask(state, selectMarks(state).returnToTaskId);
     return task && isActive(task) ? task.id : null;
   });

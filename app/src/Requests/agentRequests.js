@@ -10,7 +10,15 @@ export const checkIn = (client, data) =>
     method: 'POST',
     url: '/agent/check-in',
     data,
-    accept: json(agentReply),
+    accept: response => {
+      const agent = json(agentReply)(response);
+      return (
+        agent && {
+          agent,
+          serverAt: Date.parse(response.headers['server-time']),
+        }
+      );
+    },
   }));
 
 export const changePassword = (client, data) =>

@@ -1,7 +1,8 @@
 import axios from 'axios';
 import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { needsNewerApp } from './appVersion.js';
 import { readFailure } from './readFailure.js';
-import { cancelled, unreachable } from './RequestFailure.js';
+import { cancelled, outdated, unreachable } from './RequestFailure.js';
 import { watchRequest } from './watchRequest.js';
 
 export const REQUEST_SILENCE_MS = 15_000;
@@ -15,9 +16,19 @@ const parseJson = text => {
   }
 };
 
-// Requests with no session. `onHeard` fires for each reply that is provably our
-// server's, and `onDoubt` for each failure that is not.
-export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
+// A reply of these kinds may be our server's, or a Wi-Fi login page's.
+const isAmbiguous = ({ kind, isFromServer }) =>
+  !isFromServer && kind !== 'unreachable' && kind !== 'serverFault';
+
+/**
+ * Requests with no session. `server` keeps track of whether the server is there:
+ *   answered()      a reply was provably its own
+ *   failed()        a request got no such reply
+ *   confirm()       resolves to whether it answers /health
+ *   needsUpdate()   whether it has asked for a newer app
+ *   askedForUpdate()
+ */
+export const createHttp = ({ device, clock, server }) => {
   const instance = axios.create({
     baseURL: device.serverUrl,
     adapter: device.httpAdapter,
@@ -25,8 +36,26 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
   });
   let link = new AbortController();
 
+  const explain = async (failure, { isProbe }) => {
+    if (failure.kind === 'outdated') {
+      server.askedForUpdate();
+    }
+    if (failure.isFromServer) {
+      server.answered();
+    } else if (!isProbe) {
+      server.failed();
+      if (isAmbiguous(failure) && !(await server.confirm())) {
+        return unreachable();
+      }
+    }
+    return failure;
+  };
+
   const exchange = async (options, perform) => {
     const { silenceMs, signals = [], isProbe, isTriedOnce } = options;
+    if (server.needsUpdate() && !isProbe) {
+      throw outdated();
+    }
     const watch = watchRequest({
       clock,
       silenceMs,
@@ -36,18 +65,19 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
       failure: unreachable(),
     }));
     watch.release();
-    if (signals.some(signal => signal?.aborted)) {
-      throw cancelled();
-    }
     const { failure, value } = outcome;
-    if (!failure || failure.reply) {
-      onHeard();
-    } else if (!isProbe) {
-      onDoubt();
-    }
+    const throwIfCancelled = () => {
+      if (signals.some(signal => signal?.aborted)) {
+        throw cancelled();
+      }
+    };
+    throwIfCancelled();
     if (failure) {
-      throw failure;
+      const explained = await explain(failure, { isProbe });
+      throwIfCancelled();
+      throw explained;
     }
+    server.answered();
     return value;
   };
 
@@ -76,6 +106,9 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
               onSent(event.progress ?? 0);
             }),
         });
+        if (needsNewerApp(response.data, device.appVersion)) {
+          return { failure: outdated({ isFromServer: true }) };
+        }
         const value = accept(response);
         return value === undefined
           ? { failure: readFailure(response) }
@@ -94,7 +127,7 @@ export const createHttp = ({ device, clock, onHeard, onDoubt }) => {
           watch.progressed();
           onText(piece);
           if (isOurs()) {
-            onHeard();
+            server.answered();
           }
         },
       });

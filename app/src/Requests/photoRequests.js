@@ -1,9 +1,6 @@
-import {
-  photoRemovalReply,
-  photoReply,
-} from '../../../contract/taskSchemas.js';
 import { json } from './accepting.js';
 import { idempotencyHeader, timesOf } from './queuedItems.js';
+import { photoRemovalReply, photoReply } from './taskReplies.js';
 
 export const uploadPhoto = (
   client,

@@ -1,29 +1,42 @@
+import * as z from 'zod';
 import { ERROR_STATUS, errorReply } from '../../../contract/errors.js';
-import { conflictReply } from '../../../contract/taskSchemas.js';
-import { RequestFailure, unreachable } from './RequestFailure.js';
+import { RequestFailure } from './RequestFailure.js';
+import { conflictReply } from './taskReplies.js';
 
 const SERVER_FAULT = 'The server has a problem. Try again in a moment.';
+const UNREADABLE =
+  'The server sent a reply that this app cannot read. Update the app, or tell your admin.';
+const blockedWith = status =>
+  `A firewall or proxy turned this away (error ${status}). Tell your admin if it goes on.`;
 
-const ourError = ({ status, data }) => {
-  const schema = data?.code === 'task_changed' ? conflictReply : errorReply;
-  const reply = schema.safeParse(data).data;
-  return reply && ERROR_STATUS[reply.code] === status ? reply : undefined;
-};
+// A newer server may have codes that this app does not know.
+const anyErrorReply = errorReply.extend({ code: z.string() });
 
-// A Wi-Fi login page can answer anything, so a status alone proves nothing.
-export const readFailure = response => {
-  const reply = ourError(response);
-  if (response.status >= 500) {
-    return new RequestFailure('serverFault', SERVER_FAULT, { reply });
+// These say nothing of the request itself, so it may pass later, unchanged.
+const isAboutAccess = (status, isKnownCode) =>
+  status === 426 || (!isKnownCode && (status === 401 || status === 403));
+
+export const readFailure = ({ status, headers, data }) => {
+  const schema = data?.code === 'task_changed' ? conflictReply : anyErrorReply;
+  const body = schema.safeParse(data).data;
+  // A Wi-Fi login page can answer anything, so a status alone proves nothing.
+  const isFromServer = Boolean(body) && ERROR_STATUS[body.code] === status;
+  const reply = isFromServer || !ERROR_STATUS[body?.code] ? body : undefined;
+  const failure = (kind, message, details) =>
+    new RequestFailure(kind, message, { reply, isFromServer, ...details });
+
+  if (status >= 500) {
+    return failure('serverFault', SERVER_FAULT);
   }
-  if (!reply) {
-    return unreachable();
+  if (status < 400 || (!body && schema === conflictReply)) {
+    return new RequestFailure('unreadable', UNREADABLE);
   }
-  if (response.status === 429) {
-    return new RequestFailure('throttled', reply.message, {
-      reply,
-      retryAfterSeconds: Number(response.headers?.['retry-after']) || 0,
-    });
+  if (!reply || isAboutAccess(status, isFromServer)) {
+    return failure('blocked', reply?.message ?? blockedWith(status));
   }
-  return new RequestFailure('refused', reply.message, { reply });
+  if (status === 429) {
+    const retryAfterSeconds = Number(headers?.['retry-after']) || 0;
+    return failure('throttled', reply.message, { retryAfterSeconds });
+  }
+  return failure('refused', reply.message);
 };

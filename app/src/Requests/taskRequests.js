@@ -1,15 +1,7 @@
 import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
-import {
-  activeTasksReply,
-  historyReply,
-  taskReply,
-} from '../../../contract/taskSchemas.js';
 import { json } from './accepting.js';
 import { idempotencyHeader, timesOf } from './queuedItems.js';
-
-const taskAndSeq = json(
-  taskReply.transform(({ seq, ...task }) => ({ task, seq })),
-);
+import { activeTasksReply, historyReply, taskReply } from './taskReplies.js';
 
 // Gives null when the list is still the one that `etag` names.
 export const fetchActiveTasks = (client, etag) =>
@@ -35,10 +27,9 @@ export const fetchHistory = (client, { from, to, page }) =>
 export const fetchTask = (client, taskId) =>
   client.send(() => ({
     url: `/tasks/${encodeURIComponent(taskId)}`,
-    accept: taskAndSeq,
+    accept: json(taskReply),
   }));
 
-// A Start or a Complete.
 export const sendTaskStep = (client, action, clock) =>
   client.send(() => ({
     method: 'POST',
@@ -49,5 +40,5 @@ export const sendTaskStep = (client, action, clock) =>
       ...action.payload,
       ...timesOf(action, clock),
     },
-    accept: taskAndSeq,
+    accept: json(taskReply),
   }));

@@ -5,9 +5,13 @@ import { signedIn, signedOut } from './sessionSlice.js';
 const initialState = {
   // null until the server has been tried.
   isReachable: null,
+  mustUpdate: false,
   cannotSave: false,
+  // Why the tasks could not be brought up to date, the last time it was tried.
+  refreshFailure: null,
+  hasStuckWork: false,
   uploadPercent: {},
-  strugglingActions: {},
+  retryingActions: {},
 };
 
 const assign = (map, key, value) => {
@@ -25,24 +29,40 @@ export const activitySlice = createSlice({
     reachabilityChanged: (state, { payload }) => {
       state.isReachable = payload;
     },
+    mustUpdateChanged: (state, { payload }) => {
+      state.mustUpdate = payload;
+    },
+    refreshEnded: (state, { payload: { failure } }) => {
+      state.refreshFailure = failure;
+    },
+    stuckWorkChanged: (state, { payload }) => {
+      state.hasStuckWork = payload;
+    },
     savingChanged: (state, { payload: { hasFailed } }) => {
       state.cannotSave = hasFailed;
     },
     uploadProgressed: (state, { payload: { id, percent } }) =>
       assign(state.uploadPercent, id, percent),
-    actionStruggled: (state, { payload: { id, message } }) =>
-      assign(state.strugglingActions, id, message),
+    actionRetrying: (state, { payload: { id, message } }) =>
+      assign(state.retryingActions, id, message),
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(signedIn, signedOut), ({ isReachable }) => ({
-      ...initialState,
-      isReachable,
-    })),
+    builder.addMatcher(
+      isAnyOf(signedIn, signedOut),
+      ({ isReachable, mustUpdate }) => ({
+        ...initialState,
+        isReachable,
+        mustUpdate,
+      }),
+    ),
 });
 
 export const {
   reachabilityChanged,
+  mustUpdateChanged,
+  refreshEnded,
+  stuckWorkChanged,
   savingChanged,
   uploadProgressed,
-  actionStruggled,
+  actionRetrying,
 } = activitySlice.actions;

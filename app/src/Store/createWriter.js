@@ -4,13 +4,12 @@ import { savingChanged } from './activitySlice.js';
 import { removeKeys } from './documents.js';
 import { QueueFullError } from './storedQueue.js';
 import { storeWork } from './storedWork.js';
-import { workSaved } from './workActions.js';
-import { nextWork } from './workReducer.js';
+import { workSlice } from './workSlice.js';
 
 export const CANNOT_SAVE =
   'This phone could not save. Free some storage space and try again.';
 
-// The one way an agent's work changes: disk first, then the screen.
+// Dispatches the work slice's actions, each only once its result is on disk.
 export const createWriter = ({ store, device, agentId }) => {
   const runExclusive = pLimit(1);
   let isClosed = false;
@@ -23,7 +22,7 @@ export const createWriter = ({ store, device, agentId }) => {
 
   const write = async action => {
     const before = store.getState().work;
-    const after = nextWork(before, action);
+    const after = workSlice.reducer(before, action);
     if (after === before) {
       return;
     }
@@ -37,14 +36,14 @@ export const createWriter = ({ store, device, agentId }) => {
       noteOutcome(true);
       throw new Error(CANNOT_SAVE, { cause });
     }
-    store.dispatch(workSaved(after));
+    store.dispatch(action);
     noteOutcome(false);
     await removeKeys(device.storage, forgotten).catch(device.reportError);
   };
 
   return {
     // `change` is an action, or a function from the state at its turn to an
-    // action or null. That is how five quick taps make one action.
+    // action or nothing. That is how five quick taps make one action.
     save: change =>
       isClosed
         ? Promise.reject(cancelled())

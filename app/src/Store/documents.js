@@ -1,5 +1,5 @@
 // Everything on the phone is stored as { format, data }.
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 export class NewerFormatError extends Error {
   constructor() {
@@ -12,7 +12,8 @@ export class NewerFormatError extends Error {
 
 export const encode = data => JSON.stringify({ format: FORMAT, data });
 
-// Gives undefined for text that is absent or damaged.
+// Gives undefined for text that is absent or damaged. Older formats are read
+// as they are, and upgradeWork.js brings them up to date.
 export const decode = text => {
   let stored;
   try {
@@ -23,23 +24,23 @@ export const decode = text => {
   if (stored?.format > FORMAT) {
     throw new NewerFormatError();
   }
-  return stored?.format === FORMAT ? stored.data : undefined;
+  return stored?.format >= 1 ? stored.data : undefined;
 };
 
 export const readText = async (storage, key) =>
   (await storage.getMany([key]))[key] ?? null;
 
-// `saved/` is the server's state and goes with the session. The rest stays.
+// `saved/` and `marks/` go with the session. The rest stays.
 export const KEYS = {
   phone: 'phone',
   queues: 'queue/',
   queue: agentId => `queue/${agentId}`,
   setAside: (agentId, id) => `set-aside/${agentId}/${id}`,
   preferences: agentId => `preferences/${agentId}`,
-  allSaved: 'saved/',
   saved: agentId => `saved/${agentId}`,
+  marks: agentId => `marks/${agentId}`,
   // One key a task keeps each write small, and under Android's row limit.
-  task: (agentId, taskId) => `saved/${agentId}/${taskId}`,
+  entry: (part, agentId, taskId) => `${part}/${agentId}/${taskId}`,
 };
 
 export const keysUnder = async (storage, prefix) =>

@@ -1,18 +1,17 @@
 // The agent's unsent work. These change an Immer draft of the queue.
-
-// A Complete refused for one of these can succeed once the gap is filled.
-const MENDABLE = ['photo_required', 'not_started'];
+import { current } from '@reduxjs/toolkit';
+import { isPhoto, isPhotoRemoval, waitsForPhotos } from './queueItems.js';
 
 export const emptyQueue = () => ({
   actions: [],
   photos: [],
   notices: [],
   keptFiles: [],
+  // By task id, the confirmed step that put it in progress. A server that is
+  // restored from a backup may need it again.
+  sentSteps: {},
   nextOrder: 1,
 });
-
-const isCompleteOf = taskId => action =>
-  action.kind === 'complete' && action.taskId === taskId;
 
 const numbered = (queue, item) => ({
   ...item,
@@ -25,50 +24,66 @@ export const findItem = (queue, id) =>
   queue.actions.find(action => action.id === id) ??
   queue.photos.find(photo => photo.id === id);
 
-export const removeItem = (queue, id) => {
-  for (const items of [queue.actions, queue.photos]) {
-    const index = items.findIndex(item => item.id === id);
-    if (index >= 0) {
-      items.splice(index, 1);
+// Calls change(items, index) for each match, last first. It searches a plain
+// copy, because reading a draft makes a proxy for every item.
+const forEachMatch = (queue, isMatch, change) => {
+  const plain = current(queue);
+  for (const part of ['actions', 'photos']) {
+    for (let index = plain[part].length - 1; index >= 0; index -= 1) {
+      if (isMatch(plain[part][index])) {
+        change(queue[part], index);
+      }
     }
   }
 };
 
-// Gives the place of the task's waiting Complete, or -1.
-const reviveComplete = (queue, taskId, plainActions) => {
-  const index = plainActions.findIndex(isCompleteOf(taskId));
-  if (MENDABLE.includes(plainActions[index]?.refusal?.code)) {
-    queue.actions[index].refusal = null;
-  }
-  return index;
+export const removeItems = (queue, isMatch) =>
+  forEachMatch(queue, isMatch, (items, index) => items.splice(index, 1));
+
+export const changeItems = (queue, isMatch, changes) =>
+  forEachMatch(queue, isMatch, (items, index) =>
+    Object.assign(items[index], changes),
+  );
+
+// With a null `refusal`, the items are sent again.
+export const setRefusal = (queue, isMatch, refusal) => {
+  const uploadState = refusal ? 'failed' : 'pending';
+  changeItems(queue, item => isPhoto(item) && isMatch(item), { uploadState });
+  changeItems(queue, isMatch, { refusal });
 };
 
-// `plainActions` is queue.actions outside the draft, which is quick to search.
-export const addAction = (queue, action, plainActions) => {
-  if (action.kind === 'availability') {
-    // Retrying an older choice would undo this one.
-    plainActions
-      .filter(({ kind, refusal }) => kind === 'availability' && refusal)
-      .forEach(({ id }) => removeItem(queue, id));
-  }
-  if (action.kind === 'removePhoto') {
-    queue.photos = queue.photos.filter(
-      photo => photo.id !== action.payload.photoId,
-    );
-  }
-  // What a waiting Complete depends on goes ahead of it.
-  const place = ['start', 'removePhoto'].includes(action.kind)
-    ? reviveComplete(queue, action.taskId, plainActions)
-    : -1;
-  queue.actions.splice(
-    place < 0 ? queue.actions.length : place,
-    0,
-    numbered(queue, action),
+// Puts the action ahead of the first that `goesAfter` it, or else last.
+export const insertAction = (queue, action, goesAfter) => {
+  const { actions } = current(queue);
+  const index = actions.findIndex(goesAfter);
+  const place = index < 0 ? actions.length : index;
+  queue.actions.splice(place, 0, numbered(queue, action));
+};
+
+export const addAction = (queue, action) => {
+  const { id, kind, taskId, payload } = action;
+  // A removal takes its photo's place. Any other action takes the place of a
+  // refused try at the same thing.
+  removeItems(queue, item =>
+    isPhotoRemoval(action)
+      ? item.id === payload.photoId
+      : item.refusal && item.kind === kind && item.taskId === taskId,
+  );
+  // These may still be uploading when the action has left the queue.
+  changeItems(queue, item => payload.photoIds?.includes(item.id), {
+    problemId: id,
+  });
+  insertAction(
+    queue,
+    action,
+    other =>
+      isPhotoRemoval(action) &&
+      other.taskId === taskId &&
+      waitsForPhotos(other),
   );
 };
 
-export const addPhoto = (queue, photo, plainActions) => {
-  reviveComplete(queue, photo.taskId, plainActions);
+export const addPhoto = (queue, photo) => {
   queue.photos.push({ ...numbered(queue, photo), uploadState: 'pending' });
 };
 
@@ -78,9 +93,9 @@ export const noteConflict = (queue, item) => {
   if (!item.isTold && !queue.notices.some(notice => notice.id === taskId)) {
     queue.notices.push({ id: taskId, kind: 'taskChanged', reference });
   }
-  for (const other of [...queue.actions, ...queue.photos]) {
-    if (other.taskId === taskId && other.assignmentId === assignmentId) {
-      other.isTold = true;
-    }
-  }
+  changeItems(
+    queue,
+    other => other.taskId === taskId && other.assignmentId === assignmentId,
+    { isTold: true },
+  );
 };

@@ -1,11 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { MESSAGES } from '../../../contract/messages.js';
-import { isActive } from '../../../contract/taskStates.js';
-import { showsCancelledCard } from './savedRules.js';
+import { isActive, isCompleted } from '../../../contract/taskStates.js';
+import { failureOf, isAvailability, itemsOf } from './queueItems.js';
 import { countWaiting } from './storedQueue.js';
-import { byWindowStart, newestFirst } from './taskFacts.js';
-import { problemOf, viewTask } from './viewTask.js';
+import { byWindowStart, newestFirst, showsCancelledCard } from './taskFacts.js';
+import { viewTask } from './viewTask.js';
 
+const NO_MARKS = {};
 const NO_ITEMS = [];
 const NOTICE_TEXT = {
   taskChanged: MESSAGES.taskChanged,
@@ -19,65 +20,70 @@ export const selectAgent = state => selectSaved(state).agent;
 export const selectPreferences = state => state.work.preferences;
 export const selectIsReachable = state => state.activity.isReachable;
 export const selectWaitingCount = state => countWaiting(selectQueue(state));
+export const selectMarks = state => state.work.marks;
 
 const selectEntries = state => selectSaved(state).entries;
+const selectMarksByTask = state => selectMarks(state).entries;
 const selectActions = state => selectQueue(state).actions;
-const selectPhotos = state => selectQueue(state).photos;
 
-const selectItemsByTask = createSelector(
-  [selectActions, selectPhotos],
-  (actions, photos) => {
-    const byTask = {};
-    for (const item of [...actions, ...photos]) {
-      (byTask[item.taskId] ??= []).push(item);
-    }
-    return byTask;
-  },
-);
+export const selectItemsByTask = createSelector([selectQueue], queue => {
+  const byTask = {};
+  for (const item of itemsOf(queue)) {
+    (byTask[item.taskId] ??= []).push(item);
+  }
+  return byTask;
+});
 
-// A view keeps its identity until its own task or queued items change, so one
-// change draws one card.
+// A view keeps its identity until its own task, marks or queued items change,
+// so one change draws one card.
 const views = new WeakMap();
-const viewOf = (entry, items = NO_ITEMS) => {
+const viewOf = (entry, marksByTask, itemsByTask) => {
+  const marks = marksByTask[entry.task.id] ?? NO_MARKS;
+  const items = itemsByTask[entry.task.id] ?? NO_ITEMS;
   const known = views.get(entry);
   const isCurrent =
-    known?.items.length === items.length &&
+    known?.marks === marks &&
+    known.items.length === items.length &&
     known.items.every((item, index) => item === items[index]);
   if (!isCurrent) {
-    views.set(entry, { items, view: viewTask(entry, items) });
+    views.set(entry, {
+      marks,
+      items,
+      view: viewTask(entry.task, marks, items),
+    });
   }
   return views.get(entry).view;
 };
 
 export const selectTask = (state, taskId) => {
   const entry = selectEntries(state)[taskId];
-  return entry && viewOf(entry, selectItemsByTask(state)[taskId]);
+  return (
+    entry && viewOf(entry, selectMarksByTask(state), selectItemsByTask(state))
+  );
 };
 
 const selectTasksWhere = (isShown, compare) =>
-  createSelector([selectEntries, selectItemsByTask], (entries, byTask) =>
-    Object.values(entries)
-      .map(entry => [viewOf(entry, byTask[entry.task.id]), entry])
-      .filter(([view, entry]) => isShown(view, entry))
-      .map(([view]) => view)
-      .sort(compare),
+  createSelector(
+    [selectEntries, selectMarksByTask, selectItemsByTask],
+    (entries, marks, items) =>
+      Object.values(entries)
+        .map(entry => viewOf(entry, marks, items))
+        .filter(view => isShown(view, entries[view.id], marks[view.id]))
+        .sort(compare),
   );
 
 export const selectActiveTasks = selectTasksWhere(
-  (view, entry) => isActive(view) || showsCancelledCard(entry),
+  (view, entry, marks) => isActive(view) || showsCancelledCard(entry, marks),
   byWindowStart,
 );
 
-export const selectCompletedTasks = selectTasksWhere(
-  view => view.status === 'completed',
-  newestFirst,
-);
+export const selectCompletedTasks = selectTasksWhere(isCompleted, newestFirst);
 
 export const selectAvailability = createSelector(
   [selectActions, state => selectSaved(state).availability.value],
   (actions, confirmed) => {
     const last = actions
-      .filter(({ kind, refusal }) => kind === 'availability' && !refusal)
+      .filter(item => isAvailability(item) && !item.refusal)
       .pop();
     return {
       availability: last?.payload.availability ?? confirmed,
@@ -86,29 +92,29 @@ export const selectAvailability = createSelector(
   },
 );
 
+// `isSent` says that all the work that a notice is about has reached the admin.
 export const selectNotices = createSelector(
-  [state => selectQueue(state).notices],
-  notices =>
-    notices.map(notice => ({ ...notice, message: NOTICE_TEXT[notice.kind] })),
+  [state => selectQueue(state).notices, selectItemsByTask],
+  (notices, itemsByTask) =>
+    notices.map(notice => ({
+      ...notice,
+      message: NOTICE_TEXT[notice.kind],
+      isSent: !itemsByTask[notice.id],
+    })),
 );
 
-// Everything unsent, oldest first. A photo's `kind` is 'photo'.
+// Everything unsent, oldest first. `failure` says why an item needs the agent,
+// and `delay` why one that the app keeps trying has not gone yet.
 export const selectWaitingItems = createSelector(
-  [selectActions, selectPhotos, state => state.activity.strugglingActions],
-  (actions, photos, struggling) =>
-    [...actions, ...photos]
+  [selectQueue, state => state.activity.retryingActions, selectIsReachable],
+  (queue, retrying, isReachable) =>
+    itemsOf(queue)
       .sort((a, b) => a.order - b.order)
       .map(item => ({
         ...item,
-        kind: item.kind ?? 'photo',
-        problem: problemOf(item),
-        delay: struggling[item.id] ?? null,
+        failure: failureOf(item),
+        delay: (isReachable && retrying[item.id]) || null,
       })),
-);
-
-export const selectHasProblem = createSelector(
-  [selectActions, selectPhotos],
-  (actions, photos) => actions.some(problemOf) || photos.some(problemOf),
 );
 
 export const selectMissingTaskIds = createSelector([selectEntries], entries =>
@@ -124,4 +130,13 @@ export const selectCaughtUpSeq = state => {
   return selectMissingTaskIds(state).length > 0
     ? cursor
     : Math.max(listSeq, cursor);
+};
+
+// The server's seq has been at least this high.
+export const selectHighestSeq = state => {
+  const { listSeq, cursor, availability, entries } = selectSaved(state);
+  return Object.values(entries).reduce(
+    (highest, { seq }) => Math.max(highest, seq),
+    Math.max(listSeq, cursor, availability.seq),
+  );
 };

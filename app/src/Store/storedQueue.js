@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { decode, encode, KEYS, readText, readTextsUnder } from './documents.js';
+import { ACTION_KINDS } from './queueItems.js';
 import { emptyQueue } from './queueRules.js';
 
 const item = z.looseObject({
@@ -10,13 +11,20 @@ const item = z.looseObject({
 const storedQueue = z.looseObject({
   actions: z.array(
     item.extend({
-      kind: z.enum(['start', 'complete', 'availability', 'removePhoto']),
+      kind: z.enum(ACTION_KINDS),
       payload: z.looseObject({}),
     }),
   ),
-  photos: z.array(item.extend({ taskId: z.string(), fileName: z.string() })),
+  photos: z.array(
+    item.extend({
+      kind: z.literal('photo').default('photo'),
+      taskId: z.string(),
+      fileName: z.string(),
+    }),
+  ),
   notices: z.array(z.looseObject({ id: z.string() })),
   keptFiles: z.array(z.string()),
+  sentSteps: z.record(z.string(), item).default({}),
   nextOrder: z.number(),
 });
 

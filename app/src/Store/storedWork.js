@@ -1,3 +1,4 @@
+import { TASK_DEFAULTS } from '../Requests/taskReplies.js';
 import {
   decode,
   encode,
@@ -7,8 +8,13 @@ import {
   readTextsUnder,
   removeKeys,
 } from './documents.js';
+import { emptyMarks } from './markRules.js';
 import { freshSaved } from './savedRules.js';
 import { encodeQueue, loadQueue } from './storedQueue.js';
+import { upgradeWork } from './upgradeWork.js';
+
+// Each of these is stored as a summary, and an entry for each task.
+const PARTS_BY_TASK = ['saved', 'marks'];
 
 const DEFAULT_PREFERENCES = {
   navigationApp: null,
@@ -22,59 +28,81 @@ const DEFAULT_PREFERENCES = {
   noteDrafts: {},
 };
 
-export const dropSavedState = async storage =>
-  removeKeys(storage, await keysUnder(storage, KEYS.allSaved));
+export const dropSavedState = async storage => {
+  for (const part of PARTS_BY_TASK) {
+    await removeKeys(storage, await keysUnder(storage, `${part}/`));
+  }
+};
+
+const readPart = async (storage, key) => {
+  const { [key]: summary, ...texts } = await readTextsUnder(storage, key);
+  const entries = Object.entries(texts).map(([entryKey, text]) => [
+    entryKey.slice(`${key}/`.length),
+    decode(text),
+  ]);
+  return { ...decode(summary), entries: Object.fromEntries(entries) };
+};
 
 // The server has all of this, so if any part is damaged it is fetched again.
 const loadSaved = async (storage, agent) => {
-  const summaryKey = KEYS.saved(agent.id);
-  const { [summaryKey]: summaryText, ...taskTexts } = await readTextsUnder(
-    storage,
-    summaryKey,
-  );
-  const summary = decode(summaryText);
-  const entries = Object.values(taskTexts).map(decode);
-  if (!summary?.agent || !entries.every(entry => entry?.task)) {
+  const saved = await readPart(storage, KEYS.saved(agent.id));
+  const entries = Object.values(saved.entries);
+  if (!saved.agent || !entries.every(entry => entry?.task)) {
     await dropSavedState(storage);
     return freshSaved(agent);
   }
-  return {
-    ...summary,
-    entries: Object.fromEntries(entries.map(entry => [entry.task.id, entry])),
-  };
+  for (const entry of entries) {
+    entry.task = { ...TASK_DEFAULTS, ...entry.task };
+  }
+  return { ...freshSaved(agent), ...saved };
 };
 
-export const loadWork = async (device, agent) => ({
-  queue: await loadQueue(device, agent.id),
-  preferences: {
-    ...DEFAULT_PREFERENCES,
-    ...decode(await readText(device.storage, KEYS.preferences(agent.id))),
-  },
-  saved: await loadSaved(device.storage, agent),
-});
-
-// Stores what differs. The one setMany is atomic, so a kill leaves either the
-// old work or the new.
+// Stores what differs, and gives the keys that are no longer needed. The one
+// setMany is atomic, so a kill leaves either the old work or the new.
 export const storeWork = async (storage, agentId, before, after) => {
   const texts = {};
   const forgotten = [];
-  if (after.queue !== before.queue) {
+  const hasChanged = part => after[part] !== before[part];
+  if (hasChanged('queue')) {
     texts[KEYS.queue(agentId)] = encodeQueue(after.queue, before.queue);
   }
-  if (after.preferences !== before.preferences) {
+  if (hasChanged('preferences')) {
     texts[KEYS.preferences(agentId)] = encode(after.preferences);
   }
-  if (after.saved !== before.saved) {
-    const { entries, ...summary } = after.saved;
-    texts[KEYS.saved(agentId)] = encode(summary);
-    for (const id of Object.keys({ ...before.saved.entries, ...entries })) {
+  for (const part of PARTS_BY_TASK.filter(hasChanged)) {
+    const { entries, ...summary } = after[part];
+    const earlier = before[part].entries;
+    texts[KEYS[part](agentId)] = encode(summary);
+    for (const id of Object.keys({ ...earlier, ...entries })) {
       if (!entries[id]) {
-        forgotten.push(KEYS.task(agentId, id));
-      } else if (entries[id] !== before.saved.entries[id]) {
-        texts[KEYS.task(agentId, id)] = encode(entries[id]);
+        forgotten.push(KEYS.entry(part, agentId, id));
+      } else if (entries[id] !== earlier[id]) {
+        texts[KEYS.entry(part, agentId, id)] = encode(entries[id]);
       }
     }
   }
   await storage.setMany(texts);
   return forgotten;
+};
+
+export const loadWork = async (device, agent) => {
+  const { storage } = device;
+  const stored = {
+    queue: await loadQueue(device, agent.id),
+    preferences: {
+      ...DEFAULT_PREFERENCES,
+      ...decode(await readText(storage, KEYS.preferences(agent.id))),
+    },
+    saved: await loadSaved(storage, agent),
+    marks: {
+      ...emptyMarks(),
+      ...(await readPart(storage, KEYS.marks(agent.id))),
+    },
+  };
+  const work = upgradeWork(stored);
+  if (work !== stored) {
+    // A full phone must still open its tasks.
+    await storeWork(storage, agent.id, stored, work).catch(device.reportError);
+  }
+  return work;
 };

@@ -1,113 +1,128 @@
 import { LIMITS } from '../../../contract/limits.js';
-import { isActive, isLost } from '../../../contract/taskStates.js';
 import {
-  destinationKey,
-  lastAssignmentIndex,
+  EDITABLE_FIELDS,
+  isActive,
+  isInProgress,
+  isLost,
+} from '../../../contract/taskStates.js';
+import { applyStep, offeredSteps } from '../../../contract/taskSteps.js';
+import { failureOf, isPhoto, isPhotoRemoval, stepOf } from './queueItems.js';
+import {
+  eventsOfAssignment,
+  lastEdits,
+  linkTarget,
   photoOrderOf,
 } from './taskFacts.js';
 
-const UPLOAD_FAILED = 'This photo could not be sent.';
+const uploadedPhoto = photo => ({
+  ...photo,
+  uploadState: 'uploaded',
+  failure: null,
+});
 
-const isPhoto = item => item.fileName;
+export const queuedPhoto = photo => ({
+  id: photo.id,
+  takenAt: photo.createdAt,
+  fromGallery: photo.fromGallery,
+  uploadState: photo.uploadState,
+  failure: failureOf(photo),
+});
 
-export const problemOf = item =>
-  item.refusal?.message ??
-  (item.uploadState === 'failed' ? UPLOAD_FAILED : null);
+// Adds each queued photo to its problem, or else to the task.
+const overlayPhotos = (task, marks, items) => {
+  const queued = items.filter(isPhoto);
+  const order = photoOrderOf(marks, queued);
+  const removed = items
+    .filter(item => isPhotoRemoval(item) && !item.refusal)
+    .map(({ payload }) => payload.photoId);
+  const ownerOf = photo =>
+    task.problems.find(({ id }) => id === photo.problemId) ?? task;
+
+  const withPhotos = owner => ({
+    ...owner,
+    photos: [
+      ...owner.photos.map(uploadedPhoto),
+      ...queued
+        .filter(photo => ownerOf(photo) === owner)
+        .filter(photo => !owner.photos.some(({ id }) => id === photo.id))
+        .map(queuedPhoto),
+    ]
+      .filter(({ id }) => !removed.includes(id))
+      .sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id)),
+  });
+  return { ...withPhotos(task), problems: task.problems.map(withPhotos) };
+};
 
 // A refused action holds back the rest of its task, so none of that is shown as done.
 const overlaySteps = (task, actions) => {
-  const overlaid = {};
-  for (const { kind, refusal, createdAt, payload } of actions) {
-    if (refusal) {
+  let shown = task;
+  for (const action of actions) {
+    const { id, refusal, payload, createdAt: at } = action;
+    if (refusal || !isActive(shown)) {
       break;
     }
-    const status = overlaid.status ?? task.status;
-    if (kind === 'start' && status === 'assigned') {
-      Object.assign(overlaid, { status: 'in_progress', startedAt: createdAt });
-    } else if (kind === 'complete' && status === 'in_progress') {
-      Object.assign(overlaid, {
-        status: 'completed',
-        completedAt: createdAt,
-        completionNote: payload.note,
-      });
+    if (stepOf(action)) {
+      const record = { id, at, isPending: true };
+      shown = applyStep(stepOf(action), shown, payload, record);
     }
   }
-  return overlaid;
+  return shown;
 };
 
-const overlayPhotos = (task, actions, queuedPhotos, isOpen) => {
-  const removed = actions
-    .filter(({ kind, refusal }) => kind === 'removePhoto' && !refusal)
-    .map(({ payload }) => payload.photoId);
-  const uploaded = task.photos
-    .filter(({ id }) => !removed.includes(id))
-    .map(photo => ({
-      ...photo,
-      uploadState: 'uploaded',
-      problem: null,
-      canRemove: isOpen,
-    }));
-  const waiting = queuedPhotos
-    .filter(({ id }) => !uploaded.some(photo => photo.id === id))
-    .map(photo => ({
-      id: photo.id,
-      takenAt: photo.createdAt,
-      uploadState: photo.uploadState,
-      problem: problemOf(photo),
-      canRemove: isOpen || photo.uploadState === 'failed',
-    }));
-  return [...uploaded, ...waiting];
-};
+const unseenFields = (task, { seenEdits = {} }) =>
+  Object.entries(lastEdits(task))
+    .filter(([field, eventId]) => seenEdits[field] !== eventId)
+    .map(([field]) => field)
+    .filter(field => EDITABLE_FIELDS.includes(field));
 
-const unseenFields = (task, from) => [
-  ...new Set(
-    task.events
-      .slice(from)
-      .filter(event => event.kind === 'edited')
-      .flatMap(event => event.changedFields),
-  ),
-];
+// 'recipient' or 'sender' if the link that the agent set off by would now differ.
+const changedDestination = (task, { headedTo }) =>
+  headedTo && headedTo.target !== linkTarget(task, headedTo.place)
+    ? headedTo.place
+    : null;
 
-// What the screens show: the server's last known task with the queued `items`
-// (its actions in order, and its photos) laid over it.
-export const viewTask = (entry, items = []) => {
-  const { task, seenEvents, headedTo } = entry;
+// What the screens show: the server's last known task, with its queued `items`
+// (actions in order, then photos) and the phone's own `marks` laid over it.
+export const viewTask = (task, marks, items) => {
   if (isLost(task)) {
     return task;
   }
-  const assignedAt = lastAssignmentIndex(task);
-  const assignmentId = task.events[assignedAt]?.id ?? null;
+  const events = eventsOfAssignment(task);
+  const assignmentId = events[0]?.id ?? null;
   // Other work is still sent, but only the admin will see it, as late work.
   const applying = items.filter(
-    item => isActive(task) && item.assignmentId === assignmentId,
+    item => isActive(task) && events.some(({ id }) => id === item.assignmentId),
   );
-  const actions = applying.filter(item => item.kind);
-  const shown = { ...task, ...overlaySteps(task, actions) };
-  const isQueued = kind => actions.some(action => action.kind === kind);
-  const isInProgress = shown.status === 'in_progress';
-  const photos = overlayPhotos(
-    task,
-    actions,
-    applying.filter(isPhoto),
-    isActive(shown),
+  const actions = applying.filter(item => !isPhoto(item));
+  const shown = overlaySteps(overlayPhotos(task, marks, applying), actions);
+  const isOpen = isActive(shown);
+  // A refused action can only be made afresh, since it holds back any other.
+  const refused = actions.find(({ refusal }) => refusal);
+  const steps = offeredSteps(shown).filter(
+    kind => !refused || kind === refused.kind,
   );
-  const order = photoOrderOf(entry, items.filter(isPhoto));
-  photos.sort((a, b) => order.indexOf(a.id) - order.indexOf(b.id));
+  const hasRoomForPhoto = isOpen && shown.photos.length < LIMITS.photosPerTask;
+  const isUntouched =
+    applying.length === 0 && events.every(({ actor }) => actor !== 'agent');
 
   return {
     ...shown,
     assignmentId,
-    photos,
+    photos: shown.photos.map(photo => ({
+      ...photo,
+      canRemove: isOpen || photo.uploadState === 'failed',
+    })),
     isPending: items.length > 0,
-    hasProblem: items.some(problemOf),
-    changedFields: unseenFields(task, Math.max(seenEvents, assignedAt + 1)),
-    destinationChanged:
-      isActive(shown) && Boolean(headedTo) && headedTo !== destinationKey(task),
-    canStart: shown.status === 'assigned' && !isQueued('start'),
-    canAddPhoto: isInProgress && photos.length < LIMITS.photosPerTask,
-    canComplete: isInProgress && photos.length > 0 && !isQueued('complete'),
+    hasFailed: items.some(failureOf),
+    isNew: isOpen && isUntouched && marks.openedAssignmentId !== assignmentId,
+    changedFields: isOpen ? unseenFields(task, marks) : [],
+    destinationChanged: isOpen ? changedDestination(task, marks) : null,
+    steps,
+    canStart: steps.includes('start'),
+    canComplete: steps.includes('complete'),
+    canReportProblem: steps.includes('problem'),
+    canUnstart: steps.includes('unstart'),
+    hasRoomForPhoto,
+    canAddPhoto: hasRoomForPhoto && isInProgress(shown),
   };
 };
-
-// A task that only a query holds, such as one deep in History.
-export const viewUnsavedTask = task => viewTask({ task, seenEvents: Infinity });

@@ -31,5 +31,5 @@ export const statusChipOf = ({ status }) => ({
   ...STATUS_LOOKS[status],
 });
 
-export const syncChipOf = ({ hasProblem, isPending }) =>
-  hasProblem ? { ...FAILED, label: 'Not sent' } : isPending && PENDING;
+export const syncChipOf = ({ hasFailed, isPending }) =>
+  hasFailed ? { ...FAILED, label: 'Not sent' } : isPending && PENDING;

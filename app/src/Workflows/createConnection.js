@@ -1,7 +1,9 @@
 import { probeServer } from '../Requests/authRequests.js';
 import { createHttp } from '../Requests/createHttp.js';
-import { unreachable } from '../Requests/RequestFailure.js';
-import { reachabilityChanged } from '../Store/activitySlice.js';
+import {
+  mustUpdateChanged,
+  reachabilityChanged,
+} from '../Store/activitySlice.js';
 import { selectIsReachable } from '../Store/selectors.js';
 import { createListeners } from './createListeners.js';
 import { createLoop } from './Timing/createLoop.js';
@@ -9,33 +11,44 @@ import { createLoop } from './Timing/createLoop.js';
 // Knows whether the server is there, from its replies alone, and says when it
 // is worth trying again. One failed request proves little, so /health decides.
 export const createConnection = ({ device, clock, store }) => {
-  const chances = createListeners();
+  const retryTriggers = createListeners();
   const isReachable = () => selectIsReachable(store.getState());
-  let timesHeard = 0;
-  let timesAbandoned = 0;
+  const mustUpdate = () => store.getState().activity.mustUpdate;
+  let replyCount = 0;
+  let restartCount = 0;
   let probing = null;
 
-  const onHeard = () => {
-    timesHeard += 1;
+  const onServerReply = () => {
+    replyCount += 1;
     const before = isReachable();
     if (!before) {
       store.dispatch(reachabilityChanged(true));
     }
     if (before === false) {
-      chances.emit({ isNewLink: false });
+      retryTriggers.emit({ isNewLink: false });
+    }
+  };
+
+  const setMustUpdate = value => {
+    if (mustUpdate() !== value) {
+      store.dispatch(mustUpdateChanged(value));
+      watcher.wake();
     }
   };
 
   const probe = async () => {
-    const heardBefore = timesHeard;
-    const abandonedBefore = timesAbandoned;
+    const repliesBefore = replyCount;
+    const restartsBefore = restartCount;
     const isThere = await probeServer(http).then(
-      () => true,
-      failure => Boolean(failure.reply),
+      () => {
+        setMustUpdate(false);
+        return true;
+      },
+      failure => failure.isFromServer,
     );
     // Another reply meanwhile may be the link's last, or the probe was unlucky.
     const isUnsure =
-      timesHeard > heardBefore || timesAbandoned > abandonedBefore;
+      replyCount > repliesBefore || restartCount > restartsBefore;
     if (!isThere && isUnsure) {
       return probe();
     }
@@ -50,29 +63,37 @@ export const createConnection = ({ device, clock, store }) => {
       probing = null;
     }));
 
+  // Probes until the server answers, and takes this version of the app.
   const watcher = createLoop({
     clock,
     device,
-    step: async () => {
-      if (!(await check())) {
-        throw unreachable();
-      }
+    step: async () => (await check()) && !mustUpdate(),
+  });
+
+  const http = createHttp({
+    device,
+    clock,
+    server: {
+      answered: onServerReply,
+      // While the server is known to be away, the watcher is already probing.
+      failed: () => isReachable() !== false && !probing && watcher.wake(),
+      confirm: async () => isReachable() !== false && check(),
+      needsUpdate: mustUpdate,
+      askedForUpdate: () => setMustUpdate(true),
     },
   });
 
-  // While the server is known to be away, the watcher is already probing.
-  const onDoubt = () => isReachable() !== false && !probing && watcher.wake();
-  const http = createHttp({ device, clock, onHeard, onDoubt });
-
   const startOver = () => {
-    timesAbandoned += 1;
+    restartCount += 1;
     http.abandonPending();
     watcher.wake();
-    chances.emit({ isNewLink: true });
+    retryTriggers.emit({ isNewLink: true });
   };
 
   const tryNow = () =>
-    isReachable() === false ? startOver() : chances.emit({ isNewLink: true });
+    isReachable() === false
+      ? startOver()
+      : retryTriggers.emit({ isNewLink: true });
 
   const unsubscribes = [
     // A short gap ends before any request has timed out, yet it broke them all.
@@ -85,8 +106,9 @@ export const createConnection = ({ device, clock, store }) => {
   return {
     http,
     tryNow,
-    onRetryTrigger: chances.add,
-    // Resolves to whether the server answers. If not, a chance follows when it does.
+    onRetryTrigger: retryTriggers.add,
+    // Resolves to whether the server answers. If not, a retry trigger follows
+    // when it does.
     check: () => {
       watcher.wake();
       return check();

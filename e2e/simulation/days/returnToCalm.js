@@ -36,7 +36,7 @@ const drain = async (day, phone) => {
   const retried = new Set();
   const stuck = () =>
     waiting().find(
-      item => item.refusal || (item.problem && !retried.has(item.id)),
+      item => item.refusal || (item.failure && !retried.has(item.id)),
     );
   const isSettled = () => waiting().length === 0 || stuck();
   while (await day.world.clock.runUntil(isSettled, DRAIN_MS)) {
@@ -50,7 +50,7 @@ const drain = async (day, phone) => {
       continue;
     }
     if (!isFairRefusal(day, item)) {
-      day.violations.push({ check: 'never lost', detail: item.problem });
+      day.violations.push({ check: 'never lost', detail: item.failure });
     }
     day.givenUp.push({ ...item, bytes: phone.files.get(item.fileName) });
     const session = phone.session();

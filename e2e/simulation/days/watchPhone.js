@@ -22,7 +22,7 @@ const jumpsBack = (day, before, now) => {
     return 'its version fell';
   }
   // A refusal or a change of hands rightly takes pending work off the screen.
-  if (now.hasProblem || now.assignmentId !== before.assignmentId) {
+  if (now.hasFailed || now.assignmentId !== before.assignmentId) {
     return null;
   }
   if (PROGRESS[now.status] < PROGRESS[before.status]) {

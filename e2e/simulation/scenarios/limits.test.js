@@ -14,7 +14,7 @@ scenario('the most tasks allowed open, and go at sign-out', async s => {
   for (let count = 2; count < LIMITS.activeTasksPerAgent; count += 1) {
     const task = { ...entry.task, id: randomUUID() };
     s.phone.disk.set(
-      KEYS.task(s.agent.id, task.id),
+      KEYS.entry('saved', s.agent.id, task.id),
       encode({ ...entry, task }),
     );
   }

@@ -31,13 +31,15 @@ scenario('Start, photo and Complete made offline all apply', async s => {
 scenario('an edit meanwhile lets the work apply, and is marked', async s => {
   s.phone.setSignal(false);
   await s.deliver(s.task);
-  await s.world.edit(s.task, { remarks: 'Ring twice' });
+  for (const task of [s.task, s.other]) {
+    await s.world.edit(task, { remarks: 'Ring twice' });
+  }
   await s.reconnect();
   assert.equal((await s.world.readTask(s.task)).status, 'completed');
-  assert.deepEqual(s.view(s.task).changedFields, ['remarks']);
-  await s.tap('markSeen', s.view(s.task));
+  assert.deepEqual(s.view(s.other).changedFields, ['remarks']);
+  await s.tap('markSeen', s.view(s.other));
   await s.phone.restart();
-  assert.deepEqual(s.view(s.task).changedFields, []);
+  assert.deepEqual(s.view(s.other).changedFields, []);
 });
 
 scenario('a delivery to an address since corrected is flagged', async s => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { FORMAT } from '../../../app/src/Store/documents.js';
 import {
   selectActiveTasks,
   selectCompletedTasks,
@@ -84,7 +85,7 @@ for (const part of ['queue', 'saved', 'preferences', 'phone']) {
   scenario(`a newer format of ${part} is refused, untouched`, async s => {
     const key = part === 'phone' ? part : `${part}/${s.agent.id}`;
     s.phone.kill();
-    s.phone.disk.set(key, JSON.stringify({ format: 2, data: {} }));
+    s.phone.disk.set(key, JSON.stringify({ format: FORMAT + 1, data: {} }));
     const before = structuredClone([s.phone.disk, s.phone.keychain]);
     await s.phone.boot();
     await s.world.pass(60);

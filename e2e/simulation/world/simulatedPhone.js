@@ -35,6 +35,7 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
     link: createLink(world),
     notifier: createNotifier(clock),
     errors: [],
+    appVersion: '1.1.0',
     clockOffsetMs: 0,
     isFull: false,
     resizeMs: 0,
@@ -84,6 +85,7 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
     return {
       serverUrl: '',
       ...system.device,
+      appVersion: phone.appVersion,
       newId: randomUUID,
       describe: async () => ({ id, model: 'Simulated', platform }),
       storage: {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../Hooks/runtime.js';
-import { taskOfItem } from '../../Hooks/useSync.js';
+import { describeItem, taskOfItem } from '../../Hooks/useSync.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
 import { askToConfirm } from '../../Widgets/QuestionSheet.js';
@@ -8,7 +8,6 @@ import { inRow } from '../../Widgets/Row.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { Thumbnail } from '../Proof/Thumbnail.js';
 import { useRemovePhoto } from '../Proof/useRemovePhoto.js';
-import { describeItem } from './describeItem.js';
 
 const CHOICE = { compact: true, kind: 'raised', style: inRow.share };
 
@@ -32,7 +31,7 @@ export const FailedItem = ({ item }) => {
     <Banner
       tone="danger"
       title={`${title} failed`}
-      text={item.problem}
+      text={item.failure}
       aside={
         isPhoto && (
           <Thumbnail

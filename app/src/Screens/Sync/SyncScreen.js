@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 
 const renderItem = ({ item }) => (
   <View style={styles.item}>
-    {item.problem ? (
+    {item.failure ? (
       <FailedItem key={item.id} item={item} />
     ) : (
       <WaitingItem item={item} />
@@ -37,7 +37,7 @@ export const SyncScreen = () => {
   const items = useWaitingItems();
   const lastSyncAt = useLastSyncAt();
   const { refresh, isRefreshing } = useRefresh();
-  const failed = items.filter(item => item.problem);
+  const failed = items.filter(item => item.failure);
 
   return (
     <Page>
@@ -45,7 +45,7 @@ export const SyncScreen = () => {
       <ConnectionStrip />
       <FlashList
         tabIndex={0}
-        data={[...failed, ...items.filter(item => !item.problem)]}
+        data={[...failed, ...items.filter(item => !item.failure)]}
         keyExtractor={item => item.id}
         renderItem={renderItem}
         contentContainerStyle={styles.list}

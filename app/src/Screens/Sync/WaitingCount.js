@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../../../contract/messages.js';
 import {
   useHasNoConnection,
-  useHasProblem,
+  useHasFailed,
   useWaitingCount,
 } from '../../Hooks/useSync.js';
 import { PILL, SPACE, TARGET } from '../../Theme/metrics.js';
@@ -36,16 +36,16 @@ export const WaitingCount = () => {
   const tints = useTints();
   const navigation = useNavigation();
   const count = useWaitingCount();
-  const hasProblem = useHasProblem();
+  const hasFailed = useHasFailed();
   const idleIcon = useHasNoConnection()
     ? 'cloud-offline-outline'
     : 'cloud-done-outline';
-  const { tone, icon } = hasProblem ? FAILED : PENDING;
+  const { tone, icon } = hasFailed ? FAILED : PENDING;
   const waiting = count > 0 ? countOf(count, 'change') : 'nothing';
 
   return (
     <Touchable
-      label={`Sync, ${waiting} waiting${hasProblem ? ', needs attention' : ''}`}
+      label={`Sync, ${waiting} waiting${hasFailed ? ', needs attention' : ''}`}
       onPress={() => navigation.navigate('Sync')}
       style={styles.button}
     >

@@ -1,6 +1,6 @@
 import { LinearProgress } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
-import { useUploadPercent } from '../../Hooks/useSync.js';
+import { describeItem, useUploadPercent } from '../../Hooks/useSync.js';
 import { PILL, SPACE } from '../../Theme/metrics.js';
 import { usePalette } from '../../Theme/theme.js';
 import { Card } from '../../Widgets/Card.js';
@@ -10,7 +10,6 @@ import { Row, inRow } from '../../Widgets/Row.js';
 import { PENDING } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
 import { formatTime } from '../../Widgets/wording.js';
-import { describeItem } from './describeItem.js';
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: SPACE.s },
@@ -20,14 +19,14 @@ const styles = StyleSheet.create({
 export const WaitingItem = ({ item }) => {
   const palette = usePalette();
   const percent = useUploadPercent(item.id);
-  const { title, action, icon } = describeItem(item);
+  const { title, label, icon } = describeItem(item);
   return (
     <Card style={styles.card}>
       <Row>
         <IconDisc icon={icon} size={40} />
         <Row wrap style={inRow.fill}>
           <View style={inRow.share}>
-            <Text variant="strong">{action}</Text>
+            <Text variant="strong">{label}</Text>
             <Text variant="small" color="mutedText">
               {[item.reference, formatTime(item.createdAt)]
                 .filter(Boolean)

@@ -10,7 +10,7 @@ import { FailedItem } from '../Sync/FailedItem.js';
 
 const Failures = ({ taskId }) =>
   useWaitingItems()
-    .filter(item => item.taskId === taskId && item.problem)
+    .filter(item => item.taskId === taskId && item.failure)
     .map(item => <FailedItem key={item.id} item={item} />);
 
 // What the agent must know before reading on, the most urgent first.
@@ -31,7 +31,7 @@ export const TaskAlerts = ({ task }) => (
         />
       </Banner>
     )}
-    {task.hasProblem && <Failures taskId={task.id} />}
+    {task.hasFailed && <Failures taskId={task.id} />}
     <SyncBanners taskId={task.id} />
     {task.status === 'cancelled' && (
       <Banner

@@ -30,7 +30,7 @@ const OwnTask = ({ task }) => {
   const { refresh } = useRefresh();
   const urgent = [
     task.destinationChanged,
-    task.hasProblem,
+    task.hasFailed,
     task.status === 'cancelled',
   ];
   const page = useScrollToAlerts(

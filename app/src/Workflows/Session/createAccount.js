@@ -16,8 +16,7 @@ import {
   peekQueue,
 } from '../../Store/storedQueue.js';
 import { dropSavedState, loadWork, storeWork } from '../../Store/storedWork.js';
-import { availabilityDropped } from '../../Store/workActions.js';
-import { nextWork } from '../../Store/workReducer.js';
+import { availabilityDropped, workSlice } from '../../Store/workSlice.js';
 import { sweepPhotoFiles } from '../Sync/createPhotoStore.js';
 import { createSignOutOutbox } from './createSignOutOutbox.js';
 import { createKeychain } from './createKeychain.js';
@@ -129,7 +128,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
       return;
     }
     // The app was killed while signing out.
-    const dropped = nextWork(work, availabilityDropped());
+    const dropped = workSlice.reducer(work, availabilityDropped());
     await storeWork(storage, record.agent.id, work, dropped);
     await forget({ endReason: null });
   };

@@ -3,11 +3,9 @@ import { createClient } from '../../Requests/createClient.js';
 import { downloadPhoto } from '../../Requests/photoRequests.js';
 import { cancelled } from '../../Requests/RequestFailure.js';
 import { createWriter } from '../../Store/createWriter.js';
-import {
-  availabilityDropped,
-  passwordChanged,
-} from '../../Store/workActions.js';
+import { availabilityDropped, passwordChanged } from '../../Store/workSlice.js';
 import { startNotifications } from '../Notifications/startNotifications.js';
+import { createMarkCommands } from '../Sync/createMarkCommands.js';
 import { createPhotoStore } from '../Sync/createPhotoStore.js';
 import { createRefresher } from '../Sync/createRefresher.js';
 import { createWorkCommands } from '../Sync/createWorkCommands.js';
@@ -17,7 +15,7 @@ import { sendWaiting } from './sendWaiting.js';
 // All that one signed-in agent can do. Once it is closed, nothing that holds on
 // to it can read, write or send.
 export const openSession = ({ record, keychain, onEnded, ...shared }) => {
-  const { device, clock, store, connection } = shared;
+  const { device, store, connection } = shared;
   const agentId = record.agent.id;
   const client = createClient({
     http: connection.http,
@@ -30,7 +28,7 @@ export const openSession = ({ record, keychain, onEnded, ...shared }) => {
   });
   const writer = createWriter({ store, device, agentId });
   const photoStore = createPhotoStore({ device, store, agentId });
-  const refresher = createRefresher({ clock, store, client, writer });
+  const refresher = createRefresher({ ...shared, client, writer });
   const context = { ...shared, agentId, client, writer, photoStore, refresher };
   const sync = startSync(context);
   const notifications = startNotifications({
@@ -43,11 +41,13 @@ export const openSession = ({ record, keychain, onEnded, ...shared }) => {
 
   return {
     ...createWorkCommands(context),
+    ...createMarkCommands(context),
     key: record.key,
     agentId,
     notifications,
     loadTask: refresher.loadTask,
     loadHistory: refresher.loadHistory,
+    keepOldTasks: refresher.keepOldTasks,
     syncNow: () => {
       connection.tryNow();
       return sync.catchUp();

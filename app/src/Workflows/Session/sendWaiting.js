@@ -1,3 +1,4 @@
+import { isAvailability } from '../../Store/queueItems.js';
 import { selectQueue } from '../../Store/selectors.js';
 import { nextAction, photosReadyToSend } from '../Sync/sendingOrder.js';
 
@@ -5,7 +6,7 @@ const PATIENCE_MS = 8000;
 
 // Signing out sets Offline by itself, so availability changes do not count.
 export const countUnsentWork = ({ actions, photos }) =>
-  actions.filter(({ kind }) => kind !== 'availability').length + photos.length;
+  actions.filter(action => !isAvailability(action)).length + photos.length;
 
 // Gives waiting work a short chance to go out. Resolves to how much remains.
 export const sendWaiting = ({ clock, store, connection }) =>

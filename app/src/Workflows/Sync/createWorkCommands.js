@@ -1,92 +1,113 @@
 import { LIMITS } from '../../../../contract/limits.js';
-import { noteForm } from '../../../../contract/taskSchemas.js';
+import { noteForm, problemForm } from '../../../../contract/taskSteps.js';
+import { isPhoto, stepOf } from '../../Store/queueItems.js';
 import { findItem } from '../../Store/queueRules.js';
 import {
   selectAvailability,
+  selectItemsByTask,
   selectQueue,
+  selectSaved,
   selectTask,
 } from '../../Store/selectors.js';
-import * as work from '../../Store/workActions.js';
+import { selectStrandedWork } from '../../Store/syncSelectors.js';
+import * as work from '../../Store/workSlice.js';
 
 const TOO_MANY_PHOTOS = `A task can have ${LIMITS.photosPerTask} photos at most. Remove one first.`;
-// Room for a note that needs shortening, but not for a paste so large that
-// Android could not read it back.
-const LONGEST_DRAFT = 10 * LIMITS.note;
 
-const stepOf = ({ kind, taskId, assignmentId }) =>
-  `${kind}/${taskId}/${assignmentId}`;
+const photoIdsOf = task => (task?.photos ?? []).map(({ id }) => id);
 
-// What the agent can do. Each resolves once it is on disk, and rejects with a
+// What the agent can send. Each resolves once it is on disk, and rejects with a
 // message to show. `task` is the task as the screen showed it at the tap: if
 // the admin has just taken it away, the work is still kept, as late work.
-export const createWorkCommands = ({ device, clock, writer, photoStore }) => {
-  const newItem = task => ({
+export const createWorkCommands = context => {
+  const { device, clock, store, writer, photoStore } = context;
+  // By task id, the last step of this session, though it has left the queue.
+  const lastSteps = new Map();
+
+  const newItem = (kind, task) => ({
     id: device.newId(),
+    kind,
     taskId: task?.id ?? null,
     reference: task?.reference ?? null,
     baseVersion: task?.version ?? null,
     assignmentId: task?.assignmentId ?? null,
     createdAt: new Date(clock.now()).toISOString(),
+    clockCheck: selectSaved(store.getState()).clockCheck,
   });
   const newAction = (kind, task, payload = {}) => ({
-    ...newItem(task),
-    kind,
+    ...newItem(kind, task),
     payload,
   });
-
-  const enqueueUnless = (isDone, action) =>
-    writer.save(state => (isDone(state) ? null : work.actionQueued(action)));
 
   // Repeated taps make one action, even if the first has been sent already.
   // A step that the agent's other phone took first is still sent, so that the
   // server keeps its time and note.
-  const stepsTaken = new Set();
-  const enqueueStep = async (kind, task, payload) => {
-    const action = newAction(kind, task, payload);
-    const step = stepOf(action);
-    await enqueueUnless(
-      state =>
-        stepsTaken.has(step) ||
-        selectQueue(state).actions.some(queued => stepOf(queued) === step),
-      action,
+  const isRepeatedTap = (state, { kind, taskId, assignmentId }) => {
+    const queued = selectItemsByTask(state)[taskId] ?? [];
+    const last = queued.filter(stepOf).pop() ?? lastSteps.get(taskId);
+    const task = selectTask(state, taskId);
+    const isOfferedAgain =
+      task?.assignmentId === assignmentId && task.steps.includes(kind);
+    return (
+      last?.kind === kind &&
+      last.assignmentId === assignmentId &&
+      !isOfferedAgain
     );
-    stepsTaken.add(step);
   };
 
-  // Each write takes the latest text, so fast typing builds no backlog.
-  const typedNotes = new Map();
-  const draftNote = (taskId, note) => {
-    typedNotes.set(taskId, note.slice(0, LONGEST_DRAFT));
-    return writer.save(() =>
-      work.noteDrafted({ taskId, note: typedNotes.get(taskId) }),
+  // `kind` names a row of contract/taskSteps.js.
+  const takeStep = async (kind, task, payload) => {
+    const action = newAction(kind, task, payload);
+    await writer.save(
+      state => !isRepeatedTap(state, action) && work.actionQueued(action),
     );
+    lastSteps.set(task.id, action);
   };
 
   // Sent even for a photo that is still queued: its upload may have landed.
   const removal = (task, photoId) =>
     newAction('removePhoto', task, { photoId });
 
+  // The saved task is newer than `task`, unless it has changed hands since.
+  const latestOf = task => {
+    const saved = selectTask(store.getState(), task.id);
+    return saved?.assignmentId === task.assignmentId ? saved : task;
+  };
+
   return {
-    setAvailability: availability =>
-      enqueueUnless(
-        state => selectAvailability(state).availability === availability,
-        newAction('availability', null, { availability }),
-      ),
-    start: task => enqueueStep('start', task),
-    draftNote,
-    // A photo that is still being resized is part of the proof.
+    setAvailability: availability => {
+      const action = newAction('availability', null, { availability });
+      return writer.save(
+        state =>
+          selectAvailability(state).availability !== availability &&
+          work.actionQueued(action),
+      );
+    },
+    takeStep,
+    start: task => takeStep('start', task),
+    unstart: task => takeStep('unstart', task),
+    // A photo that is still being resized is part of the proof, or of the report.
     complete: (task, note) =>
       photoStore.afterKeeping(() =>
-        enqueueStep('complete', task, {
+        takeStep('complete', task, {
           note: noteForm.parse({ note }).note ?? null,
         }),
       ),
+    reportProblem: (task, form) =>
+      photoStore.afterKeeping(() => {
+        const { reason, note = null } = problemForm.parse(form);
+        const photoIds = photoIdsOf(latestOf(task)).slice(
+          0,
+          LIMITS.photosPerTask,
+        );
+        return takeStep('problem', task, { reason, note, photoIds });
+      }),
     addPhoto: (task, sourceUri, { replaces } = {}) => {
-      const photo = newItem(task);
+      const photo = newItem('photo', task);
       return photoStore.keep(sourceUri, photo.id, fileName =>
         writer.save(state => {
-          const others = (selectTask(state, task.id)?.photos ?? []).filter(
-            ({ id }) => id !== replaces,
+          const others = photoIdsOf(selectTask(state, task.id)).filter(
+            id => id !== replaces,
           );
           if (others.length >= LIMITS.photosPerTask) {
             throw new Error(TOO_MANY_PHOTOS);
@@ -98,35 +119,35 @@ export const createWorkCommands = ({ device, clock, writer, photoStore }) => {
         }),
       );
     },
-    removePhoto: (task, photoId) =>
-      enqueueUnless(
-        state =>
-          selectQueue(state).actions.some(
-            ({ payload }) => payload.photoId === photoId,
-          ),
-        removal(task, photoId),
-      ),
+    removePhoto: (task, photoId) => {
+      const action = removal(task, photoId);
+      return writer.save(state => {
+        const { actions } = selectQueue(state);
+        if (actions.some(({ payload }) => payload.photoId === photoId)) {
+          return null;
+        }
+        const isLast =
+          photoIdsOf(selectTask(state, task.id)).join() === photoId;
+        return (isLast ? work.lastPhotoRemoved : work.actionQueued)(action);
+      });
+    },
     retry: itemId => writer.save(work.itemRetried(itemId)),
     discard: actionId =>
       writer.save(state => {
-        const action = findItem(selectQueue(state), actionId);
-        if (!action?.kind || !action.refusal) {
-          return null;
-        }
-        stepsTaken.delete(stepOf(action));
-        return work.actionDiscarded(actionId);
+        const item = findItem(selectQueue(state), actionId);
+        return (
+          item?.refusal && !isPhoto(item) && work.itemsDiscarded([actionId])
+        );
       }),
-    dismissNotice: noticeId => writer.save(work.noticeDismissed(noticeId)),
-    dismissCard: taskId => writer.save(work.cardDismissed(taskId)),
-    markSeen: task =>
+    // All the work on a task that the server no longer knows.
+    discardWork: taskId =>
       writer.save(
-        work.changesSeen({ taskId: task.id, eventCount: task.events.length }),
+        state =>
+          selectStrandedWork(state).some(one => one.taskId === taskId) &&
+          work.itemsDiscarded(
+            selectItemsByTask(state)[taskId].map(({ id }) => id),
+          ),
       ),
-    // The agent leaves for a navigation app, perhaps to the sender's address.
-    setOff: (taskId, { isPickup = false } = {}) =>
-      writer.save(work.agentSetOff({ taskId, isPickup })),
-    forgetReturn: () => writer.save(work.agentReturned()),
-    setPreferences: changes => writer.save(work.preferencesChanged(changes)),
   };
 };
 

@@ -1,17 +1,26 @@
+import {
+  isAvailability,
+  isPhotoRemoval,
+  stepOf,
+  waitsForPhotos,
+} from '../../Store/queueItems.js';
+
 // Actions go in the order they were made. One that cannot go yet holds back
 // the later actions of its own task, and nothing else.
-export const nextAction = ({ actions, photos }, isResting) => {
-  const uploading = new Set(photos.map(photo => photo.taskId));
+export const nextAction = ({ actions, photos }, isDeferred) => {
+  const proof = photos.filter(photo => !photo.problemId);
+  const uploading = new Set(proof.map(photo => photo.taskId));
   const held = new Set();
-  return actions.find(({ id, kind, taskId, refusal }) => {
-    if (kind === 'availability' && refusal) {
+  return actions.find(action => {
+    const { id, taskId, refusal } = action;
+    if (isAvailability(action) && refusal) {
       return false;
     }
     const mustWait =
       held.has(taskId) ||
       refusal ||
-      isResting(id) ||
-      (kind === 'complete' && uploading.has(taskId));
+      isDeferred(id) ||
+      (waitsForPhotos(action) && uploading.has(taskId));
     if (mustWait) {
       held.add(taskId);
     }
@@ -19,13 +28,16 @@ export const nextAction = ({ actions, photos }, isResting) => {
   });
 };
 
-// An upload waits for its task's earlier removals, which make room for it.
+const makesRoom = action => isPhotoRemoval(action) || stepOf(action)?.endsVisit;
+
+// An upload waits for its task's earlier removals, and for the end of its
+// earlier visit, since the server counts the photos that a task has.
 export const photosReadyToSend = ({ actions, photos }) => {
-  const removals = actions.filter(({ kind }) => kind === 'removePhoto');
+  const awaited = actions.filter(makesRoom);
   return photos.filter(
     photo =>
       photo.uploadState === 'pending' &&
-      !removals.some(
+      !awaited.some(
         ({ taskId, order }) => taskId === photo.taskId && order < photo.order,
       ),
   );

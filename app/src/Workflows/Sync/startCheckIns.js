@@ -1,22 +1,32 @@
 import { CHECK_IN_SECONDS } from '../../../../contract/limits.js';
 import { checkIn } from '../../Requests/agentRequests.js';
+import { REQUEST_SILENCE_MS } from '../../Requests/createHttp.js';
 import {
   selectAvailability,
   selectCaughtUpSeq,
+  selectHighestSeq,
   selectWaitingCount,
 } from '../../Store/selectors.js';
-import { agentReceived } from '../../Store/workActions.js';
+import { selectFailingCount } from '../../Store/syncSelectors.js';
+import { agentReceived } from '../../Store/workSlice.js';
 import { createLoop } from '../Timing/createLoop.js';
 
 // A draining backlog is reported at leisure, to leave it the bandwidth.
 const SETTLED_DELAY_MS = 500;
 const BUSY_DELAY_MS = 10_000;
 
+// A reply that took long, or that a suspended app read late, compares nothing.
+const compareClocks = (serverAt, askedAt, phoneAt) =>
+  serverAt && Math.abs(phoneAt - askedAt) < REQUEST_SILENCE_MS
+    ? { phoneAt, serverAt }
+    : null;
+
 // Tells the board what waits on this phone and how far it has caught up.
 export const startCheckIns = context => {
   const { device, clock, store, client, writer, refresher } = context;
   const position = () => ({
     waiting: selectWaitingCount(store.getState()),
+    stuck: selectFailingCount(store.getState()),
     seq: selectCaughtUpSeq(store.getState()),
   });
   let reported = null;
@@ -29,9 +39,9 @@ export const startCheckIns = context => {
   };
 
   const delayNeeded = () => {
-    const { waiting, seq } = position();
-    if (waiting !== reported.waiting || seq !== reported.seq) {
-      return waiting === 0 ? SETTLED_DELAY_MS : BUSY_DELAY_MS;
+    const now = position();
+    if (Object.keys(now).some(key => now[key] !== reported[key])) {
+      return now.waiting === 0 ? SETTLED_DELAY_MS : BUSY_DELAY_MS;
     }
     const { availability } = selectAvailability(store.getState());
     return availability === 'online' ? CHECK_IN_SECONDS * 1000 : Infinity;
@@ -54,10 +64,19 @@ export const startCheckIns = context => {
       cancelDue();
       // Until this one lands, the loop's own backoff sets the pace.
       reported = null;
-      const agent = await checkIn(client, sent);
+      const askedAt = clock.now();
+      const seqBefore = selectHighestSeq(store.getState());
+      const { agent, serverAt } = await checkIn(client, sent);
+      const clockCheck = compareClocks(serverAt, askedAt, clock.now());
+      const isAhead = agent.seq < seqBefore;
       const isBehind = agent.seq > position().seq;
       const syncedAt = isBehind ? null : clock.now();
-      await writer.save(agentReceived({ agent, syncedAt }));
+      // The server's data was rolled back, and the list starts the phone afresh.
+      if (isAhead) {
+        await refresher.refreshAll();
+        loop.wake();
+      }
+      await writer.save(agentReceived({ agent, syncedAt, clockCheck }));
       // Some changes have no live event, and a network can block the stream.
       if (isBehind && !isDraining) {
         await refresher.refreshActive();
@@ -69,7 +88,7 @@ export const startCheckIns = context => {
 
   return {
     now: loop.wake,
-    workChanged: schedule,
+    storeChanged: schedule,
     stop: () => {
       isStopped = true;
       cancelDue();

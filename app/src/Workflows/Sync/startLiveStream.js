@@ -1,23 +1,24 @@
-import { HEARTBEAT_SECONDS } from '../../../../contract/limits.js';
+import { createReconnectLoop } from '../../../../contract/retry.js';
 import { listenToEvents } from '../../Requests/eventRequests.js';
-import { unreachable } from '../../Requests/RequestFailure.js';
+import { isKnownEvent } from '../../Requests/taskReplies.js';
 import { selectSaved } from '../../Store/selectors.js';
-import { messagesReceived } from '../../Store/workActions.js';
-import { createLoop, reportUnexpected } from '../Timing/createLoop.js';
+import { selectCanSend } from '../../Store/syncSelectors.js';
+import { messagesReceived } from '../../Store/workSlice.js';
+import { reportUnexpected } from '../Timing/createLoop.js';
 
 // XMLHttpRequest keeps all that it has read, so a long stream is begun again.
 const RENEW_AFTER_CHARACTERS = 1_000_000;
 
 // Holds the live stream open, resuming after the last event that was saved.
+// `onGap` is called when there may be changes that it has not brought.
 export const startLiveStream = context => {
-  const { device, clock, store, client, writer, onOpen, onTaskEvent } = context;
+  const { device, clock, store, client, writer, onGap, onTaskEvent } = context;
   let current = null;
 
-  const listen = async succeeded => {
+  const listen = async () => {
     const controller = new AbortController();
     current = controller;
     let isOpen = false;
-    let lasting;
     let characters = 0;
     let saving = Promise.resolve();
 
@@ -27,7 +28,9 @@ export const startLiveStream = context => {
         const { cursor } = selectSaved(store.getState());
         await writer.save(messagesReceived(messages));
         messages
-          .filter(({ position }) => position > cursor)
+          .filter(
+            ({ event, position }) => position > cursor && isKnownEvent(event),
+          )
           .forEach(({ event }) => onTaskEvent(event));
       });
       saving.catch(() => controller.abort());
@@ -39,11 +42,9 @@ export const startLiveStream = context => {
       onUnreadable: reportUnexpected(device),
       onMessages: messages => {
         save(messages);
-        if (!isOpen) {
+        if (!isOpen || messages.some(message => message.needsCatchUp)) {
           isOpen = true;
-          // Opening is no success: some proxies cut every stream at once.
-          lasting = clock.setTimeout(succeeded, HEARTBEAT_SECONDS * 1000);
-          onOpen();
+          onGap();
         }
       },
       onText: text => {
@@ -52,15 +53,19 @@ export const startLiveStream = context => {
           controller.abort();
         }
       },
-    }).finally(() => {
-      clock.clearTimeout(lasting);
-      return saving;
-    });
-    // The server closes it on a restart and when the session ends.
-    throw unreachable();
+    }).finally(() => saving);
   };
 
-  const loop = createLoop({ clock, device, step: listen });
+  const loop = createReconnectLoop({
+    clock,
+    listen,
+    onError: error => {
+      reportUnexpected(device)(error);
+      if (error.kind !== 'cancelled' && selectCanSend(store.getState())) {
+        onGap();
+      }
+    },
+  });
 
   return {
     // A socket does not outlive a change of network, or iOS's suspension.

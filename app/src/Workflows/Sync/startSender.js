@@ -1,54 +1,60 @@
 import { sendAvailability } from '../../Requests/agentRequests.js';
 import { sendPhotoRemoval } from '../../Requests/photoRequests.js';
 import { sendTaskStep } from '../../Requests/taskRequests.js';
-import { actionStruggled } from '../../Store/activitySlice.js';
+import { isAvailability, stepOf } from '../../Store/queueItems.js';
 import { selectQueue } from '../../Store/selectors.js';
-import { itemAnswered, itemRefused } from '../../Store/workActions.js';
-import { createBench } from '../Timing/createBench.js';
+import {
+  itemAnswered,
+  itemRefused,
+  stepRepeated,
+} from '../../Store/workSlice.js';
 import { createLoop } from '../Timing/createLoop.js';
+import { createDeferrals } from './createDeferrals.js';
 import { nextAction } from './sendingOrder.js';
 
-const REQUESTS = {
-  availability: sendAvailability,
-  start: sendTaskStep,
-  complete: sendTaskStep,
-  removePhoto: sendPhotoRemoval,
+const requestFor = action => {
+  if (stepOf(action)) {
+    return sendTaskStep;
+  }
+  return isAvailability(action) ? sendAvailability : sendPhotoRemoval;
 };
-const FAULTS_BEFORE_PASSING = 3;
 
 // Sends queued actions one at a time, with no limit on tries.
 export const startSender = ({ device, clock, store, client, writer }) => {
-  const faults = new Map();
-  const bench = createBench(clock, () => loop.wake());
-  const next = () => nextAction(selectQueue(store.getState()), bench.has);
-
-  const settle = async (action, change) => {
-    await writer.save(change);
-    if (faults.delete(action.id)) {
-      store.dispatch(actionStruggled({ id: action.id, message: null }));
-      // The server has recovered, perhaps for the others too.
-      bench.clear();
-    }
-  };
+  const deferrals = createDeferrals({ clock, store, onDue: () => loop.wake() });
+  const queue = () => selectQueue(store.getState());
+  const next = () => nextAction(queue(), deferrals.has);
 
   const answered = (item, reply, isConflict) =>
-    settle(item, itemAnswered({ item, reply, isConflict, at: clock.now() }));
+    itemAnswered({ item, reply, isConflict, at: clock.now() });
 
-  const handleFailure = async (action, failure) => {
-    const { id } = action;
+  // It has its true time if this phone took it, and else that of `blocked`.
+  const repeatStep = (kind, blocked) => {
+    const sent = queue().sentSteps[blocked.taskId];
+    const step =
+      sent?.kind === kind
+        ? sent
+        : { ...blocked, kind, payload: {}, isEstimate: true };
+    const action = { ...step, id: device.newId() };
+    return stepRepeated({ action, blockedId: blocked.id });
+  };
+
+  // Gives the change to save, or null for an action that is deferred.
+  const handleFailure = (action, failure) => {
     const { kind, code, message } = failure;
+    const missingStep = stepOf(action)?.missingStep[code];
     if (code === 'task_changed') {
       return answered(action, failure.reply, true);
     }
-    if (kind === 'refused') {
-      return settle(action, itemRefused({ id, refusal: { code, message } }));
+    if (missingStep && !action.hasRepeatedStep) {
+      return repeatStep(missingStep, action);
     }
-    if (kind === 'serverFault') {
-      faults.set(id, (faults.get(id) ?? 0) + 1);
-      if (faults.get(id) >= FAULTS_BEFORE_PASSING) {
-        store.dispatch(actionStruggled({ id, message }));
-        return bench.add(id, faults.get(id));
-      }
+    if (kind === 'refused') {
+      return itemRefused({ id: action.id, refusal: { code, message } });
+    }
+    deferrals.failed(action.id, failure);
+    if (deferrals.has(action.id)) {
+      return null;
     }
     throw failure;
   };
@@ -58,10 +64,14 @@ export const startSender = ({ device, clock, store, client, writer }) => {
     device,
     step: async succeeded => {
       for (let action = next(); action; action = next()) {
-        await REQUESTS[action.kind](client, action, clock).then(
+        const change = await requestFor(action)(client, action, clock).then(
           reply => answered(action, reply, false),
           failure => handleFailure(action, failure),
         );
+        if (change) {
+          await writer.save(change);
+          deferrals.settled(action.id);
+        }
         succeeded();
       }
     },
@@ -70,11 +80,11 @@ export const startSender = ({ device, clock, store, client, writer }) => {
   return {
     queueChanged: loop.wake,
     tryNow: () => {
-      bench.clear();
+      deferrals.releaseAll();
       loop.wake();
     },
     stop: () => {
-      bench.clear();
+      deferrals.releaseAll();
       loop.stop();
     },
   };

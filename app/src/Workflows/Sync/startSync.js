@@ -3,6 +3,7 @@ import { createLoop } from '../Timing/createLoop.js';
 import { startCheckIns } from './startCheckIns.js';
 import { startLiveStream } from './startLiveStream.js';
 import { startSender } from './startSender.js';
+import { startStuckTimer } from './startStuckTimer.js';
 import { startUploader } from './startUploader.js';
 
 // Sets the parts of sync running for one session, and wakes each when it has
@@ -13,6 +14,7 @@ export const startSync = context => {
   const sender = startSender(context);
   const uploader = startUploader(context);
   const checkIns = startCheckIns(context);
+  const stuckTimer = startStuckTimer(context);
 
   const catchUp = async () => {
     await refresher.refreshAll();
@@ -21,15 +23,15 @@ export const startSync = context => {
   const catchingUp = createLoop({ clock, device, step: catchUp });
   const stream = startLiveStream({
     ...context,
-    onOpen: catchingUp.wake,
+    onGap: catchingUp.wake,
     onTaskEvent: taskEvents.emit,
   });
 
-  const tryNow = chance => {
+  const tryNow = trigger => {
     sender.tryNow();
     uploader.tryNow();
     catchingUp.wake();
-    stream.tryNow(chance);
+    stream.tryNow(trigger);
   };
 
   let seen = store.getState().work;
@@ -39,6 +41,7 @@ export const startSync = context => {
     if (seen.queue !== before.queue) {
       sender.queueChanged();
       uploader.queueChanged();
+      stuckTimer.queueChanged();
     }
     if (
       seen.queue.photos !== before.queue.photos ||
@@ -46,12 +49,21 @@ export const startSync = context => {
     ) {
       photoStore.sweep();
     }
-    if (seen !== before) {
-      checkIns.workChanged();
+    checkIns.storeChanged();
+  };
+
+  // Whoever asked for a refresh that failed, this loop repeats it until it works.
+  let hadFailed = false;
+  const onRefreshOutcome = () => {
+    const before = hadFailed;
+    hadFailed = Boolean(store.getState().activity.refreshFailure);
+    if (hadFailed && !before) {
+      catchingUp.wake();
     }
   };
 
   const unsubscribes = [
+    store.subscribe(onRefreshOutcome),
     store.subscribe(onStoreChange),
     connection.onRetryTrigger(tryNow),
   ];
@@ -63,8 +75,8 @@ export const startSync = context => {
     onTaskEvent: taskEvents.add,
     stop: () => {
       unsubscribes.forEach(unsubscribe => unsubscribe());
-      [sender, uploader, checkIns, catchingUp, stream].forEach(part =>
-        part.stop(),
+      [sender, uploader, checkIns, stuckTimer, catchingUp, stream].forEach(
+        part => part.stop(),
       );
     },
   };

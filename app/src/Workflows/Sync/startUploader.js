@@ -7,7 +7,7 @@ import {
   itemAnswered,
   itemRefused,
   uploadFailed,
-} from '../../Store/workActions.js';
+} from '../../Store/workSlice.js';
 import { reportUnexpected } from '../Timing/createLoop.js';
 import { createRests } from '../Timing/createRests.js';
 import { photosReadyToSend } from './sendingOrder.js';
