@@ -10,13 +10,16 @@ const readEmail = text =>
     ? { loginId: text.toLowerCase() }
     : { problem: 'Enter a valid email address' };
 
-const readMobile = text => {
-  const number = text
+const asNumber = text =>
+  text
     .replace('(0)', '')
     .replace(/[\p{Pd}\u2212()./]/gu, '')
     .replace(/^00/, '+')
     // WhatsApp still writes the 1 that Mexico dropped from mobile numbers.
     .replace(/^\+521(?=\d{10}$)/, '+52');
+
+const readMobile = text => {
+  const number = asNumber(text);
   if (!/^\+?\d+$/.test(number)) {
     return { problem: 'Enter your email or mobile number' };
   }
@@ -30,16 +33,32 @@ const readMobile = text => {
     : { problem: 'Check the country code and the number of digits' };
 };
 
+const normalise = typed =>
+  typed
+    .normalize('NFKC')
+    .replace(/[\s\p{Cf}]/gu, '')
+    .replace(/\p{Nd}/gu, asciiDigit);
+
 // Gives { loginId } in its one stored spelling, or { problem } to show.
 export const readLoginId = typed => {
   if (typed.length > LIMITS.loginId) {
     return { problem: `Use ${LIMITS.loginId} characters or fewer` };
   }
-  const text = typed
-    .normalize('NFKC')
-    .replace(/[\s\p{Cf}]/gu, '')
-    .replace(/\p{Nd}/gu, asciiDigit);
+  const text = normalise(typed);
   return text.includes('@') ? readEmail(text) : readMobile(text);
+};
+
+// A number typed with no country code, as it would be written in the company's
+// `country` or else the region of `locale`. Null if it is a real one in neither.
+export const suggestLoginId = (typed, { country, locale }) => {
+  const number = asNumber(normalise(typed));
+  const region = /-([A-Z]{2})\b/.exec(locale)?.[1];
+  const match =
+    /^\d+$/.test(number) &&
+    [country, region]
+      .map(code => code && parsePhoneNumberFromString(number, code))
+      .find(parsed => parsed && parsed.isValid());
+  return match ? match.formatInternational() : null;
 };
 
 export const loginId = z

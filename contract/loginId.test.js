@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { readLoginId } from './loginId.js';
+import { readLoginId, suggestLoginId } from './loginId.js';
 import { loginIdInLink, signInLink } from './signInLink.js';
 
 const ACCEPTED = {
@@ -16,6 +16,7 @@ const ACCEPTED = {
   '+४४ ७४०० १२३४५६': '+447400123456',
   '๐๐๔๔ ๗๔๐๐ ๑๒๓๔๕๖': '+447400123456',
   '＋４４７４００１２３４５６': '+447400123456',
+  '+52 1 55 1234 5678': '+525512345678',
   '+298 211234': '+298211234',
   '+1 999 555 0100': '+19995550100',
   '+39 06 6988 4857': '+390669884857',
@@ -39,6 +40,25 @@ const REFUSED = {
 for (const [typed, problem] of Object.entries(REFUSED)) {
   test(`${JSON.stringify(typed)} is refused with its cause`, () => {
     assert.match(readLoginId(typed).problem, problem);
+  });
+}
+
+const SUGGESTIONS = [
+  ['07400 123456', null, 'en-GB', '+44 7400 123456'],
+  ['(07400) 123-456', 'GB', 'en-US', '+44 7400 123456'],
+  ['447400123456', 'GB', 'en', '+44 7400 123456'],
+  ['55 1234 5678', 'MX', 'en-US', '+52 55 1234 5678'],
+  ['۰۹۱۲ ۳۴۵ ۶۷۸۹', null, 'fa-Arab-IR', '+98 912 345 6789'],
+  ['07400 123456', 'US', 'en-GB', '+44 7400 123456'],
+  ['07400 123456', null, 'en-US', null],
+  ['07400 123456', null, 'es-419', null],
+  ['07400 123', 'GB', 'en-GB', null],
+  ['+44 7400 123456', 'GB', 'en-GB', null],
+  ['07400123456@example.com', 'GB', 'en-GB', null],
+];
+for (const [typed, country, locale, offered] of SUGGESTIONS) {
+  test(`${typed} at a company in ${country}, on an ${locale} phone, is offered ${offered}`, () => {
+    assert.equal(suggestLoginId(typed, { country, locale }), offered);
   });
 }
 

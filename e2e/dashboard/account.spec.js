@@ -1,5 +1,12 @@
 import { spawnServer } from '../../server/testing/index.js';
-import { button, field, fill, heading } from '../support/dashboardSteps.js';
+import {
+  button,
+  chooseFromAccountMenu,
+  field,
+  fill,
+  heading,
+  loseReply,
+} from '../support/dashboardSteps.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 const NEW_PASSWORD = 'kettle orbit marmalade';
@@ -9,36 +16,37 @@ const signIn = async (page, { email, password }) => {
   await button(page, 'Sign in').click();
 };
 
-const chooseFromAccountMenu = async (page, name) => {
-  await page.getByRole('button', { name: /^Account/ }).click();
-  await page.getByRole('menuitem', { name }).click();
-};
-
 test('the first-start link creates a company, once', async ({
   page,
   newBrowserPage,
 }) => {
   const server = await spawnServer();
-  const createCompany = async tab => {
-    await tab.goto(server.setupLink);
-    await fill(tab, {
+  const createCompany = async repeated => {
+    await fill(page, {
       'Company name': 'Harbour Couriers',
       Email: 'desk@harbour.example',
       Password: NEW_PASSWORD,
+      'Repeat password': repeated,
     });
-    await button(tab, 'Create company').click();
+    await button(page, 'Create company').click();
   };
   try {
     await page.goto(`${server.url}/dashboard/`);
     await expect(page.getByText('No company is set up yet')).toBeVisible();
-    await createCompany(page);
+    await page.goto(server.setupLink);
+    await createCompany(`${NEW_PASSWORD}s`);
+    await expect(page.getByRole('alert')).toHaveText(
+      'The two passwords differ',
+    );
+    await createCompany(NEW_PASSWORD);
     await expect(heading(page)).toHaveText('Live board');
     await expect(page.getByRole('banner')).toContainText('Harbour Couriers');
     await expect(page).toHaveURL(`${server.url}/dashboard/`);
 
     const latecomer = await newBrowserPage();
-    await createCompany(latecomer);
-    await expect(latecomer.getByRole('alert')).toContainText('link');
+    await latecomer.goto(server.setupLink);
+    await expect(heading(latecomer)).toHaveText('This link was already used');
+    await expect(latecomer.getByRole('textbox')).toHaveCount(0);
     await expectAccessible(latecomer);
   } finally {
     await server.stop();
@@ -88,7 +96,12 @@ test('a password change signs other browsers out, and their typing survives', as
   await expect(field(dashboard, 'New password')).toHaveAccessibleDescription(
     /common/,
   );
+  await change(company.password, company.password);
+  await expect(dashboard.getByRole('alert')).toContainText('not your current');
+  await loseReply(dashboard, '**/admin/password');
   await change(company.password, NEW_PASSWORD);
+  await expect(dashboard.getByRole('alert')).toContainText('No connection');
+  await button(dashboard, 'Change password').click();
   await expect(dashboard.getByText('Password changed')).toBeVisible();
 
   await signIn(other, { ...company, password: NEW_PASSWORD });

@@ -2,11 +2,17 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { QRCodeSVG } from 'qrcode.react';
 import { createElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
-import { addCompany, client, spawnServer } from '../../server/testing/index.js';
+import {
+  addCompany,
+  client,
+  signInAgent,
+  spawnServer,
+} from '../../server/testing/index.js';
 import { addPhone } from '../support/agentPhone.js';
 import {
   button,
   card,
+  chooseAgent,
   field,
   fill,
   heading,
@@ -40,6 +46,8 @@ test('a new agent gets a card to copy or print, whose password signs in', async 
   await button(dialog, 'Add agent').click();
   await expect(dialog.getByRole('alert')).toContainText('country code');
   await expectAccessible(page);
+  await button(dialog, `Use +44 7400 ${digits}`).click();
+  await expect(dialog).toContainText(`Will be saved as ${loginId}`);
   await fill(dialog, { 'Login ID': `0044 (0)7400-${digits}` });
   await expect(dialog).toContainText(`Will be saved as ${loginId}`);
   await button(dialog, 'Add agent').dblclick();
@@ -120,8 +128,10 @@ test('a taken login ID and a common password are refused at their fields', async
     /common/,
   );
   await add({ 'Temporary password': ' Van Seven keys ' });
+  await expect(dialog.getByRole('alert')).toContainText('Remove the space');
+  await add({ 'Temporary password': 'Van Seven keys' });
   await expect(card(page, 'Sign-in card')).toBeVisible();
-  expect(await signInStatus(server, loginId, ' Van Seven keys ')).toBe(200);
+  expect(await signInStatus(server, loginId, 'Van Seven keys')).toBe(200);
 });
 
 test('the admin changes a login ID, resets the password and signs a phone out', async ({
@@ -183,10 +193,80 @@ test('disabling warns of unsent work, and enabling lets the agent back in', asyn
   await expect(page.getByText('Disabled', { exact: true })).toBeVisible();
   expect(await signIn()).toBe(403);
 
+  await button(page, 'Reset password').click();
+  await fill(dialog, { 'Temporary password': phone.password });
+  await button(dialog, 'Reset password').click();
+  await expect(dialog).toContainText('disabled, and cannot sign in');
+  await button(dialog, 'Done').click();
+
   await button(page, 'Enable').click();
   await button(dialog, 'Enable').click();
   await expect(button(page, 'Disable')).toBeVisible();
   expect(await signIn()).toBe(200);
+});
+
+test("editing a name leaves another admin's new login ID alone", async ({
+  dashboard: page,
+  company,
+}) => {
+  const agent = await company.addAgent();
+  const loginId = `${randomUUID()}@example.com`;
+  await openAgent(page, agent.name);
+  await button(page, 'Edit').click();
+  await company.admin.patch(`/admin/agents/${agent.id}`, { loginId });
+  await expect(page.getByText(loginId)).toBeVisible();
+  await fill(page, { Name: 'Ana Costa' });
+  await button(page, 'Save').click();
+  await expect(heading(page)).toHaveText('Ana Costa');
+  expect((await company.readAgent(agent)).loginId).toBe(loginId);
+});
+
+test('two phones of one model are told apart, and the count of a lost one can be dismissed', async ({
+  dashboard: page,
+  company,
+  server,
+}) => {
+  const agent = await company.addAgent();
+  for (const [id, waiting] of Object.entries({ lost: 3, new: 1 })) {
+    const phone = await signInAgent(server, agent, { id, model: 'Pixel 7' });
+    await phone.post('/agent/check-in', { waiting, seq: 0 });
+  }
+  await openAgent(page, agent.name);
+  await expect(page.getByText('4 changes waiting')).toBeVisible();
+  await button(page, 'Sign out Pixel 7 (sign-in 1)').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(button(page, 'Sign out Pixel 7')).toBeVisible();
+  await expectAccessible(page);
+
+  await button(page, 'Dismiss Pixel 7 (sign-in 1)').click();
+  await button(page.getByRole('dialog'), 'Dismiss').click();
+  await expect(card(page, 'Unsent work').getByRole('listitem')).toHaveText([
+    /1 change waiting/,
+  ]);
+});
+
+test("disabling offers to move the agent's tasks", async ({
+  dashboard: page,
+  company,
+}) => {
+  const leaver = await addPhone(company, { name: 'Ana Silva' });
+  const colleague = await addPhone(company, { name: 'Chen Wei' });
+  await Promise.all([leaver.receiveTask(), leaver.receiveTask()]);
+  const dialog = page.getByRole('dialog');
+  await openAgent(page, 'Ana Silva');
+  await button(page, 'Disable').click();
+  await expect(
+    dialog.getByRole('checkbox', { name: /2 active/ }),
+  ).toBeChecked();
+  await button(dialog, 'Disable').click();
+  await chooseAgent(page, 'Chen Wei');
+  await button(dialog, 'Assign').click();
+  await expect(dialog).toHaveCount(0);
+  expect(await company.readAgent(leaver)).toMatchObject({
+    active: false,
+    activeTasks: 0,
+  });
+  expect((await company.readAgent(colleague)).activeTasks).toBe(2);
 });
 
 test('agents are paged, and found without accents or by a local number', async ({

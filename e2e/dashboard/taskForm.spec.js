@@ -9,6 +9,7 @@ import {
   fill,
   heading,
   link,
+  loseReply,
   openSection,
   savedTasks,
   saveTask,
@@ -20,11 +21,7 @@ const MINIMAL = { 'Recipient name': 'Nora Quinn', Address: '4 Mill Lane' };
 const saveAndLoseReply = async page => {
   await link(page, 'New task').click();
   await fill(page, MINIMAL);
-  await page.route(
-    '**/admin/tasks',
-    route => route.fetch().then(() => route.abort()),
-    { times: 1 },
-  );
+  await loseReply(page, '**/admin/tasks');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('No connection');
 };

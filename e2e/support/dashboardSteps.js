@@ -36,6 +36,17 @@ export const tick = (scope, name) =>
 export const openSection = (page, name) =>
   link(page.getByRole('navigation'), name).click();
 
+export const chooseFromAccountMenu = async (page, name) => {
+  await page.getByRole('button', { name: /^Account/ }).click();
+  await page.getByRole('menuitem', { name }).click();
+};
+
+// The next request to `url` reaches the server, and its reply never comes back.
+export const loseReply = (page, url) =>
+  page.route(url, route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+
 export const fill = async (scope, values) => {
   for (const [label, value] of Object.entries(values)) {
     await field(scope, label).fill(value);

@@ -3,7 +3,7 @@ import { Box } from '@mantine/core';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { passwordChangeBody } from '../../../contract/sessionSchemas.js';
-import { changePassword } from '../api/account.js';
+import { useChangePassword } from '../api/account.js';
 import { Form, FormActions } from '../widgets/Form.jsx';
 import { Notice } from '../widgets/Notice.jsx';
 import { Page } from '../widgets/Page.jsx';
@@ -11,6 +11,7 @@ import { PasswordField } from './SignInFields.jsx';
 
 const PasswordPage = () => {
   const [isChanged, setIsChanged] = useState(false);
+  const changePassword = useChangePassword();
   const form = useForm({
     resolver: zodResolver(passwordChangeBody),
     defaultValues: { currentPassword: '', newPassword: '' },

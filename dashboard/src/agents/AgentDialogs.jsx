@@ -1,10 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Text } from '@mantine/core';
+import { Checkbox, Text } from '@mantine/core';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { agentEditBody } from '../../../contract/adminSchemas.js';
 import { countOf } from '../../../contract/messages.js';
 import { editAgent, setOffline } from '../api/agents.js';
+import { useStops } from '../api/tasks.js';
+import { ChangeDialog } from '../tasks/change/ChangeDialog.jsx';
 import { ConfirmDialog, Dialog } from '../widgets/Dialog.jsx';
+import { editedValues } from '../widgets/editedValues.js';
 import { Form, FormActions } from '../widgets/Form.jsx';
 import { Notice } from '../widgets/Notice.jsx';
 import { IdentityFields } from './AgentFields.jsx';
@@ -22,7 +26,9 @@ export const EditAgentDialog = ({ agent, onClose }) => {
     >
       <Form
         form={form}
-        onSave={body => editAgent(agent.id, body).then(onClose)}
+        onSave={body =>
+          editAgent(agent.id, editedValues(form, body)).then(onClose)
+        }
       >
         <IdentityFields />
         <FormActions label="Save" onCancel={onClose} />
@@ -31,31 +37,50 @@ export const EditAgentDialog = ({ agent, onClose }) => {
   );
 };
 
-export const DisableAgentDialog = ({ agent, onClose }) => (
-  <ConfirmDialog
-    title={`Disable ${agent.name}?`}
-    confirmLabel={agent.waiting > 0 ? 'Disable anyway' : 'Disable'}
-    onConfirm={() => editAgent(agent.id, { active: false })}
-    onClose={onClose}
-  >
-    <Text>
-      They are signed out at once and cannot sign in until you enable them.
-      Their history stays.
-    </Text>
-    {agent.waiting > 0 && (
-      <Notice tone="warning" title="Their phone has unsent work">
-        It last reported {countOf(agent.waiting, 'change')} waiting. Nothing can
-        be sent while they are disabled.
-      </Notice>
-    )}
-    {agent.activeTasks > 0 && (
-      <Notice tone="primary">
-        They keep their {countOf(agent.activeTasks, 'active task')} until you
-        reassign the work.
-      </Notice>
-    )}
-  </ConfirmDialog>
-);
+export const DisableAgentDialog = ({ agent, onClose }) => {
+  const stops = useStops(agent.id);
+  const [shouldMove, setShouldMove] = useState(true);
+  const [toMove, setToMove] = useState(null);
+  const disable = async () => {
+    await editAgent(agent.id, { active: false });
+    const tasks = shouldMove && (await stops.refetch()).data?.tasks;
+    if (tasks?.length > 0) {
+      setToMove(tasks);
+    } else {
+      onClose();
+    }
+  };
+  return toMove ? (
+    <ChangeDialog kind="assign" tasks={toMove} onClose={onClose} />
+  ) : (
+    <ConfirmDialog
+      title={`Disable ${agent.name}?`}
+      confirmLabel={agent.waiting > 0 ? 'Disable anyway' : 'Disable'}
+      staysOpen
+      onConfirm={disable}
+      onClose={onClose}
+    >
+      <Text>
+        They are signed out at once and cannot sign in until you enable them.
+        Their history stays.
+      </Text>
+      {agent.waiting > 0 && (
+        <Notice tone="warning" title="Their phone has unsent work">
+          It last reported {countOf(agent.waiting, 'change')} waiting. Nothing
+          can be sent while they are disabled.
+        </Notice>
+      )}
+      {agent.activeTasks > 0 && (
+        <Checkbox
+          label={`Then move their ${countOf(agent.activeTasks, 'active task')}`}
+          description="You choose who gets the work next."
+          checked={shouldMove}
+          onChange={({ target }) => setShouldMove(target.checked)}
+        />
+      )}
+    </ConfirmDialog>
+  );
+};
 
 export const EnableAgentDialog = ({ agent, onClose }) => (
   <ConfirmDialog
@@ -78,7 +103,8 @@ export const SetOfflineDialog = ({ agent, onClose }) => (
     onClose={onClose}
   >
     <Text>
-      They keep their tasks. Only they can go Online again, from their phone.
+      Their app tells them, and they keep their tasks. Only they can go Online
+      again, from their phone.
     </Text>
   </ConfirmDialog>
 );

@@ -1,12 +1,36 @@
-import { TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { readLoginId } from '../../../contract/loginId.js';
+import { readLoginId, suggestLoginId } from '../../../contract/loginId.js';
+import { useAdmin } from '../api/account.js';
 import { Field } from '../widgets/Form.jsx';
 
 const VERBATIM = {
   autoComplete: 'off',
   autoCapitalize: 'none',
   spellCheck: false,
+};
+
+// Offers a number that was typed the local way, with its country code.
+const LoginIdOffer = ({ typed }) => {
+  const { setFocus, setValue } = useFormContext();
+  const suggestion = suggestLoginId(typed, {
+    country: useAdmin().data?.country,
+    locale: navigator.language,
+  });
+  const accept = () => {
+    setValue('loginId', suggestion, {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
+    setFocus('loginId');
+  };
+  return (
+    suggestion && (
+      <Button variant="light" mr="auto" onClick={accept}>
+        Use {suggestion}
+      </Button>
+    )
+  );
 };
 
 export const IdentityFields = () => {
@@ -32,6 +56,7 @@ export const IdentityFields = () => {
         }
         {...VERBATIM}
       />
+      <LoginIdOffer typed={typed} />
     </>
   );
 };

@@ -12,6 +12,7 @@ const Change = ({ change, next }) => (
     </Box>
     <div>
       {formatTime(change.at)}
+      {change.timeIsApproximate && <b> (approximate)</b>}
       <div className="note">
         {next
           ? `For ${formatDuration(new Date(next.at) - new Date(change.at))}`

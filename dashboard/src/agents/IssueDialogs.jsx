@@ -6,34 +6,45 @@ import {
   newAgentBody,
   passwordResetBody,
 } from '../../../contract/adminSchemas.js';
-import { addAgent, resetPassword } from '../api/agents.js';
-import { Dialog } from '../widgets/Dialog.jsx';
-import { Form, FormActions } from '../widgets/Form.jsx';
+import {
+  addAgent,
+  fetchAgents,
+  resetPassword,
+  useAgents,
+} from '../api/agents.js';
+import { IssueDialog } from '../credentials/IssueDialog.jsx';
 import { IdentityFields, TemporaryPasswordField } from './AgentFields.jsx';
 import { CredentialCard } from './CredentialCard.jsx';
 
-// A form that ends in a sign-in card. `issue` gives {agent, password}.
-const IssueDialog = ({ title, doneTitle, form, issue, onClose, children }) => {
-  const [issued, setIssued] = useState(null);
-  const { isDirty, isSubmitting } = form.formState;
-  return (
-    <Dialog
-      title={issued ? doneTitle : title}
-      size={issued ? 620 : 520}
-      // A stray key must not lose what was typed, or a password shown once.
-      closeOnEscape={!issued && !isDirty && !isSubmitting}
-      onClose={onClose}
-    >
-      {issued ? (
-        <CredentialCard {...issued} onDone={onClose} />
-      ) : (
-        <Form form={form} onSave={values => issue(values).then(setIssued)}>
-          {children}
-          <FormActions label={title} onCancel={onClose} />
-        </Form>
-      )}
-    </Dialog>
-  );
+const issuePassword = async (agent, { password }) => ({
+  agent,
+  ...(await resetPassword(agent.id, { password })),
+});
+
+// A try whose reply was lost may have added the agent, with a password that
+// nobody saw. The next try then finds them, and resets it.
+const useAddAgent = () => {
+  const agents = useAgents().data;
+  const [unanswered] = useState(() => new Set());
+  const hasLoginId = loginId => agent => agent.loginId === loginId;
+  return async body => {
+    const { loginId } = body;
+    try {
+      return await addAgent(body);
+    } catch (error) {
+      if (!error.code && agents && !agents.some(hasLoginId(loginId))) {
+        unanswered.add(loginId);
+      }
+      const added =
+        error.code === 'login_id_taken' &&
+        unanswered.has(loginId) &&
+        (await fetchAgents()).find(hasLoginId(loginId));
+      if (!added || added.lastSeenAt) {
+        throw error;
+      }
+      return issuePassword(added, body);
+    }
+  };
 };
 
 export const AddAgentDialog = ({ onClose }) => {
@@ -46,7 +57,11 @@ export const AddAgentDialog = ({ onClose }) => {
       title="Add agent"
       doneTitle="Agent added"
       form={form}
-      issue={addAgent}
+      issue={useAddAgent()}
+      ifNoReply={({ name }) =>
+        `No reply came, so ${name} may have been added. Try again, or if they are in Agents, reset their password to get a card.`
+      }
+      Card={CredentialCard}
       onClose={onClose}
     >
       <IdentityFields />
@@ -60,21 +75,22 @@ export const ResetPasswordDialog = ({ agent, onClose }) => {
     resolver: zodResolver(passwordResetBody),
     defaultValues: { password: null },
   });
-  const issue = async body => ({
-    agent,
-    ...(await resetPassword(agent.id, body)),
-  });
   return (
     <IssueDialog
       title="Reset password"
       doneTitle="Password reset"
       form={form}
-      issue={issue}
+      issue={body => issuePassword(agent, body)}
+      ifNoReply={() =>
+        `No reply came, so the password of ${agent.name} may have been reset, which signs them out. Reset it again to get a card.`
+      }
+      Card={CredentialCard}
       onClose={onClose}
     >
       <Text>
-        <bdi>{agent.name}</bdi> is signed out of every phone. Unsent work stays
-        on the phone, and goes out when they sign in again.
+        <bdi>{agent.name}</bdi> is signed out of every phone, and so goes
+        Offline. Unsent work stays on the phone, and goes out when they sign in
+        again.
       </Text>
       <TemporaryPasswordField data-autofocus />
     </IssueDialog>

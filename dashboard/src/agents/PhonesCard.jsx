@@ -1,10 +1,12 @@
-import { Box, Button, Group, Text, ThemeIcon } from '@mantine/core';
-import { Smartphone } from 'lucide-react';
+import { Text } from '@mantine/core';
+import { RefreshCw, Smartphone } from 'lucide-react';
 import { useState } from 'react';
-import { signOutPhone, usePhones } from '../api/agents.js';
+import { countOf } from '../../../contract/messages.js';
+import { dismissUnsent, signOutPhone, usePhones } from '../api/agents.js';
 import { formatTime } from '../time.js';
 import { Card } from '../widgets/Card.jsx';
 import { ConfirmDialog } from '../widgets/Dialog.jsx';
+import { IconRow } from '../widgets/IconRow.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 
 const PLATFORMS = new Map([
@@ -13,60 +15,116 @@ const PLATFORMS = new Map([
   ['web', 'Browser'],
 ]);
 
-const nameOf = phone => phone.model ?? 'Unknown phone';
+const modelOf = phone => phone.model ?? 'Unknown phone';
 
-const detailsOf = ({ platform, appVersion, lastSeenAt }) =>
-  [
+// Two phones of one model also get the number that the app's Profile shows.
+const withNames = (phones, numberField) =>
+  phones.map(phone => ({
+    ...phone,
+    name: phones.some(
+      other => other !== phone && modelOf(other) === modelOf(phone),
+    )
+      ? `${modelOf(phone)} (sign-in ${phone[numberField]})`
+      : modelOf(phone),
+  }));
+
+const line = (...parts) => parts.filter(Boolean).join(' · ');
+
+const sessionNotes = ({ platform, appVersion, createdAt, lastSeenAt }) => [
+  line(
     PLATFORMS.get(platform) ?? platform,
     appVersion && `App ${appVersion}`,
     `Last seen: ${formatTime(lastSeenAt)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ),
+  `Signed in: ${formatTime(createdAt)}`,
+];
 
-export const PhonesCard = ({ agentId }) => {
-  const [leaving, setLeaving] = useState(null);
-  const list = phones =>
-    phones.length === 0 ? (
-      <Text c="dimmed">Not signed in on any phone.</Text>
-    ) : (
+const reportNotes = ({ waiting, stuck, reportedAt }) => [
+  line(`${countOf(waiting, 'change')} waiting`, stuck > 0 && `${stuck} stuck`),
+  `Reported: ${formatTime(reportedAt)}`,
+];
+
+const UnsentWorkCard = ({ agentId, reports }) => {
+  const [dismissing, setDismissing] = useState(null);
+  return (
+    <Card title="Unsent work">
+      <Text c="dimmed" size="sm">
+        It arrives once the agent is signed in on that phone, with signal.
+      </Text>
       <ul className="rows">
-        {phones.map(phone => (
-          <Group component="li" key={phone.id} wrap="nowrap">
-            <ThemeIcon variant="light" size={40}>
-              <Smartphone size={20} />
-            </ThemeIcon>
-            <Box flex={1} className="typed">
-              {nameOf(phone)}
-              <div className="note">{detailsOf(phone)}</div>
-            </Box>
-            <Button
-              variant="subtle"
-              aria-label={`Sign out ${nameOf(phone)}`}
-              onClick={() => setLeaving(phone)}
-            >
-              Sign out
-            </Button>
-          </Group>
+        {withNames(reports, 'sessionNumber').map(report => (
+          <IconRow
+            key={report.id}
+            icon={RefreshCw}
+            tone="warning"
+            name={report.name}
+            notes={reportNotes(report)}
+            action="Dismiss"
+            onAction={() => setDismissing(report)}
+          />
         ))}
       </ul>
-    );
-  return (
-    <Card title="Signed-in phones">
-      <Loaded query={usePhones(agentId)}>{list}</Loaded>
-      {leaving && (
+      {dismissing && (
         <ConfirmDialog
-          title={`Sign out ${nameOf(leaving)}?`}
-          confirmLabel="Sign out"
-          onConfirm={() => signOutPhone(agentId, leaving.id)}
-          onClose={() => setLeaving(null)}
+          title={`Stop counting the work on ${dismissing.name}?`}
+          confirmLabel="Dismiss"
+          tone="primary"
+          onConfirm={() => dismissUnsent(agentId, dismissing.id)}
+          onClose={() => setDismissing(null)}
         >
           <Text>
-            It drops its saved tasks as soon as it next reaches the server. If
-            someone else may know the password, reset that too.
+            This is for a phone that is lost or wiped. Nothing is deleted, and
+            the count returns if the phone reports again.
           </Text>
         </ConfirmDialog>
       )}
     </Card>
+  );
+};
+
+export const PhonesCard = ({ agentId }) => {
+  const query = usePhones(agentId);
+  const [signingOut, setSigningOut] = useState(null);
+  const list = ({ sessions }) =>
+    sessions.length === 0 ? (
+      <Text c="dimmed">Not signed in on any phone.</Text>
+    ) : (
+      <ul className="rows">
+        {withNames(sessions, 'number').map(session => (
+          <IconRow
+            key={session.id}
+            icon={Smartphone}
+            name={session.name}
+            notes={sessionNotes(session)}
+            action="Sign out"
+            onAction={() => setSigningOut(session)}
+          />
+        ))}
+      </ul>
+    );
+  return (
+    <>
+      {query.data?.unsent.length > 0 && (
+        <UnsentWorkCard agentId={agentId} reports={query.data.unsent} />
+      )}
+      <Card title="Signed-in phones">
+        <Loaded query={query}>{list}</Loaded>
+      </Card>
+      {signingOut && (
+        <ConfirmDialog
+          title={`Sign out ${signingOut.name}?`}
+          confirmLabel="Sign out"
+          onConfirm={() => signOutPhone(agentId, signingOut.id)}
+          onClose={() => setSigningOut(null)}
+        >
+          <Text>
+            It drops its saved tasks as soon as it next reaches the server.
+            {query.data?.sessions.length === 1 &&
+              ' It is their only phone, so they go Offline.'}{' '}
+            If someone else may know the password, reset that too.
+          </Text>
+        </ConfirmDialog>
+      )}
+    </>
   );
 };

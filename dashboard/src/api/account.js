@@ -1,4 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { createPasswordChange } from '../../../contract/passwordChange.js';
 import { ADMIN_KEY, switchAdmin } from './queryClient.js';
 import { request } from './request.js';
 
@@ -17,9 +19,8 @@ export const useAdmin = () =>
 export const signIn = async body =>
   switchAdmin(await request('POST', '/login', { body }));
 
-export const useIsFirstStart = () =>
-  useQuery({ queryKey: ['setup'], queryFn: () => request('GET', '/setup') })
-    .data?.needed;
+export const useSetup = () =>
+  useQuery({ queryKey: ['setup'], queryFn: () => request('GET', '/setup') });
 
 export const createFirstCompany = async body =>
   switchAdmin(await request('POST', '/setup', { body }));
@@ -30,4 +31,14 @@ export const signOut = async () => {
   switchAdmin(null);
 };
 
-export const changePassword = body => request('PUT', '/password', { body });
+export const useChangePassword = () =>
+  useState(() =>
+    createPasswordChange({
+      newKey: () => crypto.randomUUID(),
+      send: (body, key) =>
+        request('PUT', '/password', {
+          body,
+          headers: { 'Idempotency-Key': key },
+        }),
+    }),
+  )[0];

@@ -7,10 +7,12 @@ import { request } from './request.js';
 
 export const AGENTS_KEY = ['agents'];
 
+export const fetchAgents = async () => (await request('GET', '/agents')).agents;
+
 // All of the company's agents by name. The live stream keeps them current.
 const agentsQuery = {
   queryKey: AGENTS_KEY,
-  queryFn: async () => (await request('GET', '/agents')).agents,
+  queryFn: fetchAgents,
   staleTime: Infinity,
   structuralSharing: false,
 };
@@ -48,11 +50,11 @@ export const refreshAgentRecords = ids =>
     predicate: ({ queryKey }) => ids.includes(queryKey[1]),
   });
 
+// { sessions, unsent }: the signed-in phones, and those that hold unsent work.
 export const usePhones = id =>
   useQuery({
     queryKey: ['agent', id, 'sessions'],
-    queryFn: async () =>
-      (await request('GET', `/agents/${id}/sessions`)).sessions,
+    queryFn: () => request('GET', `/agents/${id}/sessions`),
   });
 
 export const useAvailabilityChanges = id =>
@@ -91,3 +93,6 @@ export const resetPassword = (id, body) =>
 
 export const signOutPhone = (id, sessionId) =>
   changeAgent('DELETE', id, `/sessions/${sessionId}`);
+
+export const dismissUnsent = (id, reportId) =>
+  changeAgent('DELETE', id, `/unsent/${reportId}`);

@@ -1,6 +1,7 @@
 import { useDidUpdate } from '@mantine/hooks';
 import { Suspense, useEffect, useRef } from 'react';
 import { Route, Switch, useLocation } from 'wouter';
+import { DialogQueue } from '../widgets/DialogQueue.jsx';
 import { Loading, NotFound } from '../widgets/Loaded.jsx';
 import { PAGES, preloadPages } from './pages.jsx';
 import { TopBar } from './TopBar.jsx';
@@ -22,7 +23,7 @@ export const Shell = ({ admin }) => {
   }, [path]);
 
   return (
-    <>
+    <DialogQueue>
       <a className="skip-link" href="#page">
         Skip to the page
       </a>
@@ -37,6 +38,6 @@ export const Shell = ({ admin }) => {
           </Switch>
         </Suspense>
       </main>
-    </>
+    </DialogQueue>
   );
 };

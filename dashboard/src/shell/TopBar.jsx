@@ -1,6 +1,7 @@
 import { Button, Group, Menu, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import {
+  Building2,
   ChevronDown,
   ClipboardList,
   KeyRound,
@@ -64,6 +65,13 @@ const AccountMenu = ({ admin, onSignOut }) => (
     </Menu.Target>
     <Menu.Dropdown>
       <Menu.Label c="dimmed">{admin.email}</Menu.Label>
+      <Menu.Item
+        component={Link}
+        href="/company"
+        leftSection={<Building2 size={16} />}
+      >
+        Company
+      </Menu.Item>
       <Menu.Item
         component={Link}
         href="/password"

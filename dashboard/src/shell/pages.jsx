@@ -35,5 +35,6 @@ export const PAGES = {
   '/tasks/:id/duplicate': NewTaskPage,
   '/agents': lazyPage(() => import('../agents/AgentsPage.jsx')),
   '/agents/:id': lazyPage(() => import('../agents/AgentPage.jsx')),
+  '/company': lazyPage(() => import('../company/CompanyPage.jsx')),
   '/password': lazyPage(() => import('../account/PasswordPage.jsx')),
 };

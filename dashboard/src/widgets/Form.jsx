@@ -6,10 +6,8 @@ import { ErrorNotice } from './Notice.jsx';
 
 const ALTERNATIVE = 'alternative';
 
-// Refusals that are about one field, though the reply need not name it.
+// Refusals that are about one field, though the reply does not name it.
 const FIELD_OF_CODE = {
-  login_id_taken: 'loginId',
-  wrong_password: 'currentPassword',
   agent_offline: 'override',
   agent_disabled: 'agentId',
   task_limit: 'agentId',
