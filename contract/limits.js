@@ -15,6 +15,9 @@ export const LIMITS = {
   pageSize: 100,
   activeTasksPerAgent: 1000,
   tasksPerBulkChange: 500,
+  // A sign-out can carry all the taps that a phone's queue can hold.
+  signOutChanges: 6000,
+  signOutBytes: 1536 * 1024,
 };
 
 export const DEFAULT_PAGE_SIZE = 20;

@@ -39,6 +39,7 @@ export const logoutBody = refreshBody.extend({
         .omit({ sentAt: true })
         .extend({ id: requiredText(LIMITS.name, 'Must not be blank') }),
     )
+    .max(LIMITS.signOutChanges, `Send ${LIMITS.signOutChanges} or fewer`)
     .nullish(),
 });
 export const checkInBody = z.object({

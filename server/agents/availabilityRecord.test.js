@@ -80,6 +80,17 @@ test('taps and a sign-out made with no signal each get their true time, once', a
   assert.equal(await record(), 'online 1, offline 3, online 4, offline 6');
 });
 
+test('a sign-out takes more taps than fit in any other request', async () => {
+  const { a, at, signOut, record } = await startDay();
+  at(1000);
+  const taps = Array.from({ length: 799 }, (_, hour) => [
+    hour,
+    hour % 2 ? 'offline' : 'online',
+  ]);
+  await signOut(a, 900, taps);
+  assert.equal((await record()).split(', ').length, 800);
+});
+
 test('a tap dated after its sign-out cannot put the agent Online', async () => {
   const { a, at, signInOn, signOut, record } = await startDay();
   await signInOn('B');

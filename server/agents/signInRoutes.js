@@ -1,3 +1,4 @@
+import { LIMITS } from '../../contract/limits.js';
 import {
   loginBody,
   loginReply,
@@ -43,10 +44,13 @@ export const signInRoutes = (app, services) => {
 
   app.post(
     '/auth/logout',
-    forSignedOutAgent('End the session and go Offline', {
-      body: logoutBody,
-      response: noContent,
-    }),
+    {
+      ...forSignedOutAgent('End the session and go Offline', {
+        body: logoutBody,
+        response: noContent,
+      }),
+      bodyLimit: LIMITS.signOutBytes,
+    },
     async ({ body }, reply) => {
       await database.write(trx => signOut(trx, body, now()));
       reply.code(204);
