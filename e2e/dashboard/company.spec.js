@@ -59,3 +59,24 @@ test('an admin is added with a card, and is out at once when removed', async ({
     'Add admin',
   ]);
 });
+
+test('the Company page shows what photos use, and a nearly full disk warns on any page', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await company.signedInAgent();
+  await phone.deliver(await company.addTask({ agentId: phone.id }));
+  await chooseFromAccountMenu(page, 'Company');
+  await expect(card(page, 'Disk space')).toContainText('0.0 MB in 1 photo');
+
+  await page.route('**/admin/disk', route =>
+    route.fulfill({
+      json: { freeBytes: 1.2e9, totalBytes: 40e9, isNearlyFull: true },
+    }),
+  );
+  await page.getByRole('link', { name: 'Tasks' }).click();
+  await page.reload();
+  await expect(page.getByRole('main')).toContainText(
+    "The server's disk is nearly full1.2 GB is left",
+  );
+});

@@ -2,6 +2,7 @@ import { SimpleGrid, Stack } from '@mantine/core';
 import { Page } from '../widgets/Page.jsx';
 import { AdminsCard } from './AdminsCard.jsx';
 import { DetailsCard } from './DetailsCard.jsx';
+import { SpaceCard } from './DiskSpace.jsx';
 
 const CompanyPage = () => (
   <Page title="Company">
@@ -9,6 +10,7 @@ const CompanyPage = () => (
       <DetailsCard />
       <Stack>
         <AdminsCard />
+        <SpaceCard />
       </Stack>
     </SimpleGrid>
   </Page>

@@ -2,6 +2,7 @@ import { useDidUpdate } from '@mantine/hooks';
 import { Suspense, useEffect, useRef } from 'react';
 import { Route, Switch, useLocation } from 'wouter';
 import { DialogQueue } from '../widgets/DialogQueue.jsx';
+import { DiskWarning } from '../company/DiskSpace.jsx';
 import { Loading, NotFound } from '../widgets/Loaded.jsx';
 import { PAGES, preloadPages } from './pages.jsx';
 import { TopBar } from './TopBar.jsx';
@@ -29,6 +30,7 @@ export const Shell = ({ admin }) => {
       </a>
       <TopBar admin={admin} />
       <main id="page" className="page" ref={main} tabIndex={-1}>
+        <DiskWarning />
         <Suspense key={path} fallback={<Loading />}>
           <Switch>
             {Object.entries(PAGES).map(([pattern, page]) => (
