@@ -82,29 +82,18 @@ export const createHttp = ({ device, clock, server }) => {
   };
 
   // `accept(response)` gives the result, or undefined for a reply it rejects.
-  // `replyMs` is how long an upload may be silent once it counts as all sent.
-  const send = ({
-    accept,
-    signals,
-    isProbe,
-    isTriedOnce,
-    onSent,
-    replyMs,
-    ...config
-  }) =>
+  // An upload, which has `onSent`, is ended only by its own signals.
+  const send = ({ accept, signals, isProbe, isTriedOnce, onSent, ...config }) =>
     exchange(
-      { silenceMs: REQUEST_SILENCE_MS, signals, isProbe, isTriedOnce },
+      onSent
+        ? { signals, isTriedOnce: true }
+        : { silenceMs: REQUEST_SILENCE_MS, signals, isProbe, isTriedOnce },
       async watch => {
         const response = await instance.request({
           ...config,
           signal: watch.signal,
           onDownloadProgress: () => watch.progressed(),
-          onUploadProgress:
-            onSent &&
-            (event => {
-              watch.progressed(event.progress === 1 ? replyMs : undefined);
-              onSent(event.progress ?? 0);
-            }),
+          onUploadProgress: onSent,
         });
         if (needsNewerApp(response.data, device.appVersion)) {
           return { failure: outdated({ isFromServer: true }) };

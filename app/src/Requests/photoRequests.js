@@ -1,25 +1,66 @@
+import { PIECE_TYPE, uploadStatus } from '../../../contract/uploadSchemas.js';
 import { json } from './accepting.js';
 import { idempotencyHeader, timesOf } from './queuedItems.js';
 import { photoRemovalReply, photoReply } from './taskReplies.js';
 
+const statusReply = uploadStatus.extend({ photo: photoReply.nullable() });
+const uploadUrl = photo => `/tasks/${photo.taskId}/uploads/${photo.id}`;
+
+// React Native's forms take only text.
+const fieldsOf = (photo, clock) =>
+  Object.fromEntries(
+    Object.entries({
+      baseVersion: photo.baseVersion,
+      ...(photo.fromGallery && { fromGallery: true }),
+      ...timesOf(photo, clock),
+    }).map(([name, value]) => [name, String(value)]),
+  );
+
+// This and the next two give the upload's status.
+export const fetchUploadStatus = (client, photo, signal) =>
+  client.send(() => ({
+    url: uploadUrl(photo),
+    signal,
+    accept: json(statusReply),
+  }));
+
 export const uploadPhoto = (
-  client,
+  { client, device, clock },
   photo,
-  { photoFiles, clock, signal, onSent, replyMs },
+  { signal, onSent },
 ) =>
   client.send(async () => ({
     method: 'POST',
     url: `/tasks/${photo.taskId}/photos`,
     headers: idempotencyHeader(photo),
-    data: await photoFiles.uploadForm(photo.fileName, {
-      baseVersion: String(photo.baseVersion),
-      ...timesOf(photo, clock),
-    }),
+    data: await device.photoFiles.uploadForm(
+      photo.fileName,
+      fieldsOf(photo, clock),
+    ),
     signal,
     onSent,
-    replyMs,
-    accept: json(photoReply),
+    accept: json(photoReply.transform(reply => ({ photo: reply }))),
   }));
+
+export const uploadPiece = async (
+  { client, device, clock },
+  photo,
+  { signal, onSent, range: { offset, end, size } },
+) => {
+  const blob = await device.photoFiles.blobOf(photo.fileName);
+  return client.send(() => ({
+    method: 'PATCH',
+    url: uploadUrl(photo),
+    params: { offset, size, ...fieldsOf(photo, clock) },
+    headers: { 'Content-Type': PIECE_TYPE },
+    data: blob.slice(offset, end, PIECE_TYPE),
+    // axios does not recognise React Native's Blob, and would send it as JSON.
+    transformRequest: [],
+    signal,
+    onSent,
+    accept: json(statusReply),
+  }));
+};
 
 export const sendPhotoRemoval = (client, action) =>
   client.send(() => ({

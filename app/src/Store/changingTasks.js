@@ -2,6 +2,7 @@ import { current, original } from '@reduxjs/toolkit';
 import { followStatus } from './markRules.js';
 import { isForUnknownTask } from './queueItems.js';
 import { setRefusal } from './queueRules.js';
+import { forgetSentPhotos } from './sentPhotos.js';
 
 // Wraps a reducer that changes saved tasks, and keeps the marks and the queue
 // in step with what it changed.
@@ -31,4 +32,5 @@ export const changingTasks = reducer => (work, action) => {
       isForUnknownTask(item) && after[item.taskId] && !before[item.taskId],
     null,
   );
+  forgetSentPhotos(work);
 };

@@ -1,5 +1,5 @@
 // The work slice's reducers for what the agent does, and what becomes of it.
-import { original } from '@reduxjs/toolkit';
+import { current, original } from '@reduxjs/toolkit';
 import {
   isActive,
   isCancelled,
@@ -24,6 +24,7 @@ import {
   setRefusal,
 } from './queueRules.js';
 import { receiveAvailability, receiveTask } from './savedRules.js';
+import { requeueSentPhotos } from './sentPhotos.js';
 import { photoOrderOf } from './taskFacts.js';
 
 const hasId = id => item => item.id === id;
@@ -48,9 +49,16 @@ export const queueReducers = {
     }
   },
   // The server lacks a step that `blockedId` needs, so that step goes again.
-  stepRepeated({ queue }, { payload: { action, blockedId } }) {
+  stepRepeated(work, { payload: { action, blockedId } }) {
+    const { queue } = work;
     changeItems(queue, hasId(blockedId), { hasRepeatedStep: true });
     insertAction(queue, action, hasId(blockedId));
+    requeueSentPhotos(work);
+  },
+  // The server lacks the photos that `blockedId` needs.
+  photosRepeated(work, { payload: blockedId }) {
+    changeItems(work.queue, hasId(blockedId), { hasRepeatedPhotos: true });
+    requeueSentPhotos(work);
   },
   photoQueued({ queue }, { payload: { photo, removal } }) {
     if (removal) {
@@ -91,6 +99,7 @@ export const queueReducers = {
     } else if (stepOf(item)) {
       delete queue.sentSteps[item.taskId];
     }
+    queue.sentPhotos.push(...current(queue).photos.filter(hasId(item.id)));
     removeItems(queue, hasId(item.id));
     saved.lastSyncAt = at;
   }),

@@ -10,6 +10,8 @@ export const emptyQueue = () => ({
   // By task id, the confirmed step that put it in progress. A server that is
   // restored from a backup may need it again.
   sentSteps: {},
+  // The same goes for these: see sentPhotos.js.
+  sentPhotos: [],
   nextOrder: 1,
 });
 
@@ -69,6 +71,11 @@ export const addAction = (queue, action) => {
       ? item.id === payload.photoId
       : item.refusal && item.kind === kind && item.taskId === taskId,
   );
+  if (isPhotoRemoval(action)) {
+    queue.sentPhotos = queue.sentPhotos.filter(
+      one => one.id !== payload.photoId,
+    );
+  }
   // These may still be uploading when the action has left the queue.
   changeItems(queue, item => payload.photoIds?.includes(item.id), {
     problemId: id,

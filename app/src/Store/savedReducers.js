@@ -11,6 +11,7 @@ import {
   receiveList,
   receiveTask,
 } from './savedRules.js';
+import { requeueSentPhotos } from './sentPhotos.js';
 import { showsCancelledCard } from './taskFacts.js';
 
 const keepOnlyOpenTasks = (byTaskId, { entries }) =>
@@ -34,7 +35,9 @@ export const savedReducers = {
     saved.lastSyncAt = at;
   }),
   // All that the phone knew of the server goes. The queue stays.
-  serverRolledBack: changingTasks(({ saved }, { payload: { list, at } }) => {
+  serverRolledBack: changingTasks((work, { payload: { list, at } }) => {
+    const { saved } = work;
+    requeueSentPhotos(work);
     Object.assign(saved, {
       entries: {},
       cursor: list.seq,

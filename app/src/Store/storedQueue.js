@@ -8,6 +8,11 @@ const item = z.looseObject({
   order: z.number(),
   createdAt: z.string(),
 });
+const photo = item.extend({
+  kind: z.literal('photo').default('photo'),
+  taskId: z.string(),
+  fileName: z.string(),
+});
 const storedQueue = z.looseObject({
   actions: z.array(
     item.extend({
@@ -15,16 +20,11 @@ const storedQueue = z.looseObject({
       payload: z.looseObject({}),
     }),
   ),
-  photos: z.array(
-    item.extend({
-      kind: z.literal('photo').default('photo'),
-      taskId: z.string(),
-      fileName: z.string(),
-    }),
-  ),
+  photos: z.array(photo),
   notices: z.array(z.looseObject({ id: z.string() })),
   keptFiles: z.array(z.string()),
   sentSteps: z.record(z.string(), item).default({}),
+  sentPhotos: z.array(photo).default([]),
   nextOrder: z.number(),
 });
 

@@ -1,3 +1,4 @@
+import { createNextState } from '@reduxjs/toolkit';
 import { TASK_DEFAULTS } from '../Requests/taskReplies.js';
 import {
   decode,
@@ -10,6 +11,7 @@ import {
 } from './documents.js';
 import { emptyMarks } from './markRules.js';
 import { freshSaved } from './savedRules.js';
+import { requeueSentPhotos } from './sentPhotos.js';
 import { encodeQueue, loadQueue } from './storedQueue.js';
 import { upgradeWork } from './upgradeWork.js';
 
@@ -99,7 +101,12 @@ export const loadWork = async (device, agent) => {
       ...(await readPart(storage, KEYS.marks(agent.id))),
     },
   };
-  const work = upgradeWork(stored);
+  const work = createNextState(upgradeWork(stored), draft => {
+    // A restore ends every session, so a new one trusts nothing from the last.
+    if (draft.saved.listSeq === null) {
+      requeueSentPhotos(draft);
+    }
+  });
   if (work !== stored) {
     // A full phone must still open its tasks.
     await storeWork(storage, agent.id, stored, work).catch(device.reportError);

@@ -77,6 +77,7 @@ export const workSlice = createSlice({
 export const {
   actionQueued,
   stepRepeated,
+  photosRepeated,
   photoQueued,
   lastPhotoRemoved,
   itemAnswered,

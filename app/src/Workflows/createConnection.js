@@ -33,6 +33,7 @@ export const createConnection = ({ device, clock, store }) => {
     if (mustUpdate() !== value) {
       store.dispatch(mustUpdateChanged(value));
       watcher.wake();
+      retryTriggers.emit({ isNewLink: false });
     }
   };
 

@@ -19,9 +19,9 @@ export const handsOn = (world, phone) => {
   const view = task => phone.select(selectTask, task.id);
   const tap = (command, ...args) =>
     phone.finish(phone.session()[command](...args));
-  const addPhoto = async (task, { bytes, replaces } = {}) => {
+  const addPhoto = async (task, { bytes, ...options } = {}) => {
     const { uri } = world.takePhoto(phone, bytes);
-    await tap('addPhoto', view(task), uri, { replaces });
+    await tap('addPhoto', view(task), uri, options);
     return view(task).photos.at(-1);
   };
   return {

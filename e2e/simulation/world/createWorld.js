@@ -36,6 +36,11 @@ export const createWorld = async (server, { seed = 1 } = {}) => {
   const counts = {};
   const phones = [];
 
+  const cutConnections = () => {
+    phones.forEach(phone => phone.link.cutConnections());
+    return clock.advance(0);
+  };
+
   const world = {
     clock,
     server,
@@ -46,10 +51,13 @@ export const createWorld = async (server, { seed = 1 } = {}) => {
       counts[name] = (counts[name] ?? 0) + 1;
     },
     pass: seconds => clock.advance(seconds * 1000),
-    restartServer: async () => {
-      phones.forEach(phone => phone.link.cutConnections());
-      await clock.advance(0);
-      await server.restart();
+    restartServer: () => cutConnections().then(() => server.restart()),
+    // To the last `server.backUp()`. Replies that have arrived are saved first.
+    restoreServer: async () => {
+      await cutConnections();
+      await clock.advance(15);
+      await cutConnections();
+      await server.restore();
     },
 
     addAgent: async () => {

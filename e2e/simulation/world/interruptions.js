@@ -12,10 +12,10 @@ const BREAKS = {
   },
 };
 
-// Breaks a phone's link for 2 s, every 20 to 40 s. With `isReported`, NetInfo
-// says so. Gives a function that ends it.
+// Breaks a phone's link for 2 s, every 20 to 40 s, until `phone.stopInterrupting`.
+// While `isReported()`, NetInfo says so.
 export const keepInterrupting = ({ clock }, phone, kind, isReported) => {
-  const report = isConnected => isReported && phone.reportSignal(isConnected);
+  const report = isConnected => isReported() && phone.reportSignal(isConnected);
   let timer;
 
   const interrupt = () => {
@@ -36,5 +36,5 @@ export const keepInterrupting = ({ clock }, phone, kind, isReported) => {
   };
 
   scheduleNext();
-  return () => clock.clearTimeout(timer);
+  phone.stopInterrupting = () => clock.clearTimeout(timer);
 };

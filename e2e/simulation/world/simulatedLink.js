@@ -22,6 +22,7 @@ export const MADE_UP = {
   'portal 200': page(200),
   'portal 401': page(401),
   'portal 403': page(403),
+  'firewall 403': page(403),
   'proxy 502': page(502),
   'server 500': error(500, 'server_error'),
   'server 503': error(503, 'unavailable'),
@@ -37,12 +38,14 @@ const hasPhoto = ({ data }) => data instanceof FormData || data instanceof Blob;
 // A phone's way to the server. Its `condition` holds until changed: good, down,
 // silent, or a name in MADE_UP. Uploads survive a silence, as TCP does. A fault
 // from `inject` hits single requests: one of those conditions, or
-// lost/late/doubled request, or lost/late/held reply.
+// lost/late/doubled request, or lost/late/held reply. Requests that match
+// `firewall` are always turned away.
 export const createLink = world => {
   const { clock, server, count } = world;
   const streams = new Set();
   const uplink = createUplink(world);
   let faults = [];
+  let cuts = 0;
   const link = { condition: 'good', blocksStream: false, requests: [] };
   const latency = () => link.shape.roundTripMs / 2 + 20 + clock.random() * 200;
 
@@ -58,8 +61,11 @@ export const createLink = world => {
       ({ times, only, endsAt }) =>
         times > 0 && clock.now() < endsAt && only.test(request.line),
     );
-    if (link.condition !== 'good' || !fault) {
+    if (link.condition !== 'good') {
       return link.condition;
+    }
+    if (!fault) {
+      return link.firewall?.test(request.line) ? 'firewall 403' : 'good';
     }
     fault.times -= 1;
     return fault.kind;
@@ -87,14 +93,17 @@ export const createLink = world => {
           replied(await server.handle(request));
         }
       }, afterMs);
-    const answer = reply =>
+    const answer = reply => {
+      const cutsBefore = cuts;
+      const isLost = () =>
+        fault === 'lost reply' ||
+        link.condition === 'down' ||
+        cuts > cutsBefore;
       clock.setTimeout(
-        () =>
-          fault === 'lost reply' || link.condition === 'down'
-            ? onError()
-            : onReply(reply),
+        () => (isLost() ? onError() : onReply(reply)),
         latency() + (REPLY_DELAYS[fault]?.(clock.random()) ?? 0),
       );
+    };
 
     if (fault === 'down') {
       clock.setTimeout(onError, 5);
@@ -204,6 +213,7 @@ export const createLink = world => {
 
   const cutStreams = () => [...streams].forEach(stream => stream.cut());
   const cutConnections = () => {
+    cuts += 1;
     cutStreams();
     uplink.cut();
   };
@@ -233,7 +243,7 @@ export const createLink = world => {
         times: times ?? (forMs ? Infinity : 1),
       });
     },
-    // Ends every fault. The link keeps its shape.
+    // Ends every fault. The link keeps its shape and its firewall.
     heal: () => {
       faults = [];
       link.blocksStream = false;

@@ -23,6 +23,16 @@ const queryable = keys => {
   return keys;
 };
 
+// React Native's Blob has no tag, by which libraries would know it.
+const nativeBlob = bytes => ({
+  slice: (...range) =>
+    Object.defineProperty(
+      new Blob([bytes]).slice(...range),
+      Symbol.toStringTag,
+      {},
+    ),
+});
+
 // The real app, less its screens, on a phone whose disk, clock and link can
 // fail. What it stored outlives a kill, and so does its tray.
 export const createPhone = (world, { platform = 'android' } = {}) => {
@@ -121,7 +131,7 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
         },
         exists: slowly(name => files.has(name)),
         sizeOf: slowly(name => files.get(name).length),
-        blobOf: slowly(name => new Blob([files.get(name)])),
+        blobOf: slowly(name => nativeBlob(files.get(name))),
         list: slowly(() => [...files.keys()]),
         remove: removing(name => files.delete(name)),
         uriOf: name => `file://${name}`,

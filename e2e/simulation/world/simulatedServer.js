@@ -8,6 +8,8 @@ import { text as readText } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addCompany } from '../../../server/admins/accounts.js';
 import { buildApp } from '../../../server/app.js';
+import { backUp } from '../../../server/backup/backUp.js';
+import { restore } from '../../../server/backup/restore.js';
 import { CHEAP_HASH } from '../../../server/testing/index.js';
 
 // Every commit is still synced, which costs nothing on a disk in memory.
@@ -29,7 +31,8 @@ const diskSettled = async () => {
 export const startSimulatedServer = async ({
   accessTokenSeconds = 90,
 } = {}) => {
-  const dataDir = await mkdtemp(join(SCRATCH, 'fleet-field-simulation-'));
+  const folder = await mkdtemp(join(SCRATCH, 'fleet-field-simulation-'));
+  const [dataDir, backupDir] = [join(folder, 'data'), join(folder, 'backup')];
   let clock = { now: () => Date.UTC(2027, 0, 4, 8) };
   let reads = 0;
   let app;
@@ -134,13 +137,15 @@ export const startSimulatedServer = async ({
       return reply;
     };
     let signedInAt = -Infinity;
+    let signedInTo;
     let cookie = '';
     const asAdmin = async (...request) => {
-      if (clock.now() - signedInAt > 3_600_000) {
+      // A restore ends every session.
+      if (app !== signedInTo || clock.now() - signedInAt > 3_600_000) {
         const login = { email, password: ADMIN_PASSWORD };
         const { headers } = await call('POST', '/admin/login', login, '');
         [cookie] = headers['set-cookie'][0].split(';');
-        signedInAt = clock.now();
+        [signedInAt, signedInTo] = [clock.now(), app];
       }
       const [method, url, payload] = request;
       return call(method, url, payload, cookie);
@@ -153,6 +158,13 @@ export const startSimulatedServer = async ({
     return admin;
   };
 
+  const restart = async whileDown => {
+    await app.close();
+    await whileDown?.();
+    await boot();
+  };
+  const remove = path => rm(path, { recursive: true, force: true });
+
   await boot();
   return {
     now: () => clock.now(),
@@ -163,13 +175,21 @@ export const startSimulatedServer = async ({
     openUpload,
     openStream,
     addCompany: addCompanyAndSignIn,
-    restart: async () => {
-      await app.close();
-      await boot();
+    dataDir,
+    restart,
+    empty: () => restart(() => remove(dataDir)),
+    backUp: async () => {
+      await remove(backupDir);
+      await backUp({ dataDir }, backupDir);
     },
+    restore: () =>
+      restart(async () => {
+        await remove(dataDir);
+        await restore(backupDir, { dataDir });
+      }),
     stop: async () => {
       await app.close();
-      await rm(dataDir, { recursive: true });
+      await remove(folder);
     },
   };
 };

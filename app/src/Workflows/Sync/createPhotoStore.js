@@ -1,15 +1,19 @@
 import pLimit from 'p-limit';
 import { isActive } from '../../../../contract/taskStates.js';
+import { neededSentPhotos } from '../../Store/sentPhotos.js';
 import { photoFileName, photoFilesOf } from '../../Store/storedQueue.js';
 
 // A file stays while it is queued. One that the server has stays while its task
-// is open, so that the agent can still see it with no signal.
+// is open, so that the agent can still see it with no signal, and while a
+// restored server could need it again.
 export const sweepPhotoFiles = async (device, agentId, readWork) => {
   const files = await photoFilesOf(device, agentId);
   const { queue, saved } = readWork();
   const needed = new Set([
     ...queue.keptFiles,
-    ...queue.photos.map(photo => photo.fileName),
+    ...[...queue.photos, ...neededSentPhotos({ queue, saved })].map(
+      photo => photo.fileName,
+    ),
     ...Object.values(saved?.entries ?? {})
       .filter(({ task }) => isActive(task))
       .flatMap(({ task }) => task.photos)

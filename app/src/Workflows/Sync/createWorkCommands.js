@@ -102,7 +102,7 @@ export const createWorkCommands = context => {
         );
         return takeStep('problem', task, { reason, note, photoIds });
       }),
-    addPhoto: (task, sourceUri, { replaces } = {}) => {
+    addPhoto: (task, sourceUri, { replaces, fromGallery } = {}) => {
       const photo = newItem('photo', task);
       return photoStore.keep(sourceUri, photo.id, fileName =>
         writer.save(state => {
@@ -113,7 +113,7 @@ export const createWorkCommands = context => {
             throw new Error(TOO_MANY_PHOTOS);
           }
           return work.photoQueued({
-            photo: { ...photo, fileName },
+            photo: { ...photo, fileName, fromGallery },
             removal: replaces && removal(task, replaces),
           });
         }),

@@ -9,7 +9,7 @@ import {
 // the later actions of its own task, and nothing else.
 export const nextAction = ({ actions, photos }, isDeferred) => {
   const proof = photos.filter(photo => !photo.problemId);
-  const uploading = new Set(proof.map(photo => photo.taskId));
+  const uploading = new Set(proof.map(photo => photo.assignmentId));
   const held = new Set();
   return actions.find(action => {
     const { id, taskId, refusal } = action;
@@ -20,7 +20,7 @@ export const nextAction = ({ actions, photos }, isDeferred) => {
       held.has(taskId) ||
       refusal ||
       isDeferred(id) ||
-      (waitsForPhotos(action) && uploading.has(taskId));
+      (waitsForPhotos(action) && uploading.has(action.assignmentId));
     if (mustWait) {
       held.add(taskId);
     }
@@ -36,7 +36,7 @@ export const photosReadyToSend = ({ actions, photos }) => {
   const awaited = actions.filter(makesRoom);
   return photos.filter(
     photo =>
-      photo.uploadState === 'pending' &&
+      !photo.refusal &&
       !awaited.some(
         ({ taskId, order }) => taskId === photo.taskId && order < photo.order,
       ),

@@ -6,6 +6,7 @@ import { selectQueue } from '../../Store/selectors.js';
 import {
   itemAnswered,
   itemRefused,
+  photosRepeated,
   stepRepeated,
 } from '../../Store/workSlice.js';
 import { createLoop } from '../Timing/createLoop.js';
@@ -39,6 +40,10 @@ export const startSender = ({ device, clock, store, client, writer }) => {
     return stepRepeated({ action, blockedId: blocked.id });
   };
 
+  const canRepeatPhotos = ({ taskId, hasRepeatedPhotos }) =>
+    !hasRepeatedPhotos &&
+    queue().sentPhotos.some(photo => photo.taskId === taskId);
+
   // Gives the change to save, or null for an action that is deferred.
   const handleFailure = (action, failure) => {
     const { kind, code, message } = failure;
@@ -48,6 +53,9 @@ export const startSender = ({ device, clock, store, client, writer }) => {
     }
     if (missingStep && !action.hasRepeatedStep) {
       return repeatStep(missingStep, action);
+    }
+    if (code === 'photo_required' && canRepeatPhotos(action)) {
+      return photosRepeated(action.id);
     }
     if (kind === 'refused') {
       return itemRefused({ id: action.id, refusal: { code, message } });

@@ -45,6 +45,7 @@ export const startSync = context => {
     }
     if (
       seen.queue.photos !== before.queue.photos ||
+      seen.queue.sentPhotos !== before.queue.sentPhotos ||
       seen.saved.entries !== before.saved.entries
     ) {
       photoStore.sweep();

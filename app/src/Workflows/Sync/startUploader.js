@@ -1,7 +1,9 @@
-import { REQUEST_SILENCE_MS } from '../../Requests/createHttp.js';
-import { uploadPhoto } from '../../Requests/photoRequests.js';
+import { createRetrySchedule } from '../../../../contract/retry.js';
+import { isCompleted } from '../../../../contract/taskStates.js';
 import { uploadProgressed } from '../../Store/activitySlice.js';
+import { findItem } from '../../Store/queueRules.js';
 import { selectQueue } from '../../Store/selectors.js';
+import { selectCanSend } from '../../Store/syncSelectors.js';
 import {
   failedUploadsRetried,
   itemAnswered,
@@ -9,133 +11,137 @@ import {
   uploadFailed,
 } from '../../Store/workSlice.js';
 import { reportUnexpected } from '../Timing/createLoop.js';
-import { createRests } from '../Timing/createRests.js';
+import { createPhotoTransfer } from './createPhotoTransfer.js';
 import { photosReadyToSend } from './sendingOrder.js';
 
 const UPLOADS_AT_ONCE = 2;
 const RETRY_WAITS_MS = [2000, 8000, 30_000];
-const LONGEST_WAIT_MS = RETRY_WAITS_MS[RETRY_WAITS_MS.length - 1];
-const LONGEST_REPLY_MS = 120_000;
+const LONGEST_WAIT_MS = RETRY_WAITS_MS.at(-1);
 const FILE_MISSING = {
   code: 'file_missing',
   message: 'This photo is no longer on the phone. Take it again.',
 };
 
-// Uploads queued photos, alongside the sender.
+// Keys of the retry schedule, beside photo ids. Failed photos share one wait
+// and take turns, so a long queue does not flood a failing server.
+const EVERY_PHOTO = 'everyPhoto';
+const FAILED_PHOTOS = 'failedPhotos';
+const hasFailed = photo => photo.uploadState === 'failed';
+const retryKeyOf = photo => (hasFailed(photo) ? FAILED_PHOTOS : photo.id);
+
+// Decides when each queued photo is tried, and saves what came of it.
 export const startUploader = context => {
   const { device, clock, store, client, writer, connection } = context;
-  const uploads = new Map();
-  const retriesSpent = new Map();
-  const rests = createRests(clock, () => fill());
   const report = reportUnexpected(device);
-  // Set while the server is away or busy, so that the rest of a backlog is not tried in vain.
-  const pause = createRests(clock, () => fill());
-  // Outcomes that a full phone could not save, kept so as not to upload again.
-  const unsaved = new Map();
-  // Progress counts bytes given to the system, whose buffer can take a whole
-  // photo. On a slow link the silence after that is long, so this learns to wait.
-  let replyMs = REQUEST_SILENCE_MS;
-  let chances = 0;
+  const transfer = createPhotoTransfer(context);
+  const retries = createRetrySchedule({
+    clock,
+    onDue: () => fill(),
+    waitMs: failures => RETRY_WAITS_MS[failures - 1],
+  });
+  const attempts = new Map();
+  const turns = new Map();
+  const turnsOf = ({ id }) => turns.get(id) ?? 0;
   let isStopped = false;
 
   const showPercent = (id, percent) => {
-    const shown = store.getState().activity.uploadPercent[id] ?? null;
-    if (!isStopped && shown !== percent) {
+    if (!isStopped) {
       store.dispatch(uploadProgressed({ id, percent }));
     }
   };
+  const retryFailed = () => writer.save(failedUploadsRetried()).catch(report);
 
-  // This and the next give the change to save, if there is one.
-  const send = async (photo, signal) => {
+  // These three give the change to save, if there is one.
+  const send = async (photo, attempt) => {
     const { id } = photo;
-    if (!(await device.photoFiles.exists(photo.fileName))) {
+    let startedFrom;
+    const onProgress = fraction => {
+      showPercent(id, Math.floor(fraction * 100));
+      startedFrom ??= fraction;
+      if (fraction > startedFrom) {
+        attempt.hasMoved = true;
+        retries.succeeded(id);
+        // The server takes photos again.
+        if (hasFailed(photo)) {
+          retryFailed();
+        }
+      }
+    };
+    const { signal } = attempt.controller;
+    const reply = await transfer(photo, { signal, onProgress });
+    if (!reply) {
       return itemRefused({ id, refusal: FILE_MISSING });
     }
-    const reply = await uploadPhoto(client, photo, {
-      photoFiles: device.photoFiles,
-      clock,
-      signal,
-      replyMs,
-      onSent: fraction =>
-        uploads.has(id) && showPercent(id, Math.floor(fraction * 20) * 5),
-    });
     // Late on a completed task means the agent's other phone was first.
-    const isConflict = reply.late && reply.task.status !== 'completed';
+    const isConflict = reply.late && !isCompleted(reply.task);
     return itemAnswered({ item: photo, reply, isConflict, at: clock.now() });
   };
 
-  const handleFailure = async ({ id }, failure, chancesBefore) => {
-    const { kind, code, message } = failure;
-    report(failure);
-    if (kind === 'cancelled') {
+  const spendRetry = photo => {
+    const { id } = photo;
+    if (!hasFailed(photo) && retries.failuresOf(id) < RETRY_WAITS_MS.length) {
+      retries.failed(id);
       return null;
     }
+    // Retry starts the count afresh.
+    retries.succeeded(id);
+    retries.wait(FAILED_PHOTOS, LONGEST_WAIT_MS);
+    turns.set(id, turnsOf(photo) + 1);
+    return uploadFailed(id);
+  };
+
+  const handleFailure = async (photo, attempt, failure) => {
+    const { kind, code, message } = failure;
+    report(failure);
     if (kind === 'refused') {
-      return itemRefused({ id, refusal: { code, message } });
+      return itemRefused({ id: photo.id, refusal: { code, message } });
     }
     if (kind === 'throttled') {
       const askedMs = failure.retryAfterSeconds * 1000;
-      pause.begin('link', Math.max(askedMs, RETRY_WAITS_MS[0]));
+      retries.wait(EVERY_PHOTO, Math.max(askedMs, RETRY_WAITS_MS[0]));
       return null;
     }
-    if (kind && !failure.reply) {
-      if (!(await connection.check())) {
-        pause.begin('link', LONGEST_WAIT_MS);
-        return null;
-      }
-      // It was begun before a reconnect, so the link was at fault.
-      if (chances > chancesBefore) {
-        return null;
-      }
-      replyMs = Math.min(2 * replyMs, LONGEST_REPLY_MS);
+    if (kind === 'cancelled' || (kind === 'unreachable' && attempt.hasMoved)) {
+      return null;
     }
-    const spent = retriesSpent.get(id) ?? 0;
-    if (spent === RETRY_WAITS_MS.length) {
-      retriesSpent.delete(id);
-      return uploadFailed(id);
-    }
-    retriesSpent.set(id, spent + 1);
-    rests.begin(id, RETRY_WAITS_MS[spent]);
-    return null;
+    const isLinkAtFault =
+      !failure.isFromServer &&
+      (!(await connection.check()) || attempt.hasReconnected);
+    return isLinkAtFault ? null : spendRetry(photo);
   };
 
   const upload = async photo => {
-    const { id } = photo;
-    const chancesBefore = chances;
-    const controller = new AbortController();
-    uploads.set(id, controller);
-    const change =
-      unsaved.get(id) ??
-      (await send(photo, controller.signal).catch(failure =>
-        handleFailure(photo, failure, chancesBefore),
-      ));
-    unsaved.delete(id);
+    const attempt = { controller: new AbortController() };
+    attempts.set(photo.id, attempt);
+    const change = await send(photo, attempt).catch(failure =>
+      handleFailure(photo, attempt, failure),
+    );
     await writer.save(change).catch(error => {
       report(error);
-      unsaved.set(id, change);
-      rests.begin(id, LONGEST_WAIT_MS);
+      retries.wait(retryKeyOf(photo), LONGEST_WAIT_MS);
     });
-    uploads.delete(id);
-    showPercent(id, null);
+    attempts.delete(photo.id);
+    showPercent(photo.id, null);
     fill();
   };
 
   const fill = () => {
     if (isStopped || client.isClosed()) {
-      rests.endAll();
-      pause.endAll();
+      retries.cancelWaits();
       return;
     }
     const queue = selectQueue(store.getState());
-    uploads.forEach((controller, id) => {
-      if (!queue.photos.some(photo => photo.id === id)) {
+    attempts.forEach(({ controller }, id) => {
+      if (!findItem(queue, id)) {
         controller.abort();
       }
     });
-    if (!pause.has('link')) {
+    if (selectCanSend(store.getState()) && !retries.isWaiting(EVERY_PHOTO)) {
       photosReadyToSend(queue)
-        .filter(({ id }) => !uploads.has(id) && !rests.has(id))
-        .slice(0, UPLOADS_AT_ONCE - uploads.size)
+        .filter(photo => !attempts.has(photo.id))
+        .filter(photo => !retries.isWaiting(retryKeyOf(photo)))
+        .sort((a, b) => turnsOf(a) - turnsOf(b))
+        .slice(0, UPLOADS_AT_ONCE - attempts.size)
         .forEach(upload);
     }
   };
@@ -143,10 +149,9 @@ export const startUploader = context => {
   return {
     queueChanged: fill,
     tryNow: () => {
-      chances += 1;
-      rests.endAll();
-      pause.endAll();
-      writer.save(failedUploadsRetried()).catch(report);
+      attempts.forEach(attempt => (attempt.hasReconnected = true));
+      retries.cancelWaits();
+      retryFailed();
       fill();
     },
     stop: () => {
