@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addCompany, signInAgent } from '../testing/index.js';
+import { addCompany, client, signInAgent } from '../testing/index.js';
 import { answers, serverForTests } from '../testing/suite.js';
 import { DAY } from '../times.js';
 
@@ -42,6 +42,25 @@ test('a phone has one session however often it signs in, and two of a model diff
     (await phones()).sessions.map(one => one.number),
     [other.sessionNumber, 3],
   );
+});
+
+test('a sign-in repeated under its key ends no session, and still needs the password', async () => {
+  const company = await addCompany(server);
+  const { id, loginId, password } = await company.addAgent();
+  const login = changes =>
+    client(server).post(
+      '/auth/login',
+      { loginId, password, device: { id: 'A' }, ...changes },
+      { 'idempotency-key': 'one' },
+    );
+  const refresh = tokens => client(server).post('/auth/refresh', tokens);
+  const first = await answers(login(), 200);
+  await answers(login({ password: 'not the password' }), 401);
+  assert.equal((await answers(login(), 200)).agent.sessionNumber, 1);
+  await answers(refresh(first), 200);
+
+  await company.admin.post(`/admin/agents/${id}/password`, { password });
+  await answers(refresh(await answers(login(), 200)), 200);
 });
 
 test('unsent work is counted for each phone, and the other phone hears of it', async () => {

@@ -2,9 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { MESSAGES } from '../../contract/messages.js';
 import { recordSignOut } from './availability.js';
 import { applyExpiry } from './expiry.js';
-import { publishAgent, lockAgent, updateAgent } from './rows.js';
+import {
+  isLive,
+  lockAgent,
+  publishAgent,
+  sessionsOf,
+  updateAgent,
+} from './rows.js';
 import { reportWaiting } from './phoneReports.js';
 import { readProfile } from './profile.js';
+import { claimIdempotencyKey } from '../database/idempotencyKeys.js';
 import { inserter } from '../database/prepared.js';
 import { ApiError } from '../http/errors.js';
 import { MINUTE, SECOND } from '../times.js';
@@ -42,8 +49,7 @@ const issueTokens = async (trx, { now, settings }, sessionId, parentHash) => {
   return { accessToken: access.token, refreshToken: refresh.token };
 };
 
-const openSession = async (trx, services, agent, device) => {
-  const now = services.now();
+const openSession = async (trx, agent, device, now) => {
   const session = {
     id: randomUUID(),
     agentId: agent.id,
@@ -68,22 +74,45 @@ const openSession = async (trx, services, agent, device) => {
     lastSeenAt: now,
   });
   publishAgent(trx, agent);
-  return {
-    ...(await issueTokens(trx, services, id, null)),
-    agent: await readProfile(trx, { id: agent.id, deviceId, sessionNumber }),
-  };
+  return session;
 };
 
-export const signIn = async (services, { body, ip }) => {
+// A repeated sign-in may be a late copy of the one that the phone is using, so
+// it joins the phone's session instead of replacing it.
+const sessionToJoin = async (trx, agent, { deviceId, key }, now) => {
+  const claim = { ownerId: agent.id, key: `sign-in ${key}` };
+  return deviceId && key && !(await claimIdempotencyKey(trx, claim))
+    ? sessionsOf(trx, agent)
+        .select(['id', 'number'])
+        .where('deviceId', '=', deviceId)
+        .where(isLive(now))
+        .executeTakeFirst()
+    : undefined;
+};
+
+export const signIn = async (services, { body, headers, ip }) => {
   const { loginId: name, password, device } = body;
+  const deviceId = device?.id;
+  const key = headers['idempotency-key'];
   const signedIn = await withPassword(
     services,
-    { kind: AGENTS, name, password, ip, deviceId: device?.id },
-    (trx, agent) => {
+    { kind: AGENTS, name, password, ip, deviceId },
+    async (trx, agent) => {
       if (!agent.active) {
         throw accountDisabled();
       }
-      return openSession(trx, services, agent, device);
+      const now = services.now();
+      const { id, number: sessionNumber } =
+        (await sessionToJoin(trx, agent, { deviceId, key }, now)) ??
+        (await openSession(trx, agent, device, now));
+      return {
+        ...(await issueTokens(trx, services, id, null)),
+        agent: await readProfile(trx, {
+          id: agent.id,
+          deviceId,
+          sessionNumber,
+        }),
+      };
     },
   );
   if (!signedIn) {

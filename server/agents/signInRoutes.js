@@ -20,6 +20,7 @@ export const signInRoutes = (app, services) => {
   app.post(
     '/auth/login',
     forSignedOutAgent('Sign in', {
+      headers: keyHeaders,
       body: loginBody,
       response: { 200: loginReply },
     }),
