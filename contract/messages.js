@@ -1,6 +1,7 @@
 export const MESSAGES = {
   badCredentials: 'Login ID or password is incorrect',
   accountDisabled: 'Your account is disabled',
+  setOfflineByAdmin: 'Your admin set you Offline',
   noConnection: 'No connection',
   forgotPassword: 'Ask your company admin to reset your password.',
   taskChanged: 'This task was changed by your admin',

@@ -1,4 +1,4 @@
-import { client } from '../../server/testing/index.js';
+import { client, signInAgent } from '../../server/testing/index.js';
 import {
   availability,
   button,
@@ -39,6 +39,10 @@ test('each fault is told beside its field, and nothing is sent', async ({
   );
   await expect(page.getByRole('alert')).toHaveCount(2);
   await expect(field(page, 'Login ID')).toBeFocused();
+  await button(page, 'Use +44 7400 123456').click();
+  await expect(field(page, 'Login ID')).toHaveValue('+44 7400 123456');
+  await field(page, 'Password').clear();
+  await expect(page.getByRole('alert')).toHaveText([/Enter a password/]);
   expect(sent).toEqual([]);
 
   await expect(field(page, 'Password')).toHaveAttribute('type', 'password');
@@ -161,9 +165,13 @@ test('a reset session says why and what waits, which goes out once the agent is 
   );
 
   await regainSignal(page);
+  await submitSignIn(page, agent);
+  await expect(page.getByRole('alert')).toContainText('incorrect');
   await expect(page.getByRole('status')).toHaveText(
     /password.*1 change waiting/,
   );
+  await field(page, 'Password').fill('a new try');
+  await expect(page.getByRole('alert')).toHaveCount(0);
   await signIn(page, { ...agent, password: reset.body.password });
   await expect(cardOf(page, task)).toContainText('In progress');
   await expectAllSent(page);
@@ -237,8 +245,7 @@ test('the invitation to change a temporary password can be put off, or taken up'
   agent,
 }) => {
   const invitation = text(page, 'Your password is temporary');
-  const save = async (current, chosen) => {
-    await field(page, 'Current password').fill(current);
+  const save = async chosen => {
     await field(page, 'New password').fill(chosen);
     await button(page, 'Save password').click();
   };
@@ -249,21 +256,52 @@ test('the invitation to change a temporary password can be put off, or taken up'
   await signIn(page, agent);
 
   await button(page, 'Change password').click();
-  await save('not the password', 'otter lantern marble');
-  await expect(field(page, 'Current password')).toHaveAttribute(
-    'aria-invalid',
-    'true',
-  );
-  await save(agent.password, 'password123');
+  await save(agent.password);
+  await expect(page.getByRole('alert')).toContainText('not your current one');
+  await expect(field(page, 'Current password')).toHaveCount(0);
+  await save('password123');
   await expect(field(page, 'New password')).toHaveAccessibleDescription(
     /common/,
   );
-  await save(agent.password, 'otter lantern marble');
+  await save('otter lantern marble');
   await expect(availability(page)).toBeVisible();
   await expect(invitation).toHaveCount(0);
 
   await signOut(page);
   await signIn(page, { ...agent, password: 'otter lantern marble' });
+  await button(page, 'Profile').click();
+  await button(page, 'Change password').click();
+  await field(page, 'Current password').fill(agent.password);
+  await save('another three words');
+  await expect(field(page, 'Current password')).toHaveAccessibleDescription(
+    /incorrect/,
+  );
+});
+
+test('the agent is told of work on another phone, and that the admin set them Offline', async ({
+  page,
+  agent,
+  company,
+  server,
+}) => {
+  const other = await signInAgent(server, agent, { id: 'other' });
+  const report = waiting => other.post('/agent/check-in', { waiting, seq: 0 });
+  const elsewhere = text(page, 'Another phone holds unsent work');
+  await other.setAvailability('online');
+  await report(3);
+  await openApp(page, agent);
+  await expect(elsewhere).toBeVisible();
+  await report(0);
+  await expect(elsewhere).toHaveCount(0);
+
+  const told = text(page, 'Your admin set you Offline');
+  await company.admin.put(`/admin/agents/${agent.id}/availability`, {
+    availability: 'offline',
+  });
+  await expect(told).toBeVisible();
+  await button(page, 'Go Online').click();
+  await expect(availability(page)).toBeChecked();
+  await expect(told).toHaveCount(0);
 });
 
 test('a second tab waits for the first to close', async ({

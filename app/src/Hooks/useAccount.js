@@ -1,8 +1,9 @@
 import { useSelector } from 'react-redux';
+import { selectSetOfflineAt } from '../Store/accountSelectors.js';
 import { selectAgent, selectPreferences } from '../Store/selectors.js';
 import { useRuntime, useSession } from './runtime.js';
 
-// { status, key, lastLoginId, ending: { message, waiting }, holdsUnsentWork, problem }
+// { status, key, lastLoginId, lastCountry, ending: { message, waiting }, holdsUnsentWork, problem }
 export const useSessionState = () => useSelector(state => state.session);
 
 // { signIn(credentials), signOut(), start() }. `start` tries again when blocked.
@@ -12,14 +13,15 @@ export const useAgent = () => useSelector(selectAgent);
 
 export const usePreferences = () => useSelector(selectPreferences);
 
-// Dismissing it lasts for the session, so a later reset invites again.
-export const usePasswordInvitation = () => {
+export const useSetOfflineAt = () => useSelector(selectSetOfflineAt);
+
+// For a banner that stays dismissed until its `occasion` changes. It is not
+// shown while there is none. `preference` names where the dismissal is kept.
+export const useDismissible = (preference, occasion) => {
   const session = useSession();
-  const { passwordIsTemporary } = useAgent();
-  const { passwordInviteDismissedIn } = usePreferences();
+  const dismissed = usePreferences()[preference];
   return {
-    isShown: passwordIsTemporary && passwordInviteDismissedIn !== session.key,
-    dismiss: () =>
-      session.setPreferences({ passwordInviteDismissedIn: session.key }),
+    isShown: Boolean(occasion) && dismissed !== occasion,
+    dismiss: () => session.setPreferences({ [preference]: occasion }),
   };
 };

@@ -21,10 +21,11 @@ export const checkIn = (client, data) =>
     },
   }));
 
-export const changePassword = (client, data) =>
+export const changePassword = (client, data, key) =>
   client.send(() => ({
     method: 'PUT',
     url: '/agent/password',
+    headers: idempotencyHeader({ id: key }),
     data,
     isTriedOnce: true,
     accept: noContent,

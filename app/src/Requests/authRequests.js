@@ -4,11 +4,13 @@ import {
   tokensReply,
 } from '../../../contract/sessionSchemas.js';
 import { json, noContent } from './accepting.js';
+import { idempotencyHeader, timesOf } from './queuedItems.js';
 
-export const logIn = (http, data) =>
+export const logIn = (http, data, key) =>
   http.send({
     method: 'POST',
     url: '/auth/login',
+    headers: idempotencyHeader({ id: key }),
     data,
     isTriedOnce: true,
     accept: json(loginReply),
@@ -23,11 +25,26 @@ export const refreshTokens = (http, refreshToken, signal) =>
     accept: json(tokensReply),
   });
 
-export const logOut = (http, { refreshToken, waiting }) =>
+// A sign-out is dated as a queued item is, and carries the unsent `taps` of the
+// switch. One that 1.0.0 stored has neither a time nor taps.
+export const logOut = (
+  http,
+  { refreshToken, waiting, taps, ...signOut },
+  clock,
+) =>
   http.send({
     method: 'POST',
     url: '/auth/logout',
-    data: { refreshToken, waiting },
+    data: {
+      refreshToken,
+      waiting,
+      ...timesOf(signOut, clock),
+      changes: taps?.map(tap => ({
+        id: tap.id,
+        ...tap.payload,
+        ...timesOf(tap, clock),
+      })),
+    },
     accept: noContent,
   });
 

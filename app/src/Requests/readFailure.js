@@ -4,6 +4,7 @@ import { RequestFailure } from './RequestFailure.js';
 import { conflictReply } from './taskReplies.js';
 
 const SERVER_FAULT = 'The server has a problem. Try again in a moment.';
+const SERVER_BUSY = 'The server is busy. Try again in a moment.';
 const UNREADABLE =
   'The server sent a reply that this app cannot read. Update the app, or tell your admin.';
 const blockedWith = status =>
@@ -26,7 +27,8 @@ export const readFailure = ({ status, headers, data }) => {
     new RequestFailure(kind, message, { reply, isFromServer, ...details });
 
   if (status >= 500) {
-    return failure('serverFault', SERVER_FAULT);
+    const isBusy = reply?.code === 'unavailable';
+    return failure('serverFault', isBusy ? SERVER_BUSY : SERVER_FAULT);
   }
   if (status < 400 || (!body && schema === conflictReply)) {
     return new RequestFailure('unreadable', UNREADABLE);

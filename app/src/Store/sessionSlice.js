@@ -5,6 +5,7 @@ const initialState = {
   status: 'starting',
   key: null,
   lastLoginId: '',
+  lastCountry: null,
   ending: null,
   holdsUnsentWork: false,
   problem: null,

@@ -201,6 +201,10 @@ for (const writesBeforeKill of [1, 2, 3, 4, 5, null]) {
       await s.reconnect();
       const { availability, waiting } = await s.world.readAgent(s.agent);
       assert.deepEqual([availability, waiting], ['offline', 1]);
+      assert.equal(
+        (await adminOf(s)('GET', '/availability')).changes.length,
+        4,
+      );
       assert.deepEqual((await adminOf(s)('GET', '/sessions')).sessions, []);
       assert.equal(s.phone.keychain.size, 0);
     },
@@ -226,6 +230,7 @@ for (const [condition, message] of Object.entries({
   'portal 403': /^No connection$/,
   'proxy 502': /server has a problem/,
   'server 500': /server has a problem/,
+  'server 503': /server is busy/,
 })) {
   scenario(`${condition} at sign-in is not a wrong password`, async s => {
     await s.phone.signOut();
@@ -243,6 +248,67 @@ scenario('a changed password is no longer temporary', async s => {
   await s.phone.restart();
   await s.world.pass(3);
   assert.equal(s.phone.select(selectAgent).passwordIsTemporary, false);
+});
+
+scenario('a password change whose reply was lost ends as changed', async s => {
+  const passwords = {
+    currentPassword: s.phone.session().temporaryPassword(),
+    newPassword: 'nine green gates',
+  };
+  s.phone.link.inject('lost reply', { times: 1, only: /password/ });
+  await assert.rejects(s.tap('changePassword', passwords), /No connection/);
+  await s.tap('changePassword', passwords);
+  assert.equal(s.phone.session().temporaryPassword(), null);
+  // The key is spent, so it vouches for no later change.
+  await assert.rejects(s.tap('changePassword', passwords), /incorrect/);
+  await s.world.addPhone({ ...s.agent, password: passwords.newPassword });
+});
+
+scenario(
+  'the temporary password is held briefly, and in memory only',
+  async s => {
+    const held = () => s.phone.session().temporaryPassword();
+    assert.equal(held(), s.agent.password);
+    assert.ok(!(onDisk(s) + JSON.stringify(s.phone.state())).includes(held()));
+    await s.world.pass(15 * 60);
+    assert.equal(held(), null);
+    await s.phone.signOut();
+    await s.phone.signIn(s.agent);
+    await s.phone.restart();
+    assert.equal(held(), null);
+  },
+);
+
+scenario(
+  "an Offline agent's new name and ID reach the app, and Sign-in",
+  async s => {
+    const edit = { name: 'Ana Costa', loginId: `new.${s.agent.loginId}` };
+    await adminOf(s)('PATCH', '', edit);
+    await s.world.admin('PATCH', '/company', { country: 'MX' });
+    await s.world.pass(3);
+    assert.equal(s.phone.select(selectAgent).name, edit.name);
+    await s.phone.signOut();
+    await s.phone.restart();
+    const { lastLoginId, lastCountry } = sessionOf(s);
+    assert.deepEqual([lastLoginId, lastCountry], [edit.loginId, 'MX']);
+  },
+);
+
+scenario('sign-ins whose replies were lost leave one session', async s => {
+  await s.phone.signOut();
+  s.phone.link.inject('lost reply', { times: 2, only: /login/ });
+  await assert.rejects(s.phone.signIn(s.agent));
+  await assert.rejects(s.phone.signIn(s.agent));
+  await s.phone.signIn(s.agent);
+  assert.equal((await adminOf(s)('GET', '/sessions')).sessions.length, 1);
+});
+
+scenario('a late copy of a sign-in does not end its session', async s => {
+  await s.phone.signOut();
+  s.phone.link.inject('doubled request', { times: 1, only: /login/ });
+  await s.phone.signIn(s.agent);
+  await s.world.pass(60);
+  assert.equal(sessionOf(s).status, 'signedIn');
 });
 
 scenario('a sign-in is not cut short by a return to the front', async s => {

@@ -23,10 +23,12 @@ const fieldProblemsOf = ({ code, message, reply }) =>
 export const ChangePasswordScreen = ({ navigation }) => {
   const session = useSession();
   const [failure, setFailure] = useState(null);
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
-    resolver: zodResolver(passwordChangeBody),
-    defaultValues: { currentPassword: '', newPassword: '' },
-  });
+  const [knownPassword, setKnownPassword] = useState(session.temporaryPassword);
+  const { control, formState, handleSubmit, setError, setFocus, setValue } =
+    useForm({
+      resolver: zodResolver(passwordChangeBody),
+      defaultValues: { currentPassword: knownPassword ?? '', newPassword: '' },
+    });
 
   const save = handleSubmit(async passwords => {
     setFailure(null);
@@ -37,6 +39,10 @@ export const ChangePasswordScreen = ({ navigation }) => {
         navigation.goBack();
       }
     } catch (error) {
+      if (knownPassword && error.code === 'wrong_password') {
+        setKnownPassword(null);
+        setValue('currentPassword', '');
+      }
       const problems = fieldProblemsOf(error);
       problems.forEach(([name, message]) => setError(name, { message }));
       setFailure(problems.length > 0 ? null : error);
@@ -58,15 +64,17 @@ export const ChangePasswordScreen = ({ navigation }) => {
       }
     >
       <Card>
-        <PasswordField
-          control={control}
-          name="currentPassword"
-          label="Current password"
-          autoComplete="current-password"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
-        />
+        {!knownPassword && (
+          <PasswordField
+            control={control}
+            name="currentPassword"
+            label="Current password"
+            autoComplete="current-password"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus('newPassword')}
+          />
+        )}
         <PasswordField
           control={control}
           name="newPassword"

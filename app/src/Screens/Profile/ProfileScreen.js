@@ -13,7 +13,7 @@ import { NotificationsCard } from './NotificationsCard.js';
 import { SignOutButton } from './SignOutButton.js';
 
 export const ProfileScreen = ({ navigation }) => {
-  const { name, loginId, companyName } = useAgent();
+  const { name, loginId, companyName, sessionNumber } = useAgent();
   const { appVersion } = useRuntime().device;
   return (
     <Page>
@@ -30,6 +30,9 @@ export const ProfileScreen = ({ navigation }) => {
           <Divider />
           <Fact label="Login ID">{loginId}</Fact>
           <Fact label="App version">{appVersion}</Fact>
+          {sessionNumber > 1 && (
+            <Fact label="This phone">{`Sign-in ${sessionNumber}`}</Fact>
+          )}
           <Button
             compact
             kind="secondary"

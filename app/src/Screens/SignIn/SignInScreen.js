@@ -19,6 +19,7 @@ import { UpdateOffer } from '../../Widgets/UpdateOffer.js';
 import { Brand, OVERLAP } from './Brand.js';
 import { HomeScreenHint } from './HomeScreenHint.js';
 import { LastSession } from './LastSession.js';
+import { LoginIdOffer } from './LoginIdOffer.js';
 
 const styles = StyleSheet.create({
   page: { padding: 0, paddingBottom: SPACE.xs },
@@ -38,22 +39,36 @@ export const SignInScreen = ({ linkedLoginId }) => {
   const { lastLoginId } = useSessionState();
   const [failure, setFailure] = useState(null);
   const [hasForgotten, setForgotten] = useState(false);
-  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
-    resolver: zodResolver(credentials),
-    defaultValues: { loginId: lastLoginId, password: '' },
-  });
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } =
+    useForm({
+      resolver: zodResolver(credentials),
+      defaultValues: { loginId: lastLoginId, password: '' },
+    });
 
   useEffect(() => {
     if (linkedLoginId) {
       setValue('loginId', linkedLoginId, { shouldValidate: true });
+      setFailure(null);
     }
   }, [linkedLoginId, setValue]);
 
-  const signIn = handleSubmit(values => {
+  // They were about what had been typed before.
+  const clearMessages = () => {
     setFailure(null);
     setForgotten(false);
+  };
+
+  const signIn = handleSubmit(values => {
+    clearMessages();
     return account.signIn(values).then(Keyboard.dismiss, setFailure);
-  });
+  }, clearMessages);
+
+  const acceptOffer = loginId => {
+    setValue('loginId', loginId, { shouldValidate: true });
+    if (!getValues('password')) {
+      setFocus('password');
+    }
+  };
 
   return (
     <FormPage
@@ -78,7 +93,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
       <Card style={styles.card}>
         <UpdateOffer />
         <HomeScreenHint />
-        {!failure && <LastSession />}
+        <LastSession />
         <Field
           {...VERBATIM}
           control={control}
@@ -90,7 +105,11 @@ export const SignInScreen = ({ linkedLoginId }) => {
           returnKeyType="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('password')}
+          onChangeText={clearMessages}
         />
+        {formState.errors.loginId && (
+          <LoginIdOffer control={control} onAccept={acceptOffer} />
+        )}
         <PasswordField
           control={control}
           name="password"
@@ -98,6 +117,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={signIn}
+          onChangeText={clearMessages}
         />
         <Touchable
           aria-expanded={hasForgotten}

@@ -9,8 +9,8 @@ import {
 } from '../../Hooks/useTasks.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { UpdateOffer } from '../../Widgets/UpdateOffer.js';
+import { AccountBanners } from './AccountBanners.js';
 import { FirstLoad } from './FirstLoad.js';
-import { PasswordInvitation } from './PasswordInvitation.js';
 import { TaskCard } from './TaskCard.js';
 import { TaskList } from './TaskList.js';
 
@@ -36,7 +36,7 @@ export const ActiveList = () => {
       header={
         <>
           <UpdateOffer />
-          <PasswordInvitation />
+          <AccountBanners />
         </>
       }
       ListEmptyComponent={

@@ -1,6 +1,7 @@
 import { createLoop } from '../Timing/createLoop.js';
 import { createLocalPushChannel } from './createLocalPushChannel.js';
 import { createTray } from './createTray.js';
+import { notifyWhenSetOffline } from './notifyWhenSetOffline.js';
 
 // One session's notifications. Sync never depends on them, so a refused
 // permission changes nothing else.
@@ -9,6 +10,7 @@ export const startNotifications = context => {
   const channel = createLocalPushChannel(context);
   const tray = createTray(context);
   const stopMessages = channel.onMessage(tray.add);
+  const stopOfflineNotices = notifyWhenSetOffline(context.store, tray);
   const registration = createLoop({ clock, device, step: channel.register });
 
   registration.wake();
@@ -24,6 +26,7 @@ export const startNotifications = context => {
     sendTest: channel.sendTest,
     async stop() {
       stopMessages();
+      stopOfflineNotices();
       registration.stop();
       await tray.close();
     },

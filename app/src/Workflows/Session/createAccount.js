@@ -8,7 +8,12 @@ import {
   NewerFormatError,
   readText,
 } from '../../Store/documents.js';
-import { selectAgent, selectQueue } from '../../Store/selectors.js';
+import { isAvailability } from '../../Store/queueItems.js';
+import {
+  selectAgent,
+  selectQueue,
+  selectSaved,
+} from '../../Store/selectors.js';
 import { blocked, signedIn, signedOut } from '../../Store/sessionSlice.js';
 import {
   countWaiting,
@@ -26,9 +31,21 @@ import { countUnsentWork } from './sendWaiting.js';
 const CANNOT_OPEN =
   'Its saved data could not be opened, and was not changed. Check that storage is not full or blocked, then try again or restart the app.';
 
+const explainSaveFailure = cause => {
+  throw cause instanceof NewerFormatError
+    ? cause
+    : new Error(CANNOT_SAVE, { cause });
+};
+
+// What Sign-in offers to the next person.
+const signInHints = ({ loginId, country }) => ({
+  lastLoginId: loginId,
+  lastCountry: country,
+});
+
 // Who is signed in on this phone. Sessions begin and end one at a time.
 export const createAccount = ({ queryClient, ...shared }) => {
-  const { device, store, connection } = shared;
+  const { device, clock, store, connection } = shared;
   const { storage, reportError } = device;
   const runExclusive = pLimit(1);
   const keychain = createKeychain(device);
@@ -39,23 +56,24 @@ export const createAccount = ({ queryClient, ...shared }) => {
   let session = null;
   let signingIn = null;
 
-  const remember = changes => {
+  const savePhoneRecord = changes => {
     phone = { ...phone, ...changes };
     return storage.setMany({ [KEYS.phone]: encode(phone) });
   };
 
-  const open = (record, work) => {
+  const open = (record, work, signInPassword) => {
     store.dispatch(signedIn({ key: record.key, work }));
     session = openSession({
       ...shared,
       record,
+      signInPassword,
       keychain,
       onEnded: reason => end(record.key, reason),
     });
   };
 
   // Safe to repeat, so a start finishes whatever a kill cut short.
-  const clearAway = async () => {
+  const clearSessionData = async () => {
     const { lastAgentId: agentId } = phone;
     await dropSavedState(storage);
     const queue = agentId && (await peekQueue(storage, agentId));
@@ -69,12 +87,13 @@ export const createAccount = ({ queryClient, ...shared }) => {
   };
 
   const showSignIn = async () => {
-    const { lastLoginId = '', endReason: message } = phone;
+    const { lastLoginId = '', lastCountry, endReason: message } = phone;
     const { waiting = 0, isHeld = false } =
-      (await clearAway().catch(reportError)) ?? {};
+      (await clearSessionData().catch(reportError)) ?? {};
     store.dispatch(
       signedOut({
         lastLoginId,
+        lastCountry,
         ending: message ? { message, waiting } : null,
         holdsUnsentWork: isHeld,
       }),
@@ -82,10 +101,22 @@ export const createAccount = ({ queryClient, ...shared }) => {
     queryClient.clear();
   };
 
-  const forget = async changes => {
-    await remember({ sessionKey: null, ...changes }).catch(reportError);
+  const forgetSession = async changes => {
+    await savePhoneRecord({ sessionKey: null, ...changes }).catch(reportError);
     await keychain.remove('session').catch(reportError);
     await showSignIn();
+  };
+
+  const queueSignOut = () => {
+    const queue = selectQueue(store.getState());
+    return signOuts.add({
+      key: session.key,
+      refreshToken: session.refreshToken(),
+      waiting: countUnsentWork(queue),
+      createdAt: new Date(clock.now()).toISOString(),
+      clockCheck: selectSaved(store.getState()).clockCheck,
+      taps: queue.actions.filter(isAvailability),
+    });
   };
 
   // With no `endReason`, the agent signed out.
@@ -95,15 +126,13 @@ export const createAccount = ({ queryClient, ...shared }) => {
         return;
       }
       if (!endReason) {
-        await signOuts.add({
-          key,
-          refreshToken: session.refreshToken(),
-          waiting: countUnsentWork(selectQueue(store.getState())),
-        });
+        await queueSignOut();
       }
       await session.close({ dropAvailability: !endReason });
-      const lastLoginId = selectAgent(store.getState()).loginId;
-      await forget({ endReason, lastLoginId });
+      await forgetSession({
+        endReason,
+        ...signInHints(selectAgent(store.getState())),
+      });
       session = null;
       signOuts.send();
     });
@@ -119,7 +148,7 @@ export const createAccount = ({ queryClient, ...shared }) => {
     await signOuts.load();
     const record = await keychain.read('session');
     if (!record || record.key !== phone.sessionKey) {
-      await (record ? forget() : showSignIn());
+      await (record ? forgetSession() : showSignIn());
       return;
     }
     const work = await loadWork(device, record.agent);
@@ -130,30 +159,37 @@ export const createAccount = ({ queryClient, ...shared }) => {
     // The app was killed while signing out.
     const dropped = workSlice.reducer(work, availabilityDropped());
     await storeWork(storage, record.agent.id, work, dropped);
-    await forget({ endReason: null });
+    await forgetSession({ endReason: null, ...signInHints(work.saved.agent) });
   };
 
   const signIn = async credentials => {
-    const { agent, ...tokens } = await logIn(connection.http, {
-      ...credentials,
-      device: await device.describe(),
-    });
+    // Every try has one key until a session opens, so that a try which reaches
+    // the server late does not replace that session.
+    const signInKey = phone.signInKey ?? device.newId();
+    await savePhoneRecord({ signInKey }).catch(explainSaveFailure);
+    const { agent, ...tokens } = await logIn(
+      connection.http,
+      {
+        ...credentials,
+        device: await device.describe(),
+      },
+      signInKey,
+    );
     const record = { key: device.newId(), agent, tokens };
     try {
       await dropSavedState(storage);
       const work = await loadWork(device, agent);
       await keychain.write('session', record);
-      await remember({
+      await savePhoneRecord({
         sessionKey: record.key,
         lastAgentId: agent.id,
-        lastLoginId: agent.loginId,
+        ...signInHints(agent),
         endReason: null,
+        signInKey: null,
       });
-      open(record, work);
+      open(record, work, credentials.password);
     } catch (cause) {
-      throw cause instanceof NewerFormatError
-        ? cause
-        : new Error(CANNOT_SAVE, { cause });
+      explainSaveFailure(cause);
     }
   };
 

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { decode, encode, NewerFormatError } from '../../Store/documents.js';
 
-// The keychain's two items: 'session' and 'signOuts'. Calls take turns, so a
-// late token write cannot land on the next agent's session.
+// The keychain's two items: 'session' and 'signOuts'. Calls run one at a time,
+// so a late token write cannot land on the next agent's session.
 export const createKeychain = device => {
   const runExclusive = pLimit(1);
   return {

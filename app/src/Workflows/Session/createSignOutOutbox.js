@@ -26,7 +26,7 @@ export const createSignOutOutbox = ({
     step: async () => {
       while (unsent.length > 0) {
         const [signOut] = unsent;
-        await logOut(connection.http, signOut);
+        await logOut(connection.http, signOut, clock);
         await keep(unsent.filter(other => other !== signOut));
       }
     },

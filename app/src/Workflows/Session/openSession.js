@@ -1,20 +1,26 @@
-import { changePassword } from '../../Requests/agentRequests.js';
 import { createClient } from '../../Requests/createClient.js';
 import { downloadPhoto } from '../../Requests/photoRequests.js';
 import { cancelled } from '../../Requests/RequestFailure.js';
 import { createWriter } from '../../Store/createWriter.js';
-import { availabilityDropped, passwordChanged } from '../../Store/workSlice.js';
+import { availabilityDropped } from '../../Store/workSlice.js';
 import { startNotifications } from '../Notifications/startNotifications.js';
 import { createMarkCommands } from '../Sync/createMarkCommands.js';
 import { createPhotoStore } from '../Sync/createPhotoStore.js';
 import { createRefresher } from '../Sync/createRefresher.js';
 import { createWorkCommands } from '../Sync/createWorkCommands.js';
 import { startSync } from '../Sync/startSync.js';
+import { createPasswordCommands } from './createPasswordCommands.js';
 import { sendWaiting } from './sendWaiting.js';
 
 // All that one signed-in agent can do. Once it is closed, nothing that holds on
 // to it can read, write or send.
-export const openSession = ({ record, keychain, onEnded, ...shared }) => {
+export const openSession = ({
+  record,
+  signInPassword,
+  keychain,
+  onEnded,
+  ...shared
+}) => {
   const { device, store, connection } = shared;
   const agentId = record.agent.id;
   const client = createClient({
@@ -61,10 +67,7 @@ export const openSession = ({ record, keychain, onEnded, ...shared }) => {
             refresher.refreshActive().then(() => download(storageUrl)),
           )
         : null),
-    changePassword: async passwords => {
-      await changePassword(client, passwords);
-      await writer.save(passwordChanged()).catch(device.reportError);
-    },
+    ...createPasswordCommands(context, { agent: record.agent, signInPassword }),
     refreshToken: client.refreshToken,
     close: async ({ dropAvailability = false } = {}) => {
       client.close();

@@ -2,7 +2,7 @@ import { isAvailability } from '../../Store/queueItems.js';
 import { selectQueue } from '../../Store/selectors.js';
 import { nextAction, photosReadyToSend } from '../Sync/sendingOrder.js';
 
-const PATIENCE_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 // Signing out sets Offline by itself, so availability changes do not count.
 export const countUnsentWork = ({ actions, photos }) =>
@@ -24,7 +24,7 @@ export const sendWaiting = ({ clock, store, connection }) =>
         finish();
       }
     };
-    const timer = clock.setTimeout(finish, PATIENCE_MS);
+    const timer = clock.setTimeout(finish, TIMEOUT_MS);
     const unsubscribe = store.subscribe(finishIfStuck);
 
     if (countUnsentWork(queue()) === 0) {

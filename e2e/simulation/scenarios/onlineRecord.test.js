@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { selectSetOfflineAt } from '../../../app/src/Store/accountSelectors.js';
+import {
+  selectAgent,
+  selectAvailability,
+} from '../../../app/src/Store/selectors.js';
+import { MESSAGES } from '../../../contract/messages.js';
+import { scenario } from './scenario.js';
+
+const HOUR_MS = 3_600_000;
+const switchOn = phone => phone.select(selectAvailability).availability;
+
+// The agent goes Online at hour 0, with signal. Times are in hours since then.
+const startShift = async ({ world, agent, tap }) => {
+  const start = world.clock.now();
+  const path = `/agents/${agent.id}/availability`;
+  await tap('setAvailability', 'online');
+  await world.pass(3);
+  return {
+    until: hour =>
+      world.pass((start + hour * HOUR_MS - world.clock.now()) / 1000),
+    setOffline: () => world.admin('PUT', path, { availability: 'offline' }),
+    record: async () =>
+      (await world.admin('GET', path)).changes
+        .map(({ availability, at, timeIsApproximate }) => {
+          const minutes = Math.round((Date.parse(at) - start) / 60_000);
+          return `${availability} ${timeIsApproximate ? 'about ' : ''}${minutes / 60}`;
+        })
+        .reverse()
+        .join(', '),
+  };
+};
+
+for (const correctionMs of [0, -4 * HOUR_MS]) {
+  scenario(
+    `taps and a sign-out with no signal get their true times (clock moved ${correctionMs} ms)`,
+    async s => {
+      const { until, record } = await startShift(s);
+      s.phone.setSignal(false);
+      await until(0.25);
+      await s.tap('setAvailability', 'offline');
+      await until(0.5);
+      await s.tap('setAvailability', 'online');
+      await until(1);
+      await s.phone.signOut();
+      s.phone.kill();
+      await until(3);
+      s.phone.clockOffsetMs += correctionMs;
+      await s.phone.boot();
+      s.phone.link.inject('lost reply', { times: 1, only: /logout/ });
+      await s.reconnect(60);
+      assert.equal(
+        await record(),
+        'online 0, offline 0.25, online 0.5, offline 1',
+      );
+      assert.equal(s.phone.keychain.size, 0);
+    },
+  );
+}
+
+scenario(
+  'a sign-out that arrives late leaves the next phone Online',
+  async s => {
+    const { until, record } = await startShift(s);
+    s.phone.setSignal(false);
+    await until(0.25);
+    await s.phone.signOut();
+    await until(0.5);
+    const next = await s.world.addPhone(s.agent);
+    await s.reconnect();
+    assert.equal(switchOn(next), 'online');
+    assert.equal(await record(), 'online 0, offline 0.25, online 0.5');
+  },
+);
+
+scenario(
+  'the next phone hears of unsent work, and the board keeps its count',
+  async s => {
+    s.phone.setSignal(false);
+    await s.deliver(s.task);
+    await s.phone.signOut();
+    await s.reconnect();
+    const next = await s.world.addPhone(s.agent);
+    const counts = async () => {
+      await s.world.pass(15);
+      const { waiting } = await s.world.readAgent(s.agent);
+      return [waiting, next.select(selectAgent).waitingElsewhere];
+    };
+    assert.deepEqual(await counts(), [3, 3]);
+    await s.phone.signIn(s.agent);
+    assert.deepEqual(await counts(), [0, 0]);
+  },
+);
+
+for (const hasSignal of [true, false]) {
+  scenario(
+    `the admin's Offline is notified once (signal: ${hasSignal})`,
+    async s => {
+      const { setOffline } = await startShift(s);
+      const notified = () => s.phone.notifier.shown.map(({ title }) => title);
+      s.phone.setSignal(hasSignal);
+      await setOffline();
+      await s.reconnect();
+      assert.deepEqual(notified(), [MESSAGES.setOfflineByAdmin]);
+
+      await s.phone.restart();
+      await s.world.pass(3);
+      assert.ok(s.phone.select(selectSetOfflineAt));
+      s.phone.setSignal(false);
+      await s.tap('setAvailability', 'online');
+      await s.tap('setAvailability', 'offline');
+      await s.reconnect(15);
+      assert.deepEqual(
+        [notified(), s.phone.select(selectSetOfflineAt)],
+        [[], null],
+      );
+    },
+  );
+}
