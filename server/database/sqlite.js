@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { connect } from './sqliteConnection.js';
 import { createGroupCommit } from './sqliteGroupCommit.js';
+import { createListener } from './sqliteListener.js';
 import { searchTasks } from './sqliteTextSearch.js';
 import { createThreadDriver } from './sqliteThreadDriver.js';
 
@@ -49,7 +50,13 @@ export const openSqlite = (dataDir, changes) => {
   writing.native.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   // Waiting for another process is the group commit's job: this would block.
   writing.native.pragma('busy_timeout = 0');
-  const commits = createGroupCommit(writing, kyselyOn(writing), changes);
+  const listener = createListener(writing, changes);
+  const commits = createGroupCommit(
+    writing,
+    kyselyOn(writing),
+    changes,
+    listener.onPublish,
+  );
 
   // Readers have their own connection, so they never see an uncommitted write.
   const reading = connect(path, { readonly: true });
@@ -67,10 +74,11 @@ export const openSqlite = (dataDir, changes) => {
     read: work => db.transaction().execute(work),
     write: commits.write,
     lockSchema: async () => {},
-    listen: async () => {},
+    listen: listener.start,
     searchTasks: (...search) => searchTasks(slowDb, ...search),
     close: async () => {
       await commits.finish();
+      listener.stop();
       await slowDb.destroy();
       reading.close();
       writing.close();

@@ -7,7 +7,7 @@ const LOCK_TRIES = 2500;
 
 // Writes that arrive together share one transaction and so one disk sync. Each
 // has its own savepoint, and none is answered before the commit.
-export const createGroupCommit = (connection, trx, changes) => {
+export const createGroupCommit = (connection, trx, changes, onPublish) => {
   const run = text => connection.prepare(text).run();
   const waiting = [];
   let draining = null;
@@ -30,6 +30,9 @@ export const createGroupCommit = (connection, trx, changes) => {
     run('savepoint one_write');
     try {
       const { result, messages } = await collectPublished(trx, work);
+      if (messages.length > 0) {
+        onPublish();
+      }
       run('release one_write');
       return () => {
         resolve(result);

@@ -92,11 +92,7 @@ export const createBoardFeed = ({ database, settings }, log) => {
       }
     },
     onGap: close,
-    beat: () => {
-      streams.forEach(stream => stream.beat(HEARTBEAT));
-      // On SQLite, a command that ends an admin's sessions is not published.
-      streams.keys().forEach(update);
-    },
+    beat: () => streams.forEach(stream => stream.beat(HEARTBEAT)),
     close,
   };
 };

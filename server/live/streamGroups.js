@@ -23,7 +23,6 @@ export const createStreamGroups = streamsPerSession => {
   return {
     add,
     of: key => [...(groups.get(key) ?? [])],
-    keys: () => [...groups.keys()],
     forEach: visit => groups.forEach(streams => streams.forEach(visit)),
   };
 };
