@@ -22,6 +22,7 @@ export const ERROR_STATUS = {
   nothing_to_accept: 422,
   photo_limit: 422,
   photo_required: 422,
+  rows_invalid: 422,
   task_closed: 422,
   task_limit: 422,
   wrong_password: 422,

@@ -5,6 +5,7 @@ import { addAdminCommands } from './commands/admin.js';
 import { addBackupCommands } from './commands/backup.js';
 import { addCompanyCommands } from './commands/company.js';
 import { addServeCommand } from './commands/serve.js';
+import { addTasksCommand } from './commands/tasks.js';
 import { version } from './version.js';
 
 // All that the server stores is for its owner's eyes alone.
@@ -17,6 +18,7 @@ const program = new Command('fleet-field')
 addServeCommand(program);
 addCompanyCommands(program);
 addAdminCommands(program);
+addTasksCommand(program);
 addAddressesCommand(program);
 addBackupCommands(program);
 

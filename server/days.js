@@ -5,6 +5,7 @@ import {
   parseDate,
   toCalendarDate,
 } from '@internationalized/date';
+import { LRUCache } from 'lru-cache';
 import { DAY, MINUTE } from './times.js';
 
 export const dayOf = (time, timeZone) =>
@@ -31,3 +32,20 @@ export const daysBetween = (fromDay, toDay) =>
 // Keeps the time of day, also across a clock change.
 export const addDays = (time, days, timeZone) =>
   fromAbsolute(time, timeZone).add({ days }).toDate().getTime();
+
+// Clocks change only on a quarter hour, so one look-up serves all of it.
+const QUARTER_HOUR = 15 * MINUTE;
+
+// Gives a function from an ISO time to that zone's 2026-03-02 14:30:00.
+export const createWallClock = timeZone => {
+  const offsets = new LRUCache({
+    max: 1000,
+    memoMethod: quarter =>
+      fromAbsolute(quarter * QUARTER_HOUR, timeZone).offset,
+  });
+  return iso => {
+    const time = Date.parse(iso);
+    const offset = offsets.memo(Math.floor(time / QUARTER_HOUR));
+    return new Date(time + offset).toISOString().slice(0, -5).replace('T', ' ');
+  };
+};

@@ -8,9 +8,11 @@ import { agentRoutes } from './agents/agentRoutes.js';
 import { signInRoutes } from './agents/signInRoutes.js';
 import { geocodeRoutes } from './geocode/routes.js';
 import { forAnyone } from './http/routeOptions.js';
+import { importRoutes } from './imports/routes.js';
 import { liveRoutes } from './live/routes.js';
 import { photoRoutes } from './photos/routes.js';
 import { spaceRoutes } from './photos/spaceRoutes.js';
+import { reportRoutes } from './reports/routes.js';
 import { taskManagementRoutes } from './tasks/adminRoutes.js';
 import { taskRoutes } from './tasks/agentRoutes.js';
 import { version } from './version.js';
@@ -53,4 +55,6 @@ export const ROUTES = [
   taskManagementRoutes,
   geocodeRoutes,
   spaceRoutes,
+  importRoutes,
+  reportRoutes,
 ];

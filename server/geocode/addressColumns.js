@@ -122,9 +122,6 @@ export const readRow = (cells, columns, headerWidth) => {
   if (problem) {
     return { problem };
   }
-  if (cells.some(cell => cell.includes('\n') && cell.includes('"'))) {
-    return { problem: 'A quote is not closed, so several lines run together.' };
-  }
   const row = {};
   for (const [field, places] of Object.entries(columns)) {
     const text = places

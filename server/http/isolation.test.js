@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { importForm } from '../imports/testing/imports.js';
 import { addCompany, client, jpeg, photoForm } from '../testing/index.js';
 import { answers, serverForTests } from '../testing/suite.js';
 
@@ -32,6 +33,7 @@ const setUp = async () => {
     lat: 53.123456,
     lng: -1.5,
   });
+  await agent.deliver(await company.addTask({ agentId: agent.id }));
   const { body: photo } = await agent.upload(task);
   const sessionsPath = `/admin/agents/${agent.id}/sessions`;
   await agent.post('/agent/check-in', { waiting: 2, seq: 0 });
@@ -64,8 +66,14 @@ const setUp = async () => {
     });
     if (method === 'GET') {
       const q = url === '/admin/customers' ? task.recipientName : address;
-      const query = { q, agentId: agent.id, timeZone: 'UTC' };
+      const day = server.clock.iso().slice(0, 10);
+      const period = url.includes('/report') && { from: day, to: day };
+      const query = { q, agentId: agent.id, timeZone: 'UTC', ...period };
       return caller.get(`${path}?${new URLSearchParams(query)}`);
+    }
+    if (url.endsWith('/import')) {
+      const file = `Name,Address\nAnn,${address.toUpperCase()}`;
+      return caller.post(path, importForm(file));
     }
     if (schema.consumes) {
       return caller.call(method, `${path}?offset=0&size=9`, Buffer.alloc(1), {
@@ -87,7 +95,11 @@ const setUp = async () => {
   const secrets = [...Object.values(ids), address, agent.loginId, '53.123456'];
   const assertNothingIn = (value, where) =>
     assert.deepEqual(
-      secrets.filter(secret => JSON.stringify(value).includes(secret)),
+      secrets.filter(secret =>
+        (Buffer.isBuffer(value) ? value : JSON.stringify(value)).includes(
+          secret,
+        ),
+      ),
       [],
       where,
     );

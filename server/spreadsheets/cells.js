@@ -4,6 +4,8 @@ const NUMBER =
   /^(?:([1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*)|(\d+))(?:[.,]0{1,2})?$/;
 // Text that a spreadsheet would run as a formula.
 const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+// Text that it would take for a number, and then show differently.
+const ALTERED_NUMBER = /^(?:0\d+|\d{12,}|\d+e\d+)$/i;
 
 // A cell, as a message shows it.
 export const quoted = cell => JSON.stringify(cell.slice(0, 40));
@@ -17,7 +19,7 @@ export const withoutNumberFormat = cell =>
 
 const needsTextMark = cell => {
   const text = cell.replace(/^'+/, '');
-  return FORMULA.test(text) || withoutNumberFormat(text) !== text;
+  return FORMULA.test(text) || ALTERED_NUMBER.test(text);
 };
 
 // In CSV, a leading apostrophe says that a cell is text. So does ="0123".
@@ -28,10 +30,14 @@ export const withoutTextMark = cell =>
     : cell.replace(/^="([^"]*)"$/, '$1');
 
 // Why a row's cells may not lie under their headings, if that is so.
-export const shapeFault = (cells, headerWidth) =>
-  cells.slice(headerWidth).some(Boolean)
+export const shapeFault = (cells, headerWidth) => {
+  if (cells.some(cell => /^"[^"\r\n]*[\r\n]/.test(cell))) {
+    return 'A quote is not closed, so several lines run together.';
+  }
+  return cells.slice(headerWidth).some(Boolean)
     ? 'It has more cells than the header. A value that holds the separator, such as a decimal comma, needs quotes.'
     : null;
+};
 
 export const wordsOf = text =>
   foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { importForm } from '../imports/testing/imports.js';
 import { bodyOf, client, jpeg, photoForm } from '../testing/index.js';
 import { serverForTests } from '../testing/suite.js';
 import { badBody, badText, badValue, escaped } from './testing/badInput.js';
@@ -80,6 +81,10 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     ...each('name companyName token note q reference remarks', 'Some text'),
     ...each('words senderName senderPhone senderAddress', 'Some text'),
     ...each('recipientName recipientPhone address', '12 High Street'),
+    format: 'csv',
+    file: 'Name,Address\nAnn,1 Quay',
+    options: JSON.stringify({ timeZone: 'UTC' }),
+    ...(url.includes('/report') && each('from to', '2027-03-02')),
     ...(url.endsWith('/accept') && { baseVersion: 3 }),
   };
 };
@@ -128,6 +133,11 @@ const send = async (route, scene, spoilt, rawBody) => {
     return api.call(method, address, photo, type);
   }
   const { photo: bytes, ...form } = Object.fromEntries(entriesOf('form'));
+  if ('file' in form) {
+    const parts = importForm(form.file);
+    parts.set('options', form.options);
+    return api.call(method, address, parts);
+  }
   const body = schema.body && Object.fromEntries(entriesOf('body'));
   return api.call(method, address, schema.form ? photoForm(bytes, form) : body);
 };

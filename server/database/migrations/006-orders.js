@@ -62,7 +62,7 @@ const createTaskOriginals = async (db, dialect) => {
     .execute();
   for (const statement of [
     originalsOfEditedTasks(dialect),
-    'create index "taskOriginalsByReference" on "taskOriginals" ("companyId", "reference")',
+    'create index "taskOriginalsByReference" on "taskOriginals" ("companyId", (lower("reference")))',
     'create index "taskOriginalsByDue" on "taskOriginals" ("companyId", "dueAt")',
     ...TRIGGER[dialect],
   ]) {
