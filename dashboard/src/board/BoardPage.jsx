@@ -10,6 +10,7 @@ import { QUIET_PHONES } from '../agents/LastHeard.jsx';
 import { useAgents } from '../api/agents.js';
 import { useBoard } from '../api/tasks.js';
 import { listHref } from '../tasks/list/listQuery.js';
+import { ImportButton } from '../imports/ImportButton.jsx';
 import { NewTaskButton } from '../tasks/NewTaskButton.jsx';
 import { Empty } from '../widgets/Empty.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
@@ -147,7 +148,12 @@ const BoardPage = () => {
     <Page
       title="Live board"
       badge={<DayTotal board={boardQuery.data} />}
-      actions={<NewTaskButton />}
+      actions={
+        <>
+          <ImportButton />
+          <NewTaskButton />
+        </>
+      }
     >
       <Loaded query={agentsQuery.data ? boardQuery : agentsQuery}>
         {board => (

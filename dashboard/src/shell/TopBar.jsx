@@ -2,6 +2,7 @@ import { Button, Group, Menu, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import {
   Building2,
+  ChartNoAxesColumn,
   ChevronDown,
   ClipboardList,
   KeyRound,
@@ -22,6 +23,7 @@ const SECTIONS = [
   { href: '/', label: 'Live board', icon: LayoutDashboard },
   { href: '/tasks', label: 'Tasks', icon: ClipboardList },
   { href: '/agents', label: 'Agents', icon: Users },
+  { href: '/report', label: 'Report', icon: ChartNoAxesColumn },
 ];
 const LIVE_LABELS = {
   connecting: 'Connecting',

@@ -1,6 +1,6 @@
 import { Button } from '@mantine/core';
 import { Link } from 'wouter';
-import { isActive } from '../../../../contract/taskStates.js';
+import { isActive, isCompleted } from '../../../../contract/taskStates.js';
 import { assignLabel } from '../change/AssignDialog.jsx';
 import { useChangeDialog } from '../change/useChangeDialog.jsx';
 import { useWithFilters } from '../useWithFilters.js';
@@ -31,6 +31,9 @@ export const TaskActions = ({ task }) => {
           </Button>
           <Button {...linkTo('edit')}>Edit</Button>
         </>
+      )}
+      {isCompleted(task) && (
+        <Button {...linkTo('proof')}>Proof of delivery</Button>
       )}
       {dialog}
     </>

@@ -2,6 +2,8 @@ import './taskList.css';
 import { Button } from '@mantine/core';
 import { ClipboardList, SearchX } from 'lucide-react';
 import { useTasks } from '../../api/tasks.js';
+import { ImportButton } from '../../imports/ImportButton.jsx';
+import { DownloadMenu } from '../../widgets/DownloadMenu.jsx';
 import { Empty } from '../../widgets/Empty.jsx';
 import { Loaded } from '../../widgets/Loaded.jsx';
 import { Page } from '../../widgets/Page.jsx';
@@ -99,8 +101,20 @@ const TaskList = ({ children }) => {
   );
 };
 
+const ListActions = () => (
+  <>
+    <DownloadMenu
+      label="Export"
+      path="/tasks/export"
+      query={listQuery(useUrlFilters().filters)}
+    />
+    <ImportButton />
+    <NewTaskButton />
+  </>
+);
+
 const TasksPage = () => (
-  <Page title="Tasks" actions={<NewTaskButton />}>
+  <Page title="Tasks" actions={<ListActions />}>
     <TaskList>
       <TaskFilters />
     </TaskList>

@@ -6,11 +6,14 @@ export const formatWorkTime = (
   format = formatTime,
 ) => (timeIsApproximate ? `${format(at)} (approximate)` : format(at));
 
-export const formatCompletionTime = task =>
-  formatWorkTime({
-    ...task.events.findLast(({ kind }) => kind === 'completed'),
-    at: task.completedAt,
-  });
+export const formatCompletionTime = (task, format) =>
+  formatWorkTime(
+    {
+      ...task.events.findLast(({ kind }) => kind === 'completed'),
+      at: task.completedAt,
+    },
+    format,
+  );
 
 // An agent's work can reach the server long after it was done.
 export const DoneAt = ({ receivedAt, actor, ...work }) =>

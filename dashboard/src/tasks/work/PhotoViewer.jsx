@@ -6,10 +6,10 @@ import { formatTime } from '../../time.js';
 import { Dialog } from '../../widgets/Dialog.jsx';
 import { Empty } from '../../widgets/Empty.jsx';
 
-export const captionsOf = photo =>
+export const captionsOf = (photo, format = formatTime) =>
   [
     photo.agentName,
-    formatTime(photo.takenAt),
+    format(photo.takenAt),
     photo.fromGallery && 'Chosen from the gallery',
   ].filter(Boolean);
 

@@ -1,0 +1,62 @@
+import { Group, Text } from '@mantine/core';
+import { useState } from 'react';
+import { countOutcomes } from '../../../contract/importFields.js';
+import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
+import { Toggle } from '../widgets/Toggle.jsx';
+import { OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
+
+export const RowsCard = ({ rows, alsoLines, onAlsoLines }) => {
+  const [view, setView] = useState({ outcome: null, page: 1 });
+  const counts = countOutcomes(rows);
+  const outcome = counts[view.outcome] > 0 ? view.outcome : null;
+  const isInvalid = row => row.outcome === 'invalid';
+  const listed = outcome
+    ? rows.filter(row => row.outcome === outcome)
+    : [...rows.filter(isInvalid), ...rows.filter(row => !isInvalid(row))];
+  const lastPage = Math.max(1, Math.ceil(listed.length / ROWS_PER_PAGE));
+  const page = Math.min(view.page, lastPage);
+  const tick = (line, isOn) =>
+    onAlsoLines(
+      isOn ? [...alsoLines, line] : alsoLines.filter(l => l !== line),
+    );
+
+  return (
+    <div className="card import-rows stacks-rows">
+      <Group gap={8} p="md" role="group" aria-label="Show only">
+        {Object.entries(counts).map(([name, count]) => (
+          <Toggle
+            key={name}
+            isOn={name === outcome}
+            onChange={isOn => setView({ outcome: isOn ? name : null, page: 1 })}
+          >
+            {count.toLocaleString()} {OUTCOMES[name].label.toLowerCase()}
+          </Toggle>
+        ))}
+      </Group>
+      {rows.length === 0 ? (
+        <Text c="dimmed" p="md">
+          The file has no rows under its headings.
+        </Text>
+      ) : (
+        <Table label="Rows" columns={ROW_COLUMNS}>
+          {listed
+            .slice((page - 1) * ROWS_PER_PAGE, page * ROWS_PER_PAGE)
+            .map(row => (
+              <PreviewRow
+                key={row.line}
+                row={row}
+                isTicked={alsoLines.includes(row.line)}
+                onTick={tick}
+              />
+            ))}
+        </Table>
+      )}
+      <Pager
+        page={page}
+        hasMore={page < lastPage}
+        summary={`Page ${page} of ${lastPage}`}
+        onChange={next => setView({ outcome, page: next })}
+      />
+    </div>
+  );
+};
