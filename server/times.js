@@ -3,7 +3,17 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export const toIso = ms => (ms === null ? null : new Date(ms).toISOString());
+// Writing a time is slow, and a task's view holds the same one several times over.
+let lastWritten = { ms: null };
+export const toIso = ms => {
+  if (ms === null) {
+    return null;
+  }
+  if (ms !== lastWritten.ms) {
+    lastWritten = { ms, iso: new Date(ms).toISOString() };
+  }
+  return lastWritten.iso;
+};
 export const fromIso = iso => (iso ? Date.parse(iso) : null);
 
 // Two datings that differ by less than this are a slow request, and not a changed clock.

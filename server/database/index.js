@@ -19,8 +19,8 @@ const holdsData = async ({ db }) =>
  *   slowDb          the same, for a read that must not hold up other requests
  *   read(work)      several reads from one snapshot
  *   write(work)     one transaction, on disk when the promise resolves
- *   searchTasks(terms, refine, paging)   a page of the tasks that hold every
- *                   term. refine(query) selects, filters and orders them
+ *   searchTasks({ terms }, refine, paging)   a page of the tasks that hold
+ *                   every term. refine(query) selects, filters and orders them
  *   listen()        starts `changes`, which emits 'message' for all that any
  *                   process publishes, and 'gap' if some may have been missed
  *

@@ -1,10 +1,9 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
-import { readPage } from './paging.js';
 import { collectPublished } from './publish.js';
 import { CHANNEL, createListener } from './postgresListener.js';
-import { containing } from './textSearch.js';
+import { searchTasks } from './postgresTextSearch.js';
 
 const SCHEMA_LOCK = 0x666c6565;
 
@@ -53,8 +52,7 @@ export const openPostgres = (connectionString, changes) => {
     lockSchema: trx =>
       sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
     listen: listener.start,
-    searchTasks: (terms, refine, paging) =>
-      readPage(refine(db.selectFrom('tasks').$call(containing(terms))), paging),
+    searchTasks: (...search) => searchTasks(db, ...search),
     close: async () => {
       await listener.stop();
       await db.destroy();

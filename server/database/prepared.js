@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, SqliteAdapter } from 'kysely';
 
 class Slot {
   constructor(name) {
@@ -30,6 +30,13 @@ export const prepared = build => {
     return rows;
   };
 };
+
+// Whether a column's text is in a JSON array. Unlike `in (?, ?, …)`, this is one
+// statement for any number of values.
+export const isAmong = (db, column, json) =>
+  db.getExecutor().adapter instanceof SqliteAdapter
+    ? sql`${sql.ref(column)} in (select "value" from json_each(${json}))`
+    : sql`${sql.ref(column)} = any(array(select json_array_elements_text(${json})))`;
 
 // A column whose value is undefined is left out.
 const byColumns = build => {

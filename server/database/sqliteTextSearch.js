@@ -57,11 +57,11 @@ const tasksAmong = (db, ids) =>
 
 // The index gives the newest matches: all of them, or enough for a page that is
 // newest first. Otherwise the text is common enough to find by reading on.
-export const searchTasks = async (db, terms, refine, paging) => {
+export const searchTasks = async (db, search, refine, paging) => {
   const pageOf = tasks =>
-    readPage(refine(tasks.$call(containing(terms))), paging);
+    readPage(refine(tasks.$call(containing(search))), paging);
   const queries = (
-    await Promise.all(terms.map(term => indexQueryOf(db, term)))
+    await Promise.all(search.terms.map(term => indexQueryOf(db, term)))
   ).filter(Boolean);
   if (queries.length > 0) {
     const ids = await newestMatches(db, queries);

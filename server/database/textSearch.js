@@ -6,5 +6,8 @@ export const holdsText = (term, before = '%', after = '%') => {
   return sql`"tasks"."searchText" like ${pattern} escape '!'`;
 };
 
-export const containing = terms => query =>
-  terms.reduce((narrowed, term) => narrowed.where(holdsText(term)), query);
+// Narrows a query to the tasks that hold every one of `terms`.
+export const containing =
+  ({ terms, holds = holdsText }) =>
+  query =>
+    terms.reduce((narrowed, term) => narrowed.where(holds(term)), query);

@@ -12,12 +12,12 @@ const takesGzip = ({ headers }) =>
 
 // What a route returns to send `value`, gzipped if that is wanted and worth it.
 export const jsonBody = async (request, reply, value) => {
-  const text = JSON.stringify(value);
+  const plain = Buffer.from(JSON.stringify(value));
   reply.type('application/json; charset=utf-8');
-  if (text.length < WORTH_COMPRESSING_BYTES || !takesGzip(request)) {
-    return text;
+  if (plain.length < WORTH_COMPRESSING_BYTES || !takesGzip(request)) {
+    return plain;
   }
-  const bytes = await limit(compress, text);
+  const bytes = await limit(compress, plain);
   reply.header('content-encoding', 'gzip');
   return bytes;
 };

@@ -22,7 +22,7 @@ export const listTasks = async (database, companyId, filters, now) => {
   const refine = tasks =>
     tasks.select('tasks.id').$call(matching(companyId, filters, now));
   const { rows, ...paging } = await (terms.length > 0
-    ? database.searchTasks(terms, refine, filters)
+    ? database.searchTasks({ terms }, refine, filters)
     : readPage(refine(database.slowDb.selectFrom('tasks')), filters));
   return { tasks: await viewsOf(database, companyId, rows), ...paging };
 };
@@ -34,7 +34,7 @@ export async function* matchingTasks(database, companyId, filters, now) {
   const first = database.slowDb
     .selectFrom('tasks')
     .select(['id', 'number', key.as('time')])
-    .$call(containing(termsOf(filters)))
+    .$call(containing({ terms: termsOf(filters) }))
     .$call(matching(companyId, filters, now))
     .limit(IDS_PER_READ);
   const after = ({ time, number }) => {

@@ -2,13 +2,13 @@ import { readSeq } from '../agents/rows.js';
 import { readPage, within } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
 import { IS_COMPLETED, IS_OPEN } from '../database/taskConditions.js';
-import { loadTasks } from './rows.js';
-import { taskView } from './views.js';
+import { loadTasksForAgent } from './rows.js';
+import { TASK_VIEW_COLUMNS, taskView } from './views.js';
 
 const activeRows = prepared((db, $) =>
   db
     .selectFrom('tasks')
-    .selectAll()
+    .select(TASK_VIEW_COLUMNS)
     .where('agentId', '=', $.agentId)
     .where(IS_OPEN)
     .orderBy('windowStart', order => order.asc().nullsLast())
@@ -20,7 +20,7 @@ const seqsAndTags = prepared((db, $) =>
 );
 
 const viewsOf = async (db, rows) =>
-  (await loadTasks(db, rows)).map(task => taskView(task));
+  (await loadTasksForAgent(db, rows)).map(task => taskView(task));
 
 export const readActiveList = async (db, agentId) => ({
   tasks: await viewsOf(db, await activeRows(db, { agentId })),
@@ -31,7 +31,7 @@ export const readHistory = async (db, agentId, query) => {
   const { rows, ...paging } = await readPage(
     db
       .selectFrom('tasks')
-      .selectAll()
+      .select(TASK_VIEW_COLUMNS)
       .where('agentId', '=', agentId)
       .where(IS_COMPLETED)
       .$call(within('completedAt', query))

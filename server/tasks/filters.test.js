@@ -123,3 +123,15 @@ test('the last sender is that of the latest task that has one', async () => {
   await company.addTask();
   assert.deepEqual(await lastSender(), sender);
 });
+
+test('a character or two, in any script, is found wherever it stands', async () => {
+  const { company } = await server.withTask();
+  const task = await company.addTask({
+    recipientName: 'Ζέφυρος \\ & 王伟',
+    address: '7 Улица Щ',
+  });
+  for (const q of ['ζ', 'φυ', 'ζεφυρος', '王伟', 'щ', '\\', '\\ &']) {
+    await listing(company)({ q }, [task]);
+  }
+  await listing(company)({ q: '伟王' }, []);
+});

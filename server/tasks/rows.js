@@ -1,5 +1,7 @@
-import { prepared, updater } from '../database/prepared.js';
+import { sql } from 'kysely';
+import { isAmong, prepared, updater } from '../database/prepared.js';
 import { notFound } from '../http/errors.js';
+import { EVENT_VIEW_COLUMNS } from './views.js';
 
 // A loaded task is its row, with its `events`, its proof `photos`, and its
 // `problems`, which have `photos` of their own.
@@ -18,10 +20,12 @@ const selectPhotos = db =>
     .orderBy('takenAt')
     .orderBy('updatedAt')
     .orderBy('id');
-const selectTasks = (db, companyId) =>
-  db.selectFrom('tasks').selectAll().where('companyId', '=', companyId);
 const selectTask = (db, $) =>
-  selectTasks(db, $.companyId).where('id', '=', $.id);
+  db
+    .selectFrom('tasks')
+    .selectAll()
+    .where('id', '=', $.id)
+    .where('companyId', '=', $.companyId);
 
 const ofOneTask = select =>
   prepared((db, $) => select(db).where('taskId', '=', $.id));
@@ -64,23 +68,28 @@ export const lockTask = oneTask(
   prepared((db, $) => selectTask(db, $).forNoKeyUpdate()),
 );
 
-// Reads the rows of many tasks in one query. Gives a Map by the task's id.
-const ofEachTask = async (query, tasks) => {
-  const groups = new Map(tasks.map(task => [task.id, []]));
-  if (groups.size > 0) {
-    const rows = await query
-      .where('taskId', 'in', [...groups.keys()])
-      .execute();
-    rows.forEach(row => groups.get(row.taskId).push(row));
-  }
-  return groups;
+// Gives a function that reads the rows of many tasks, as a Map by task id.
+const ofEachTask = select => {
+  const query = prepared((db, $) =>
+    select(db).where(isAmong(db, 'taskId', $.ids)),
+  );
+  return async (db, tasks) => {
+    const groups = new Map(tasks.map(task => [task.id, []]));
+    if (groups.size > 0) {
+      const rows = await query(db, { ids: JSON.stringify([...groups.keys()]) });
+      rows.forEach(row => groups.get(row.taskId).push(row));
+    }
+    return groups;
+  };
 };
+const photosOfEach = ofEachTask(selectPhotos);
+const problemsOfEach = ofEachTask(selectProblems);
 
-export const loadTasks = async (db, rows) => {
-  const events = await ofEachTask(selectEvents(db), rows);
-  const photos = await ofEachTask(selectPhotos(db), rows);
-  const problems = await ofEachTask(
-    selectProblems(db),
+const manyTasks = eventsOfEach => async (db, rows) => {
+  const events = await eventsOfEach(db, rows);
+  const photos = await photosOfEach(db, rows);
+  const problems = await problemsOfEach(
+    db,
     rows.filter(row => row.problemCount > 0),
   );
   for (const task of rows) {
@@ -91,14 +100,28 @@ export const loadTasks = async (db, rows) => {
   return rows;
 };
 
-const manyRows =
-  refine =>
-  async (db, { ids, companyId }) => {
-    const query = selectTasks(db, companyId).where('id', 'in', ids);
-    const rows = ids.length > 0 ? await refine(query).execute() : [];
+export const loadTasks = manyTasks(ofEachTask(selectEvents));
+// Of each event, this reads only what an agent is shown.
+export const loadTasksForAgent = manyTasks(
+  ofEachTask(db => selectEvents(db).clearSelect().select(EVENT_VIEW_COLUMNS)),
+);
+
+const manyRows = refine => {
+  const query = prepared((db, $) =>
+    db
+      .selectFrom('tasks')
+      .selectAll()
+      .where(isAmong(db, 'id', $.ids))
+      // With a plain comparison, SQLite would read all of the company's tasks.
+      .where(sql`"companyId" || ''`, '=', $.companyId)
+      .$call(refine),
+  );
+  return async (db, { ids, companyId }) => {
+    const rows = await query(db, { ids: JSON.stringify(ids), companyId });
     const byId = new Map(rows.map(row => [row.id, row]));
     return [...new Set(ids)].flatMap(id => byId.get(id) ?? []);
   };
+};
 
 // These give the company's tasks among `ids`, in that order.
 const findRows = manyRows(query => query);

@@ -4,20 +4,18 @@ import { matching } from './filters.js';
 import { recipientHolds, searchTermsOf } from './searchText.js';
 
 const MOST_CUSTOMERS = 8;
-const RECENT_TASKS = 200;
+const RECENT_TASKS = 100;
 const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
 
 const newestOf = companyId => matching(companyId, { by: 'created' });
 
 export const findCustomers = async (database, companyId, typed) => {
-  const terms = searchTermsOf(typed);
   const { rows } = await database.searchTasks(
-    terms,
+    { terms: searchTermsOf(typed), holds: recipientHolds },
     tasks =>
       tasks
         .select(['recipientName', 'recipientPhone', 'address', 'lat', 'lng'])
-        .$call(newestOf(companyId))
-        .where(({ and }) => and(terms.map(recipientHolds))),
+        .$call(newestOf(companyId)),
     { by: 'created', page: 1, limit: RECENT_TASKS },
   );
   const latest = new Map();

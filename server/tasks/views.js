@@ -1,4 +1,18 @@
+import * as schemas from '../../contract/taskSchemas.js';
 import { toIso } from '../times.js';
+
+// The columns that an agent's views are made from. Most of a list's time goes on
+// reading columns, so it reads no others.
+const columnsOf = (schema, derived) =>
+  Object.keys(schema.shape).flatMap(field => derived[field] ?? field);
+export const EVENT_VIEW_COLUMNS = columnsOf(schemas.taskEvent, {
+  changedFields: 'previous',
+});
+export const TASK_VIEW_COLUMNS = columnsOf(schemas.task, {
+  problems: 'problemCount',
+  photos: [],
+  events: [],
+});
 
 export const storageUrlOf = ({ fileId }) => `/photos/${fileId}`;
 
