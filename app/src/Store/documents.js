@@ -48,12 +48,13 @@ export const keysUnder = async (storage, prefix) =>
 
 // Before Android 12, SQLite refuses a query that names over 999 keys.
 const KEYS_AT_ONCE = 500;
-const inBatches = (keys, call) =>
-  Promise.all(
-    Array.from({ length: Math.ceil(keys.length / KEYS_AT_ONCE) }, (_, index) =>
-      call(keys.slice(index * KEYS_AT_ONCE, (index + 1) * KEYS_AT_ONCE)),
-    ),
-  );
+const inBatches = async (items, call) => {
+  const results = [];
+  for (let start = 0; start < items.length; start += KEYS_AT_ONCE) {
+    results.push(await call(items.slice(start, start + KEYS_AT_ONCE)));
+  }
+  return results;
+};
 
 export const readTextsUnder = async (storage, prefix) => {
   const keys = await keysUnder(storage, prefix);
@@ -63,3 +64,14 @@ export const readTextsUnder = async (storage, prefix) => {
 
 export const removeKeys = (storage, keys) =>
   inBatches(keys, batch => storage.removeMany(batch));
+
+// One write is atomic. If `entries` are too many for one, they go first, so that
+// after a kill the `summaries` never describe entries that were not stored.
+export const writeTexts = async (storage, { entries, summaries }) => {
+  const pairs = Object.entries(entries);
+  if (pairs.length <= KEYS_AT_ONCE) {
+    return storage.setMany({ ...entries, ...summaries });
+  }
+  await inBatches(pairs, batch => storage.setMany(Object.fromEntries(batch)));
+  return storage.setMany(summaries);
+};

@@ -8,6 +8,7 @@ import {
   readText,
   readTextsUnder,
   removeKeys,
+  writeTexts,
 } from './documents.js';
 import { emptyMarks } from './markRules.js';
 import { freshSaved } from './savedRules.js';
@@ -15,8 +16,9 @@ import { requeueSentPhotos } from './sentPhotos.js';
 import { encodeQueue, loadQueue } from './storedQueue.js';
 import { upgradeWork } from './upgradeWork.js';
 
-// Each of these is stored as a summary, and an entry for each task.
-const PARTS_BY_TASK = ['saved', 'marks'];
+// Each of these is stored as a summary, and an entry for each task. Marks are
+// written first, since the server cannot bring them back.
+const PARTS_BY_TASK = ['marks', 'saved'];
 
 const DEFAULT_PREFERENCES = {
   navigationApp: null,
@@ -59,31 +61,33 @@ const loadSaved = async (storage, agent) => {
   return { ...freshSaved(agent), ...saved };
 };
 
-// Stores what differs, and gives the keys that are no longer needed. The one
-// setMany is atomic, so a kill leaves either the old work or the new.
+// Stores what differs, and gives the keys that are no longer needed.
 export const storeWork = async (storage, agentId, before, after) => {
-  const texts = {};
+  const texts = { entries: {}, summaries: {} };
   const forgotten = [];
   const hasChanged = part => after[part] !== before[part];
   if (hasChanged('queue')) {
-    texts[KEYS.queue(agentId)] = encodeQueue(after.queue, before.queue);
+    texts.summaries[KEYS.queue(agentId)] = encodeQueue(
+      after.queue,
+      before.queue,
+    );
   }
   if (hasChanged('preferences')) {
-    texts[KEYS.preferences(agentId)] = encode(after.preferences);
+    texts.summaries[KEYS.preferences(agentId)] = encode(after.preferences);
   }
   for (const part of PARTS_BY_TASK.filter(hasChanged)) {
     const { entries, ...summary } = after[part];
     const earlier = before[part].entries;
-    texts[KEYS[part](agentId)] = encode(summary);
+    texts.summaries[KEYS[part](agentId)] = encode(summary);
     for (const id of Object.keys({ ...earlier, ...entries })) {
       if (!entries[id]) {
         forgotten.push(KEYS.entry(part, agentId, id));
       } else if (entries[id] !== earlier[id]) {
-        texts[KEYS.entry(part, agentId, id)] = encode(entries[id]);
+        texts.entries[KEYS.entry(part, agentId, id)] = encode(entries[id]);
       }
     }
   }
-  await storage.setMany(texts);
+  await writeTexts(storage, texts);
   return forgotten;
 };
 

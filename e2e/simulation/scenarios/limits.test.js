@@ -1,32 +1,38 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { encode, KEYS } from '../../../app/src/Store/documents.js';
-import {
-  selectActiveTasks,
-  selectSaved,
-} from '../../../app/src/Store/selectors.js';
+import { selectActiveTasks } from '../../../app/src/Store/selectors.js';
 import { LIMITS } from '../../../contract/limits.js';
 import { scenario } from './scenario.js';
 
-scenario('the most tasks allowed open, and go at sign-out', async s => {
-  const entry = s.phone.select(selectSaved).entries[s.task.id];
-  s.phone.kill();
-  for (let count = 2; count < LIMITS.activeTasksPerAgent; count += 1) {
-    const task = { ...entry.task, id: randomUUID() };
-    s.phone.disk.set(
-      KEYS.entry('saved', s.agent.id, task.id),
-      encode({ ...entry, task }),
+scenario(
+  'the most tasks allowed are saved, open, and go at sign-out',
+  async s => {
+    s.phone.setSignal(false);
+    const count = LIMITS.activeTasksPerAgent - 2;
+    await Promise.all(
+      Array.from({ length: count }, () => s.world.addTask(s.agent)),
     );
+    s.phone.link.blocksStream = true;
+    await s.reconnect();
+    s.phone.setSignal(false);
+    await s.phone.restart();
+    assert.equal(
+      s.phone.select(selectActiveTasks).length,
+      LIMITS.activeTasksPerAgent,
+    );
+    await s.phone.signOut();
+    const keys = [...s.phone.disk.keys()];
+    assert.ok(!keys.some(key => key.startsWith('saved/')));
+  },
+);
+
+scenario('slow photos from History take only two connections', async s => {
+  s.phone.link.inject('lost request', { only: /^GET \/photos/, forMs: 10_000 });
+  for (const id of 'abcdef') {
+    s.phone.session().photoUri({ id, storageUrl: `/photos/${id}` });
   }
-  s.phone.setSignal(false);
-  await s.phone.boot();
-  assert.equal(
-    s.phone.select(selectActiveTasks).length,
-    LIMITS.activeTasksPerAgent,
-  );
-  await s.phone.signOut();
-  const keys = [...s.phone.disk.keys()];
-  assert.ok(!keys.some(key => key.startsWith(KEYS.allSaved)));
+  await s.world.pass(5);
+  assert.equal(s.phone.link.sent(/^GET \/photos/).length, 2);
 });
 
 scenario('a queue never grows too large to be read back', async s => {

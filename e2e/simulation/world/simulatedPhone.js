@@ -106,7 +106,7 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
           ),
         ),
         setMany: writing(texts =>
-          Object.entries(texts).forEach(entry => disk.set(...entry)),
+          queryable(Object.entries(texts)).forEach(entry => disk.set(...entry)),
         ),
         removeMany: removing(keys =>
           queryable(keys).forEach(key => disk.delete(key)),

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createClient } from '../../Requests/createClient.js';
 import { downloadPhoto } from '../../Requests/photoRequests.js';
 import { cancelled } from '../../Requests/RequestFailure.js';
@@ -11,6 +12,9 @@ import { createWorkCommands } from '../Sync/createWorkCommands.js';
 import { startSync } from '../Sync/startSync.js';
 import { createPasswordCommands } from './createPasswordCommands.js';
 import { sendWaiting } from './sendWaiting.js';
+
+// A phone opens few connections to one host, and a Start must find one free.
+const DOWNLOADS_AT_ONCE = 2;
 
 // All that one signed-in agent can do. Once it is closed, nothing that holds on
 // to it can read, write or send.
@@ -42,8 +46,11 @@ export const openSession = ({
     onTaskEvent: sync.onTaskEvent,
   });
 
+  const limitDownloads = pLimit(DOWNLOADS_AT_ONCE);
   const download = async storageUrl =>
-    device.photoFiles.uriOfDownload(await downloadPhoto(client, storageUrl));
+    device.photoFiles.uriOfDownload(
+      await limitDownloads(downloadPhoto, client, storageUrl),
+    );
 
   return {
     ...createWorkCommands(context),
