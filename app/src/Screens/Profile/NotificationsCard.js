@@ -31,7 +31,7 @@ export const NotificationsCard = () => {
       {settings.canRunInBackground && (
         <SwitchRow
           label="Background only while Online"
-          hint="Saves battery while you rest"
+          hint="Saves battery, once started tasks are done and sent"
           value={settings.onlyWhileOnline}
           onChange={value => attempt(settings.setOnlyWhileOnline(value))}
         />

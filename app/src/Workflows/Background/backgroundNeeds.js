@@ -3,10 +3,10 @@ import {
   selectActiveTasks,
   selectAvailability,
   selectPreferences,
-  selectWaitingCount,
 } from '../../Store/selectors.js';
+import { selectSendableCount } from '../../Store/syncSelectors.js';
 
-const hasWorkToSend = state => selectWaitingCount(state) > 0;
+const hasWorkToSend = state => selectSendableCount(state) > 0;
 
 // When each of `device.background`'s means is needed. If the app stops running
 // meanwhile, the agent is asked to open it within `remindWithinMs`.

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { selectWaitingCount } from '../../Store/selectors.js';
+import { selectSendableCount } from '../../Store/syncSelectors.js';
 import { reminderWording, SERVICE_WORDING } from '../Notifications/wording.js';
 import { watchStore } from '../watchStore.js';
 import { NEEDS } from './backgroundNeeds.js';
@@ -20,7 +20,7 @@ export const startBackgroundWork = ({ device, clock, store }) => {
       ? names.find(name => NEEDS[name].isNeeded(state))
       : undefined;
   const selectUnsentCount = state =>
-    selectNeeded(state) && selectWaitingCount(state);
+    selectNeeded(state) && selectSendableCount(state);
 
   // Android mostly refuses a service to an app in the background that has none.
   const tryToHold = name =>

@@ -23,7 +23,7 @@ export const createTray = ({ device, clock, agentId }) => {
       title,
       body,
       isUpdate,
-      data: { messageId: id, agentId, taskId: taskId ?? '' },
+      data: { messageId: device.newId(), agentId, taskId: taskId ?? '' },
     });
 
   // The summary takes the place of the burst's first notification.

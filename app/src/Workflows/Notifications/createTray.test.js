@@ -1,8 +1,9 @@
 import { createVirtualClock } from '../../../../e2e/simulation/world/virtualClock.js';
 import { phone } from '../../../testing/phone.js';
-import { notifier } from '../../Device/notifier';
+import { device } from '../../Device/index.js';
 import { createTray } from './createTray.js';
 
+const { notifier } = device;
 const titles = () => phone.notifications.shown.map(({ title }) => title);
 const message = (id, delivery, title = id) => ({
   id,
@@ -17,7 +18,6 @@ let tray;
 beforeEach(async () => {
   await notifier.requestPermission();
   clock = createVirtualClock(0);
-  const device = { notifier, reportError: console.error };
   tray = createTray({ device, clock, agentId: 'agent' });
 });
 

@@ -1,16 +1,20 @@
 import { createLoop } from '../Timing/createLoop.js';
 import { createLocalPushChannel } from './createLocalPushChannel.js';
 import { createTray } from './createTray.js';
+import { notifyOfStuckWork } from './notifyOfStuckWork.js';
 import { notifyWhenSetOffline } from './notifyWhenSetOffline.js';
 
 // One session's notifications. Sync never depends on them, so a refused
 // permission changes nothing else.
 export const startNotifications = context => {
-  const { device, clock } = context;
+  const { device, clock, store } = context;
   const channel = createLocalPushChannel(context);
   const tray = createTray(context);
-  const stopMessages = channel.onMessage(tray.add);
-  const stopOfflineNotices = notifyWhenSetOffline(context.store, tray);
+  const unsubscribes = [
+    channel.onMessage(tray.add),
+    notifyWhenSetOffline(store, tray),
+    notifyOfStuckWork(store, tray),
+  ];
   const registration = createLoop({ clock, device, step: channel.register });
 
   registration.wake();
@@ -25,8 +29,7 @@ export const startNotifications = context => {
       }),
     sendTest: channel.sendTest,
     async stop() {
-      stopMessages();
-      stopOfflineNotices();
+      unsubscribes.forEach(unsubscribe => unsubscribe());
       registration.stop();
       await tray.close();
     },

@@ -8,16 +8,25 @@ import {
 
 const TITLES_IN_SUMMARY = 5;
 
-const editWording = ({ task, changedFields }, { destinationChanged }) =>
-  destinationChanged && changedFields.some(f => LOCATION_FIELDS.includes(f))
-    ? {
-        title: `Destination changed: ${task.reference}`,
-        body: `Navigate again. Now: ${task.address}`,
-      }
-    : {
-        title: `Task updated: ${task.reference}`,
-        body: `Changed: ${labelsOfFields(changedFields).join(', ')}`,
-      };
+// `destinationChanged` names the place whose link is no longer the one followed.
+const editWording = ({ task, changedFields }, { destinationChanged }) => {
+  const [linkFields, address] =
+    destinationChanged === 'sender'
+      ? [['senderAddress'], task.senderAddress]
+      : [LOCATION_FIELDS, task.address];
+  if (destinationChanged && changedFields.some(f => linkFields.includes(f))) {
+    return {
+      title: `Destination changed: ${task.reference}`,
+      body: address
+        ? `Navigate again. Now: ${address}`
+        : 'The sender’s address was removed.',
+    };
+  }
+  return {
+    title: `Task updated: ${task.reference}`,
+    body: `Changed: ${labelsOfFields(changedFields).join(', ')}`,
+  };
+};
 
 // What to tell the agent about a live event, or null for nothing. The event
 // carries the task as it is now, so a change that was overtaken is left out.
@@ -69,6 +78,11 @@ export const summaryWording = messages => {
 export const TEST_WORDING = {
   title: 'Notifications work',
   body: 'New and changed tasks will show like this.',
+};
+
+export const STUCK_WORDING = {
+  title: 'Some of your work is not sent yet',
+  body: 'It is saved on this phone. Open Fleet Field to see what is waiting.',
 };
 
 export const SERVICE_WORDING = {

@@ -23,6 +23,22 @@ test.each([
   '%s, for a task now %s (%j), is told as %s',
   (kind, state, changedFields, title) => {
     const event = { kind, actor: 'admin', task: TASKS[state], changedFields };
-    expect(wordingOf(event, { destinationChanged: true })?.title).toBe(title);
+    expect(wordingOf(event, { destinationChanged: 'recipient' })?.title).toBe(
+      title,
+    );
   },
 );
+
+test('on the way to the sender, only the sender’s address is a new destination', () => {
+  const task = { ...TASKS.open, senderAddress: '2 Dock Road' };
+  const wordingFor = field =>
+    wordingOf(
+      { kind: 'edited', actor: 'admin', task, changedFields: [field] },
+      { destinationChanged: 'sender' },
+    );
+  expect(wordingFor('senderAddress')).toEqual({
+    title: 'Destination changed: A-1',
+    body: 'Navigate again. Now: 2 Dock Road',
+  });
+  expect(wordingFor('address').title).toBe('Task updated: A-1');
+});
