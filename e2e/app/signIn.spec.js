@@ -86,10 +86,11 @@ test('no signal, a captive portal or a 5xx is never shown as a wrong password', 
     [route => route.fulfill(portalPage(500)), SERVER_FAULT],
     [route => route.fulfill(portalPage(403)), 'No connection'],
   ]) {
-    await page.route('**/auth/login', answer, { times: 1 });
+    await page.route('**/{auth/login,health}', answer);
     await submitSignIn(page, agent);
     await expect(text(page, message)).toBeVisible();
   }
+  await page.unrouteAll();
   await expect(field(page, 'Password')).toHaveValue(agent.password);
   await field(page, 'Password').press('Enter');
   await expect(availability(page)).toBeVisible();
@@ -165,8 +166,10 @@ test('a reset session says why and what waits, which goes out once the agent is 
   );
 
   await regainSignal(page);
-  await submitSignIn(page, agent);
+  const undashed = reset.body.password.replaceAll('-', ' ');
+  await submitSignIn(page, { ...agent, password: undashed });
   await expect(page.getByRole('alert')).toContainText('incorrect');
+  await expect(field(page, 'Password')).toHaveAccessibleDescription(/dashes/);
   await expect(page.getByRole('status')).toHaveText(
     /password.*1 change waiting/,
   );

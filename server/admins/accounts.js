@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ADMINS, forgiveFailures } from '../auth/credentials.js';
+import { ADMINS, clearSignInFailures } from '../auth/credentials.js';
 import { isDuplicate } from '../database/faults.js';
 import { inserter, updater } from '../database/prepared.js';
 import { ApiError, notFound } from '../http/errors.js';
@@ -35,7 +35,7 @@ export const addAdmin = async (
       ? new ApiError('login_id_taken', message, { fields: { email: message } })
       : error;
   }
-  await forgiveFailures(trx, ADMINS, email);
+  await clearSignInFailures(trx, ADMINS, email);
   return admin;
 };
 
@@ -54,7 +54,7 @@ export const addCompany = async (trx, { companyName, ...admin }, now) => {
 export const setAdminPassword = async (trx, admin, passwordHash) => {
   await updateAdmin(trx, { id: admin.id, passwordHash });
   await endAdminSessions(trx, admin, { except: admin.sessionId });
-  await forgiveFailures(trx, ADMINS, admin.email);
+  await clearSignInFailures(trx, ADMINS, admin.email);
 };
 
 const selectAdmins = (db, companyId) =>

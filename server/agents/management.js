@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   AGENTS,
-  forgiveFailures,
+  clearSignInFailures,
   moveSignInHistory,
 } from '../auth/credentials.js';
 import { generatePassword } from '../auth/passwords.js';
@@ -40,7 +40,7 @@ export const addAgent = async (trx, columns, now) => {
     createdAt: now,
   };
   await insertAgent(trx, agent).catch(explainDuplicate);
-  await forgiveFailures(trx, AGENTS, agent.loginId);
+  await clearSignInFailures(trx, AGENTS, agent.loginId);
   publishAgent(trx, agent);
   return readAdminAgent(trx, agent.id);
 };
@@ -68,5 +68,5 @@ export const editAgent = async (trx, agent, edit, now) => {
 export const resetPassword = async (trx, agent, columns, now) => {
   await updateAgent(trx, { id: agent.id, ...columns });
   await endSessions(trx, agent, { reason: 'password_reset' }, now);
-  await forgiveFailures(trx, AGENTS, agent.loginId);
+  await clearSignInFailures(trx, AGENTS, agent.loginId);
 };

@@ -85,7 +85,7 @@ export const refusalOf = (caller, now) => {
   return hasIdledOut(caller, now) ? sessionEnded() : null;
 };
 
-const admitted = (caller, now) => {
+const requireValid = (caller, now) => {
   const refusal = refusalOf(caller, now);
   if (refusal) {
     throw refusal;
@@ -95,7 +95,7 @@ const admitted = (caller, now) => {
 
 // The session may have ended since its request was let in.
 export const requireSession = async (db, sessionId, now) =>
-  admitted((await callersBySession(db, { sessionId }))[0], now);
+  requireValid((await callersBySession(db, { sessionId }))[0], now);
 
 export const authenticateAgent = async (services, request) => {
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization)?.[1];
@@ -106,7 +106,7 @@ export const authenticateAgent = async (services, request) => {
     : [];
   request.sessionId = found?.sessionId;
   const now = services.now();
-  const caller = admitted(found, now);
+  const caller = requireValid(found, now);
   if (caller.expiresAt <= now) {
     throw sessionEnded();
   }

@@ -40,9 +40,9 @@ export const withPassword = async (
     reader.selectFrom(kind.table).selectAll().where(kind.nameColumn, '=', name);
 
   await refuseIfThrottled(db, attempt, now());
-  const turn = { caller: isFamiliar ? own.account : own.source, isFamiliar };
-  return passwords.checking(turn, async matches => {
-    // Judged again in its turn, so that a burst cannot slip past the count.
+  const queue = { caller: isFamiliar ? own.account : own.source, isFamiliar };
+  return passwords.runCheck(queue, async matches => {
+    // Checked again after the wait, so that a burst cannot slip past the count.
     await refuseIfThrottled(db, attempt, now());
     const { passwordHash } = (await holderIn(db).executeTakeFirst()) ?? {};
     const isRight = await matches(passwordHash, password);
@@ -99,7 +99,7 @@ export const changeOwnPassword = async (services, change, save) => {
   }
 };
 
-export const forgiveFailures = (trx, kind, name) =>
+export const clearSignInFailures = (trx, kind, name) =>
   clearFailures(trx, accountOf(kind, name));
 
 export const moveSignInHistory = (trx, kind, from, to) =>

@@ -37,7 +37,7 @@ export const createPasswords = (cost = OWASP_COST) => {
       }
       return enqueue(SETTING_PASSWORDS, () => hash(password, cost));
     },
-    // Runs work(matches) when it is the turn of { caller, isFamiliar }.
-    checking: (turn, work) => enqueue(turn, () => work(matches)),
+    // Runs work(matches) through the hash queue of { caller, isFamiliar }.
+    runCheck: (queue, work) => enqueue(queue, () => work(matches)),
   };
 };

@@ -15,7 +15,7 @@ test("passwords are salted and hashed with Argon2id at OWASP's settings", async 
 test('an unknown account is checked against a real hash of the same cost', async () => {
   const passwords = createPasswords();
   assert.match(await passwords.warmUp(), OWASP_ARGON2ID);
-  await passwords.checking({ caller: 'anyone' }, async matches => {
+  await passwords.runCheck({ caller: 'anyone' }, async matches => {
     assert.equal(await matches(undefined, 'green van nine'), false);
     // Only a real verification would look at the password, and refuse this one.
     await assert.rejects(matches(undefined, null));

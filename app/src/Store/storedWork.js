@@ -26,8 +26,10 @@ const DEFAULT_PREFERENCES = {
   avoidTolls: false,
   avoidHighways: false,
   backgroundOnlyWhileOnline: false,
-  // The key of the session in which the invitation was dismissed.
+  // The occasion on which each banner was last dismissed.
   passwordInviteDismissedIn: null,
+  setOfflineDismissed: null,
+  waitingElsewhereDismissed: null,
   // Completion notes that are typed but not confirmed, by task id.
   noteDrafts: {},
 };

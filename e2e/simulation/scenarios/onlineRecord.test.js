@@ -92,6 +92,21 @@ scenario(
   },
 );
 
+scenario(
+  'a sign-out that 1.0.0 left in the keychain is still sent',
+  async s => {
+    await startShift(s);
+    s.phone.kill();
+    const { key, tokens } = JSON.parse(s.phone.keychain.get('session')).data;
+    const data = [{ key, refreshToken: tokens.refreshToken, waiting: 0 }];
+    s.phone.keychain.set('signOuts', JSON.stringify({ format: 1, data }));
+    await s.phone.boot();
+    await s.world.pass(3);
+    const { availability } = await s.world.readAgent(s.agent);
+    assert.deepEqual([availability, s.phone.keychain.size], ['offline', 0]);
+  },
+);
+
 for (const hasSignal of [true, false]) {
   scenario(
     `the admin's Offline is notified once (signal: ${hasSignal})`,

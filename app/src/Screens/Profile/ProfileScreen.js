@@ -30,7 +30,7 @@ export const ProfileScreen = ({ navigation }) => {
           <Divider />
           <Fact label="Login ID">{loginId}</Fact>
           <Fact label="App version">{appVersion}</Fact>
-          {sessionNumber > 1 && (
+          {sessionNumber > 0 && (
             <Fact label="This phone">{`Sign-in ${sessionNumber}`}</Fact>
           )}
           <Button

@@ -34,6 +34,10 @@ const styles = StyleSheet.create({
   },
 });
 
+// A password is checked exactly as typed, and a card's is 1234-5678-9012.
+const lacksDashes = typed =>
+  /^\s*(\d{4}\W*){3}$/.test(typed) && !/^\d{4}-\d{4}-\d{4}$/.test(typed);
+
 export const SignInScreen = ({ linkedLoginId }) => {
   const account = useAccount();
   const { lastLoginId } = useSessionState();
@@ -52,7 +56,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
     }
   }, [linkedLoginId, setValue]);
 
-  // They were about what had been typed before.
+  // A message about one try must not stay for the next.
   const clearMessages = () => {
     setFailure(null);
     setForgotten(false);
@@ -114,6 +118,12 @@ export const SignInScreen = ({ linkedLoginId }) => {
           control={control}
           name="password"
           label="Password"
+          hint={
+            failure?.code === 'bad_credentials' &&
+            lacksDashes(getValues('password'))
+              ? 'If it is from your card, type its two dashes and no spaces'
+              : undefined
+          }
           autoComplete="current-password"
           returnKeyType="go"
           onSubmitEditing={signIn}

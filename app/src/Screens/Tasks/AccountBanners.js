@@ -42,7 +42,10 @@ export const AccountBanners = () => {
         tone="warning"
         icon="moon"
         title={MESSAGES.setOfflineByAdmin}
-        text={setOfflineAt && formatTime(setOfflineAt)}
+        text={
+          setOfflineAt &&
+          `Since ${formatTime(setOfflineAt)}. You keep your tasks.`
+        }
         action={{
           title: 'Go Online',
           onPress: () => attempt(session.setAvailability('online')),
