@@ -82,10 +82,17 @@ export const createHttp = ({ device, clock, server }) => {
   };
 
   // `accept(response)` gives the result, or undefined for a reply it rejects.
-  // An upload, which has `onSent`, is ended only by its own signals.
-  const send = ({ accept, signals, isProbe, isTriedOnce, onSent, ...config }) =>
+  // An upload is ended only by its own signals.
+  const send = ({
+    accept,
+    signals,
+    isProbe,
+    isTriedOnce,
+    isUpload,
+    ...config
+  }) =>
     exchange(
-      onSent
+      isUpload
         ? { signals, isTriedOnce: true }
         : { silenceMs: REQUEST_SILENCE_MS, signals, isProbe, isTriedOnce },
       async watch => {
@@ -93,7 +100,6 @@ export const createHttp = ({ device, clock, server }) => {
           ...config,
           signal: watch.signal,
           onDownloadProgress: () => watch.progressed(),
-          onUploadProgress: onSent,
         });
         if (needsNewerApp(response.data, device.appVersion)) {
           return { failure: outdated({ isFromServer: true }) };

@@ -24,11 +24,7 @@ export const fetchUploadStatus = (client, photo, signal) =>
     accept: json(statusReply),
   }));
 
-export const uploadPhoto = (
-  { client, device, clock },
-  photo,
-  { signal, onSent },
-) =>
+export const uploadPhoto = ({ client, device, clock }, photo, signal) =>
   client.send(async () => ({
     method: 'POST',
     url: `/tasks/${photo.taskId}/photos`,
@@ -38,14 +34,15 @@ export const uploadPhoto = (
       fieldsOf(photo, clock),
     ),
     signal,
-    onSent,
+    isUpload: true,
     accept: json(photoReply.transform(reply => ({ photo: reply }))),
   }));
 
 export const uploadPiece = async (
   { client, device, clock },
   photo,
-  { signal, onSent, range: { offset, end, size } },
+  signal,
+  { offset, end, size },
 ) => {
   const blob = await device.photoFiles.blobOf(photo.fileName);
   return client.send(() => ({
@@ -57,7 +54,7 @@ export const uploadPiece = async (
     // axios does not recognise React Native's Blob, and would send it as JSON.
     transformRequest: [],
     signal,
-    onSent,
+    isUpload: true,
     accept: json(statusReply),
   }));
 };

@@ -14,9 +14,11 @@ import {
 import { requeueSentPhotos } from './sentPhotos.js';
 import { showsCancelledCard } from './taskFacts.js';
 
+const isListed = entry => entry && isActive(entry.task) && !entry.isMissing;
+
 const keepOnlyOpenTasks = (byTaskId, { entries }) =>
   Object.keys(byTaskId)
-    .filter(taskId => !entries[taskId] || !isActive(entries[taskId].task))
+    .filter(taskId => !isListed(entries[taskId]))
     .forEach(taskId => delete byTaskId[taskId]);
 
 export const savedReducers = {

@@ -29,9 +29,8 @@ export const queuedPhoto = photo => ({
 });
 
 // Adds each queued photo to its problem, or else to the task.
-const overlayPhotos = (task, marks, items) => {
+const overlayPhotos = (task, order, items) => {
   const queued = items.filter(isPhoto);
-  const order = photoOrderOf(marks, queued);
   const removed = items
     .filter(item => isPhotoRemoval(item) && !item.refusal)
     .map(({ payload }) => payload.photoId);
@@ -94,7 +93,8 @@ export const viewTask = (task, marks, items) => {
     item => isActive(task) && events.some(({ id }) => id === item.assignmentId),
   );
   const actions = applying.filter(item => !isPhoto(item));
-  const shown = overlaySteps(overlayPhotos(task, marks, applying), actions);
+  const order = photoOrderOf(marks, items.filter(isPhoto));
+  const shown = overlaySteps(overlayPhotos(task, order, applying), actions);
   const isOpen = isActive(shown);
   // A refused action can only be made afresh, since it holds back any other.
   const refused = actions.find(({ refusal }) => refusal);

@@ -145,6 +145,13 @@ for (const hasBufferingProxy of [false, true]) {
   }
 }
 
+scenario('a moving upload outlasts a server that cannot say so', async s => {
+  s.phone.link.setShape({ bitsPerSecond: 50_000 });
+  s.phone.link.inject('server 503', { forMs: 40_000, only: /uploads/ });
+  await assertArrives(s, await deliver(s, [400_000]), 70);
+  assert.equal(bodies(s).length, 1);
+});
+
 scenario('an upload goes on after the app and the server restart', async s => {
   s.phone.link.setShape({ bitsPerSecond: 400_000 });
   const photos = await deliver(s, [1e6]);

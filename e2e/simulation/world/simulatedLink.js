@@ -71,7 +71,7 @@ export const createLink = world => {
     return fault.kind;
   };
 
-  const carry = (request, { onReply, onError, onSent }) => {
+  const carry = (request, { onReply, onError }) => {
     const fault = takeFault(request);
     link.requests.push(Object.assign(request, { at: clock.now(), fault }));
     count(fault);
@@ -83,7 +83,6 @@ export const createLink = world => {
         };
         await uplink.catchUp();
         if (hasPhoto(request)) {
-          onSent({ progress: 1 });
           await uplink.send(request, {
             isBuffered: link.shape.hasBufferingProxy,
             onReply: replied,
@@ -142,7 +141,6 @@ export const createLink = world => {
           {
             onReply: reply => onReply({ ...reply, config }),
             onError,
-            onSent: event => isAlive() && config.onUploadProgress?.(event),
           },
         );
       });

@@ -10,6 +10,8 @@ import { watchUpload } from './watchUpload.js';
 const SMALLEST_PIECE_BYTES = 2000;
 const FIRST_PIECE_BYTES = 16_000;
 const PIECE_MS = 6000;
+// By now the first bytes of a request have arrived, even over 2G.
+const FIRST_BYTES_MS = 4000;
 
 /**
  * Gives `transfer(photo, { signal, onProgress })`, which makes one try at a
@@ -17,8 +19,8 @@ const PIECE_MS = 6000;
  * or to null if the photo's file is gone.
  *
  * A request carries all that is left, since the server keeps whatever reaches
- * it. But a buffering proxy throws a broken request away. So after a break,
- * requests carry a few seconds' worth, until the server shows part of one.
+ * it. But a buffering proxy throws a broken request away. So once requests break
+ * with nothing to show, each carries only a few seconds' worth.
  */
 export const createPhotoTransfer = context => {
   const { device, clock, store, client } = context;
@@ -29,47 +31,53 @@ export const createPhotoTransfer = context => {
   const ranges = new Map();
   let pieceBytes = Infinity;
   let mayBeBuffered = true;
+  let wastedMs = 0;
 
   const resizePieces = bytes => {
     pieceBytes = Math.max(Math.round(bytes), SMALLEST_PIECE_BYTES);
+    mayBeBuffered = true;
   };
 
   const askServer = async (photo, signal) => {
     const status = await fetchUploadStatus(client, photo, signal);
     const { offset, end } = ranges.get(photo.id) ?? {};
-    if (offset < status.received && status.received < end) {
+    const showsPartOfRequest =
+      offset < status.received && status.received < end;
+    if (showsPartOfRequest) {
       pieceBytes = Infinity;
       mayBeBuffered = false;
+      wastedMs = 0;
     }
     return status;
   };
 
   const sendFrom = async (photo, offset, { size, signal, onProgress }) => {
-    const range = { offset, end: Math.min(offset + pieceBytes, size), size };
-    const length = range.end - offset;
+    const length = Math.min(pieceBytes, size - offset);
+    const range = { offset, end: offset + length, size };
     const request = length === size ? uploadPhoto : uploadPiece;
     const startedAt = clock.now();
-    let hasSentBytes = false;
-    const onSent = () => (hasSentBytes = true);
+    const tookMs = () => Math.abs(clock.now() - startedAt);
     ranges.set(photo.id, range);
     try {
       const status = await watchUpload(context, {
         ...range,
         mayBeBuffered,
+        isShort: pieceBytes < size,
         signal,
-        send: own => request(context, photo, { range, onSent, signal: own }),
+        send: own => request(context, photo, own, range),
         askServer: own => askServer(photo, own),
         onReceived: received => onProgress(received / size),
       });
       if (length === pieceBytes) {
-        const tookMs = clock.now() - startedAt;
-        resizePieces(length * Math.min(PIECE_MS / tookMs, 2));
+        resizePieces(length * Math.min(PIECE_MS / tookMs(), 2));
       }
       return status;
     } catch (failure) {
-      if (hasSentBytes && ['unreachable', 'blocked'].includes(failure.kind)) {
-        resizePieces(Math.min(length / 2, FIRST_PIECE_BYTES));
-        mayBeBuffered = true;
+      if (failure.kind === 'unreachable') {
+        wastedMs += tookMs();
+        if (wastedMs > FIRST_BYTES_MS) {
+          resizePieces(Math.min(length / 2, FIRST_PIECE_BYTES));
+        }
       }
       throw failure;
     }

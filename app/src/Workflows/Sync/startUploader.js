@@ -39,6 +39,7 @@ export const startUploader = context => {
     onDue: () => fill(),
     waitMs: failures => RETRY_WAITS_MS[failures - 1],
   });
+  // By photo id, the try under way: { controller, hasMoved, hasReconnected }.
   const attempts = new Map();
   const turns = new Map();
   const turnsOf = ({ id }) => turns.get(id) ?? 0;

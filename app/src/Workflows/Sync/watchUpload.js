@@ -9,10 +9,11 @@ const BYTES_PER_ROUND_TRIP = 3000;
  * Runs `send(signal)` for as long as its bytes, from `offset` to `end`, keep
  * arriving, and gives the upload's status. The phone's send buffer takes a
  * whole photo at once, so only the server can tell a slow upload from a dead one.
+ * A request that `isShort` was cut to take only a few seconds.
  */
 export const watchUpload = async (
   { clock, connection },
-  { offset, end, size, mayBeBuffered, signal, send, askServer, onReceived },
+  { offset, end, mayBeBuffered, isShort, signal, send, askServer, onReceived },
 ) => {
   const controller = new AbortController();
   const abort = () => controller.abort();
@@ -24,9 +25,7 @@ export const watchUpload = async (
   const patienceMs = isServerAnswering => {
     // A buffering proxy shows the server nothing until it has the last byte.
     if (mayBeBuffered && received === offset) {
-      // A piece is cut to take only a few seconds.
-      const roundTrips =
-        end - offset === size ? size / BYTES_PER_ROUND_TRIP : 0;
+      const roundTrips = isShort ? 0 : (end - offset) / BYTES_PER_ROUND_TRIP;
       return Math.max(roundTrips * roundTripMs, REQUEST_SILENCE_MS);
     }
     return isServerAnswering && hasLinkChanged ? 0 : REQUEST_SILENCE_MS;
@@ -37,23 +36,31 @@ export const watchUpload = async (
       timer = clock.setTimeout(resolve, CHECK_EVERY_MS);
     });
     const askedAt = clock.now();
-    const status = await askServer(controller.signal);
-    roundTripMs = Math.max(clock.now() - askedAt, 0);
-    return status;
+    try {
+      const status = await askServer(controller.signal);
+      roundTripMs = Math.max(clock.now() - askedAt, 0);
+      return { status };
+    } catch (failure) {
+      return { failure };
+    }
   };
 
   const watch = async () => {
     let quietMs = 0;
     while (!controller.signal.aborted) {
-      const status = await check().catch(() => null);
-      quietMs += CHECK_EVERY_MS + roundTripMs;
+      const { status, failure } = await check();
       if (status?.photo) {
         return status;
       } else if (status?.received > received) {
-        [received, quietMs] = [status.received, 0];
+        received = status.received;
+        quietMs = 0;
         onReceived(received);
-      } else if (quietMs >= patienceMs(Boolean(status))) {
-        break;
+      } else if (!failure?.isFromServer) {
+        // A server that is only busy or failing may still be taking the bytes.
+        quietMs += CHECK_EVERY_MS + roundTripMs;
+        if (quietMs >= patienceMs(Boolean(status))) {
+          break;
+        }
       }
     }
     throw unreachable();
