@@ -31,8 +31,17 @@ const editing = field =>
     return day.world.edit(task, { [field]: randomUUID() });
   });
 
+const noteOffline = (day, agentId, kind) =>
+  day.ledger.push({
+    kind,
+    agentId,
+    availability: 'offline',
+    isSaved: true,
+    at: day.world.clock.now(),
+  });
+
 export const addTask = async (day, agent) => {
-  const reference = `T${day.tasks.length}`;
+  const reference = `T${day.tasksMade++}`;
   day.tasks.push(await day.world.addTask(agent, { reference }));
 };
 
@@ -51,7 +60,7 @@ export const ADMIN_STEPS = {
   setOffline: ({ day, pick }) => {
     const { id } = pick(day.agents);
     day.world.count('admin sets Offline');
-    day.ledger.push({ kind: 'forced', agentId: id, at: day.world.clock.now() });
+    noteOffline(day, id, 'forced');
     return day.world.admin('PUT', `/agents/${id}/availability`, {
       availability: 'offline',
     });
@@ -60,6 +69,7 @@ export const ADMIN_STEPS = {
     const { id, password } = pick(day.agents);
     day.world.count('session ended by admin');
     day.wasReset.add(id);
+    noteOffline(day, id, 'reset');
     return day.world.admin('POST', `/agents/${id}/password`, { password });
   },
 };

@@ -5,8 +5,11 @@ import { CANNOT_SAVE } from '../../../app/src/Store/createWriter.js';
 import {
   selectActiveTasks,
   selectAvailability,
+  selectCompletedTasks,
   selectNotices,
 } from '../../../app/src/Store/selectors.js';
+import { PROBLEM_REASONS } from '../../../contract/taskStates.js';
+import { uniquePhoto } from '../world/createWorld.js';
 
 // Refusals that the app shows to the agent, who then knows the tap did not count.
 const isShownRefusal = error =>
@@ -35,31 +38,43 @@ const record = async ({ day, phone }, deed, command) => {
   entry.isSaved = await attempt(phone, command(session));
 };
 
+// By reference, since tasks made in the same millisecond have no set order.
 const pickTask = ({ phone, pick }, isFit) =>
-  pick(phone.select(selectActiveTasks).filter(isFit));
+  pick(
+    [selectActiveTasks, selectCompletedTasks]
+      .flatMap(selector => phone.select(selector))
+      .filter(isFit)
+      .sort((a, b) => a.reference.localeCompare(b.reference)),
+  );
 
 const addPhoto = (step, task) => {
-  const { uri, bytes } = step.day.world.takePhoto(step.phone);
+  const { world, photoBytes } = step.day;
+  const { uri, bytes } = world.takePhoto(step.phone, uniquePhoto(photoBytes));
   return record(step, { kind: 'photo', taskId: task.id, bytes }, session =>
     session.addPhoto(task, uri),
   );
 };
 
+// `tap(session, note)` may come several times, as from a hurried thumb.
+const tapStep = (step, task, kind, tap) => {
+  const note = ['complete', 'problem'].includes(kind) && randomUUID();
+  const photoIds = task.photos.map(({ id }) => id);
+  const taps = step.chance(0.3) ? 5 : 1;
+  step.day.world.count(kind);
+  return record(step, { kind, taskId: task.id, note, photoIds }, session =>
+    Promise.all(Array.from({ length: taps }, () => tap(session, note))),
+  );
+};
+
 const advance = (step, task) => {
   if (task.canStart) {
-    return record(step, { kind: 'start', taskId: task.id }, session =>
-      session.start(task),
-    );
+    return tapStep(step, task, 'start', session => session.start(task));
   }
   if (!task.canComplete || (task.canAddPhoto && step.chance(0.3))) {
     return addPhoto(step, task);
   }
-  const note = randomUUID();
-  const taps = step.chance(0.3) ? 5 : 1;
-  return record(step, { kind: 'complete', taskId: task.id, note }, session =>
-    Promise.all(
-      Array.from({ length: taps }, () => session.complete(task, note)),
-    ),
+  return tapStep(step, task, 'complete', (session, note) =>
+    session.complete(task, note),
   );
 };
 
@@ -86,16 +101,36 @@ export const AGENT_STEPS = {
       session.setAvailability(availability),
     );
   },
-  removePhoto: async step => {
-    const task = pickTask(step, view => view.photos.some(p => p.canRemove));
+  reportProblem: async step => {
+    const task = pickTask(step, view => view.canReportProblem);
+    const reason = step.pick(PROBLEM_REASONS);
     if (task) {
-      const photoId = step.pick(task.photos.filter(p => p.canRemove)).id;
-      await record(
-        step,
-        { kind: 'removal', taskId: task.id, photoId },
-        session => session.removePhoto(task, photoId),
+      await tapStep(step, task, 'problem', (session, note) =>
+        session.reportProblem(task, { reason, note }),
       );
     }
+  },
+  unstart: async step => {
+    const task = pickTask(step, view => view.canUnstart);
+    if (task) {
+      await tapStep(step, task, 'unstart', session => session.unstart(task));
+    }
+  },
+  removePhoto: async step => {
+    const { day, pick } = step;
+    const canRemove = photo => photo.canRemove;
+    const task = pickTask(step, view => view.photos.some(canRemove));
+    if (!task) {
+      return;
+    }
+    const { id: taskId, status, photos } = task;
+    const photoId = pick(photos.filter(canRemove)).id;
+    const withdraws = status === 'completed' && photos.length === 1;
+    day.ledger
+      .filter(deed => deed.taskId === taskId && deed.kind === 'complete')
+      .forEach(deed => (deed.mayBeUndone ||= withdraws));
+    const deed = { kind: 'removal', taskId, photoId, withdraws };
+    await record(step, deed, session => session.removePhoto(task, photoId));
   },
   dismiss: async ({ phone, pick }) => {
     const notice = pick(phone.select(selectNotices));

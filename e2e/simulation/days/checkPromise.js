@@ -1,133 +1,155 @@
 // The ledger of what agents did, held against what the admin can see.
-
-// A late request can pass for one made this much later.
-const ORDER_DOUBT_MS = 90_000;
+import { stepOfEvent, TASK_STEPS } from '../../../contract/taskSteps.js';
 
 const findings = async (world, task) => {
-  const { lateWork, photos, completionNote, agentId, events } =
+  const { status, lateWork, photos, problems, events, ...rest } =
     await world.readTask(task);
+  const { completionNote: note, agentId } = rest;
   const withBytes = async photo => ({
     ...photo,
     bytes: await world.admin.download(photo.storageUrl),
   });
   return {
-    notes: [{ note: completionNote, agentId }, ...lateWork.actions],
+    status,
+    notes: [{ note, agentId }, ...problems, ...lateWork.actions],
     photos: await Promise.all(
       [
         ...photos.map(photo => ({ ...photo, agentId, isProof: true })),
+        ...problems.flatMap(problem =>
+          problem.photos.map(photo => ({ ...problem, ...photo, problem })),
+        ),
         ...lateWork.photos,
       ].map(withBytes),
     ),
-    starts: [
-      ...events
-        .filter(event => event.kind === 'started')
-        .map(({ actorId }) => ({ agentId: actorId })),
-      ...lateWork.actions.filter(action => action.kind === 'start'),
+    steps: [
+      ...events.map(event => ({
+        kind: stepOfEvent(event)?.kind,
+        agentId: event.actorId,
+      })),
+      ...lateWork.actions,
     ],
     hasLateWork: lateWork.actions.length + lateWork.photos.length > 0,
   };
 };
 
-const checkTask = (day, task, found, fail) => {
-  const deeds = kind =>
-    day.ledger.filter(deed => deed.taskId === task.id && deed.kind === kind);
-  const givenUp = day.givenUp.filter(item => item.taskId === task.id);
+const mustArrive = deed => deed.isSaved && !deed.mayBeUndone;
 
-  const checkOnce = (deed, matches, mayBeAbsent) => {
-    if (matches.length > 1) {
-      fail('never doubled', deed.kind);
-    } else if (matches.length === 0 && deed.isSaved && !mayBeAbsent) {
-      fail('never lost', deed.kind);
-    } else if (matches.some(({ agentId }) => agentId !== deed.agentId)) {
-      fail('never as someone else', deed.kind);
-    }
-  };
+const checkOnce = (fail, deed, matches, mayBeAbsent) => {
+  if (matches.length > 1) {
+    fail('never doubled', deed.kind);
+  } else if (matches.length === 0 && mustArrive(deed) && !mayBeAbsent) {
+    fail('never lost', deed.kind);
+  } else if (matches.some(({ agentId }) => agentId !== deed.agentId)) {
+    fail('never as someone else', deed.kind);
+  }
+};
 
-  for (const deed of deeds('complete')) {
+const checkNotes = ({ deeds, found, givenUp, fail }) => {
+  for (const deed of deeds.filter(({ note }) => note)) {
     checkOnce(
+      fail,
       deed,
       found.notes.filter(({ note }) => note === deed.note),
       givenUp.some(item => item.payload?.note === deed.note),
     );
   }
-  const isRemoved = id => deeds('removal').some(deed => deed.photoId === id);
-  for (const deed of deeds('photo')) {
+};
+
+const checkPhotos = ({ day, task, deeds, found, givenUp, fail }) => {
+  const removals = deeds.filter(({ kind }) => kind === 'removal');
+  for (const deed of deeds.filter(({ bytes }) => bytes)) {
     checkOnce(
+      fail,
       deed,
       found.photos.filter(({ bytes }) => bytes.equals(deed.bytes)),
-      isRemoved(day.photoIds.get(deed.bytes)) ||
+      removals.some(one => one.photoId === day.photoIds.get(deed.bytes)) ||
         givenUp.some(item => item.bytes === deed.bytes),
     );
   }
-  for (const { photoId, isSaved } of deeds('removal')) {
+  for (const { photoId } of removals.filter(mustArrive)) {
     const isBack = found.photos.some(p => p.isProof && p.id === photoId);
     const wasOverruled =
       day.takenAway.has(task.id) ||
       givenUp.some(item => item.payload?.photoId === photoId);
-    if (isSaved && isBack && !wasOverruled) {
+    if (isBack && !wasOverruled) {
       fail('never lost', 'a removed photo is still proof');
     }
   }
-  for (const agent of day.agents) {
-    const isTheirs = ({ agentId }) => agentId === agent.id;
-    const made = deeds('start').filter(isTheirs);
-    const { length: recorded } = found.starts.filter(isTheirs);
-    if (recorded > made.length) {
-      fail(
-        made.length > 0 ? 'never doubled' : 'never as someone else',
-        'start',
-      );
-    } else if (recorded === 0 && made.some(deed => deed.isSaved)) {
-      fail('never lost', 'start');
+};
+
+const checkProblemPhotos = ({ deeds, found, hasRival, fail }) => {
+  for (const { id, isProof, problem } of found.photos) {
+    const reports = deeds.filter(
+      ({ kind, photoIds }) => kind === 'problem' && photoIds.includes(id),
+    );
+    if (problem && !reports.some(({ note }) => note === problem.note)) {
+      fail('each visit keeps its photos', 'a problem has a photo of another');
+    } else if (isProof && !hasRival && reports.some(mustArrive)) {
+      fail('each visit keeps its photos', "a problem's photo is proof");
     }
   }
-  const hasRival = day.takenAway.has(task.id) || day.world.phones.length > 1;
-  if (found.hasLateWork && !hasRival) {
-    fail('no false conflict', 'late work on a task that stayed theirs');
+};
+
+const checkStarts = ({ day, deeds, found, fail }) => {
+  // A Complete sends a Start again, if a restore or another phone undid it.
+  const mayRepeat = day.wasRestored || day.world.phones.length > 1;
+  for (const { id } of day.agents) {
+    const theirs = (steps, kind) =>
+      steps.filter(step => step.kind === kind && step.agentId === id);
+    const spare = {
+      start: mayRepeat ? theirs(deeds, 'complete').length : 0,
+      unstart: 0,
+    };
+    for (const kind of ['start', 'unstart']) {
+      const made = theirs(deeds, kind);
+      const { length: recorded } = theirs(found.steps, kind);
+      if (recorded > made.length + spare[kind]) {
+        fail(made.length > 0 ? 'never doubled' : 'never as someone else', kind);
+      } else if (kind === 'start' && !recorded && made.some(mustArrive)) {
+        fail('never lost', kind);
+      }
+    }
   }
 };
+
+// With nobody else at it, a task ends as the agent's last step left it.
+const checkOutcome = ({ deeds, found, givenUp, hasRival, fail }) => {
+  const last = deeds.findLast(
+    ({ kind, isSaved }) => TASK_STEPS[kind] && isSaved !== false,
+  );
+  if (hasRival) {
+    return;
+  }
+  if (found.hasLateWork) {
+    fail('no false conflict', 'late work on a task that stayed theirs');
+  }
+  const isSure = last && mustArrive(last) && givenUp.length === 0;
+  if (isSure && found.status !== TASK_STEPS[last.kind].to) {
+    fail('the last step stands', `${found.status} after ${last.kind}`);
+  }
+};
+
+const CHECKS = [
+  checkNotes,
+  checkPhotos,
+  checkProblemPhotos,
+  checkStarts,
+  checkOutcome,
+];
 
 export const checkWork = async day => {
   for (const task of day.tasks) {
-    checkTask(day, task, await findings(day.world, task), (check, detail) =>
-      day.violations.push({ check, detail: `${task.reference}: ${detail}` }),
-    );
-  }
-};
-
-// Null when rival changes leave the right answer open.
-const lastChoice = (day, agent) => {
-  const changes = day.ledger.filter(
-    ({ kind, agentId, isSaved }) =>
-      agentId === agent.id &&
-      ['availability', 'forced', 'signOut'].includes(kind) &&
-      isSaved !== false,
-  );
-  const last = changes.at(-1);
-  // Work may still wait on a phone that another agent holds.
-  if (!last?.isSaved || last.phone.session().agentId !== agent.id) {
-    return null;
-  }
-  const isRival = change =>
-    change.phone !== last.phone &&
-    (change.kind === 'signOut' ||
-      day.hadClockJump ||
-      last.at - change.at < ORDER_DOUBT_MS);
-  return changes.some(isRival) ? null : last.availability;
-};
-
-export const checkLastChoice = async day => {
-  for (const agent of day.agents) {
-    const expected = lastChoice(day, agent);
-    const { availability } = await day.world.readAgent(agent);
-    if (expected) {
-      day.world.count('last choice checked');
-    }
-    if (expected && availability !== expected) {
-      day.violations.push({
-        check: 'the last choice stands',
-        detail: `chose ${expected}, and the board shows ${availability}`,
-      });
-    }
+    const isOfTask = ({ taskId }) => taskId === task.id;
+    const evidence = {
+      day,
+      task,
+      deeds: day.ledger.filter(isOfTask),
+      givenUp: day.givenUp.filter(isOfTask),
+      found: await findings(day.world, task),
+      hasRival: day.takenAway.has(task.id) || day.world.phones.length > 1,
+      fail: (check, detail) =>
+        day.violations.push({ check, detail: `${task.reference}: ${detail}` }),
+    };
+    CHECKS.forEach(check => check(evidence));
   }
 };

@@ -8,6 +8,7 @@ const TARGETS = [
   /^GET \/tasks/,
   /^POST \/auth/,
 ];
+const REFUSED_ROUTES = ['complete', '(complete|problem)', '(photos|start)'];
 const REQUEST_FAULTS = [
   'lost request',
   'late request',
@@ -27,6 +28,22 @@ const injecting =
 export const FAULT_STEPS = {
   troubleRequests: injecting(REQUEST_FAULTS),
   makeUpReplies: injecting(Object.keys(MADE_UP)),
+  // A database restart, or a token refresh that keeps failing.
+  failForLong: ({ day, phone, pick }) => {
+    day.world.count('long run of 5xx');
+    phone.link.inject(pick(['server 503', 'server 500']), {
+      forMs: pick([50_000, 120_000]),
+      only: pick([/./, /photos|uploads/, /refresh/]),
+    });
+  },
+  // As a firewall would, for the rest of the day.
+  alwaysRefuse: ({ day, pick }) => {
+    if (!day.refusedTaskId) {
+      day.refusedTaskId = pick(day.tasks).id;
+      const only = RegExp(`${day.refusedTaskId}/${pick(REFUSED_ROUTES)}`);
+      day.world.phones.forEach(({ link }) => (link.firewall = only));
+    }
+  },
   loseSignal: ({ phone }) => phone.setSignal(false),
   // The link fails while NetInfo says that all is well.
   failQuietly: ({ phone, pick }) =>

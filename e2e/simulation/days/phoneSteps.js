@@ -1,25 +1,33 @@
 // Who is signed in, and on which phone.
 import { attempt } from './agentSteps.js';
 
+const note = (day, deed) => {
+  const entry = { ...deed, at: day.world.clock.now() };
+  day.ledger.push(entry);
+  return entry;
+};
+
+// A sign-in finds the switch as it is, which can be either way.
 export const signIn = (day, phone, agent) => {
   day.usedBy.get(phone).add(agent);
+  note(day, { kind: 'signIn', agentId: agent.id, phone, availability: null });
   return attempt(phone, phone.runtime.account.signIn(agent));
 };
 
-export const signOut = (day, phone) => {
+export const signOut = async (day, phone) => {
   const { agentId, key } = phone.session();
+  const availability = 'offline';
+  const entry = note(day, { kind: 'signOut', agentId, phone, availability });
   day.signedOut.add(key);
-  day.ledger.push({
-    kind: 'signOut',
-    agentId,
-    phone,
-    at: day.world.clock.now(),
-  });
-  return phone.signOut();
+  entry.isSaved = await attempt(phone, phone.runtime.account.signOut());
 };
+
+export const takeOutOfPocket = (day, phone) =>
+  day.pocketed.delete(phone) && phone.foreground();
 
 // Opens the app, and signs its last agent in again if it asks.
 export const pickUp = async (day, phone) => {
+  takeOutOfPocket(day, phone);
   if (!phone.isRunning() || phone.state().session.status === 'blocked') {
     await phone.restart();
   }
@@ -37,4 +45,8 @@ export const PHONE_STEPS = {
   },
   signOut: ({ day, phone }) => signOut(day, phone),
   foreground: ({ phone }) => phone.foreground(),
+  pocket: ({ day, phone }) => {
+    day.pocketed.add(phone);
+    phone.background();
+  },
 };

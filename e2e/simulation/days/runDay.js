@@ -1,28 +1,60 @@
 import { selectQueue } from '../../../app/src/Store/selectors.js';
 import { createWorld } from '../world/createWorld.js';
+import { keepInterrupting } from '../world/interruptions.js';
 import { addTask, ADMIN_STEPS } from './adminSteps.js';
 import { AGENT_STEPS } from './agentSteps.js';
-import { checkLastChoice, checkWork } from './checkPromise.js';
+import { checkLastChoice, checkRecord } from './checkAvailability.js';
+import { checkWork } from './checkPromise.js';
 import { planOfSeed } from './dayPlan.js';
 import { FAULT_STEPS } from './faultSteps.js';
 import { PHONE_STEPS, pickUp } from './phoneSteps.js';
+import { RESTORE_STEPS } from './restoreSteps.js';
 import { returnToCalm } from './returnToCalm.js';
 import { checkClaims, watchPhone } from './watchPhone.js';
 
 const NEED_SESSION = { ...AGENT_STEPS, ...PHONE_STEPS };
-const STEPS = { ...NEED_SESSION, ...ADMIN_STEPS, ...FAULT_STEPS };
+const STEPS = {
+  ...NEED_SESSION,
+  ...ADMIN_STEPS,
+  ...FAULT_STEPS,
+  ...RESTORE_STEPS,
+};
+
+const slowDown = (day, { shape, photoBytes, interruption, isReported }) => {
+  const { world } = day;
+  world.count('slow link');
+  if (shape.hasBufferingProxy) {
+    world.count('buffering proxy');
+  }
+  day.photoBytes = photoBytes;
+  for (const phone of world.phones) {
+    phone.link.setShape(shape);
+    if (interruption) {
+      keepInterrupting(
+        world,
+        phone,
+        interruption,
+        () => isReported && !day.isCalm,
+      );
+    }
+  }
+};
 
 const beginDay = async (world, plan) => {
   const day = {
     world,
     agents: [await world.addAgent(), await world.addAgent()],
     tasks: [],
+    tasksMade: 0,
+    photoBytes: 0,
     ledger: [],
     givenUp: [],
     violations: [],
     takenAway: new Set(),
     wasReset: new Set(),
     signedOut: new Set(),
+    aheadOfServer: new Set(),
+    pocketed: new Set(),
     claims: new WeakSet(),
     photoIds: new Map(),
     holders: new Map(),
@@ -33,7 +65,7 @@ const beginDay = async (world, plan) => {
     await addTask(day, agent);
   }
   for (let left = plan.hasSecondPhone ? 2 : 1; left > 0; left -= 1) {
-    const phone = await world.addPhone(first);
+    const phone = await world.addPhone(first, { platform: plan.platform });
     day.holders.set(phone, first);
     day.usedBy.set(phone, new Set([first]));
     watchPhone(day, phone);
@@ -49,6 +81,9 @@ const beginDay = async (world, plan) => {
     world.count('second phone');
   }
   await world.pass(2);
+  if (plan.isLinkSlow) {
+    slowDown(day, plan.slowLink);
+  }
   return day;
 };
 
@@ -69,7 +104,7 @@ const takeStep = async (day, { name, dice, thenWaitMs }) => {
     });
   }
   await day.world.clock.advance(thenWaitMs);
-  if (phone.session()) {
+  if (phone.session() && !day.aheadOfServer.has(phone.session().key)) {
     await checkClaims(day, phone);
   }
 };
@@ -86,6 +121,10 @@ const checkForCrashes = ({ world, violations }) => {
 // each fault struck.
 export const runDay = async (server, seed, onStep = () => {}) => {
   const plan = planOfSeed(seed);
+  if (plan.hasRestore) {
+    // Keeps the backup small, and clears earlier days away.
+    await server.empty();
+  }
   const world = await createWorld(server, { seed });
   const day = await beginDay(world, plan);
   try {
@@ -96,6 +135,7 @@ export const runDay = async (server, seed, onStep = () => {}) => {
     onStep({ name: 'calm' }, day);
     await returnToCalm(day, () => checkLastChoice(day));
     await checkWork(day);
+    await checkRecord(day);
   } catch (error) {
     day.violations.push({ check: 'nothing crashes', detail: error.stack });
   }

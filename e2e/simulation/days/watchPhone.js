@@ -4,12 +4,28 @@ import {
   selectSaved,
   selectTask,
 } from '../../../app/src/Store/selectors.js';
+import { TASK_STEPS } from '../../../contract/taskSteps.js';
 
 const PROGRESS = { assigned: 0, in_progress: 1, completed: 2, cancelled: 2 };
 
 const wasRemoved = (day, id) =>
   day.ledger.some(deed => deed.photoId === id) ||
   day.givenUp.some(item => item.id === id);
+
+const photosOf = ({ photos = [], problems = [] }) => [
+  ...photos,
+  ...problems.flatMap(problem => problem.photos),
+];
+
+// The agent's latest step took it back. Their other phone's arrive at any time.
+const wasTakenBack = (day, { id }) => {
+  const deeds = day.ledger.filter(
+    deed => deed.taskId === id && (TASK_STEPS[deed.kind] || deed.withdraws),
+  );
+  return deeds
+    .slice(day.world.phones.length > 1 || day.wasRestored ? 0 : -1)
+    .some(deed => deed.withdraws || TASK_STEPS[deed.kind].to === 'assigned');
+};
 
 const sharedPhotos = ({ photos = [] }, other) =>
   photos
@@ -25,15 +41,19 @@ const jumpsBack = (day, before, now) => {
   if (now.hasFailed || now.assignmentId !== before.assignmentId) {
     return null;
   }
-  if (PROGRESS[now.status] < PROGRESS[before.status]) {
+  if (
+    PROGRESS[now.status] < PROGRESS[before.status] &&
+    !wasTakenBack(day, now)
+  ) {
     return `it went from ${before.status} to ${now.status}`;
   }
   if (sharedPhotos(before, now) !== sharedPhotos(now, before)) {
     return 'its photos changed places';
   }
   const isGone = photo =>
-    !now.photos.some(({ id }) => id === photo.id) && !wasRemoved(day, photo.id);
-  return PROGRESS[now.status] < 2 && before.photos?.some(isGone)
+    !photosOf(now).some(({ id }) => id === photo.id) &&
+    !wasRemoved(day, photo.id);
+  return PROGRESS[now.status] < 2 && photosOf(before).some(isGone)
     ? 'a photo vanished'
     : null;
 };
@@ -92,10 +112,10 @@ export const checkClaims = async (day, phone) => {
     const isTrue =
       truth.version > view.version ||
       (truth.version === view.version && truth.status === view.status);
-    const held = [...truth.photos, ...truth.lateWork.photos];
+    const held = [...photosOf(truth), ...truth.lateWork.photos];
     const isOnlyShown = ({ id }) =>
       !held.some(photo => photo.id === id) && !wasRemoved(day, id);
-    if (!isTrue || view.photos.some(isOnlyShown)) {
+    if (!isTrue || photosOf(view).some(isOnlyShown)) {
       day.violations.push({
         check: 'the screen never claims more than the server has',
         detail: `${view.reference} shows ${view.status} with ${view.photos.length} photos, and is ${truth.status} with ${held.length}`,
