@@ -2,6 +2,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import { collectPublished } from './publish.js';
 
 const MOST_WRITES_PER_COMMIT = 128;
+const MOST_TURNS = 6;
 const LOCK_RETRY_MS = 4;
 const LOCK_TRIES = 2500;
 
@@ -67,9 +68,18 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
     answers.forEach(answer => answer());
   };
 
+  // Waits a few turns of the event loop, while each brings another write.
+  const gather = async () => {
+    let count = 0;
+    for (let turn = 0; turn < MOST_TURNS && waiting.length > count; turn += 1) {
+      count = waiting.length;
+      await setImmediate();
+    }
+  };
+
   const drain = async () => {
     while (waiting.length > 0) {
-      await setImmediate();
+      await gather();
       await commit(waiting.splice(0, MOST_WRITES_PER_COMMIT));
     }
     draining = null;

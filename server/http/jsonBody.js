@@ -10,14 +10,13 @@ const compress = promisify(gzip);
 const takesGzip = ({ headers }) =>
   /\bgzip\b(?!;\s*q=0(\.0*)?\s*(,|$))/.test(headers['accept-encoding']);
 
-// What a route returns to send `value`, gzipped if that is wanted and worth it.
-export const jsonBody = async (request, reply, value) => {
-  const plain = Buffer.from(JSON.stringify(value));
+// What a route returns to send JSON, gzipped if that is wanted and worth it.
+export const jsonBody = async (request, reply, json) => {
   reply.type('application/json; charset=utf-8');
-  if (plain.length < WORTH_COMPRESSING_BYTES || !takesGzip(request)) {
-    return plain;
+  if (json.length < WORTH_COMPRESSING_BYTES || !takesGzip(request)) {
+    return json;
   }
-  const bytes = await limit(compress, plain);
+  const bytes = await limit(compress, json);
   reply.header('content-encoding', 'gzip');
   return bytes;
 };

@@ -15,7 +15,8 @@ import {
   notModified,
   periodQuery,
 } from '../http/validation.js';
-import { readActiveList, readHistory } from './agentLists.js';
+import { createActiveListReader } from './activeList.js';
+import { readHistory } from './history.js';
 import { findTask } from './rows.js';
 import { agentAccess, taskChanged } from './agentAccess.js';
 import { takeStep } from './steps.js';
@@ -24,6 +25,7 @@ const flatten = ({ task, seq }) => Object.assign(task, { seq });
 
 export const taskRoutes = (app, { database, now, settings }) => {
   const { minAppVersion } = settings;
+  const readActiveList = createActiveListReader({ minAppVersion });
 
   app.get(
     '/tasks',
@@ -39,9 +41,7 @@ export const taskRoutes = (app, { database, now, settings }) => {
         return setEtag(reply, etagOf(agent)).code(304).send();
       }
       const list = await database.read(db => readActiveList(db, agent.id));
-      const { tasks, seq } = list;
-      setEtag(reply, etagOf(list));
-      return jsonBody(request, reply, { tasks, seq, minAppVersion });
+      return jsonBody(request, setEtag(reply, etagOf(list)), list.bytes);
     },
   );
 
@@ -55,7 +55,7 @@ export const taskRoutes = (app, { database, now, settings }) => {
       const history = await database.read(db =>
         readHistory(db, request.agent.id, request.query),
       );
-      return jsonBody(request, reply, history);
+      return jsonBody(request, reply, JSON.stringify(history));
     },
   );
 

@@ -279,3 +279,30 @@ test('the list and the check-in name the oldest app that still works', async () 
     assert.equal((await answers(call, 200)).minAppVersion, '1.0.0');
   }
 });
+
+test('after every kind of change, the list shows a task as its own route does', async () => {
+  const { company, agent, task } = await server.withTask();
+  const untouched = await company.addTask({ agentId: agent.id });
+  const [removed, delayed] = [randomUUID(), randomUUID()];
+  const readAlone = async ({ id }) => {
+    const view = await answers(agent.get(`/tasks/${id}`), 200);
+    delete view.seq;
+    return view;
+  };
+  for (const change of [
+    () => company.edit(task, { remarks: 'Côté "jardin" 🌳' }),
+    () => company.setStops(agent, [task]),
+    () => agent.start(task),
+    () => agent.upload(task, { key: removed }),
+    () => agent.delete(`/tasks/${task.id}/photos/${removed}`),
+    () => agent.problem(task, { photoIds: [delayed] }),
+    () => agent.upload(task, { key: delayed }),
+  ]) {
+    assert.ok((await change()).status < 300);
+    const { tasks } = await answers(agent.get('/tasks'), 200);
+    assert.deepEqual(
+      tasks,
+      await Promise.all([task, untouched].map(readAlone)),
+    );
+  }
+});
