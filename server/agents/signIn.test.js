@@ -26,6 +26,7 @@ test('an agent signs in with the login ID however it is typed', async () => {
       waitingElsewhere: 0,
       sessionNumber: index + 1,
       passwordIsTemporary: true,
+      minAppVersion: '1.0.0',
       seq: 0,
     });
     const me = client(server, { authorization: `Bearer ${reply.accessToken}` });
