@@ -14,6 +14,29 @@ const UNCOMPILED = [
   'standard-navigation',
 ];
 
+const babel = [
+  'babel-jest',
+  { configFile: require.resolve('./babel.config.js') },
+];
+
+// Compiling a thousand library files for each platform was most of a first run.
+// SWC is far quicker at it, and `lazy` skips what is never used, as Metro does.
+const swc = parser => [
+  '@swc/jest',
+  {
+    sourceMaps: false,
+    jsc: {
+      parser,
+      target: 'es2022',
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+      },
+    },
+    module: { lazy: { patterns: ['.'] }, strictMode: false },
+  },
+];
+
 const project = (platform, testMatch) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
@@ -26,12 +49,17 @@ const project = (platform, testMatch) => ({
   ],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
   transform: {
-    'node_modules/.+\\.(js|jsx|mjs|ts|tsx)$':
-      '<rootDir>/testing/transformer.js',
-    '\\.(js|jsx|mjs|ts|tsx)$': [
-      'babel-jest',
-      { configFile: require.resolve('./babel.config.js') },
-    ],
+    // Its animations need Babel's worklets plugin.
+    'react-native-actions-sheet/.+\\.js$': babel,
+    'node_modules/.+\\.ts$': swc({ syntax: 'typescript' }),
+    'node_modules/.+\\.tsx$': swc({ syntax: 'typescript', tsx: true }),
+    'node_modules/.+\\.(js|jsx|mjs)$': swc({
+      syntax: 'flow',
+      jsx: true,
+      enums: true,
+      components: true,
+    }),
+    '\\.js$': babel,
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
   testMatch,

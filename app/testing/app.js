@@ -52,7 +52,8 @@ export const closeScreens = async () => {
 };
 
 export const openScreens = async () => {
-  const { library, Root } = running;
+  const { library } = running;
+  const Root = require('../src/Root.js').default;
   await library.renderAsync(require('react').createElement(Root));
   return { ...library, user: library.userEvent.setup() };
 };
@@ -74,10 +75,9 @@ export const launchProcess = async ({ url }, state = 'background') => {
   // Replies arrive when they like, as on a phone, and not inside act().
   global.IS_REACT_ACT_ENVIRONMENT = false;
 
-  const { AppRegistry } = require('react-native');
-  const registered = jest.spyOn(AppRegistry, 'registerComponent');
   require('../index.js');
-  running.Root = registered.mock.calls[0][1]();
+  const { AppRegistry } = require('react-native');
+  expect(AppRegistry.getAppKeys()).toContain(require('../app.json').name);
   return library;
 };
 
