@@ -186,11 +186,13 @@ test('a full phone says that it could not save, and shows nothing as done', asyn
 });
 
 test('with the live stream blocked, pull to refresh brings new tasks', async () => {
+  const block = jest.fn(() => new Promise(() => {}));
   phone.network.intercept = ({ url }, send) =>
-    url.endsWith('/events') ? new Promise(() => {}) : send();
+    url.includes('/events') ? block() : send();
   const app = await launchSignedIn(server);
   await app.screen.findByText(/^No tasks assigned/);
   await app.addTask(TASK);
+  expect(block).toHaveBeenCalled();
 
   const { RefreshControl } = require('react-native');
   app.screen.UNSAFE_getByType(RefreshControl).props.onRefresh();

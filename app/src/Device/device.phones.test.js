@@ -125,15 +125,17 @@ test('a secret stays on this device, and a keychain fault is not "none"', async 
 });
 
 test('the signal is reported when it changes, also during a suspension', async () => {
-  const heard = [];
-  const stop = device.onConnectivityChange(connected => heard.push(connected));
+  const reported = [];
+  const stop = device.onConnectivityChange(connected =>
+    reported.push(connected),
+  );
   phone.network.setSignal(true);
   phone.network.setSignal(false);
   phone.network.connected = true;
   phone.system.setState('active');
   await new Promise(setImmediate);
   stop();
-  expect(heard).toEqual([false, true]);
+  expect(reported).toEqual([false, true]);
 });
 
 test('a call fails on a device that cannot place one, but not by being cancelled', async () => {
@@ -157,14 +159,14 @@ describe('the stream', () => {
       signal,
       onText: text => {
         pieces.push(text);
-        server.emit('heard');
+        server.emit('received');
       },
     });
     return { ...result, pieces };
   };
   const writeThen = next => reply => {
     reply.writeHead(200, { 'content-type': 'text/event-stream' }).write('one');
-    server.once('heard', () => next(reply));
+    server.once('received', () => next(reply));
   };
 
   test('passes on each piece once, as it arrives', async () => {

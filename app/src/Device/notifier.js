@@ -107,8 +107,9 @@ export const notifier = {
   clear,
   clearAll: () => notifee.cancelDisplayedNotifications(),
   // The system shows it after the delay, whether or not the app is running.
-  // Scheduling the same id again replaces it.
+  // Scheduling the same id again replaces it. iOS rejects it without permission.
   schedule: async (notification, delayMs) =>
+    (await notifier.isAllowed()) &&
     notifee.createTriggerNotification(
       await build(notification, TASKS_CHANNEL),
       { type: TriggerType.TIMESTAMP, timestamp: Date.now() + delayMs },

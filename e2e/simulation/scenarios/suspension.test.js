@@ -103,6 +103,23 @@ scenario('a killed app is restarted, or else asks to be opened', async s => {
   assert.deepEqual(s.phone.notifier.shown, []);
 });
 
+scenario(
+  'a restart that cannot read the session keeps the reminder',
+  async s => {
+    await s.tap('setAvailability', 'online');
+    await s.world.pass(3);
+    s.phone.kill();
+    s.phone.isKeychainLocked = true;
+    await s.phone.boot({ asService: true });
+    assert.match(s.phone.errors.splice(0)[0].message, /keychain/);
+    await s.world.pass(360);
+    assert.deepEqual(s.phone.held(), []);
+    assert.deepEqual(titles(s.phone.notifier.shown), [
+      'Open Fleet Field to get your tasks',
+    ]);
+  },
+);
+
 scenario('signing out ends the service and the reminder', async s => {
   await s.tap('setAvailability', 'online');
   await s.phone.signOut();

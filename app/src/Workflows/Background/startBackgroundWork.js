@@ -38,7 +38,8 @@ export const startBackgroundWork = ({ device, clock, store }) => {
     const state = store.getState();
     const needed = selectNeeded(state);
     const withinMs = NEEDS[needed]?.remindWithinMs;
-    if (!withinMs) {
+    // If the session could not be read, the agent still has to open the app.
+    if (!withinMs && selectStatus(state) !== 'blocked') {
       await reminder.withdraw();
     }
     // The new service starts while the old one still allows it to.
