@@ -26,11 +26,13 @@ test('an agent signs in with the login ID however it is typed', async () => {
       waitingElsewhere: 0,
       sessionNumber: index + 1,
       passwordIsTemporary: true,
-      minAppVersion: '1.0.0',
       seq: 0,
     });
     const me = client(server, { authorization: `Bearer ${reply.accessToken}` });
-    assert.deepEqual(await answers(me.get('/agent'), 200), reply.agent);
+    assert.deepEqual(await answers(me.get('/agent'), 200), {
+      ...reply.agent,
+      minAppVersion: '1.0.0',
+    });
   }
   const fields = await refusesFields(
     login('07400 123456', 'x'),
