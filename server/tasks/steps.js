@@ -20,13 +20,11 @@ const nothing = () => {};
  *   record         stores what else it makes, and gives more for changeTask
  *   inConflict     what it does on a task that was cancelled or taken away
  *   whenCompleted  what it does on a completed task
- *   endsVisit      made before the latest Start or move, it changes no status
  */
 const DEFAULT_RULES = {
   record: nothing,
   inConflict: keepLateAction,
   whenCompleted: nothing,
-  endsVisit: false,
 };
 const RULES = {
   complete: {
@@ -42,9 +40,8 @@ const RULES = {
   problem: {
     record: recordProblem,
     whenCompleted: keepLateAction,
-    endsVisit: true,
   },
-  unstart: { inConflict: nothing, endsVisit: true },
+  unstart: { inConflict: nothing },
 };
 
 // Remembers the action, and says whether it is new.
@@ -121,7 +118,8 @@ export const takeStep = async (trx, request) => {
   const access = await agentAccess(trx, task, agent.id, body.baseVersion);
   const { inConflict, wasTakenAway } = access;
 
-  const later = rules.endsVisit ? eventsAfterStep(task, body, now) : {};
+  // The end of an earlier visit changes no status.
+  const later = step.endsVisit ? eventsAfterStep(task, body, now) : {};
   const isDelayed = Boolean(later.start ?? later.move);
   const action = {
     ...request,

@@ -67,7 +67,7 @@ export const sendPhotoRemoval = (client, action) =>
     accept: json(photoRemovalReply),
   }));
 
-// An error's body is a blob too, so an expired token reads as `unreachable`.
+// An error's body is a blob too, so an expired token is not recognised.
 export const downloadPhoto = (client, storageUrl) =>
   client.send(() => ({
     url: storageUrl,

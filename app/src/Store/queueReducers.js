@@ -109,6 +109,10 @@ export const queueReducers = {
   },
   itemRetried({ queue }, { payload: id }) {
     setRefusal(queue, hasId(id), null);
+    changeItems(queue, item => item.id === id && stepOf(item), {
+      hasRepeatedStep: false,
+      hasRepeatedPhotos: false,
+    });
   },
   itemsDiscarded({ queue }, { payload: ids }) {
     removeItems(queue, item => ids.includes(item.id));

@@ -65,7 +65,7 @@ export const loadQueue = async (device, agentId) => {
 export const countWaiting = queue => queue.actions.length + queue.photos.length;
 
 // Android stores a row of over 2 MB but cannot read it back. This is some
-// 4,000 items, and leaves room for a refusal on each.
+// 3,000 items, and leaves room for a refusal on each.
 const MOST_QUEUE_BYTES = 1_300_000;
 
 export class QueueFullError extends Error {

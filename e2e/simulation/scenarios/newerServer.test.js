@@ -80,6 +80,12 @@ scenario('a refusal with an unknown code shows its message', async s => {
   assert.equal(s.waiting()[0].failure, 'Scan the parcel first');
   assert.equal(s.phone.link.sent(/start/).length, 1);
   assert.equal(s.phone.select(selectSyncWarning), null);
+
+  mock.restoreAll();
+  s.phone.appVersion = '1.2.0';
+  await s.phone.restart();
+  await s.world.pass(3);
+  assert.deepEqual(s.waiting(), [], 'an updated app sends it again');
 });
 
 for (const [status, code] of [

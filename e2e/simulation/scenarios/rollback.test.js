@@ -157,6 +157,33 @@ scenario(
   },
 );
 
+scenario(
+  'work on a lost assignment goes once the task is given again',
+  async s => {
+    const task = await s.world.addTask({ id: null });
+    const restore = await takeBackup(s);
+    await s.world.assign(task, s.agent);
+    await s.world.pass(3);
+    await s.tap('start', s.view(task));
+    await s.addPhoto(task);
+    await s.world.pass(3);
+    s.phone.setSignal(false);
+    await s.tap('complete', s.view(task), 'Handed over');
+    await restore();
+    await s.world.pass(30);
+    assert.equal(s.phone.select(selectStrandedWork)[0].photos.length, 1);
+    assert.deepEqual(
+      [s.view(task), (await s.world.readTask(task)).version],
+      [undefined, 1],
+    );
+
+    await s.world.assign(task, s.agent);
+    await s.world.pass(10);
+    const { completionNote, photos } = await s.world.readTask(task);
+    assert.deepEqual([completionNote, photos.length], ['Handed over', 1]);
+  },
+);
+
 scenario('work that can still be sent is not discarded', async s => {
   s.phone.setSignal(false);
   await s.deliver(s.task);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { selectPreferences } from '../../../app/src/Store/selectors.js';
 import { MESSAGES } from '../../../contract/messages.js';
 import { stepOfEvent, TASK_STEPS } from '../../../contract/taskSteps.js';
+import { uniquePhoto } from '../world/createWorld.js';
 import { handsOn, scenario } from './scenario.js';
 
 const NOBODY_HOME = { reason: 'nobody_home', note: 'Rang twice' };
@@ -82,6 +83,32 @@ scenario('two visits without signal each keep their own photos', async s => {
   assert.deepEqual(idsOf(truth.problems[0].photos), first);
   assert.deepEqual(idsOf(truth.photos), second);
   assert.deepEqual(s.waiting(), []);
+});
+
+scenario('only its own task waits for a slow photo', async s => {
+  s.phone.setSignal(false);
+  await s.tap('start', s.view(s.task));
+  await s.addPhoto(s.task, { bytes: uniquePhoto(100_000) });
+  await s.tap('complete', s.view(s.task), '');
+  await s.addPhoto(s.other);
+  await s.tap('reportProblem', s.view(s.other), NOBODY_HOME);
+  await s.tap('start', s.view(s.other));
+  await s.tap('setAvailability', 'online');
+  s.phone.link.setShape({ bitsPerSecond: 50_000 });
+  await s.reconnect(60);
+  const answered = s.phone.link
+    .sent(/start|complete|problem|availability/)
+    .filter(({ status }) => status === 200);
+  assert.deepEqual(
+    answered.map(({ url }) => url),
+    [
+      `/tasks/${s.task.id}/start`,
+      `/tasks/${s.other.id}/problem`,
+      `/tasks/${s.other.id}/start`,
+      '/agent/availability',
+      `/tasks/${s.task.id}/complete`,
+    ],
+  );
 });
 
 scenario('a photo does not overtake a Start that was taken back', async s => {

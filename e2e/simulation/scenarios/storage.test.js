@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { FORMAT } from '../../../app/src/Store/documents.js';
 import {
@@ -7,6 +8,7 @@ import {
   selectPreferences,
   selectWaitingItems,
 } from '../../../app/src/Store/selectors.js';
+import { uniquePhoto } from '../world/createWorld.js';
 import { scenario } from './scenario.js';
 
 scenario('an action is on disk before it shows', async s => {
@@ -108,22 +110,42 @@ scenario('every task and a page of History open with no signal', async s => {
   s.phone.setSignal(false);
   await s.phone.restart();
   assert.equal(s.view(s.task).address, '1 Quay Street');
-  assert.equal(s.phone.select(selectCompletedTasks).length, 20);
+  const completedCount = () => s.phone.select(selectCompletedTasks).length;
+  assert.equal(completedCount(), 20);
+
+  await s.reconnect();
+  const leaveHistory = s.phone.session().keepOldTasks();
+  await s.tap('loadHistory', { page: 2 });
+  await s.tap('syncNow');
+  assert.equal(completedCount(), 22);
+  leaveHistory();
+  await s.tap('syncNow');
+  assert.equal(completedCount(), 20);
 });
 
-scenario('a phone that stored format 1 opens whole', async s => {
-  const stored = JSON.parse(
-    readFileSync(new URL('phone-format-1.json', import.meta.url), 'utf8'),
-  );
-  s.phone.kill();
-  for (const [part, entries] of Object.entries(stored)) {
-    s.phone[part].clear();
-    Object.entries(entries).forEach(entry => s.phone[part].set(...entry));
-  }
-  s.phone.setSignal(false);
-  await s.phone.boot();
-  await s.world.pass(1);
+const FORMAT_1 = readFileSync(
+  new URL('phone-format-1.json', import.meta.url),
+  'utf8',
+);
 
+const bootFrom = async ({ phone, world }, stored) => {
+  phone.kill();
+  for (const [part, entries] of Object.entries(stored)) {
+    phone[part].clear();
+    Object.entries(entries).forEach(entry => phone[part].set(...entry));
+  }
+  phone.setSignal(false);
+  await phone.boot();
+  await world.pass(1);
+};
+
+const storedUnder = (disk, isWanted) =>
+  Object.entries(disk)
+    .map(([key, text]) => ({ key, data: JSON.parse(text).data }))
+    .find(({ data }) => isWanted(data));
+
+scenario('a phone that stored format 1 opens whole', async s => {
+  await bootFrom(s, JSON.parse(FORMAT_1));
   assert.deepEqual(
     s.phone.select(selectWaitingItems).map(({ kind }) => kind),
     ['availability', 'start', 'removePhoto', 'photo', 'complete'],
@@ -136,4 +158,54 @@ scenario('a phone that stored format 1 opens whole', async s => {
   assert.equal(s.phone.select(selectActiveTasks)[0].reference, 'B');
   assert.equal(s.phone.select(selectPreferences).navigationApp, 'waze');
   assert.equal(s.phone.files.size, 1);
+});
+
+scenario('the marks of format 1 are kept', async s => {
+  const stored = JSON.parse(FORMAT_1);
+  const { key, data } = storedUnder(
+    stored.disk,
+    ({ task }) => task?.reference === 'B',
+  );
+  const { task } = data;
+  for (const field of ['remarks', 'address']) {
+    const edit = { id: randomUUID(), kind: 'edited', changedFields: [field] };
+    task.events.push({ ...task.events[0], ...edit });
+  }
+  data.seenEvents = task.events.length - 1;
+  data.headedTo = JSON.stringify(['9 Mill Lane', null, null]);
+  stored.disk[key] = JSON.stringify({ format: 1, data });
+  await bootFrom(s, stored);
+  await s.phone.restart();
+
+  const { isNew, changedFields, destinationChanged } = s.view(task);
+  assert.deepEqual(
+    [isNew, changedFields, destinationChanged],
+    [false, ['address'], 'recipient'],
+  );
+});
+
+scenario('work queued in format 1 is sent', async s => {
+  const { key, data } = storedUnder(
+    JSON.parse(FORMAT_1).disk,
+    ({ actions }) => actions,
+  );
+  const [{ taskId, assignmentId }] = data.photos;
+  const { disk, files } = JSON.parse(
+    FORMAT_1.replaceAll(key.split('/')[1], s.agent.id)
+      .replaceAll(taskId, s.task.id)
+      .replaceAll(assignmentId, s.view(s.task).assignmentId),
+  );
+  await bootFrom(s, {
+    disk: { ...disk, phone: s.phone.disk.get('phone') },
+    files: { [Object.keys(files)[0]]: uniquePhoto() },
+  });
+  await s.reconnect();
+
+  const { completionNote, photos } = await s.world.readTask(s.task);
+  assert.deepEqual(
+    [completionNote, photos.length],
+    ['Left with the porter', 1],
+  );
+  assert.equal((await s.world.readAgent(s.agent)).availability, 'online');
+  assert.deepEqual([s.waiting(), s.notices()], [[], []]);
 });
