@@ -67,7 +67,9 @@ export const readUnsent = async (db, { sessionId, isCompact, place }, now) => {
       return { texts, hasMore: true, place: { ...reached, ...midway, sentAt } };
     }
   }
-  const stops = await readStops(db, { agentId, ifSetAfter: place.stopsSeq });
+  const ifSetAfter = place.stopsSeq;
+  const stops =
+    seq > ifSetAfter ? await readStops(db, { agentId, ifSetAfter }) : [];
   if (stops.length > 0) {
     texts.push(eventText('stops', { stops, seq }));
   }

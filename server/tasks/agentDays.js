@@ -2,6 +2,7 @@
 import { daysAhead, groupTasks, isOverdue } from '../../contract/taskOrder.js';
 import { isInProgress } from '../../contract/taskStates.js';
 import { inBatches } from '../batches.js';
+import { isAmong } from '../database/prepared.js';
 import { IS_COMPLETED, IS_OPEN } from '../database/taskConditions.js';
 import { dayBounds, dayOf } from '../days.js';
 import { DAY, MINUTE } from '../times.js';
@@ -15,8 +16,8 @@ const SHOWN = ['id', 'reference', 'status', 'recipientName', 'address', 'stop'];
 const readOpenTasks = (db, agentIds) =>
   db
     .selectFrom('tasks')
-    .select([...SHOWN, 'agentId', 'windowStart', 'windowEnd', 'createdAt'])
-    .select(['hasOpenProblem', 'reportedDone', 'adminChangeSeq'])
+    .select(['id', 'agentId', 'status', 'stop', 'windowStart', 'windowEnd'])
+    .select(['createdAt', 'hasOpenProblem', 'reportedDone', 'adminChangeSeq'])
     .where('agentId', 'in', agentIds)
     .where(IS_OPEN)
     .execute();
@@ -65,8 +66,23 @@ const progressOf = ({ id, done, syncedSeq }, tasks, calendar) => {
     overdue: count(task => isOverdue(task, calendar.now)),
     problems: count(task => task.hasOpenProblem),
     notOnPhone: count(task => task.adminChangeSeq > syncedSeq),
-    task: next ? Object.fromEntries(SHOWN.map(key => [key, next[key]])) : null,
+    task: next ?? null,
   };
+};
+
+// Only one task of each agent is shown, so only those have their text read.
+const withShownTasks = async (db, lines) => {
+  const ids = JSON.stringify(lines.flatMap(({ task }) => task?.id ?? []));
+  const shown = await db
+    .selectFrom('tasks')
+    .select(SHOWN)
+    .where(isAmong(db, 'id', ids))
+    .execute();
+  const byId = new Map(shown.map(task => [task.id, task]));
+  return lines.map(line => ({
+    ...line,
+    task: line.task && byId.get(line.task.id),
+  }));
 };
 
 // Today so far, for each agent who has open tasks or has completed any.
@@ -103,5 +119,5 @@ export const readProgress = async (db, companyId, today) => {
         .map(agent => progressOf(agent, open.get(agent.id), calendar)),
     );
   }
-  return progress;
+  return withShownTasks(db, progress);
 };

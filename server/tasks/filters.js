@@ -54,16 +54,19 @@ export const termsOf = ({ q, words }) => [
   ...(words ? searchTermsOf(words) : []),
 ];
 
-// Few tasks meet these conditions, so each is looked up first in its own index.
-// SQLite would rather read every task of the company in the list's order.
-const rareConditions = ({ toCheck, reference }) =>
-  [
-    toCheck && IS_TO_CHECK,
-    reference && sql`${LOWER_REFERENCE} = lower(${reference})`,
-  ].filter(Boolean);
-
 const holderCondition = agentId =>
   agentId === UNASSIGNED ? sql`"agentId" is null` : sql`"agentId" = ${agentId}`;
+
+// Few tasks meet these conditions, so each is looked up first in its own index.
+// SQLite would rather read every task of the company in the list's order.
+const rareConditions = ({ toCheck, reference, agentId, status }) =>
+  [
+    toCheck && IS_TO_CHECK,
+    agentId &&
+      status === 'active' &&
+      sql`${holderCondition(agentId)} and ${IS_OPEN}`,
+    reference && sql`${LOWER_REFERENCE} = lower(${reference})`,
+  ].filter(Boolean);
 
 /**
  * Narrows a query over tasks by every filter but the text, and puts it in the
