@@ -47,18 +47,16 @@ const AgentGroup = ({ name, agents, chosenId, now }) =>
     </Combobox.Group>
   );
 
-// "Van 1" means Van 1, though it also finds Van 10.
-const bestMatches = (matches, typed) => {
-  const exact = matches.filter(({ name, loginId }) =>
+// "Van 1" names Van 1, though it also finds Van 10.
+const namedBy = (typed, agents) =>
+  agents.filter(({ name, loginId }) =>
     [name, loginId].map(searchable).includes(searchable(typed)),
   );
-  return exact.length > 0 ? exact : matches;
-};
 
 /**
  * Picks an agent, Online ones first. `first` is a {value, label} above them.
- * Text that is typed and left counts as picking the one agent that it names.
- * Otherwise it is undone or, given `onUnmatched`, stays and is reported.
+ * A whole name that is typed and left picks that agent, as Enter or Tab does
+ * the only match. Other text is undone or, given `onUnmatched`, reported.
  */
 export const AgentSelect = ({
   value,
@@ -85,9 +83,10 @@ export const AgentSelect = ({
     combobox.closeDropdown();
     onChange(next);
   };
-  const pickTyped = () => {
+  const pickTyped = (partMatches = []) => {
     combobox.closeDropdown();
-    const best = bestMatches(matches, typed);
+    const named = namedBy(typed, matches);
+    const best = named.length > 0 ? named : partMatches;
     if (['', searchable(first.label)].includes(searchable(typed))) {
       pick(clearable && !typed ? null : first.value);
     } else if (best.length === 1) {
@@ -98,11 +97,15 @@ export const AgentSelect = ({
       setTyped(null);
     }
   };
-  const pickOnEnter = event => {
-    const isOnOption = combobox.getSelectedOptionIndex() >= 0;
-    if (event.key === 'Enter' && typed !== null && !isOnOption) {
+  const pickOnKey = event => {
+    if (typed === null || combobox.getSelectedOptionIndex() >= 0) {
+      return;
+    }
+    if (event.key === 'Enter') {
       event.preventDefault();
-      pickTyped();
+    }
+    if (['Enter', 'Tab'].includes(event.key)) {
+      pickTyped(matches);
     }
   };
   const canClear = clearable && value;
@@ -125,7 +128,7 @@ export const AgentSelect = ({
           onBlur={() =>
             typed === null ? combobox.closeDropdown() : pickTyped()
           }
-          onKeyDown={pickOnEnter}
+          onKeyDown={pickOnKey}
           rightSectionPointerEvents={canClear ? 'auto' : 'none'}
           rightSection={
             canClear ? (
