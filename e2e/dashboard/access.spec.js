@@ -9,13 +9,13 @@ import {
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 const MARKUP = `<img src=x onerror="throw 1"><b>${'W'.repeat(120)}</b>`;
+const TABLET = { width: 768, height: 1024 };
 
 for (const [colorScheme, viewport] of [
   ['light', { width: 360, height: 740 }],
-  ['light', { width: 768, height: 1024 }],
   ['dark', { width: 1280, height: 800 }],
 ]) {
-  test(`every page is accessible, fits ${viewport.width} px and shows text as text in ${colorScheme}`, async ({
+  test(`every page is accessible, fits a tablet and ${viewport.width} px and shows text as text in ${colorScheme}`, async ({
     dashboard: page,
     company,
   }) => {
@@ -56,14 +56,17 @@ for (const [colorScheme, viewport] of [
         .first()
         .hover();
       await expectAccessible(page);
-      const overflowing = await page
-        .locator('html, [role=region]')
-        .evaluateAll(boxes =>
-          boxes
-            .filter(box => box.scrollWidth > box.clientWidth)
-            .map(box => box.tagName),
-        );
-      expect(overflowing, `sideways scrolling at /${path}`).toEqual([]);
+      for (const size of [TABLET, viewport]) {
+        await page.setViewportSize(size);
+        const overflowing = await page
+          .locator('html, [role=region]')
+          .evaluateAll(boxes =>
+            boxes
+              .filter(box => box.scrollWidth > box.clientWidth)
+              .map(box => box.tagName),
+          );
+        expect(overflowing, `/${path} at ${size.width} px`).toEqual([]);
+      }
     }
   });
 }

@@ -157,6 +157,21 @@ test('a line counts today’s stops with earlier ones, and leads to those left',
   await expect(references(page)).toHaveText(['FORGOTTEN', 'MISSED']);
 });
 
+test('a stop turns overdue with nothing else happening', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company, { name: 'Ana Silva' });
+  await page.clock.install();
+  await page.reload();
+  await phone.receiveTask({ windowEnd: new Date(Date.now() + 3000).toJSON() });
+  await expect(row(page, 'Ana Silva')).toContainText('0 of 1 done');
+  await expect(async () => {
+    await page.clock.runFor(16_000);
+    await expect(link(page, '1 Overdue')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [200] });
+});
+
 test('Unassigned has a count, and puts the soonest first', async ({
   dashboard: page,
   company,

@@ -20,6 +20,12 @@ import { findTask } from './rows.js';
 import { findCustomers, readLastSender } from './suggestions.js';
 import { adminView } from './views.js';
 
+// Ids with commas between them, or `none`.
+const idList = z
+  .string()
+  .transform(text => (text === 'none' ? [] : text.split(',')))
+  .pipe(z.array(idParams.shape.id).max(LIMITS.pageSize));
+
 export const taskReadingRoutes = (app, { database, now }) => {
   app.get(
     '/admin/tasks',
@@ -54,7 +60,7 @@ export const taskReadingRoutes = (app, { database, now }) => {
   app.get(
     '/admin/board',
     forAdmin("Each agent's day, the unassigned tasks and those to check", {
-      querystring: z.object({ timeZone }),
+      querystring: z.object({ timeZone, agentIds: idList.optional() }),
       response: { 200: boardReply },
     }),
     ({ admin, query }) =>

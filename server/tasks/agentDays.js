@@ -7,7 +7,7 @@ import { IS_COMPLETED, IS_OPEN } from '../database/taskConditions.js';
 import { dayBounds, dayOf } from '../days.js';
 import { DAY, MINUTE } from '../times.js';
 
-const AGENTS_PER_READ = 100;
+const AGENTS_PER_READ = 20;
 // In every time zone, days begin on a quarter of an hour.
 const QUARTER = 15 * MINUTE;
 
@@ -87,7 +87,7 @@ const withShownTasks = async (db, lines) => {
 
 // Today so far, for each agent who has open tasks or has completed any.
 export const readProgress = async (db, companyId, today) => {
-  const { timeZone, now } = today;
+  const { timeZone, now, agentIds } = today;
   const calendar = calendarOf(today);
   const { from, to } = dayBounds(dayOf(now, timeZone), timeZone);
   const agents = await db
@@ -105,6 +105,9 @@ export const readProgress = async (db, companyId, today) => {
         .as('done'),
     ])
     .where('companyId', '=', companyId)
+    .$if(Boolean(agentIds), query =>
+      query.where('id', 'in', [null, ...agentIds]),
+    )
     .execute();
 
   const progress = [];

@@ -71,7 +71,7 @@ const readLists = async (db, companyId, now) => {
   return { unassigned: { ...unassigned, overdue }, toCheck };
 };
 
-// `today` is { timeZone, now }.
+// `today` is { timeZone, now }, and may name the only `agentIds` to give.
 export const readBoard = async (database, companyId, today) => ({
   agents: await readProgress(database.db, companyId, today),
   ...(await database.read(db => readLists(db, companyId, today.now))),

@@ -39,6 +39,20 @@ test("an agent's line counts today, in the dispatcher's time zone", async () => 
   assert.deepEqual([total, present.id], [4, tomorrows.id]);
 });
 
+test('agentIds narrows the lines to those agents of the company', async () => {
+  const { company, agent } = await server.withTask();
+  const { agent: stranger } = await server.withTask();
+  await company.addTask({ agentId: (await company.addAgent()).id });
+  const linesOf = async (ids, status = 200) => {
+    const path = `/admin/board?timeZone=UTC&agentIds=${ids}`;
+    const { agents } = await answers(company.admin.get(path), status);
+    return agents?.map(line => line.agentId);
+  };
+  assert.deepEqual(await linesOf([agent.id, stranger.id]), [agent.id]);
+  assert.deepEqual(await linesOf('none'), []);
+  await linesOf(Array(101).fill(agent.id), 400);
+});
+
 test('unassigned tasks are counted, and the soonest come first', async () => {
   const { company } = await server.withTask();
   const tomorrows = await company.addTask({ windowStart: clock.iso(DAY) });

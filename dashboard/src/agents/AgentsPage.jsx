@@ -56,7 +56,7 @@ const AgentsCard = () => {
       <AgentTable agents={agents} columns={COLUMNS} Row={AgentRow} now={now} />
     );
   return (
-    <div className="card">
+    <div className="card stacks-rows">
       <Loaded query={useAgents()}>{list}</Loaded>
     </div>
   );

@@ -10,7 +10,7 @@ export const AGENTS_KEY = ['agents'];
 export const fetchAgents = async () => (await request('GET', '/agents')).agents;
 
 // All of the company's agents by name. The live stream keeps them current.
-const agentsQuery = {
+export const agentsQuery = {
   queryKey: AGENTS_KEY,
   queryFn: fetchAgents,
   staleTime: Infinity,

@@ -6,8 +6,6 @@ import { request } from './request.js';
 
 export const TASKS_KEY = ['tasks'];
 
-const IN_THIS_ZONE = { query: { timeZone: timeZoneId } };
-
 // Reloads only the queries that these changes can have touched. Each query
 // under TASKS_KEY judges that in `meta.isOutdated(data, changes)`.
 export const refreshTasks = (tasks, agents = []) => {
@@ -62,7 +60,9 @@ export const useTask = id =>
   useQuery({
     queryKey: taskKey(id),
     queryFn: () =>
-      request('GET', `/tasks/${encodeURIComponent(id)}`, IN_THIS_ZONE),
+      request('GET', `/tasks/${encodeURIComponent(id)}`, {
+        query: { timeZone: timeZoneId },
+      }),
     meta: { isOutdated: affects },
   });
 
@@ -76,18 +76,4 @@ export const useStops = agentId =>
         LIMITS.activeTasksPerAgent,
       ),
     meta: listMeta({ agentId }),
-  });
-
-const isBoardOutdated = ({ agents, toCheck }, changes) =>
-  changes.taskIds.size > 0 ||
-  [...agents, ...toCheck.tasks].some(
-    ({ agentId, notOnPhone }) => notOnPhone && changes.agentIds.has(agentId),
-  );
-
-export const useBoard = day =>
-  useQuery({
-    queryKey: [...TASKS_KEY, 'board', day],
-    queryFn: () => request('GET', '/board', IN_THIS_ZONE),
-    placeholderData: keepPreviousData,
-    meta: { isOutdated: isBoardOutdated },
   });

@@ -8,7 +8,7 @@ import { isQuiet, onlineFirst } from '../agents/agentState.js';
 import { AgentTable } from '../agents/AgentTable.jsx';
 import { QUIET_PHONES } from '../agents/LastHeard.jsx';
 import { useAgents } from '../api/agents.js';
-import { useBoard } from '../api/tasks.js';
+import { useBoard } from '../api/board.js';
 import { listHref } from '../tasks/list/listQuery.js';
 import { ImportButton } from '../imports/ImportButton.jsx';
 import { NewTaskButton } from '../tasks/NewTaskButton.jsx';
@@ -16,7 +16,7 @@ import { Empty } from '../widgets/Empty.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { Page } from '../widgets/Page.jsx';
 import { toneStyle } from '../widgets/tone.js';
-import { useDayChange, useNow } from '../widgets/useNow.js';
+import { useNow } from '../widgets/useNow.js';
 import { useUrlFilters } from '../widgets/useUrlFilters.js';
 import { BOARD_COLUMNS, BoardRow } from './BoardRow.jsx';
 import { Progress } from './Progress.jsx';
@@ -25,7 +25,10 @@ import { UnassignedCard } from './UnassignedCard.jsx';
 import { isOnBoard, VIEWS } from './views.js';
 
 const sumOf = (board, name) =>
-  board.agents.reduce((sum, day) => sum + day[name], 0);
+  Object.values(board.lines).reduce(
+    (sum, line) => sum + (line?.[name] ?? 0),
+    0,
+  );
 
 const Tile = ({
   as: Control = 'button',
@@ -64,7 +67,7 @@ const AgentLines = ({ agents, board, now }) => {
         agents={onlineFirst(agents)}
         columns={BOARD_COLUMNS}
         Row={BoardRow}
-        days={new Map(board.agents.map(day => [day.agentId, day]))}
+        lines={board.lines}
         now={now}
         onSetOffline={setGoingOffline}
       />
@@ -143,7 +146,7 @@ const DayTotal = ({ board }) =>
 
 const BoardPage = () => {
   const agentsQuery = useAgents();
-  const boardQuery = useBoard(useDayChange());
+  const boardQuery = useBoard();
   return (
     <Page
       title="Live board"

@@ -115,7 +115,6 @@ const AgentLine = memo(({ agent, day, now, onSetOffline }) => (
   </tr>
 ));
 
-// `days` maps each agent's id to their summary of today.
-export const BoardRow = ({ days, ...line }) => (
-  <AgentLine day={days.get(line.agent.id)} {...line} />
+export const BoardRow = ({ lines, ...row }) => (
+  <AgentLine day={lines[row.agent.id]} {...row} />
 );

@@ -137,6 +137,10 @@
   display: grid;
   grid-template-columns: minmax(0, 1fr) minmax(0, 2fr);
   gap: 8px 24px;
+  content-visibility: auto;
+  contain-intrinsic-height: auto 128px;
+  overflow-clip-margin: 4px;
+  overflow-wrap: anywhere;
 }
 
 .problem-with-photos {

@@ -11,16 +11,8 @@ import { createBatcher } from './batcher.js';
 
 const isLoading = queryKey => () => queryClient.isFetching({ queryKey }) > 0;
 
-const createBatchers = () => ({
-  agents: createBatcher({
-    delay: 400,
-    isBusy: isLoading(AGENTS_KEY),
-    apply: agents => {
-      storeAgents(agents);
-      refreshAgentRecords(agents.map(agent => agent.id));
-    },
-  }),
-  tasks: createBatcher({
+const createBatchers = () => {
+  const tasks = createBatcher({
     delay: 800,
     isBusy: isLoading(TASKS_KEY),
     apply: changes =>
@@ -28,15 +20,23 @@ const createBatchers = () => ({
         changes.flatMap(({ task }) => task ?? []),
         changes.flatMap(({ agent }) => agent ?? []),
       ),
-  }),
-});
+  });
+  const agents = createBatcher({
+    delay: 400,
+    isBusy: isLoading(AGENTS_KEY),
+    apply: changed => {
+      storeAgents(changed);
+      refreshAgentRecords(changed.map(agent => agent.id));
+      // Only now, since the board reloads the lines of agents that were stored.
+      changed.forEach(agent => tasks.add({ agent }));
+    },
+  });
+  return { tasks, agents };
+};
 
 const batchEvent = (batchers, name, data) => {
   if (name === 'agent') {
     batchers.agents.add(data);
-    batchers.tasks.add({ agent: data });
-  } else if (name === 'stops') {
-    batchers.tasks.add({ task: data, agent: { id: data.agentId } });
   } else if (data.task) {
     batchers.tasks.add({ task: data.task });
   }

@@ -6,6 +6,11 @@
 
 html {
   scroll-padding-block: 128px;
+  scrollbar-gutter: stable;
+}
+
+html:has([role='dialog']) {
+  overflow: hidden;
 }
 
 .top-bar > .notice {

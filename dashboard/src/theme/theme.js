@@ -84,6 +84,8 @@ export const theme = createTheme({
     Modal: defaults({
       padding: 'lg',
       closeOnClickOutside: false,
+      // Mantine's lock restyles the whole page. layout.css has a cheaper one.
+      lockScroll: false,
       closeButtonProps: { 'aria-label': 'Close', size: 44 },
       transitionProps: INSTANT,
     }),

@@ -14,6 +14,9 @@
   padding: 6px 12px 6px 0;
   border-top: 1px solid var(--border);
   background: var(--card);
+  content-visibility: auto;
+  contain-intrinsic-height: auto 44px;
+  overflow-clip-margin: 4px;
 }
 
 .stop:has([aria-pressed='true']) {
