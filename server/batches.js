@@ -10,3 +10,12 @@ export async function* inBatches(items, size) {
     yield items.slice(start, start + size);
   }
 }
+
+const ITEMS_PER_PAUSE = 25;
+
+// The same, one item at a time.
+export async function* withPauses(items) {
+  for await (const batch of inBatches(items, ITEMS_PER_PAUSE)) {
+    yield* batch;
+  }
+}

@@ -1,11 +1,9 @@
 import { readPhoneNumbers } from '../../contract/phoneNumbers.js';
 import { notFound } from '../http/errors.js';
-import { quoted, wordsOf } from '../spreadsheets/cells.js';
+import { comparable, quoted } from '../spreadsheets/cells.js';
 import { RowFault } from './RowFault.js';
 
 const NOBODY = /^(?:[-–—]*|unassigned|nobody|none|n\/a|null)$/i;
-
-const nameKey = text => wordsOf(text).join(' ') || text;
 
 /**
  * The company's agents, as a driver column names them.
@@ -26,7 +24,7 @@ export const readAgentNames = async (db, company, agentId) => {
   const byLoginId = new Map(agents.map(agent => [agent.loginId, agent]));
   const byName = new Map();
   for (const agent of agents) {
-    const key = nameKey(agent.name);
+    const key = comparable(agent.name);
     byName.set(key, [...(byName.get(key) ?? []), agent]);
   }
 
@@ -37,7 +35,7 @@ export const readAgentNames = async (db, company, agentId) => {
     const agent = [text.toLowerCase(), `+${text}`, numbers[0]?.dial]
       .map(loginId => byLoginId.get(loginId))
       .find(Boolean);
-    return agent ? [agent] : (byName.get(nameKey(text)) ?? []);
+    return agent ? [agent] : (byName.get(comparable(text)) ?? []);
   };
 
   const onlyActive = (fitting, text) => {

@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import { foldText } from '../../contract/plainText.js';
 import { dueAt } from '../../contract/taskOrder.js';
-import { inBatches } from '../batches.js';
+import { inBatches, withPauses } from '../batches.js';
 import { DUE_AT } from '../database/taskConditions.js';
 import { dayBounds, dayOf } from '../days.js';
-import { wordsOf } from '../spreadsheets/cells.js';
-import { ROWS_PER_BATCH } from './orders.js';
+import { comparable } from '../spreadsheets/cells.js';
 
+const REFERENCES_PER_READ = 50;
 const ENTERED = ['reference', 'recipientName', 'address'];
-
-const keyOf = text => wordsOf(text).join(' ') || text;
 
 // The company's tasks as they were first entered. `condition` is given the
 // expression for their due time. Only an edited task is in taskOriginals.
@@ -33,44 +31,52 @@ const firstEntered = async (db, companyId, condition) => [
 
 const groupBy = async (items, groupOf) => {
   const groups = new Map();
-  for await (const batch of inBatches(items, 5 * ROWS_PER_BATCH)) {
-    for (const item of batch) {
-      const key = groupOf(item);
-      groups.get(key)?.push(item) ?? groups.set(key, [item]);
+  for await (const item of withPauses(items)) {
+    const key = groupOf(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
     }
+    groups.get(key).push(item);
   }
   return groups;
 };
 
 async function* matchByReference(read, rows, { dayOfRow, timeZone }) {
-  for await (const batch of inBatches(rows, ROWS_PER_BATCH)) {
-    const references = batch.map(({ task }) => sql`lower(${task.reference})`);
-    const tasks = await groupBy(
-      await read(() => sql`lower("reference") in (${sql.join(references)})`),
-      task => foldText(task.reference),
+  const keysOf = (task, day = 'any day') =>
+    ['recipientName', 'address'].map(field =>
+      [foldText(task.reference), field, comparable(task[field]), day].join(
+        '\n',
+      ),
     );
-    for (const row of batch) {
-      const shares = (task, field) =>
-        keyOf(task[field]) === keyOf(row.task[field]);
-      const isSame = task =>
-        (shares(task, 'recipientName') || shares(task, 'address')) &&
-        (!row.hasOwnDay || dayOf(task.dueAt, timeZone) === dayOfRow(row));
-      yield [row, tasks.get(foldText(row.task.reference))?.find(isSame)];
+  const entered = new Map();
+  const references = [...new Set(rows.map(row => row.task.reference))];
+  for await (const some of inBatches(references, REFERENCES_PER_READ)) {
+    const lowered = sql.join(some.map(text => sql`lower(${text})`));
+    const tasks = await read(() => sql`lower("reference") in (${lowered})`);
+    for await (const task of withPauses(tasks)) {
+      const day = dayOf(task.dueAt, timeZone);
+      [...keysOf(task), ...keysOf(task, day)].forEach(key =>
+        entered.set(key, task),
+      );
     }
+  }
+  for await (const row of withPauses(rows)) {
+    const keys = keysOf(row.task, row.hasOwnDay ? dayOfRow(row) : undefined);
+    yield [row, entered.get(keys.find(key => entered.has(key)))];
   }
 }
 
 async function* matchOneForOne(read, rows, { dayOfRow, timeZone }) {
   const placeOf = task =>
-    `${keyOf(task.recipientName)}\n${keyOf(task.address)}`;
+    `${comparable(task.recipientName)}\n${comparable(task.address)}`;
   for (const [day, rowsOfDay] of await groupBy(rows, dayOfRow)) {
     const { from, to } = dayBounds(day, timeZone);
     const tasks = await groupBy(
       await read(due => sql`${due} >= ${from} and ${due} < ${to}`),
       placeOf,
     );
-    for await (const batch of inBatches(rowsOfDay, ROWS_PER_BATCH)) {
-      yield* batch.map(row => [row, tasks.get(placeOf(row.task))?.shift()]);
+    for await (const row of withPauses(rowsOfDay)) {
+      yield [row, tasks.get(placeOf(row.task))?.shift()];
     }
   }
 }

@@ -26,7 +26,8 @@ const postcodeDigitsIn = new Map([
   ['usa', 5],
 ]);
 
-const withoutQuotes = cell => cell.replace(/^["'“‘]+(.*?)["'”’]*$/, '$1');
+const withoutQuotes = cell =>
+  cell.replace(/^["'“‘]{1,3}(.*?)["'”’]{0,3}$/, '$1');
 
 export const withoutExponent = (cell, what) => {
   const [, first, rest = '', exponent] = SCIENTIFIC.exec(cell) ?? [];

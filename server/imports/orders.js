@@ -1,10 +1,8 @@
 import { IMPORT_FIELDS } from '../../contract/importFields.js';
 import { foldText } from '../../contract/plainText.js';
-import { inBatches } from '../batches.js';
+import { withPauses } from '../batches.js';
 import { shapeFault, withoutTextMark } from '../spreadsheets/cells.js';
 import { TIME_FIELDS } from './windows.js';
-
-export const ROWS_PER_BATCH = 50;
 
 // Rows with one reference are two orders if they disagree on any of these.
 const IDENTITY = ['recipientName', 'address', 'agent', ...TIME_FIELDS];
@@ -97,23 +95,21 @@ export const readOrders = async (file, columns) => {
   );
   const orders = [];
   const byReference = new Map();
-  for await (const batch of inBatches(file.rows, ROWS_PER_BATCH)) {
-    for (const { line, cells } of batch) {
-      const fields = cellsOfFields(cells, columnsOfField);
-      if (isFooter(cells, fields)) {
-        continue;
-      }
-      const fault = shapeFault(cells, file.width);
-      const row = { line, fields, closedAs: closedAs(fields.status), fault };
-      const reference = fault ? '' : foldText(textOf(fields.reference));
-      const earlier = (reference && byReference.get(reference)) || [];
-      const order = earlier.find(one => continues(row, one));
-      if (order) {
-        addRow(order, row);
-      } else {
-        orders.push(row);
-        byReference.set(reference, [row, ...earlier].slice(0, MOST_COMPARED));
-      }
+  for await (const { line, cells } of withPauses(file.rows)) {
+    const fields = cellsOfFields(cells, columnsOfField);
+    if (isFooter(cells, fields)) {
+      continue;
+    }
+    const fault = shapeFault(cells, file.width);
+    const row = { line, fields, closedAs: closedAs(fields.status), fault };
+    const reference = fault ? '' : foldText(textOf(fields.reference));
+    const earlier = (reference && byReference.get(reference)) || [];
+    const order = earlier.find(one => continues(row, one));
+    if (order) {
+      addRow(order, row);
+    } else {
+      orders.push(row);
+      byReference.set(reference, [row, ...earlier].slice(0, MOST_COMPARED));
     }
   }
   return orders;

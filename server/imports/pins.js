@@ -1,12 +1,12 @@
 import { LIMITS } from '../../contract/limits.js';
-import { inBatches } from '../batches.js';
+import { withPauses } from '../batches.js';
 import { prepared } from '../database/prepared.js';
 import { ADDRESS_FILE, EARLIER_TASK } from '../geocode/addressTable.js';
 import { addressKey } from '../addressWords.js';
 import { checkedPin, readDegrees } from '../geocode/coordinates.js';
 import { readPasted } from '../geocode/pasted.js';
 import { quoted } from '../spreadsheets/cells.js';
-import { ROWS_PER_BATCH, textOf } from './orders.js';
+import { textOf } from './orders.js';
 import { RowFault } from './RowFault.js';
 
 const PAIR =
@@ -74,16 +74,14 @@ const savedAt = prepared((db, $) =>
 // a task's pin differs from the address file's, an admin has corrected it.
 export const addSavedPins = async (db, companyId, rows) => {
   const unpinned = rows.filter(row => !row.pinSource);
-  for await (const batch of inBatches(unpinned, ROWS_PER_BATCH)) {
-    for (const row of batch) {
-      const key = { companyId, ...addressKey(row.task.address) };
-      const [first, last = first] = await savedAt(db, key);
-      if (first) {
-        const { lat, lng } = last;
-        Object.assign(row.task, { lat, lng });
-        const agree = first.lat === lat && first.lng === lng;
-        row.pinSource = (agree ? first : last).source;
-      }
+  for await (const row of withPauses(unpinned)) {
+    const key = { companyId, ...addressKey(row.task.address) };
+    const [first, last = first] = await savedAt(db, key);
+    if (first) {
+      const { lat, lng } = last;
+      Object.assign(row.task, { lat, lng });
+      const agree = first.lat === lat && first.lng === lng;
+      row.pinSource = (agree ? first : last).source;
     }
   }
 };

@@ -1,6 +1,6 @@
 import { timeZone as timeZoneName } from '../../contract/fields.js';
 import { readCompany } from '../admins/company.js';
-import { inBatches } from '../batches.js';
+import { withPauses } from '../batches.js';
 import { dayOf } from '../days.js';
 import { quoted } from '../spreadsheets/cells.js';
 import { readAgentNames } from './agentNames.js';
@@ -9,7 +9,7 @@ import { dateOrderOf } from './dates.js';
 import { tidyTimes } from './moments.js';
 import { readOrderFile } from './orderFile.js';
 import { readOrderRow } from './orderRow.js';
-import { readOrders, ROWS_PER_BATCH, textOf } from './orders.js';
+import { readOrders, textOf } from './orders.js';
 import { addSavedPins } from './pins.js';
 import { RowFault } from './RowFault.js';
 import { TIME_FIELDS } from './windows.js';
@@ -57,8 +57,8 @@ export const readImport = async (db, { companyId, bytes, options }, now) => {
     today: dayOf(now, options.timeZone),
   };
   const rows = [];
-  for await (const batch of inBatches(orders, ROWS_PER_BATCH)) {
-    rows.push(...batch.map(one => readOrderRow(one, settings)));
+  for await (const one of withPauses(orders)) {
+    rows.push(readOrderRow(one, settings));
   }
   const valid = rows.filter(({ outcome }) => outcome === 'new');
   await addSavedPins(db, companyId, valid);

@@ -42,7 +42,10 @@ export const shapeFault = (cells, headerWidth) => {
 export const wordsOf = text =>
   foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-const spaced = text => ` ${wordsOf(text).join(' ')} `;
+// The same for two texts that differ only in case, accents and punctuation.
+export const comparable = text => wordsOf(text).join(' ') || text;
+
+const spaced = text => ` ${comparable(text)} `;
 
 // A part that the first line already has after its street is not repeated.
 export const joinAddress = ([line = '', ...parts]) => {

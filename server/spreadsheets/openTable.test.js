@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import writeXlsx from 'write-excel-file/node';
 import { bytesSource, openTable } from './openTable.js';
 import {
   dateCell,
@@ -131,4 +132,11 @@ test('a workbook past a limit, or damaged, is refused with the cause', async () 
     code: 'too_large',
     message: /over 50 MB unzipped/,
   });
+});
+
+test('a small workbook whose cells all share one long text is refused', async () => {
+  const rows = Array(200).fill(Array(10).fill('x'.repeat(30_000)));
+  const bytes = await writeXlsx(rows).toBuffer();
+  assert.ok(bytes.length < 50_000);
+  await assert.rejects(read(bytes), /over 50 MB unzipped/);
 });

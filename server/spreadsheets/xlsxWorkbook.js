@@ -15,6 +15,14 @@ const FIRST_REAL_DATE = Date.UTC(1905, 0);
 
 export class WorkbookTooLarge extends Error {}
 
+const refuseOverSize = size => {
+  if (size > FILE_LIMITS.unzippedBytes) {
+    throw new WorkbookTooLarge(
+      `The workbook is over ${FILE_LIMITS.unzippedBytes / MEGABYTE} MB unzipped.`,
+    );
+  }
+};
+
 // yauzl stops any part that outgrows the size which it declares.
 const unzip = async bytes => {
   const zip = await yauzl.fromBufferPromise(bytes);
@@ -22,11 +30,7 @@ const unzip = async bytes => {
   let size = 0;
   for await (const entry of zip.eachEntry()) {
     size += entry.uncompressedSize;
-    if (size > FILE_LIMITS.unzippedBytes) {
-      throw new WorkbookTooLarge(
-        `The workbook is over ${FILE_LIMITS.unzippedBytes / MEGABYTE} MB unzipped.`,
-      );
-    }
+    refuseOverSize(size);
     if (/\.(?:xml|rels)$/.test(entry.fileName)) {
       const stream = await zip.openReadStreamPromise(entry);
       parts.set(entry.fileName, await text(stream));
@@ -86,6 +90,15 @@ const rowsOf = (data, lines) => {
     .filter(({ cells }) => cells.some(Boolean));
 };
 
+// Any number of cells can share one stored text, so a small file can hold much.
+const refuseRepeatedText = sheets => {
+  let size = 0;
+  for (const row of sheets.flatMap(sheet => sheet.data)) {
+    size += row.reduce((sum, cell) => sum + (cell?.length ?? 0), 0);
+  }
+  refuseOverSize(size);
+};
+
 // Gives [{ name, rows: [{ line, cells }] }], for the sheets that show anything.
 export const readWorkbook = async bytes => {
   const parts = await unzip(bytes);
@@ -107,6 +120,7 @@ export const readWorkbook = async bytes => {
   const read = await readXlsx(zip(parts), {
     sheets: sheets.map(({ number }) => number),
   });
+  refuseRepeatedText(read);
   return read
     .map(({ sheet, data }, at) => ({
       name: sheet,

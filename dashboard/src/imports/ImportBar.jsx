@@ -51,7 +51,12 @@ export const ImportBar = ({
   return (
     <div className="card form-foot">
       <ErrorNotice error={error} />
-      <Group justify="flex-end" gap="8px 24px" mt={8}>
+      <Group
+        className="import-actions"
+        justify="flex-end"
+        gap="8px 24px"
+        mt={8}
+      >
         {invalid > 0 && (
           <Checkbox
             label={`Leave out ${countOf(invalid, 'invalid row')}`}

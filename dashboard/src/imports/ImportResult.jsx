@@ -48,7 +48,9 @@ export const ImportResult = ({ created, rows }) => {
             </Group>
           }
         >
-          {created > 0 ? summaryOf(rows) : 'Nothing was created twice.'}
+          {created > 0
+            ? summaryOf(rows)
+            : 'Nothing was created twice. To see if any row is still new, choose the file again.'}
         </Empty>
       </div>
       {invalid.length > 0 && (

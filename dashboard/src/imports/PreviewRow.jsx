@@ -21,6 +21,8 @@ export const ROW_COLUMNS = {
   'When and who': '24%',
 };
 
+export const isPast = ({ windowEnd }) => Date.parse(windowEnd) < Date.now();
+
 const Note = ({ label, parts }) =>
   parts.some(Boolean) && (
     <div className="note clamped">
@@ -69,7 +71,7 @@ export const PreviewRow = ({ row, isTicked, onTick }) => {
         {canImport && (
           <>
             {formatWindow(task)}{' '}
-            {task.windowEnd && new Date(task.windowEnd) < Date.now() && (
+            {isPast(task) && (
               <span className="overdue danger-text">Already past</span>
             )}
             <Note parts={[agentName ?? 'Unassigned']} />

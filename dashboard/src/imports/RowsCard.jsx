@@ -3,16 +3,19 @@ import { useState } from 'react';
 import { countOutcomes } from '../../../contract/importFields.js';
 import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
 import { Toggle } from '../widgets/Toggle.jsx';
-import { OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
+import { isPast, OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
+
+// Faults come first, and then warnings, so that none hides on a later page.
+const urgencyOf = ({ outcome, message, task }) =>
+  ({ invalid: 2, new: message || isPast(task) ? 1 : 0 })[outcome] ?? 0;
 
 export const RowsCard = ({ rows, alsoLines, onAlsoLines }) => {
   const [view, setView] = useState({ outcome: null, page: 1 });
   const counts = countOutcomes(rows);
   const outcome = counts[view.outcome] > 0 ? view.outcome : null;
-  const isInvalid = row => row.outcome === 'invalid';
-  const listed = outcome
-    ? rows.filter(row => row.outcome === outcome)
-    : [...rows.filter(isInvalid), ...rows.filter(row => !isInvalid(row))];
+  const listed = rows
+    .filter(row => !outcome || row.outcome === outcome)
+    .sort((one, other) => urgencyOf(other) - urgencyOf(one));
   const lastPage = Math.max(1, Math.ceil(listed.length / ROWS_PER_PAGE));
   const page = Math.min(view.page, lastPage);
   const tick = (line, isOn) =>

@@ -55,3 +55,9 @@
 .column-choice select:has([value='']:checked) {
   color: var(--mutedText);
 }
+
+@media (width < 740px) {
+  .import-actions > * {
+    flex-basis: 100%;
+  }
+}

@@ -22,7 +22,7 @@
 }
 
 .figure.stops {
-  --width: 56px;
+  --width: 64px;
 }
 
 .figure.hours {
@@ -39,4 +39,43 @@
 
 .figure.hours .bar {
   background: var(--primary);
+}
+
+/* Each heading ends where its figures do. */
+.figures thead th:nth-child(4) {
+  padding-inline-start: 78px;
+}
+
+@media (width < 740px) {
+  .figures .table,
+  .figures .table :is(thead, tbody) {
+    display: block;
+    min-width: 0;
+  }
+
+  .figures tr {
+    display: grid;
+    grid-template-columns: 1fr 1fr 1.5fr;
+    gap: 4px 8px;
+    padding: 8px 16px;
+  }
+
+  .card.figures .table tr > :is(th, td) {
+    min-width: 100%;
+    padding: 0;
+  }
+
+  .figures tr > :is(:first-child, :last-child) {
+    grid-column: 1 / -1;
+  }
+
+  .figures thead th:is(:first-child, :last-child),
+  .figures td:last-child:not(:has(.chip)) {
+    display: none;
+  }
+
+  .figure {
+    display: block;
+    text-align: start;
+  }
 }
