@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { count, id, oldestApp, optionalText, time, version } from './fields.js';
-import { LIMITS } from './limits.js';
+import { count, id, oldestApp, time, version } from './fields.js';
 import { EVENT_KINDS, TASK_STATUSES } from './taskStates.js';
 
 const text = z.string().nullable();
@@ -71,8 +70,6 @@ export const lostTask = z.object({
 
 const seq = { seq: count };
 const taskAndSeq = { task: z.union([task, lostTask]), ...seq };
-
-export const noteForm = z.object({ note: optionalText(LIMITS.note) });
 
 export const taskReply = z.union([task.extend(seq), lostTask.extend(seq)]);
 const taskList = z.object({ tasks: z.array(task), ...seq });

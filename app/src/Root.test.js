@@ -148,7 +148,6 @@ test('photos still on their way from the gallery are proof, though the agent hur
   const photo = await plainPhoto();
   phone.camera.gallery = [photo, Buffer.from('not a photo'), photo, photo];
   await press(app, 'Choose from gallery');
-  await press(app, 'Done');
   await press(app, 'Complete');
   await press(app, 'Adding photos');
   handOver();

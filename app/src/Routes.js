@@ -7,12 +7,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 import { BrowserBack } from './Device/browserBack';
 import { SheetHost } from './Device/sheets';
+import { PausedWhileCovered } from './Hooks/PausedWhileCovered.js';
 import { useSessionState } from './Hooks/useAccount.js';
 import { useLinkedLoginId } from './Hooks/useLinkedLoginId.js';
 import { useTaskToOpen } from './Hooks/useNotifications.js';
+import { useRetryOnReconnect } from './Hooks/useRetryOnReconnect.js';
 import { useTaskToReturnTo } from './Hooks/useTasks.js';
 import { CompleteScreen } from './Screens/Complete/CompleteScreen.js';
 import { NavigateSheet } from './Screens/Navigate/NavigateSheet.js';
+import { ProblemScreen } from './Screens/Problem/ProblemScreen.js';
 import { ChangePasswordScreen } from './Screens/Profile/ChangePasswordScreen.js';
 import { ProfileScreen } from './Screens/Profile/ProfileScreen.js';
 import { PhotoScreen } from './Screens/Proof/PhotoScreen.js';
@@ -36,6 +39,7 @@ const SCREENS = [
   { name: 'Proof', component: ProofScreen },
   { name: 'Photo', component: PhotoScreen },
   { name: 'Complete', component: CompleteScreen },
+  { name: 'Problem', component: ProblemScreen },
   { name: 'Sync', component: SyncScreen },
   { name: 'Profile', component: ProfileScreen },
   { name: 'ChangePassword', component: ChangePasswordScreen },
@@ -44,6 +48,10 @@ const SCREENS = [
 const SHEETS = { navigate: NavigateSheet, question: QuestionSheet };
 
 const Stack = createStackNavigator();
+
+const screenLayout = ({ children }) => (
+  <PausedWhileCovered>{children}</PausedWhileCovered>
+);
 
 const NotificationTaps = ({ navigation }) => {
   useTaskToOpen(taskId => {
@@ -54,6 +62,11 @@ const NotificationTaps = ({ navigation }) => {
       navigation.dispatch(StackActions.popTo('Tasks'));
     }
   });
+  return null;
+};
+
+const RetryOnReconnect = () => {
+  useRetryOnReconnect();
   return null;
 };
 
@@ -76,13 +89,17 @@ const AgentScreens = () => {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle }}
+        screenLayout={screenLayout}
+      >
         {SCREENS.map(screen => (
           <Stack.Screen key={screen.name} {...screen} />
         ))}
       </Stack.Navigator>
       {isReady && <BrowserBack navigation={navigation} />}
       <SheetHost sheets={SHEETS} />
+      <RetryOnReconnect />
       {isReady && <NotificationTaps navigation={navigation} />}
     </NavigationContainer>
   );

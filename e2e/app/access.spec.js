@@ -80,6 +80,8 @@ for (const colorScheme of ['light', 'dark']) {
       await expect(
         page.getByTestId('updated-address').getByText(ARABIC_ADDRESS),
       ).toHaveCSS('direction', 'rtl');
+      await open('Report a problem', 'Send report');
+      await goBack(page);
       await open('Add photo', 'Open settings');
       await goBack(page);
       await loseSignal(page);

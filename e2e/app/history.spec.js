@@ -5,6 +5,8 @@ import {
   expect,
   loseSignal,
   openApp,
+  refusal,
+  regainSignal,
   tab,
   test,
   text,
@@ -56,6 +58,10 @@ test('a date range is in the agent’s own days, with both ends included', async
     'Done 10 Jun 2021, 23:30',
   );
   await expect(cardOf(page, { reference: 'JOB-EARLY' })).toBeVisible();
+
+  await tab(page, 'Active').click();
+  await tab(page, 'History').click();
+  await expect(text(page, '2 tasks in all')).toBeVisible();
 
   await choose('2021-05-01', '2021-05-02');
   await expect(text(page, 'No completed tasks on these days.')).toBeVisible();
@@ -112,4 +118,30 @@ test('on a slow link, the saved page of a long History is not called all of it',
   await tab(page, 'History').click();
   await expect(page.getByLabel('Loading older tasks')).toBeAttached();
   await expect(page.getByText(/in all$/)).toHaveCount(0);
+});
+
+test('History names the real cause of a failure, and loads by itself when the signal returns', async ({
+  page,
+  company,
+}) => {
+  const agent = await company.signedInAgent();
+  for (let count = 0; count < 21; count += 1) {
+    await agent.deliver(await company.addTask({ agentId: agent.id }));
+  }
+  const saving = page.waitForResponse(/tasks\/history/);
+  await openApp(page, agent);
+  await (await saving).finished();
+  const note = page.getByText(/^There may be older tasks/);
+
+  await page.route(/tasks\/history/, refusal(500, 'internal', 'Failed'));
+  await tab(page, 'History').click();
+  await expect(note).toContainText('The server has a problem');
+
+  await tab(page, 'Active').click();
+  await page.unroute(/tasks\/history/);
+  await loseSignal(page);
+  await tab(page, 'History').click();
+  await expect(note).toContainText('Check your signal');
+  await regainSignal(page);
+  await expect(note).toHaveCount(0);
 });

@@ -81,6 +81,9 @@ test('with text at 200% on 320 points, a delivery can be made and no word is bro
   await button(page, 'Navigate').click();
   await check(button(page, 'Waze'));
   await button(page, 'Close').click();
+  await button(page, 'Report a problem').click();
+  await check(button(page, 'Send report'));
+  await goBack(page);
   await addPhotos(page);
   await button(page, 'Complete').click();
   await check(page.getByLabel('Note'));

@@ -1,26 +1,28 @@
 import sharp from 'sharp';
-import { jpeg } from '../../server/testing/index.js';
-import config from '../playwright.config.js';
+import { bodyOf, jpeg, signInAgent } from '../../server/testing/index.js';
 import {
   addPhotos,
   button,
+  cardOf,
   chooseFromGallery,
+  deliver,
   expect,
   expectAllSent,
+  field,
+  goBack,
+  loseSignal,
   openTask,
   plainPhoto,
+  prepareDelivery,
+  refusal,
+  regainSignal,
+  tab,
   test,
   text,
+  WITH_CAMERA,
 } from './testing/phone.js';
 
-const { launchOptions } = config.use;
-test.use({
-  permissions: ['camera'],
-  launchOptions: {
-    ...launchOptions,
-    args: [...launchOptions.args, '--use-fake-device-for-media-stream'],
-  },
-});
+test.use(WITH_CAMERA);
 
 const uploadsOf = async (company, task) =>
   Promise.all(
@@ -102,7 +104,7 @@ test('the camera stays open for more, previews each photo, and can remove one', 
   await expect(page.getByRole('alert')).toContainText(
     'Your browser cannot read this HEIC file as a photo',
   );
-  await button(page, 'Done').click();
+  await goBack(page);
   await expectAllSent(page);
   expect(await uploadsOf(company, task)).toHaveLength(4);
 });
@@ -118,4 +120,97 @@ test('the agent is told of chosen photos that do not fit', async ({
   await chooseFromGallery(page, Array(7).fill(await plainPhoto()));
   await expect(text(page, '2 photos left out. A task takes 5.')).toBeVisible();
   await expect(text(page, '5 of 5')).toBeVisible();
+});
+
+test('after the only photo of a pending Complete is removed, new ones wait for a new Confirm', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await page.route(
+    '**/photos',
+    refusal(415, 'unsupported_type', 'Not a JPEG'),
+    { times: 1 },
+  );
+  await openTask(page, agent, task);
+  await deliver(page, 'In the porch');
+  await expect(text(page, 'Saved in History, but not sent')).toBeVisible();
+  await tab(page, 'History').click();
+  await cardOf(page, task).click();
+  await button(page, 'Remove').click();
+  await button(page, 'Remove photo').click();
+
+  await button(page, 'Add photo').click();
+  for (const count of [1, 2, 3]) {
+    await button(page, 'Take photo').click();
+    await expect(button(page, `Photo ${count}, Sent`)).toBeVisible();
+  }
+  expect((await company.readTask(task)).status).toBe('in_progress');
+  await button(page, 'Complete').click();
+  await expect(field(page, 'Note')).toHaveValue('In the porch');
+  await button(page, 'Confirm').click();
+  await expectAllSent(page);
+  const { status, photos } = await company.readTask(task);
+  expect([status, photos.length]).toEqual(['completed', 3]);
+});
+
+test('the camera stops, and says why, when another phone completes the task', async ({
+  page,
+  agent,
+  assign,
+  server,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await button(page, 'Start').click();
+  await button(page, 'Add photo').click();
+  await expect(button(page, 'Take photo')).toBeVisible();
+
+  await (await signInAgent(server, agent)).deliver(task);
+  await expect(text(page, 'This task is already completed')).toBeVisible();
+  await expect(page.locator('video')).toHaveCount(0);
+});
+
+test('on Confirm, a photo loses its cross when the task is cancelled', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const task = await assign();
+  await openTask(page, agent, task);
+  await prepareDelivery(page);
+  await expect(button(page, 'Remove photo 1')).toBeVisible();
+  await bodyOf(company.cancel(task));
+  await expect(text(page, 'This task was changed by your admin')).toBeVisible();
+  await expect(button(page, 'Remove photo 1')).toHaveCount(0);
+});
+
+test('a finished task’s photo says when it needs a signal, then loads and zooms', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  const task = await assign();
+  const photo = page.getByRole('img', { name: 'Photo 1' }).last();
+  const message = text(page, 'This photo is not on the phone');
+  await openTask(page, agent, task);
+  await deliver(page);
+  await expectAllSent(page);
+  await loseSignal(page);
+  await tab(page, 'History').click();
+  await cardOf(page, task).click();
+  await button(page, 'Photo 1, Sent').click();
+  await expect(message).toBeVisible();
+  await expect(button(page, 'Try again')).toBeVisible();
+
+  await regainSignal(page);
+  await expect(photo).toHaveJSProperty('naturalWidth', 640);
+  await expect(text(page, 'Chosen from the gallery')).toBeVisible();
+  const widthOnScreen = async () => (await photo.boundingBox()).width;
+  const fitted = await widthOnScreen();
+  await page.mouse.dblclick(195, 250);
+  await expect.poll(widthOnScreen).toBeGreaterThan(fitted * 1.5);
 });

@@ -17,6 +17,7 @@ import {
   plainPhoto,
   portalPage,
   prepareDelivery,
+  refusal,
   regainSignal,
   tab,
   tapRepeatedly,
@@ -26,8 +27,6 @@ import {
 } from './testing/phone.js';
 
 const API = url => !url.pathname.startsWith('/app/');
-const refusal = (status, code, message) => route =>
-  route.fulfill({ status, json: { code, message } });
 
 test('the switch moves with no signal, says that it is not confirmed, and hides no task', async ({
   page,

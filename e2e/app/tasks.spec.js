@@ -38,11 +38,11 @@ test('a card and its detail show every field, with windows in the phone’s zone
   await page.clock.install({ time: new Date('2031-06-30T22:55:00Z') });
   await openApp(page, agent);
   await expect(cardOf(page, task)).toHaveAccessibleName(
-    'JOB-1 Assigned <b>Ben</b> Okafor Flat 4, 12 High Street Tomorrow, 14:00 – 16:30',
+    'JOB-1 Assigned <b>Ben</b> Okafor Flat 4, 12 High Street Tomorrow, 14:00 – 16:30 New',
   );
   await page.clock.fastForward('06:00');
   await expect(cardOf(page, task)).toHaveAccessibleName(
-    /Street 14:00 – 16:30$/,
+    /Street 14:00 – 16:30 New$/,
   );
 
   await cardOf(page, task).click();
@@ -94,7 +94,7 @@ test('a first list that fails is never shown as empty, and can be tried again', 
   await page.clock.fastForward(10_000);
   await expect(text(page, 'Your tasks have not loaded yet')).toBeVisible();
   await button(page, 'Try again').click();
-  await expect(text(page, /^The server has a problem/)).toBeVisible();
+  await expect(text(page, /^The server has a problem/).last()).toBeVisible();
 
   await page.unroute(/status=active/);
   await page.clock.fastForward('01:00');

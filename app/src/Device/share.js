@@ -15,5 +15,7 @@ export const share = async ({ text, fileNames }) =>
       filenames: fileNames,
     }),
     useInternalStorage: true,
+    // On iOS this one needs a permission that the app does not ask for.
+    excludedActivityTypes: ['com.apple.UIKit.activity.SaveToCameraRoll'],
     failOnCancel: false,
   });

@@ -1,19 +1,33 @@
 import { useEffect, useRef, useState } from 'react';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
-  destinationOf,
   NAVIGATION_APPS,
   supportsMode,
 } from '../../../contract/navigationLinks.js';
+import { selectPreferences } from '../Store/selectors.js';
+import { destinationAt } from '../Store/taskFacts.js';
 import {
   appIdsInOrder,
   isKnownMissing,
   openDirections,
 } from '../Workflows/Directions/directions.js';
 import { useRuntime, useSession } from './runtime.js';
-import { usePreferences } from './useAccount.js';
+
+export { destinationAt };
+
+// The id of the navigation app that the agent last used, if any.
+export const useLastAppId = () =>
+  useSelector(state => selectPreferences(state).navigationApp);
+
+export const useRouteOptions = () =>
+  useSelector(state => {
+    const { travelMode, avoidTolls, avoidHighways } = selectPreferences(state);
+    return { mode: travelMode, avoidTolls, avoidHighways };
+  }, shallowEqual);
 
 // Asked afresh at each mount, since apps come and go. Nothing waits for it.
-const useMissingApps = device => {
+const useMissingApps = () => {
+  const { device } = useRuntime();
   const [missing, setMissing] = useState({});
   useEffect(() => {
     Object.keys(NAVIGATION_APPS).forEach(async appId => {
@@ -25,52 +39,47 @@ const useMissingApps = device => {
   return missing;
 };
 
-// The way to a task's location, or with `isPickup` to its sender's address.
-export const useDirections = ({ task, isPickup }) => {
+// Both apps, the last one used first.
+export const useNavigationApps = () => {
+  const lastAppId = useLastAppId();
+  const { mode } = useRouteOptions();
+  const missing = useMissingApps();
+  return appIdsInOrder(lastAppId).map(id => ({
+    id,
+    name: NAVIGATION_APPS[id].name,
+    isLastChoice: id === lastAppId,
+    isMissing: Boolean(missing[id]),
+    canDoMode: supportsMode(id, mode),
+  }));
+};
+
+// Gives `open(appId, { onOpened, onFailed })`, which starts guidance to the
+// task's 'recipient' or 'sender'. It rejects if the choice cannot be saved.
+export const useOpenRoute = (task, place) => {
   const { device } = useRuntime();
   const session = useSession();
-  const { navigationApp, travelMode, avoidTolls, avoidHighways } =
-    usePreferences();
-  const missing = useMissingApps(device);
+  const options = useRouteOptions();
   const isOpening = useRef(false);
-  const [failedApp, setFailedApp] = useState(null);
-
-  const options = { mode: travelMode, avoidTolls, avoidHighways };
-  const destination = destinationOf(
-    isPickup ? { address: task.senderAddress } : task,
-  );
 
   // Opens before it saves: a browser allows a new tab only straight after a
   // tap, and a full phone must still be able to navigate.
-  const open = async (app, onOpened) => {
-    if (isOpening.current) {
-      return;
-    }
-    isOpening.current = true;
-    const route = { appId: app.id, destination, options };
-    if (await openDirections(device, route)) {
-      onOpened();
+  const open = async (appId, { onOpened, onFailed }) => {
+    const destination = destinationAt(task, place);
+    if (await openDirections(device, { appId, destination, options })) {
+      onOpened?.();
       await Promise.all([
-        session.setOff(task.id, { place: isPickup ? 'sender' : 'recipient' }),
-        session.setPreferences({ navigationApp: app.id }),
+        session.setOff(task.id, { place }),
+        session.setPreferences({ navigationApp: appId }),
       ]);
     } else {
-      isOpening.current = false;
-      setFailedApp(app);
+      onFailed();
     }
   };
 
-  return {
-    destination,
-    options,
-    failedApp,
-    open,
-    apps: appIdsInOrder(navigationApp).map(id => ({
-      id,
-      name: NAVIGATION_APPS[id].name,
-      isLastChoice: id === navigationApp,
-      isMissing: Boolean(missing[id]),
-      canDoMode: supportsMode(id, travelMode),
-    })),
+  return async (...request) => {
+    if (!isOpening.current) {
+      isOpening.current = true;
+      await open(...request).finally(() => (isOpening.current = false));
+    }
   };
 };

@@ -3,17 +3,17 @@ import { useSession } from './runtime.js';
 
 const keyOf = task => ['photoIntake', task.id];
 
-// Gives `add(getUris)`, which queues what the camera or gallery gives and
-// resolves to how many that was. It carries on if the agent leaves the screen.
+// Gives `add({ getUris, fromGallery })`, which queues those photos and resolves
+// to how many there were. It carries on if the agent leaves the screen.
 export const usePhotoIntake = (task, { replaces }) => {
   const session = useSession();
   return useMutation({
     mutationKey: keyOf(task),
-    mutationFn: async getUris => {
+    mutationFn: async ({ getUris, fromGallery }) => {
       const uris = await getUris();
-      // All take their turn at once, so one bad file loses none of the others.
+      // All are queued at once, so one bad file loses none of the others.
       await Promise.all(
-        uris.map(uri => session.addPhoto(task, uri, { replaces })),
+        uris.map(uri => session.addPhoto(task, uri, { replaces, fromGallery })),
       );
       return uris.length;
     },

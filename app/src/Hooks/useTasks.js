@@ -1,21 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { shallowEqual, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { isActive } from '../../../contract/taskStates.js';
 import {
-  selectActiveTasks,
   selectMarks,
   selectPreferences,
   selectSaved,
   selectTask,
 } from '../Store/selectors.js';
 import { useSession } from './runtime.js';
-
-const selectActiveIds = state => selectActiveTasks(state).map(task => task.id);
-
-// Ids only, so that a change to one task draws its card and not the list.
-export const useActiveTaskIds = () =>
-  useSelector(selectActiveIds, shallowEqual);
 
 // False until this session has had its first list.
 export const useHasLoadedTasks = () =>

@@ -1,25 +1,33 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSession } from './runtime.js';
 
-// A task's changes stay marked for the whole of a visit to its detail, and
-// count as seen when the agent leaves.
+// A visit to a task's detail. Gives `noteShown(task, fields)`: those edits stay
+// marked for the rest of the visit, and count as seen when the agent leaves.
+// If a mark cannot be saved, the agent is only shown the same thing again.
 export const useVisit = task => {
   const session = useSession();
-  const shown = useRef(task);
+  // By field, the task as it read when that field was last on screen.
+  const [shown] = useState(() => new Map());
+
   useEffect(() => {
-    shown.current = task;
-  }, [task]);
+    if (task.isNew) {
+      Promise.allSettled([session.markOpened(task)]);
+    }
+  }, [session, task]);
 
   useFocusEffect(
     useCallback(
-      () => () =>
-        // If either cannot be saved, the agent is only shown the task again.
+      () => () => {
         Promise.allSettled([
-          session.markSeen(shown.current),
+          ...[...shown].map(([field, seen]) => session.markSeen(seen, [field])),
           session.forgetReturn(),
-        ]),
-      [session],
+        ]);
+        shown.clear();
+      },
+      [session, shown],
     ),
   );
+
+  return (seen, fields) => fields.forEach(field => shown.set(field, seen));
 };

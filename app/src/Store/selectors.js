@@ -3,7 +3,7 @@ import { MESSAGES } from '../../../contract/messages.js';
 import { isActive, isCompleted } from '../../../contract/taskStates.js';
 import { failureOf, isAvailability, itemsOf } from './queueItems.js';
 import { countWaiting } from './storedQueue.js';
-import { byWindowStart, newestFirst, showsCancelledCard } from './taskFacts.js';
+import { newestFirst, showsCancelledCard } from './taskFacts.js';
 import { viewTask } from './viewTask.js';
 
 const NO_MARKS = {};
@@ -62,22 +62,23 @@ export const selectTask = (state, taskId) => {
   );
 };
 
-const selectTasksWhere = (isShown, compare) =>
+const selectTasksWhere = isShown =>
   createSelector(
     [selectEntries, selectMarksByTask, selectItemsByTask],
     (entries, marks, items) =>
       Object.values(entries)
         .map(entry => viewOf(entry, marks, items))
-        .filter(view => isShown(view, entries[view.id], marks[view.id]))
-        .sort(compare),
+        .filter(view => isShown(view, entries[view.id], marks[view.id])),
   );
 
 export const selectActiveTasks = selectTasksWhere(
   (view, entry, marks) => isActive(view) || showsCancelledCard(entry, marks),
-  byWindowStart,
 );
 
-export const selectCompletedTasks = selectTasksWhere(isCompleted, newestFirst);
+export const selectCompletedTasks = createSelector(
+  [selectTasksWhere(isCompleted)],
+  tasks => [...tasks].sort(newestFirst),
+);
 
 export const selectAvailability = createSelector(
   [selectActions, state => selectSaved(state).availability.value],

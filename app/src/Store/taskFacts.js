@@ -3,11 +3,13 @@ import { isCancelled } from '../../../contract/taskStates.js';
 
 const compareText = (a, b) => Number(a > b) - Number(a < b);
 
-// What a navigation link to the task's 'recipient' or 'sender' leads to.
+// `place` is 'recipient' or 'sender'. A sender has no pin.
+export const destinationAt = (task, place) =>
+  destinationOf(place === 'sender' ? { address: task.senderAddress } : task);
+
+// What a navigation link to that place leads to.
 export const linkTarget = (task, place) => {
-  const { pin, address } = destinationOf(
-    place === 'sender' ? { address: task.senderAddress } : task,
-  );
+  const { pin, address } = destinationAt(task, place);
   return pin ? formatPin(pin) : address;
 };
 
@@ -40,9 +42,3 @@ export const showsCancelledCard = ({ task, wasListed }, marks) =>
 // Times are UTC in one spelling, so they sort as text.
 export const newestFirst = (a, b) =>
   compareText(b.completedAt, a.completedAt) || compareText(b.id, a.id);
-
-export const byWindowStart = (a, b) =>
-  Number(!a.windowStart) - Number(!b.windowStart) ||
-  compareText(a.windowStart, b.windowStart) ||
-  compareText(a.events[0]?.receivedAt, b.events[0]?.receivedAt) ||
-  compareText(a.id, b.id);

@@ -18,17 +18,22 @@ const styles = StyleSheet.create({
   banner: { borderRadius: RADIUS, padding: 12, gap: 12 },
   row: { flexDirection: 'row', gap: SPACE.s },
   words: { flex: 1, gap: 2 },
+  slim: { padding: SPACE.xs, paddingLeft: 12 },
+  slimRow: { alignItems: 'center', flexWrap: 'wrap' },
+  slimWords: { flexGrow: 1, flexShrink: 1 },
   dismiss: { margin: -12, marginLeft: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
 });
 
-// Children are its buttons, and `aside` sits beside its words.
+// Children are its buttons, and `aside` sits beside its words. A `slim` banner
+// is one line, with a button as its `aside`.
 export const Banner = ({
   tone = 'primary',
   icon = ICONS[tone],
   title,
   text,
   aside,
+  slim = false,
   onDismiss,
   dismissLabel,
   children,
@@ -39,10 +44,10 @@ export const Banner = ({
     tone === 'danger' ? 'alert' : 'status',
   );
   return (
-    <View style={[styles.banner, useTints()[tone]]}>
-      <View style={styles.row}>
+    <View style={[styles.banner, slim && styles.slim, useTints()[tone]]}>
+      <View style={[styles.row, slim && styles.slimRow]}>
         <Icon name={icon} color={ink} size={22} />
-        <View style={styles.words} {...liveRegion}>
+        <View style={slim ? styles.slimWords : styles.words} {...liveRegion}>
           {title && (
             <Text variant="strong" color={ink}>
               {title}

@@ -1,5 +1,5 @@
 import { Button as ThemedButton } from '@rneui/themed';
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles, usePalette } from '../Theme/theme.js';
@@ -26,6 +26,7 @@ const useStyles = themedStyles(palette => ({
     borderWidth: 0,
   },
   compact: { minHeight: TARGET },
+  small: { minWidth: 136, paddingHorizontal: SPACE.xs },
   primary: { backgroundColor: palette.primary },
   secondary: { backgroundColor: palette.primaryTint },
   plain: { backgroundColor: 'transparent' },
@@ -43,57 +44,76 @@ const useStyles = themedStyles(palette => ({
   },
 }));
 
-// `note` is a second line, which describes the button and is not in its name.
-// A busy button keeps its title and its place in focus, and ignores taps.
-export const Button = ({
-  title,
-  label = title,
-  note,
-  icon,
-  kind = 'primary',
-  compact = false,
-  busy = false,
-  disabled = false,
-  onPress,
-  style,
-}) => {
-  const styles = useStyles();
-  const palette = usePalette();
-  const ink = disabled ? 'mutedText' : INK[kind];
-  const noteId = useId();
-  return (
-    <ThemedButton
-      aria-label={label}
-      aria-describedby={note && noteId}
-      accessibilityHint={note}
-      aria-busy={busy}
-      radius={RADIUS}
-      disabled={disabled}
-      onPress={useGuardedPress(() => !busy && onPress())}
-      style={dimWhenPressed()}
-      containerStyle={style}
-      buttonStyle={[styles.face, styles[kind], compact && styles.compact]}
-      disabledStyle={styles.disabled}
-    >
-      {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
-      {!busy && icon && <Icon name={icon} color={ink} />}
-      {note ? (
-        <View style={styles.lines}>
-          <Text variant="strong" color={ink}>
+const ButtonFace = memo(
+  ({
+    title,
+    label = title,
+    note,
+    icon,
+    kind = 'primary',
+    small = false,
+    compact = small,
+    busy = false,
+    disabled = false,
+    onPress,
+    style,
+  }) => {
+    const styles = useStyles();
+    const palette = usePalette();
+    const ink = disabled ? 'mutedText' : INK[kind];
+    const noteId = useId();
+    return (
+      <ThemedButton
+        aria-label={label}
+        aria-describedby={note && noteId}
+        accessibilityHint={note}
+        aria-busy={busy}
+        radius={RADIUS}
+        disabled={disabled}
+        onPress={onPress}
+        style={dimWhenPressed()}
+        containerStyle={style}
+        buttonStyle={[
+          styles.face,
+          styles[kind],
+          compact && styles.compact,
+          small && styles.small,
+        ]}
+        disabledStyle={styles.disabled}
+      >
+        {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
+        {!busy && icon && <Icon name={icon} color={ink} />}
+        {note ? (
+          <View style={styles.lines}>
+            <Text variant="strong" color={ink}>
+              {title}
+            </Text>
+            <Text id={noteId} variant="caption" color={ink}>
+              {note}
+            </Text>
+          </View>
+        ) : (
+          <Text
+            variant={small ? 'tag' : 'strong'}
+            color={ink}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <Text id={noteId} variant="caption" color={ink}>
-            {note}
-          </Text>
-        </View>
-      ) : (
-        <Text variant="strong" color={ink} style={styles.title}>
-          {title}
-        </Text>
-      )}
-    </ThemedButton>
-  );
-};
+        )}
+      </ThemedButton>
+    );
+  },
+);
+
+// `note` is a second line, which describes the button and is not in its name.
+// A busy button keeps its title and its place in focus, and ignores taps.
+export const Button = ({ onPress, ...props }) => (
+  <ButtonFace
+    {...props}
+    onPress={useGuardedPress(() => !props.busy && onPress())}
+  />
+);
 
 export const IconButton = ({
   icon,

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PILL, SPACE, TONES } from '../Theme/metrics.js';
 import { themedStyles } from '../Theme/theme.js';
@@ -28,7 +29,7 @@ const styles = StyleSheet.create({
 });
 
 // Shows a state. `tone` is a key of TONES.
-export const Chip = ({ label, icon, tone = 'neutral' }) => {
+export const Chip = memo(({ label, icon, tone = 'neutral' }) => {
   const { ink } = TONES[tone];
   return (
     <View style={[styles.chip, useTints()[tone]]}>
@@ -38,4 +39,4 @@ export const Chip = ({ label, icon, tone = 'neutral' }) => {
       </Text>
     </View>
   );
-};
+});

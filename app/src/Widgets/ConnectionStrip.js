@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { MESSAGES } from '../../../contract/messages.js';
-import { useHasNoConnection } from '../Hooks/useSync.js';
+import { useSyncWarning } from '../Hooks/useSync.js';
 import { SPACE } from '../Theme/metrics.js';
 import { useTints } from './Chip.js';
 import { HEADER_TEXT } from './Header.js';
@@ -10,31 +9,34 @@ import { Row, inRow } from './Row.js';
 import { Text } from './Text.js';
 import { useAnnouncement } from './useAnnouncement.js';
 
-const WORDS = { ...HEADER_TEXT, numberOfLines: 2 };
+const WORDS = { ...HEADER_TEXT, numberOfLines: 3 };
+const ICONS = {
+  noConnection: 'cloud-offline',
+  outOfDate: 'warning',
+  updateApp: 'arrow-up-circle',
+};
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: SPACE.m, paddingVertical: 6 },
 });
 
-const Strip = () => (
+const Strip = ({ kind, title, text }) => (
   <Row style={[styles.strip, useTints().warning]}>
-    <Icon name="cloud-offline" color="warning" size={22} />
-    <View
-      style={inRow.fill}
-      {...useAnnouncement(MESSAGES.noConnection, 'status')}
-    >
+    <Icon name={ICONS[kind]} color="warning" size={22} />
+    <View style={inRow.fill} {...useAnnouncement(title, 'status')}>
       <Text variant="label" color="warning" {...WORDS}>
-        {MESSAGES.noConnection}
+        {title}
       </Text>
       <Text variant="caption" {...WORDS}>
-        {MESSAGES.showingSaved}
+        {text}
       </Text>
     </View>
   </Row>
 );
 
-// Goes under a header, where it cannot be scrolled away.
+// Says why the saved tasks may differ from the server's. It goes under a
+// header, where it cannot be scrolled away.
 export const ConnectionStrip = () => {
-  const isFocused = useIsFocused();
-  return useHasNoConnection() && isFocused && <Strip />;
+  const warning = useSyncWarning();
+  return useIsFocused() && warning && <Strip {...warning} />;
 };

@@ -3,6 +3,8 @@ import {
   useCallback,
   useContext,
   useEffect,
+  useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
@@ -63,11 +65,19 @@ export const DoubleTapGuard = ({ children }) => {
   );
 };
 
-// Every press handler in the app goes through this.
+// Every press handler in the app goes through this. It gives the same function
+// at each render, so a button is not drawn again for a new `onPress`.
 export const useGuardedPress = onPress => {
   const record = useContext(RecordTap);
-  return event => {
-    record(event);
-    onPress?.();
-  };
+  const latest = useRef(onPress);
+  useLayoutEffect(() => {
+    latest.current = onPress;
+  });
+  return useCallback(
+    event => {
+      record(event);
+      latest.current?.();
+    },
+    [record],
+  );
 };

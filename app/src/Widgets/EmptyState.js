@@ -51,16 +51,18 @@ export const Loading = ({ label }) => (
   />
 );
 
+// The signal is blamed only when the server did not answer.
+export const adviceOn = error =>
+  error && error.kind !== 'unreachable'
+    ? error.message
+    : 'Check your signal and try again.';
+
 export const LoadFailed = ({ title, error, busy, onRetry }) => (
   <EmptyState
     icon="cloud-offline-outline"
     tone="neutral"
     title={title}
-    text={
-      error && error.kind !== 'unreachable'
-        ? error.message
-        : 'Check your signal and try again.'
-    }
+    text={adviceOn(error)}
   >
     <Button kind="secondary" title="Try again" busy={busy} onPress={onRetry} />
   </EmptyState>

@@ -47,17 +47,19 @@ const useStyles = themedStyles(palette => ({
     fontFamily,
     fontSize,
   },
-  lines: { minHeight: 112, textAlignVertical: 'top' },
-  problem: { flexDirection: 'row', gap: SPACE.xs },
-  problemText: { flex: 1 },
+  lines: { minHeight: 80, textAlignVertical: 'top' },
+  searchIcon: { marginLeft: 12 },
+  searchBox: { borderColor: palette.border },
+  error: { flexDirection: 'row', gap: SPACE.xs },
+  errorText: { flex: 1 },
 }));
 
-const Problem = ({ id, text }) => {
+export const FieldError = ({ id, text }) => {
   const styles = useStyles();
   return (
-    <View id={id} style={styles.problem} {...useAnnouncement(text)}>
+    <View id={id} style={styles.error} {...useAnnouncement(text)}>
       <Icon name="alert-circle" color="danger" size={18} />
-      <Text variant="label" color="danger" style={styles.problemText}>
+      <Text variant="label" color="danger" style={styles.errorText}>
         {text}
       </Text>
     </View>
@@ -81,7 +83,7 @@ export const Field = ({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const { field, fieldState } = useController({ control, name });
-  const problem = fieldState.error?.message;
+  const error = fieldState.error?.message;
 
   return (
     <View style={styles.field}>
@@ -91,22 +93,22 @@ export const Field = ({
         </Text>
         {tally && (
           <Text
-            variant={problem ? 'label' : 'small'}
-            color={problem ? 'danger' : 'mutedText'}
+            variant={error ? 'label' : 'small'}
+            color={error ? 'danger' : 'mutedText'}
           >
             {tally}
           </Text>
         )}
       </Row>
       <View
-        style={[styles.box, focused && styles.focused, problem && styles.wrong]}
+        style={[styles.box, focused && styles.focused, error && styles.wrong]}
       >
         <TextInput
           ref={field.ref}
           aria-label={label}
-          aria-invalid={Boolean(problem)}
-          aria-describedby={problem || hint ? noteId : undefined}
-          accessibilityHint={problem ?? hint}
+          aria-invalid={Boolean(error)}
+          aria-describedby={error || hint ? noteId : undefined}
+          accessibilityHint={error ?? hint}
           value={field.value}
           onChangeText={text => {
             field.onChange(text);
@@ -123,8 +125,8 @@ export const Field = ({
         />
         {aside}
       </View>
-      {problem && <Problem id={noteId} text={problem} />}
-      {!problem && hint && (
+      {error && <FieldError id={noteId} text={error} />}
+      {!error && hint && (
         <Text id={noteId} variant="small" color="mutedText">
           {hint}
         </Text>
@@ -149,5 +151,35 @@ export const PasswordField = props => {
       }
       {...props}
     />
+  );
+};
+
+export const SearchField = ({ label, placeholder, value, onChange }) => {
+  const styles = useStyles();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View style={[styles.box, styles.searchBox, focused && styles.focused]}>
+      <Icon name="search" color="mutedText" style={styles.searchIcon} />
+      <TextInput
+        {...VERBATIM}
+        aria-label={label}
+        enterKeyHint="search"
+        placeholder={placeholder}
+        placeholderTextColor={usePalette().mutedText}
+        value={value}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          color="mutedText"
+          label="Clear"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
   );
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '../Theme/metrics.js';
@@ -28,7 +29,7 @@ export const HeaderGround = ({ children }) => {
   return <View style={[useStyles().ground, insets]}>{children}</View>;
 };
 
-export const Header = ({ title, aside }) => {
+export const Header = memo(({ title, aside }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -54,4 +55,4 @@ export const Header = ({ title, aside }) => {
       </View>
     </HeaderGround>
   );
-};
+});

@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
 import { readPhoneNumbers } from '../../../contract/phoneNumbers.js';
 import { call, sendText } from '../Device/links.js';
 import { useAgent } from '../Hooks/useAccount.js';
 import { Button } from './Button.js';
 import { ask } from './QuestionSheet.js';
-import { inRow } from './Row.js';
+import { Row, inRow } from './Row.js';
 import { attempt } from './Toast.js';
 
 const WAYS = {
@@ -12,14 +12,17 @@ const WAYS = {
   Text: { icon: 'chatbubble', open: sendText },
 };
 
-export const usePhoneNumbers = typed => {
-  const { country } = useAgent();
-  return useMemo(() => readPhoneNumbers(typed, country), [typed, country]);
-};
+// Reading is slow, and each screen of a stop asks for the same few numbers.
+const readCached = lruMemoize(readPhoneNumbers, { maxSize: 20 });
+
+export const usePhoneNumbers = typed => readCached(typed, useAgent().country);
+
+const summaryOf = numbers =>
+  numbers.length > 1 ? `${numbers.length} numbers` : numbers[0].shown;
 
 // `way` is Call or Text. Shows the number that it uses, and asks which if there
 // are several. With none, there is no button.
-export const PhoneButton = ({ way, party, numbers, ...button }) => {
+const PhoneButton = ({ way, party, numbers, isBrief }) => {
   const { icon, open } = WAYS[way];
   const title = `${way} ${party}`;
   const look = { icon, kind: 'secondary' };
@@ -44,25 +47,38 @@ export const PhoneButton = ({ way, party, numbers, ...button }) => {
     numbers.length > 0 && (
       <Button
         compact
-        title={title}
         label={title}
-        note={
-          numbers.length > 1 ? `${numbers.length} numbers` : numbers[0].shown
-        }
+        {...(isBrief ? { title: way } : { title, note: summaryOf(numbers) })}
         onPress={press}
         style={inRow.share}
         {...look}
-        {...button}
       />
     )
   );
 };
 
-export const CallOfficeButton = props => (
+export const CallSenderButton = ({ task }) => (
   <PhoneButton
     way="Call"
-    party="office"
-    numbers={usePhoneNumbers(useAgent().companyPhone)}
-    {...props}
+    party="sender"
+    numbers={usePhoneNumbers(task.senderPhone)}
   />
+);
+
+export const RecipientButtons = ({ task }) => {
+  const numbers = usePhoneNumbers(task.recipientPhone);
+  return (
+    numbers.length > 0 && (
+      <Row wrap>
+        <PhoneButton way="Call" party="recipient" numbers={numbers} />
+        <PhoneButton isBrief way="Text" party="recipient" numbers={numbers} />
+      </Row>
+    )
+  );
+};
+
+export const useOfficeNumbers = () => usePhoneNumbers(useAgent().companyPhone);
+
+export const CallOfficeButton = () => (
+  <PhoneButton way="Call" party="office" numbers={useOfficeNumbers()} />
 );

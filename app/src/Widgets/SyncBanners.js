@@ -4,7 +4,7 @@ import { useCannotSave, useNotices } from '../Hooks/useSync.js';
 import { Banner } from './Banner.js';
 import { attempt } from './Toast.js';
 
-const Notice = ({ notice: { id, kind, message, reference } }) => {
+const Notice = ({ notice: { id, kind, message, reference, isSent } }) => {
   const session = useSession();
   return (
     <Banner
@@ -12,7 +12,7 @@ const Notice = ({ notice: { id, kind, message, reference } }) => {
       title={message}
       text={
         kind === 'taskChanged' &&
-        `Your work on ${reference} was not applied, but your admin can see it.`
+        `Your work on ${reference} was not applied, but your admin ${isSent ? 'can see it' : 'will see it once it is sent'}.`
       }
       dismissLabel="Dismiss message"
       onDismiss={() => attempt(session.dismissNotice(id))}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { fonts } from '../Device/fonts';
 import { TYPE_SCALE } from '../Theme/metrics.js';
@@ -20,9 +21,11 @@ const useColors = themedStyles(palette =>
 );
 
 // `variant` is a key of the type scale and `color` a key of the palette.
-export const Text = ({ variant = 'body', color = 'text', style, ...props }) => (
-  <NativeText
-    style={[useVariants()[variant], useColors()[color], style]}
-    {...props}
-  />
+export const Text = memo(
+  ({ variant = 'body', color = 'text', style, ...props }) => (
+    <NativeText
+      style={[useVariants()[variant], useColors()[color], style]}
+      {...props}
+    />
+  ),
 );

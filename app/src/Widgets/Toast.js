@@ -15,24 +15,20 @@ const useStyles = themedStyles(palette => ({
   },
 }));
 
-const ToastBody = ({ isVisible, text1, props }) => {
+const ToastBody = ({ isVisible, props }) => {
   const styles = useStyles();
-  return (
-    isVisible && (
-      <View style={styles.toast}>
-        <Banner tone={props.tone} title={text1} />
-      </View>
-    )
-  );
+  return isVisible && <View style={styles.toast}>{props.banner}</View>;
 };
 const LOOKS = { success: params => <ToastBody {...params} /> };
 
-export const showToast = (text, tone = 'success') =>
-  Toast.show({
-    text1: text,
-    props: { tone },
-    visibilityTime: tone === 'danger' ? 6000 : 2500,
-  });
+export const showInToast = (banner, visibilityTime = 3000) =>
+  Toast.show({ props: { banner }, visibilityTime });
+
+export const showToast = (title, tone = 'success', text) =>
+  showInToast(
+    <Banner tone={tone} title={title} text={text} />,
+    tone === 'success' ? undefined : 6000,
+  );
 
 // Taps pass through a toast to the header that it covers.
 export const ToastHost = () => (

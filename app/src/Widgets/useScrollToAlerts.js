@@ -1,15 +1,15 @@
 import { useEffect, useRef } from 'react';
 
 // Gives the ref of a list or page whose top holds `count` urgent messages. It
-// scrolls up to each one that is added, so that none arrives out of sight.
-export const useScrollToAlerts = count => {
+// scrolls up when one is added or `status` changes, so none arrives out of sight.
+export const useScrollToAlerts = (count, status) => {
   const scroller = useRef(null);
-  const shown = useRef(count);
+  const shown = useRef({ count, status });
   useEffect(() => {
-    if (count > shown.current) {
+    if (count > shown.current.count || status !== shown.current.status) {
       scroller.current.getNativeScrollRef().scrollTo({ y: 0, animated: false });
     }
-    shown.current = count;
-  }, [count]);
+    shown.current = { count, status };
+  }, [count, status]);
   return scroller;
 };

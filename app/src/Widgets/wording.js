@@ -4,25 +4,32 @@ import { countOf } from '../../../contract/messages.js';
 const CLOCK = 'HH:mm';
 const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+// Date reads an ISO time many times faster than moment does.
+const momentOf = time => moment(new Date(time));
+
 export const formatDate = (time, now = Date.now()) =>
-  moment(time).format(
-    moment(time).isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY',
+  momentOf(time).format(
+    momentOf(time).isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY',
   );
 
 const formatDay = (time, now = Date.now()) => {
-  const daysAhead = moment(time)
+  const daysAhead = momentOf(time)
     .startOf('day')
-    .diff(moment(now).startOf('day'), 'days');
+    .diff(momentOf(now).startOf('day'), 'days');
   return NEARBY_DAYS[daysAhead] ?? formatDate(time, now);
 };
 
 // In the phone's zone, with the day when it is not today.
 export const formatTime = (time, now = Date.now()) => {
-  const clock = moment(time).format(CLOCK);
-  return moment(time).isSame(now, 'day')
+  const clock = momentOf(time).format(CLOCK);
+  return momentOf(time).isSame(now, 'day')
     ? clock
     : `${formatDay(time, now)}, ${clock}`;
 };
+
+// For text that is read on another day, or by someone else.
+export const formatFullTime = time =>
+  momentOf(time).format(`D MMM YYYY ${CLOCK}`);
 
 export const formatWindow = ({ windowStart, windowEnd }, now = Date.now()) => {
   if (!windowStart) {
@@ -31,10 +38,16 @@ export const formatWindow = ({ windowStart, windowEnd }, now = Date.now()) => {
   if (!windowEnd) {
     return `From ${formatTime(windowStart, now)}`;
   }
-  const endClock = moment(windowEnd).format(CLOCK);
-  const end = moment(windowEnd).isSame(windowStart, 'day')
-    ? endClock
-    : `${formatDay(windowEnd, now)}, ${endClock}`;
+  const endClock = momentOf(windowEnd).format(CLOCK);
+  const isOneDay = momentOf(windowEnd).isSame(windowStart, 'day');
+  if (
+    isOneDay &&
+    endClock === '23:59' &&
+    momentOf(windowStart).format(CLOCK) === '00:00'
+  ) {
+    return `${formatDay(windowStart, now)}, any time`;
+  }
+  const end = isOneDay ? endClock : `${formatDay(windowEnd, now)}, ${endClock}`;
   return `${formatTime(windowStart, now)} – ${end}`;
 };
 

@@ -11,6 +11,7 @@ test.each([
   [at(15, 8), at(15, 9), 'Mon 15 Mar, 08:00 – 09:00'],
   [at(10, 14), null, 'From 14:00'],
   [null, at(11, 12), 'By Tomorrow, 12:00'],
+  [at(11, 0), at(11, 23, 59), 'Tomorrow, any time'],
   [null, null, 'Any time'],
 ])('the window %p to %p reads %p', (windowStart, windowEnd, expected) => {
   expect(formatWindow({ windowStart, windowEnd }, now)).toBe(expected);

@@ -54,6 +54,7 @@ export const createFiles = phone => {
     }),
     exists: async file => files.items.has(file) || files.folders.has(file),
     stat: async file => ({ size: files.read(file).length }),
+    readFile: async file => files.read(file).toString('base64'),
     async mkdir(folder, { NSURLIsExcludedFromBackupKey }) {
       files.folders.add(folder);
       if (NSURLIsExcludedFromBackupKey) {

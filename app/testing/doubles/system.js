@@ -24,6 +24,7 @@ export const createSystem = phone => {
         settingsOpened: 0,
         initialUrl: null,
         clipboard: '',
+        shared: [],
         pickedDate: null,
         androidMapsKey: '',
       }),
@@ -70,6 +71,11 @@ export const createSystem = phone => {
   };
 
   const nativeModules = {
+    RNShare: {
+      getConstants: () => ({}),
+      isBase64File: async url => url.startsWith('data:'),
+      open: async options => ({ success: system.shared.push(options) > 0 }),
+    },
     RNCClipboard: { setString: text => (system.clipboard = text) },
     RNDeviceInfo: {
       appVersion: '1.0.0',

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { bodyOf } from '../../../server/testing/index.js';
+import config from '../../playwright.config.js';
 import { button, card, field } from '../../support/dashboardSteps.js';
 import { expect, test as base } from '../../support/fixtures.js';
 
@@ -8,6 +9,15 @@ export { button, expect, field };
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const SMALL_PHONE = { width: 320, height: 568 };
+
+const { launchOptions } = config.use;
+export const WITH_CAMERA = {
+  permissions: ['camera'],
+  launchOptions: {
+    ...launchOptions,
+    args: [...launchOptions.args, '--use-fake-device-for-media-stream'],
+  },
+};
 
 // `page` is the phone, and `agent` an account that has not signed in yet.
 export const test = base.extend({
@@ -35,6 +45,11 @@ export const cardOf = (page, { reference }) =>
   page
     .getByRole('button', { name: reference })
     .filter({ has: text(page, reference) });
+
+export const groupHeadings = page => page.getByRole('heading', { level: 2 });
+
+export const startAndGo = page =>
+  page.getByRole('button', { name: /^Start and go/ });
 
 export const waitingCount = page =>
   page.getByRole('button', { name: /^Sync, / });
@@ -126,6 +141,10 @@ export const expectProofOnDashboard = dashboard =>
   expect(
     card(dashboard, 'Proof').getByRole('img', { name: 'Proof photo 1' }),
   ).toHaveJSProperty('naturalWidth', 640);
+
+// A route handler that answers as the server does when it refuses.
+export const refusal = (status, code, message) => route =>
+  route.fulfill({ status, json: { code, message } });
 
 // What a Wi-Fi login page answers to every request.
 export const portalPage = status => ({

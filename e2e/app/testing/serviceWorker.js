@@ -11,13 +11,15 @@ export const notificationTitles = page =>
   });
 
 // A test cannot reach the system's tray, so it sends the worker the tray's event.
-export const tapNotification = context =>
-  context.serviceWorkers()[0].evaluate(async () => {
-    const [notification] = await self.registration.getNotifications();
+export const tapNotification = (context, words = '') =>
+  context.serviceWorkers()[0].evaluate(async wanted => {
+    const notification = (await self.registration.getNotifications()).find(
+      ({ title, body }) => `${title} ${body}`.includes(wanted),
+    );
     self.dispatchEvent(
       new self.NotificationEvent('notificationclick', { notification }),
     );
-  });
+  }, words);
 
 // `state` is 'hidden' or 'visible'.
 export const setVisibility = (page, state) =>

@@ -1,14 +1,19 @@
-import { useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOf, MESSAGES } from '../../../../contract/messages.js';
 import { useHistory } from '../../Hooks/useHistory.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
-import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
+import {
+  EmptyState,
+  LoadFailed,
+  Loading,
+  adviceOn,
+} from '../../Widgets/EmptyState.js';
 import { Text } from '../../Widgets/Text.js';
 import { TaskCard } from '../Tasks/TaskCard.js';
 import { TaskList } from '../Tasks/TaskList.js';
-import { ALL_DAYS, DateRange } from './DateRange.js';
+import { DateRange } from './DateRange.js';
 
 const styles = StyleSheet.create({
   end: { padding: SPACE.m, textAlign: 'center' },
@@ -57,15 +62,14 @@ const EndOfRows = ({ history }) => {
   return (
     history.error && (
       <>
-        {note('There may be older tasks. They need a connection to load.')}
+        {note(`There may be older tasks. ${adviceOn(history.error)}`)}
         <Button kind="secondary" title="Try again" onPress={history.retry} />
       </>
     )
   );
 };
 
-export const HistoryList = () => {
-  const [range, setRange] = useState(ALL_DAYS);
+export const HistoryList = memo(({ range, onChangeRange }) => {
   const history = useHistory({ firstDay: range.from, lastDay: range.to });
   return (
     <TaskList
@@ -74,7 +78,7 @@ export const HistoryList = () => {
       renderItem={renderCard}
       refresh={history.refresh}
       onEndReached={history.loadMore}
-      header={<DateRange range={range} onChange={setRange} />}
+      header={<DateRange range={range} onChange={onChangeRange} />}
       ListEmptyComponent={
         <NoRows history={history} isFiltered={range.from || range.to} />
       }
@@ -83,4 +87,4 @@ export const HistoryList = () => {
       }
     />
   );
-};
+});

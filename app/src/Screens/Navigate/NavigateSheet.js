@@ -1,19 +1,19 @@
 import { MESSAGES } from '../../../../contract/messages.js';
 import { isLost } from '../../../../contract/taskStates.js';
-import { useTask } from '../../Hooks/useTasks.js';
+import { useSavedTask } from '../../Hooks/useTasks.js';
 import { Banner } from '../../Widgets/Banner.js';
-import { Sheet, closeAllSheets, openSheet } from '../../Widgets/Sheet.js';
+import { Sheet, openSheet } from '../../Widgets/Sheet.js';
 import { Directions } from './Directions.js';
 
-// Takes `{ taskId }`, with `to: 'sender'` for the sender's address.
-export const openNavigateSheet = request => openSheet('navigate', request);
+// `place` is 'recipient' or 'sender'. `triedAppId` is an app that just failed to open.
+export const openNavigateSheet = (task, place, triedAppId) =>
+  openSheet('navigate', { taskId: task.id, place, triedAppId });
 
 // Reads the task itself, so an edit made while it is open changes the route.
-const Content = ({ taskId, to }) => {
-  const { task } = useTask(taskId);
-  const isPickup = to === 'sender';
-  return task && !isLost(task) && (!isPickup || task.senderAddress) ? (
-    <Directions task={task} isPickup={isPickup} onOpened={closeAllSheets} />
+const Content = ({ taskId, place, triedAppId }) => {
+  const task = useSavedTask(taskId);
+  return task && !isLost(task) && (place !== 'sender' || task.senderAddress) ? (
+    <Directions task={task} place={place} triedAppId={triedAppId} />
   ) : (
     <Banner tone="warning" title={MESSAGES.taskChanged} />
   );

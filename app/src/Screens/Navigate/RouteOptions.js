@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../Hooks/runtime.js';
+import { useRouteOptions } from '../../Hooks/useDirections.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { SwitchRow } from '../../Widgets/Switch.js';
@@ -10,7 +11,8 @@ const styles = StyleSheet.create({
   options: { gap: SPACE.s, marginTop: SPACE.xs },
 });
 
-export const RouteOptions = ({ options }) => {
+export const RouteOptions = () => {
+  const options = useRouteOptions();
   const session = useSession();
   // A toast would be hidden behind the sheet.
   const [problem, setProblem] = useState(null);

@@ -89,3 +89,33 @@ test('killed while the other app is in front, it comes back on the same task', a
   await app.screen.findByText('Last used');
   expect(hintOf(app, 'Waze')).toMatch('Last used');
 });
+
+test('Start and go asks which app once, then goes straight there, and asks again if it will not open', async () => {
+  system.schemes.push('waze');
+  const app = await launchSignedIn(server, TASK);
+  const undoStart = async () => {
+    await press(app, 'Undo Start');
+    await press(app, 'Back');
+  };
+  await press(app, 'Start and go');
+  await press(app, 'Motorbike', 'radio');
+  await app.screen.findByRole('radio', { name: 'Motorbike', checked: true });
+  const link = await choose(app, 'Waze');
+  expect(link).toBe(
+    'waze://?ll=53.8%2C-1.55&navigate=yes&vehicle_type=motorcycle',
+  );
+  await undoStart();
+
+  await press(app, 'Start and go with Waze');
+  await undoStart();
+  expect(system.opened).toEqual([link, link]);
+
+  system.schemes = [];
+  await press(app, 'Start and go with Waze');
+  await app.screen.findByText('Waze did not open');
+  await app.waitFor(async () =>
+    expect((await app.company.readTask(app.tasks[0])).status).toBe(
+      'in_progress',
+    ),
+  );
+});

@@ -68,7 +68,12 @@ const Tile = ({ photo, title, onRemove }) => {
 };
 
 // With `followsNewest`, it scrolls to each photo that is added.
-export const PhotoStrip = ({ task, followsNewest = false }) => {
+export const PhotoStrip = ({
+  task,
+  photos = task.photos,
+  noun = 'Photo',
+  followsNewest = false,
+}) => {
   const styles = useStyles();
   const strip = useRef(null);
   const removePhoto = useRemovePhoto();
@@ -80,11 +85,11 @@ export const PhotoStrip = ({ task, followsNewest = false }) => {
       style={styles.scroller}
       contentContainerStyle={styles.strip}
     >
-      {task.photos.map((photo, index) => (
+      {photos.map((photo, index) => (
         <Tile
           key={photo.id}
           photo={photo}
-          title={`Photo ${index + 1}`}
+          title={`${noun} ${index + 1}`}
           onRemove={() => removePhoto(task, photo.id)}
         />
       ))}

@@ -5,11 +5,16 @@ import { pickFromGallery } from '../../Device/gallery';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { usePhotoIntake } from '../../Hooks/usePhotoIntake.js';
 import { Button } from '../../Widgets/Button.js';
+import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { attempt, showToast } from '../../Widgets/Toast.js';
-import { OvertakenBanner, SAVED_AS_LATE_WORK } from './OvertakenBanner.js';
+import {
+  ALREADY_COMPLETED,
+  EndedBanner,
+  SAVED_FOR_ADMIN,
+} from './EndedBanner.js';
 import { PhotoStrip } from './PhotoStrip.js';
 import { photoCountOf } from './ProofCard.js';
 import { Viewfinder } from './Viewfinder.js';
@@ -30,9 +35,8 @@ const pickAtMost = async room => {
 
 // The camera stays open for the next shot. The gallery, where several can be
 // chosen at once, and a retake both lead straight back.
-export const ProofScreen = ({ navigation, route }) => {
-  const { replaces } = route.params;
-  const { task, isOvertaken } = useHeldTask(route.params.task);
+const Capture = ({ task, ending, navigation, route }) => {
+  const { replaces, isForProblem } = route.params;
   const addPhotos = usePhotoIntake(task, { replaces });
   const [busyWith, setBusyWith] = useState(null);
   const room = replaces ? 1 : LIMITS.photosPerTask - task.photos.length;
@@ -41,13 +45,14 @@ export const ProofScreen = ({ navigation, route }) => {
 
   const addFrom = async (source, getUris) => {
     setBusyWith(source);
+    const fromGallery = source === 'gallery';
     const add = async () => {
-      const count = await addPhotos(getUris);
-      // Late work is no part of the task, so the strip will not show it.
-      if (count > 0 && isOvertaken) {
-        showToast(SAVED_AS_LATE_WORK);
+      const count = await addPhotos({ getUris, fromGallery });
+      // Unapplied work is no part of the task, so the strip will not show it.
+      if (count > 0 && ending === 'taken') {
+        showToast(SAVED_FOR_ADMIN, 'primary');
       }
-      if (count > 0 && (replaces || source === 'gallery')) {
+      if (count > 0 && (replaces || fromGallery)) {
         leave();
       }
     };
@@ -63,38 +68,70 @@ export const ProofScreen = ({ navigation, route }) => {
       ),
     );
 
+  // Confirm warns of any edit made since the camera opened.
+  const complete = () =>
+    navigation.replace('Complete', {
+      task: { ...route.params.task, photos: task.photos },
+    });
+  const hasPhotos = !replaces && task.photos.length > 0;
+
   return (
-    <Page>
-      <Header
-        title={
-          replaces ? 'Retake photo' : `Proof photos · ${photoCountOf(task)}`
-        }
-      />
+    <>
       <Viewfinder
         busy={busyWith !== null}
         disabled={room <= 0}
         onShutter={takePhoto}
       />
       <PageFooter>
-        {isOvertaken && <OvertakenBanner />}
-        {!replaces && task.photos.length > 0 && (
-          <PhotoStrip followsNewest task={task} />
-        )}
+        {ending === 'taken' && <EndedBanner ending={ending} />}
+        {hasPhotos && <PhotoStrip followsNewest task={task} />}
         <Row wrap>
           <Button
             kind="secondary"
-            title="Choose from gallery"
+            label="Choose from gallery"
+            title={hasPhotos ? 'Gallery' : 'Choose from gallery'}
             icon="images-outline"
             busy={busyWith === 'gallery'}
             disabled={room <= 0 || busyWith === 'camera'}
             onPress={() => addFrom('gallery', () => pickAtMost(room))}
             style={inRow.share}
           />
-          {!replaces && task.photos.length > 0 && (
-            <Button title="Done" onPress={leave} style={inRow.share} />
+          {hasPhotos && (
+            <Button
+              title={isForProblem ? 'Done' : 'Complete'}
+              icon="checkmark-circle"
+              busy={busyWith === 'camera'}
+              onPress={isForProblem ? leave : complete}
+              style={inRow.share}
+            />
           )}
         </Row>
       </PageFooter>
+    </>
+  );
+};
+
+export const ProofScreen = ({ navigation, route }) => {
+  const { replaces, isForProblem } = route.params;
+  const { task, ending } = useHeldTask(route.params.task);
+  const subject = isForProblem ? 'Problem photos' : 'Proof photos';
+  return (
+    <Page>
+      <Header
+        title={replaces ? 'Retake photo' : `${subject} · ${photoCountOf(task)}`}
+      />
+      {ending === 'completed' && !replaces ? (
+        <EmptyState
+          icon="checkmark-done"
+          tone="success"
+          title={ALREADY_COMPLETED}
+          text="It was completed on another phone, or by your admin. It needs no more photos."
+        >
+          <Button title="Back to tasks" onPress={() => navigation.popToTop()} />
+        </EmptyState>
+      ) : (
+        <Capture {...{ task, ending, navigation, route }} />
+      )}
     </Page>
   );
 };

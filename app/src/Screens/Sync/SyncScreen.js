@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../../../contract/messages.js';
-import { useLastSyncAt, useWaitingItems } from '../../Hooks/useSync.js';
+import { useLastSyncAt, useWaitingCount } from '../../Hooks/useSync.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
@@ -13,8 +13,7 @@ import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { Text } from '../../Widgets/Text.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { formatTime } from '../../Widgets/wording.js';
-import { FailedItem } from './FailedItem.js';
-import { WaitingItem } from './WaitingItem.js';
+import { UnsentRow, useUnsentRows } from './UnsentWork.js';
 
 const styles = StyleSheet.create({
   list: { padding: SPACE.m },
@@ -25,19 +24,14 @@ const styles = StyleSheet.create({
 
 const renderItem = ({ item }) => (
   <View style={styles.item}>
-    {item.failure ? (
-      <FailedItem key={item.id} item={item} />
-    ) : (
-      <WaitingItem item={item} />
-    )}
+    <UnsentRow row={item} />
   </View>
 );
 
 export const SyncScreen = () => {
-  const items = useWaitingItems();
+  const count = useWaitingCount();
   const lastSyncAt = useLastSyncAt();
   const { refresh, isRefreshing } = useRefresh();
-  const failed = items.filter(item => item.failure);
 
   return (
     <Page>
@@ -45,17 +39,17 @@ export const SyncScreen = () => {
       <ConnectionStrip />
       <FlashList
         tabIndex={0}
-        data={[...failed, ...items.filter(item => !item.failure)]}
+        data={useUnsentRows()}
         keyExtractor={item => item.id}
         renderItem={renderItem}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.summary}>
             <SyncBanners />
-            {items.length > 0 && (
+            {count > 0 && (
               <View>
                 <Text role="heading" aria-level={2} variant="heading">
-                  {countOf(items.length, 'change')} waiting
+                  {countOf(count, 'change')} waiting
                 </Text>
                 <Text variant="small" color="mutedText">
                   Saved on this phone until the server has confirmed each one.

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { countOf } from '../../../../contract/messages.js';
 import {
-  useHasNoConnection,
+  useSyncWarning,
   useHasFailed,
   useWaitingCount,
 } from '../../Hooks/useSync.js';
@@ -37,7 +37,7 @@ export const WaitingCount = () => {
   const navigation = useNavigation();
   const count = useWaitingCount();
   const hasFailed = useHasFailed();
-  const idleIcon = useHasNoConnection()
+  const idleIcon = useSyncWarning()
     ? 'cloud-offline-outline'
     : 'cloud-done-outline';
   const { tone, icon } = hasFailed ? FAILED : PENDING;

@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { labelsOfFields } from '../../../../contract/taskStates.js';
+import { stepOfEvent } from '../../../../contract/taskSteps.js';
 import { PILL, SPACE } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
 import { Card } from '../../Widgets/Card.js';
@@ -14,6 +16,17 @@ const EVENT_TITLES = {
   completed: 'Task completed',
   cancelled: 'Cancelled by your admin',
   reassigned: 'Reassigned by your admin',
+};
+
+// Some of the agent's steps share their kind of event with the admin's changes.
+const titleOf = event => {
+  const step = stepOfEvent(event);
+  if (step?.eventField) {
+    return step.eventLabel;
+  }
+  return event.changedFields.includes('reportedDone')
+    ? 'Completion report updated'
+    : EVENT_TITLES[event.kind];
 };
 
 const useStyles = themedStyles(palette => ({
@@ -36,7 +49,7 @@ const useStyles = themedStyles(palette => ({
   spaced: { paddingBottom: 12 },
 }));
 
-export const ChangeHistory = ({ events }) => {
+export const ChangeHistory = memo(({ events, today }) => {
   const styles = useStyles();
   return (
     <Card title="Change history">
@@ -51,9 +64,11 @@ export const ChangeHistory = ({ events }) => {
                 {hasEarlier && <View style={styles.thread} />}
               </View>
               <View style={[styles.words, hasEarlier && styles.spaced]}>
-                <Text>{EVENT_TITLES[event.kind]}</Text>
+                <Text>{titleOf(event)}</Text>
                 <Text variant="small" color="mutedText">
-                  {[formatTime(event.at), fields].filter(Boolean).join(' · ')}
+                  {[formatTime(event.at, today), fields]
+                    .filter(Boolean)
+                    .join(' · ')}
                 </Text>
               </View>
             </View>
@@ -62,4 +77,4 @@ export const ChangeHistory = ({ events }) => {
       </View>
     </Card>
   );
-};
+});

@@ -1,43 +1,40 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../Theme/metrics.js';
-import { PhoneButton, usePhoneNumbers } from '../../Widgets/PhoneButtons.js';
-import { Row } from '../../Widgets/Row.js';
+import {
+  CallSenderButton,
+  RecipientButtons,
+  usePhoneNumbers,
+} from '../../Widgets/PhoneButtons.js';
 import { Text } from '../../Widgets/Text.js';
 import { Highlight } from './Highlight.js';
 
-const styles = StyleSheet.create({ buttons: { marginTop: SPACE.s } });
+const PARTIES = {
+  recipient: { variant: 'title', Buttons: RecipientButtons },
+  sender: { variant: 'strong', Buttons: CallSenderButton },
+};
 
-// `party` is 'recipient' or 'sender'.
+const styles = StyleSheet.create({ contact: { gap: SPACE.s } });
+
+// The phone is also shown as it was typed, if that says more than the button.
 export const Contact = ({ task, party }) => {
+  const { variant, Buttons } = PARTIES[party];
   const fields = [`${party}Name`, `${party}Phone`];
   const [name, phone] = fields.map(field => task[field]);
-  const numbers = usePhoneNumbers(phone);
-  const isRecipient = party === 'recipient';
+  const [first] = usePhoneNumbers(phone);
   return (
     <Highlight task={task} fields={fields}>
-      <View>
-        <Text selectable variant={isRecipient ? 'title' : 'strong'}>
-          {name ?? 'No name given'}
-        </Text>
-        {phone !== numbers[0]?.shown && (
-          <Text selectable color="mutedText">
-            {phone ?? 'No phone number'}
+      <View style={styles.contact}>
+        <View>
+          <Text selectable variant={variant}>
+            {name ?? 'No name given'}
           </Text>
-        )}
-        {numbers.length > 0 && (
-          <Row wrap style={styles.buttons}>
-            <PhoneButton way="Call" party={party} numbers={numbers} />
-            {isRecipient && (
-              <PhoneButton
-                way="Text"
-                party={party}
-                numbers={numbers}
-                title="Text"
-                note={undefined}
-              />
-            )}
-          </Row>
-        )}
+          {phone !== first?.shown && (
+            <Text selectable color="mutedText">
+              {phone ?? 'No phone number'}
+            </Text>
+          )}
+        </View>
+        <Buttons task={task} />
       </View>
     </Highlight>
   );

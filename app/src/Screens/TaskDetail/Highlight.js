@@ -1,3 +1,4 @@
+import { useContext, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
@@ -5,6 +6,7 @@ import { Icon } from '../../Widgets/Icon.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { UPDATED } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
+import { Highlights } from './useShownEdits.js';
 
 const useStyles = themedStyles(palette => ({
   changed: {
@@ -20,14 +22,19 @@ const useStyles = themedStyles(palette => ({
 export const hasChanged = (task, fields) =>
   fields.some(field => task.changedFields.includes(field));
 
-// Marks its children while the agent has not seen an edit to any of `fields`.
-export const Highlight = ({ task, fields, children }) => {
+const Edited = ({ task, fields, children }) => {
   const styles = useStyles();
-  if (!hasChanged(task, fields)) {
-    return children;
-  }
+  const highlights = useContext(Highlights);
+  const view = useRef(null);
+  useEffect(() => {
+    highlights.set(
+      view,
+      fields.filter(field => hasChanged(task, [field])),
+    );
+    return () => highlights.delete(view);
+  });
   return (
-    <View testID={`updated-${fields[0]}`} style={styles.changed}>
+    <View ref={view} testID={`updated-${fields[0]}`} style={styles.changed}>
       <Row style={styles.label}>
         <Icon name={UPDATED.icon} color={UPDATED.tone} size={14} />
         <Text variant="tag" color={UPDATED.tone} style={inRow.fill}>
@@ -38,3 +45,7 @@ export const Highlight = ({ task, fields, children }) => {
     </View>
   );
 };
+
+// Marks its children while the agent has not seen an edit to any of `fields`.
+export const Highlight = props =>
+  hasChanged(props.task, props.fields) ? <Edited {...props} /> : props.children;

@@ -1,54 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
-import { useSession } from '../../Hooks/runtime.js';
-import { Button } from '../../Widgets/Button.js';
+import { isActive, isInProgress } from '../../../../contract/taskStates.js';
 import { PageFooter } from '../../Widgets/Page.js';
-import { Row, inRow } from '../../Widgets/Row.js';
-import { attempt } from '../../Widgets/Toast.js';
-import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { Row } from '../../Widgets/Row.js';
+import { NavigateButton } from '../Navigate/NavigateButton.js';
+import {
+  AddPhotoButton,
+  CompleteButton,
+  ReportProblemButton,
+  StartButton,
+} from './StepButtons.js';
 
 // The next step is the one solid button: Start, then Add photo, then Complete.
-export const TaskActions = ({ task }) => {
-  const navigation = useNavigation();
-  const session = useSession();
-  const isInProgress = task.status === 'in_progress';
-
-  return (
+export const TaskActions = ({ task }) =>
+  isInProgress(task) ? (
     <PageFooter>
       <Row wrap>
-        <Button
-          kind="secondary"
-          title="Navigate"
-          icon="navigate"
-          onPress={() => openNavigateSheet({ taskId: task.id })}
-          style={inRow.share}
+        <NavigateButton task={task} />
+        <AddPhotoButton
+          task={task}
+          kind={task.photos.length === 0 ? 'primary' : 'secondary'}
         />
-        {isInProgress && (
-          <Button
-            kind={task.photos.length === 0 ? 'primary' : 'secondary'}
-            title="Add photo"
-            icon="camera"
-            disabled={!task.canAddPhoto}
-            onPress={() => navigation.navigate('Proof', { task })}
-            style={inRow.share}
-          />
-        )}
       </Row>
-      {task.status === 'assigned' && (
-        <Button
-          title="Start"
-          icon="play"
-          disabled={!task.canStart}
-          onPress={() => attempt(session.start(task))}
-        />
-      )}
-      {isInProgress && (
-        <Button
-          title="Complete"
-          icon="checkmark-circle"
-          disabled={!task.canComplete}
-          onPress={() => navigation.navigate('Complete', { task })}
-        />
-      )}
+      <Row wrap>
+        <ReportProblemButton task={task} />
+        <CompleteButton task={task} />
+      </Row>
+    </PageFooter>
+  ) : (
+    <PageFooter>
+      <Row wrap>
+        <NavigateButton task={task} />
+        {task.canReportProblem && <ReportProblemButton task={task} />}
+      </Row>
+      {isActive(task) && <StartButton task={task} />}
     </PageFooter>
   );
-};

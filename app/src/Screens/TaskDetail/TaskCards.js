@@ -3,18 +3,23 @@ import {
   destinationOf,
   formatPin,
 } from '../../../../contract/navigationLinks.js';
-import { LOCATION_FIELDS } from '../../../../contract/taskStates.js';
+import { isOverdue } from '../../../../contract/taskOrder.js';
+import {
+  isActive,
+  isCompleted,
+  LOCATION_FIELDS,
+} from '../../../../contract/taskStates.js';
 import TaskMap, { canShowMap } from '../../Device/TaskMap';
+import { useThisMinute } from '../../Hooks/useClock.js';
 import { RADIUS, SPACE } from '../../Theme/metrics.js';
-import { Button } from '../../Widgets/Button.js';
 import { Card, Divider } from '../../Widgets/Card.js';
 import { Chip } from '../../Widgets/Chip.js';
 import { Fact, IconLine } from '../../Widgets/Facts.js';
 import { Row } from '../../Widgets/Row.js';
-import { statusChipOf, syncChipOf } from '../../Widgets/taskChips.js';
+import { OVERDUE, statusChipOf, syncChipOf } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
 import { formatTime, formatWindow } from '../../Widgets/wording.js';
-import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { NavigateButton } from '../Navigate/NavigateButton.js';
 import { Contact } from './Contact.js';
 import { Highlight, hasChanged } from './Highlight.js';
 
@@ -49,11 +54,14 @@ const Place = ({ task }) => {
   );
 };
 
+const OverdueChip = ({ task }) =>
+  isOverdue(task, useThisMinute()) && <Chip {...OVERDUE} />;
+
 export const RecipientCard = ({ task, today }) => {
   const syncChip = syncChipOf(task);
   return (
     <Card
-      title="Recipient"
+      title={isActive(task) && task.stop ? `Stop ${task.stop}` : 'Recipient'}
       aside={
         <Row wrap>
           {syncChip && <Chip {...syncChip} />}
@@ -67,9 +75,12 @@ export const RecipientCard = ({ task, today }) => {
         <Place task={task} />
       </Highlight>
       <Highlight task={task} fields={['windowStart', 'windowEnd']}>
-        <IconLine icon="time-outline" variant="strong">
-          {formatWindow(task, today)}
-        </IconLine>
+        <Row wrap>
+          <IconLine icon="time-outline" variant="strong">
+            {formatWindow(task, today)}
+          </IconLine>
+          <OverdueChip task={task} />
+        </Row>
       </Highlight>
       {(task.reference.length > SHORT_REFERENCE ||
         hasChanged(task, ['reference'])) && (
@@ -91,7 +102,7 @@ export const RemarksCard = ({ task }) =>
   );
 
 export const CompletionCard = ({ task, today }) =>
-  task.status === 'completed' && (
+  isCompleted(task) && (
     <Card title="Completion">
       <IconLine icon="checkmark-circle" iconColor="success">
         Done {formatTime(task.completedAt, today)}
@@ -115,14 +126,11 @@ export const SenderCard = ({ task }) =>
             </IconLine>
           </Highlight>
           {task.senderAddress && (
-            <Button
+            <NavigateButton
               compact
-              kind="secondary"
+              task={task}
+              place="sender"
               title="Directions to sender"
-              icon="navigate"
-              onPress={() =>
-                openNavigateSheet({ taskId: task.id, to: 'sender' })
-              }
             />
           )}
         </>

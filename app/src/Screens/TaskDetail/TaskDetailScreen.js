@@ -1,69 +1,20 @@
 import { isLost } from '../../../../contract/taskStates.js';
-import { useRefresh, useTask } from '../../Hooks/useTasks.js';
-import { useToday } from '../../Hooks/useToday.js';
-import { useVisit } from '../../Hooks/useVisit.js';
+import { useTask } from '../../Hooks/useTasks.js';
 import { Button } from '../../Widgets/Button.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState, LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
 import { Page, PageBody } from '../../Widgets/Page.js';
-import { RefreshPull } from '../../Widgets/RefreshPull.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
-import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
-import { ProofCard } from '../Proof/ProofCard.js';
+import { Failures } from '../Sync/UnsentWork.js';
 import { WaitingCount } from '../Sync/WaitingCount.js';
-import { ChangeHistory } from './ChangeHistory.js';
-import { EditBanner } from './EditBanner.js';
-import { hasChanged } from './Highlight.js';
-import { TaskActions } from './TaskActions.js';
-import { TaskAlerts } from './TaskAlerts.js';
-import {
-  CompletionCard,
-  RecipientCard,
-  RemarksCard,
-  SENDER_FIELDS,
-  SenderCard,
-} from './TaskCards.js';
+import { TaskPage } from './TaskPage.js';
 
-const OwnTask = ({ task }) => {
-  const today = useToday();
-  const { refresh } = useRefresh();
-  const urgent = [
-    task.destinationChanged,
-    task.hasFailed,
-    task.status === 'cancelled',
-  ];
-  const page = useScrollToAlerts(
-    urgent.filter(Boolean).length + task.changedFields.length,
-  );
-  // Leaving counts as having seen an edit, so none may be only out of sight:
-  // new remarks come first, and edits below the first card are named.
-  const hasNewRemarks = hasChanged(task, ['remarks']);
-  const editsBelow = task.changedFields.filter(field =>
-    hasNewRemarks ? field !== 'remarks' : SENDER_FIELDS.includes(field),
-  );
-
-  useVisit(task);
-  return (
-    <>
-      <PageBody ref={page} refreshControl={<RefreshPull refresh={refresh} />}>
-        <TaskAlerts task={task} />
-        <EditBanner fields={editsBelow} />
-        {hasNewRemarks && <RemarksCard task={task} />}
-        <RecipientCard task={task} today={today} />
-        {!hasNewRemarks && <RemarksCard task={task} />}
-        <CompletionCard task={task} today={today} />
-        <ProofCard task={task} />
-        <SenderCard task={task} />
-        <ChangeHistory events={task.events} />
-      </PageBody>
-      <TaskActions task={task} />
-    </>
-  );
-};
+const WAITING_COUNT = <WaitingCount />;
 
 const TakenTask = ({ taskId, onLeave }) => (
   <PageBody>
+    <Failures taskId={taskId} />
     <SyncBanners taskId={taskId} />
     <EmptyState
       icon="swap-horizontal"
@@ -83,9 +34,9 @@ export const TaskDetailScreen = ({ navigation, route }) => {
 
   return (
     <Page>
-      <Header title={task?.reference ?? 'Task'} aside={<WaitingCount />} />
+      <Header title={task?.reference ?? 'Task'} aside={WAITING_COUNT} />
       <ConnectionStrip />
-      {task && !isTaken && <OwnTask task={task} />}
+      {task && !isTaken && <TaskPage task={task} />}
       {isTaken && (
         <TakenTask taskId={taskId} onLeave={() => navigation.popToTop()} />
       )}

@@ -1,51 +1,86 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { MESSAGES } from '../../../../contract/messages.js';
 import { isLost } from '../../../../contract/taskStates.js';
+import { useHasMoreTasksThan, useTaskRows } from '../../Hooks/useTaskRows.js';
 import {
-  useActiveTaskIds,
   useHasLoadedTasks,
   useRefresh,
   useSavedTask,
 } from '../../Hooks/useTasks.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
+import { SearchField } from '../../Widgets/Field.js';
+import { Text } from '../../Widgets/Text.js';
 import { UpdateOffer } from '../../Widgets/UpdateOffer.js';
 import { AccountBanners } from './AccountBanners.js';
 import { FirstLoad } from './FirstLoad.js';
 import { TaskCard } from './TaskCard.js';
 import { TaskList } from './TaskList.js';
 
+// A list this short is quicker to scroll than to search.
+const SHORT_LIST = 7;
+
 // Reads its own task, so that a live event draws one card and not the list.
-const ActiveCard = memo(({ taskId, today }) => {
+const ActiveCard = memo(({ taskId, ...card }) => {
   const task = useSavedTask(taskId);
-  return task && !isLost(task) && <TaskCard task={task} today={today} />;
+  return task && !isLost(task) && <TaskCard task={task} {...card} />;
 });
 
-const renderCard = ({ item, extraData }) => (
-  <ActiveCard taskId={item} today={extraData} />
-);
-const keyOf = taskId => taskId;
+const renderRow = ({ item: { type, key, ...row }, extraData: today }) =>
+  type === 'heading' ? (
+    <Text role="heading" aria-level={2} variant="label" color="mutedText">
+      {row.title}
+    </Text>
+  ) : (
+    <ActiveCard taskId={key} today={today} {...row} />
+  );
+const keyOf = row => row.key;
+const typeOf = row => row.type;
 
-export const ActiveList = () => {
+const NoRows = ({ query }) => {
+  if (!useHasLoadedTasks()) {
+    return <FirstLoad />;
+  }
+  return query ? (
+    <EmptyState
+      icon="search"
+      title="No active task matches"
+      text="Search by reference, name or address."
+    />
+  ) : (
+    <EmptyState icon="cube-outline" title={MESSAGES.noActiveTasks} />
+  );
+};
+
+export const ActiveList = memo(({ reveal }) => {
+  // A search ends when the list is asked to show something else.
+  const [search, setSearch] = useState({ query: '', reveal });
+  const query = search.reveal === reveal ? search.query : '';
+  const isSearchable = useHasMoreTasksThan(SHORT_LIST) || query !== '';
   const { refresh } = useRefresh();
+
   return (
     <TaskList
-      data={useActiveTaskIds()}
+      data={useTaskRows(query)}
       keyExtractor={keyOf}
-      renderItem={renderCard}
+      getItemType={typeOf}
+      renderItem={renderRow}
       refresh={refresh}
+      reveal={reveal}
       header={
         <>
           <UpdateOffer />
           <AccountBanners />
+          {isSearchable && (
+            <SearchField
+              label="Search tasks"
+              placeholder="Reference, name or address"
+              value={query}
+              onChange={typed => setSearch({ query: typed, reveal })}
+            />
+          )}
         </>
       }
-      ListEmptyComponent={
-        useHasLoadedTasks() ? (
-          <EmptyState icon="cube-outline" title={MESSAGES.noActiveTasks} />
-        ) : (
-          <FirstLoad />
-        )
-      }
+      ListEmptyComponent={<NoRows query={query} />}
     />
   );
-};
+});

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useHasNoConnection } from '../../Hooks/useSync.js';
+import { useSyncWarning } from '../../Hooks/useSync.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 
@@ -14,7 +14,7 @@ export const FirstLoad = () => {
     return () => clearTimeout(timer);
   }, []);
 
-  return useHasNoConnection() || isOverdue ? (
+  return useSyncWarning() || isOverdue ? (
     <LoadFailed
       title="Your tasks have not loaded yet"
       error={error}

@@ -2,65 +2,26 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { oneLine } from '../../../../contract/navigationLinks.js';
-import { useSession } from '../../Hooks/runtime.js';
+import { isActive } from '../../../../contract/taskStates.js';
 import { SPACE } from '../../Theme/metrics.js';
-import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { Chip } from '../../Widgets/Chip.js';
 import { IconLine } from '../../Widgets/Facts.js';
 import { Row, inRow } from '../../Widgets/Row.js';
-import {
-  DESTINATION_CHANGED,
-  UPDATED,
-  statusChipOf,
-  syncChipOf,
-} from '../../Widgets/taskChips.js';
+import { markChipsOf, statusChipOf } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
-import { attempt } from '../../Widgets/Toast.js';
 import { Touchable } from '../../Widgets/Touchable.js';
 import { formatTime, formatWindow } from '../../Widgets/wording.js';
-import { openNavigateSheet } from '../Navigate/NavigateSheet.js';
+import { CardActions } from './CardActions.js';
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  face: { padding: SPACE.m, paddingTop: 12, gap: SPACE.xs },
+  face: { paddingHorizontal: SPACE.m, paddingVertical: 12, gap: SPACE.xs },
   start: { textAlign: 'left' },
-  marks: { marginTop: SPACE.xs },
-  action: { margin: SPACE.m, marginTop: 0 },
 });
 
-const ACTION = { compact: true, kind: 'secondary', style: styles.action };
-
-const NavigateButton = ({ task }) => (
-  <Button
-    {...ACTION}
-    title={task.destinationChanged ? 'Navigate again' : 'Navigate'}
-    icon="navigate"
-    onPress={() => openNavigateSheet({ taskId: task.id })}
-  />
-);
-
-const DismissButton = ({ task }) => {
-  const session = useSession();
-  return (
-    <Button
-      {...ACTION}
-      title="Dismiss"
-      onPress={() => attempt(session.dismissCard(task.id))}
-    />
-  );
-};
-
-export const TaskCard = memo(({ task, today }) => {
+export const TaskCard = memo(({ task, today, isOverdue, next }) => {
   const navigation = useNavigation();
-  const status = statusChipOf(task);
-  const marks = [
-    syncChipOf(task),
-    task.destinationChanged
-      ? DESTINATION_CHANGED
-      : task.changedFields.length > 0 && UPDATED,
-  ].filter(Boolean);
-
   const times = [
     formatWindow(task, today),
     task.completedAt && `Done ${formatTime(task.completedAt, today)}`,
@@ -76,6 +37,9 @@ export const TaskCard = memo(({ task, today }) => {
         style={styles.face}
       >
         <Row wrap>
+          {isActive(task) && task.stop && (
+            <Text variant="label" color="primary">{`Stop ${task.stop}`}</Text>
+          )}
           <Text
             variant="label"
             color="mutedText"
@@ -84,7 +48,7 @@ export const TaskCard = memo(({ task, today }) => {
           >
             {task.reference}
           </Text>
-          <Chip {...status} />
+          <Chip {...statusChipOf(task)} />
         </Row>
         <Text variant="heading" numberOfLines={2}>
           {task.recipientName}
@@ -92,19 +56,16 @@ export const TaskCard = memo(({ task, today }) => {
         <IconLine icon="location-outline" numberOfLines={2}>
           {oneLine(task.address)}
         </IconLine>
-        <IconLine icon="time-outline" color="mutedText">
-          {times}
-        </IconLine>
-        {marks.length > 0 && (
-          <Row wrap style={styles.marks}>
-            {marks.map(mark => (
-              <Chip key={mark.label} {...mark} />
-            ))}
-          </Row>
-        )}
+        <Row wrap>
+          <IconLine icon="time-outline" color="mutedText">
+            {times}
+          </IconLine>
+          {markChipsOf(task, isOverdue).map(mark => (
+            <Chip key={mark.label} {...mark} />
+          ))}
+        </Row>
       </Touchable>
-      {task.status === 'in_progress' && <NavigateButton task={task} />}
-      {task.status === 'cancelled' && <DismissButton task={task} />}
+      <CardActions task={task} next={next} />
     </Card>
   );
 });

@@ -1,0 +1,86 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { problemForm } from '../../../../contract/taskSteps.js';
+import { useSession } from '../../Hooks/runtime.js';
+import { useHeldTask } from '../../Hooks/useHeldTask.js';
+import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
+import { Button } from '../../Widgets/Button.js';
+import { Card } from '../../Widgets/Card.js';
+import { FieldError } from '../../Widgets/Field.js';
+import { Header } from '../../Widgets/Header.js';
+import { FormPage } from '../../Widgets/Page.js';
+import {
+  CallOfficeButton,
+  RecipientButtons,
+} from '../../Widgets/PhoneButtons.js';
+import { useAskBeforeLeaving } from '../../Widgets/useAskBeforeLeaving.js';
+import { NoteField, useHasNote } from '../Complete/NoteField.js';
+import { StopSummary } from '../Complete/StopSummary.js';
+import { useEndStop } from '../Complete/useEndStop.js';
+import { EndedBanner } from '../Proof/EndedBanner.js';
+import { PhotoStrip } from '../Proof/PhotoStrip.js';
+import { Reasons } from './Reasons.js';
+
+const WORDING = { saved: 'Report saved', sent: 'Report sent to the office' };
+
+export const ProblemScreen = ({ navigation, route }) => {
+  const session = useSession();
+  const { task, ending } = useHeldTask(route.params.task);
+  const isAddingPhotos = useIsAddingPhotos(task);
+  const { end, isSaved } = useEndStop({ task, ending }, WORDING);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(problemForm),
+    defaultValues: { reason: null, note: '' },
+  });
+  const reason = useWatch({ control, name: 'reason' });
+  const hasNote = useHasNote(control);
+  const reasonError = formState.errors.reason?.message;
+
+  useAskBeforeLeaving(
+    hasNote && !isSaved,
+    'The office sees it only if you send the report.',
+  );
+  const send = handleSubmit(form => end(session.reportProblem(task, form)));
+
+  return (
+    <FormPage
+      header={<Header title="Report a problem" />}
+      footer={
+        <>
+          {reasonError && <FieldError text={reasonError} />}
+          <Button
+            title={isAddingPhotos ? 'Adding photos' : 'Send report'}
+            icon="send"
+            busy={isAddingPhotos || formState.isSubmitting || isSaved}
+            onPress={send}
+          />
+        </>
+      }
+    >
+      {ending && <EndedBanner ending={ending} />}
+      <Reasons control={control} />
+      <Card>
+        <NoteField
+          control={control}
+          placeholder="What the office should know"
+          hint={reason === 'other' ? 'Needed for this reason' : 'Optional'}
+        />
+        {task.photos.length > 0 && <PhotoStrip task={task} />}
+        <Button
+          compact
+          kind="secondary"
+          title="Add photo"
+          icon="camera"
+          disabled={!task.hasRoomForPhoto}
+          onPress={() =>
+            navigation.navigate('Proof', { task, isForProblem: true })
+          }
+        />
+      </Card>
+      <StopSummary task={task}>
+        <RecipientButtons task={task} />
+        <CallOfficeButton />
+      </StopSummary>
+    </FormPage>
+  );
+};
