@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import moment from 'moment';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { DEFAULT_PAGE_SIZE } from '../../../contract/limits.js';
 import { selectCompletedTasks, selectSaved } from '../Store/selectors.js';
@@ -37,6 +37,16 @@ export const useHistory = ({ firstDay, lastDay }) => {
   });
   const { data, refetch } = query;
   useOldTasksKept();
+
+  // A new completion shifts every page, so those that are loaded are read again.
+  const newestId = saved.find(task => !task.isPending)?.id;
+  const loadedFor = useRef(newestId);
+  useEffect(() => {
+    if (loadedFor.current !== newestId) {
+      loadedFor.current = newestId;
+      refetch({ cancelRefetch: false });
+    }
+  }, [newestId, refetch]);
 
   // The agent can reach the end of the saved rows while a page is still loading.
   const [wantsMore, setWantsMore] = useState(false);

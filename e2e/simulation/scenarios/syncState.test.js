@@ -55,6 +55,18 @@ scenario('the list may be out of date while only /health answers', async s => {
   assert.ok(s.view(added));
 });
 
+scenario(
+  'the board hears of stuck work though no list can be fetched',
+  async s => {
+    s.phone.link.inject('portal 403', { only: /tasks/, times: Infinity });
+    await s.phone.restart();
+    await s.tap('start', s.view(s.task));
+    await s.world.pass(60);
+    assert.equal((await s.world.readAgent(s.agent)).stuck, 1);
+    assert.equal(warningOn(s.phone), 'outOfDate');
+  },
+);
+
 scenario('lost signal is called that, and nothing else', async s => {
   const warnings = new Set();
   s.phone.onChange.add(() => warnings.add(warningOn(s.phone)));

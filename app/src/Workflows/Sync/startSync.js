@@ -1,3 +1,4 @@
+import { selectCanSend } from '../../Store/syncSelectors.js';
 import { createListeners } from '../createListeners.js';
 import { createLoop } from '../Timing/createLoop.js';
 import { startCheckIns } from './startCheckIns.js';
@@ -16,10 +17,11 @@ export const startSync = context => {
   const checkIns = startCheckIns(context);
   const stuckTimer = startStuckTimer(context);
 
-  const catchUp = async () => {
-    await refresher.refreshAll();
-    checkIns.now();
-  };
+  // The board must hear of this phone even while its lists cannot be fetched.
+  const catchUp = () =>
+    refresher
+      .refreshAll()
+      .finally(() => selectCanSend(store.getState()) && checkIns.now());
   const catchingUp = createLoop({ clock, device, step: catchUp });
   const stream = startLiveStream({
     ...context,
