@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { lastingReason } from '../../Requests/RequestFailure.js';
 import {
   fetchActiveTasks,
@@ -24,6 +25,8 @@ import {
 export const createRefresher = ({ device, clock, store, client, writer }) => {
   const { appVersion } = device;
   const saved = () => selectSaved(store.getState());
+  // A second refresh waits for the first, whose ETag then saves it the download.
+  const runExclusive = pLimit(1);
   // The list's seq when History's first page was last fetched.
   let historySeq = null;
   let hasFailedBefore = false;
@@ -81,7 +84,7 @@ export const createRefresher = ({ device, clock, store, client, writer }) => {
   };
 
   const refreshActive = async () => {
-    await loadList().catch(noteFailure);
+    await runExclusive(loadList).catch(noteFailure);
     hasFailedBefore = false;
     store.dispatch(refreshEnded({ failure: null }));
   };
