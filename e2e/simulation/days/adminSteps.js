@@ -57,13 +57,18 @@ export const ADMIN_STEPS = {
     await day.world.assign(task, null);
     await day.world.assign(task, holderOf(day, task));
   }),
-  setOffline: ({ day, pick }) => {
-    const { id } = pick(day.agents);
-    day.world.count('admin sets Offline');
-    noteOffline(day, id, 'forced');
-    return day.world.admin('PUT', `/agents/${id}/availability`, {
-      availability: 'offline',
-    });
+  // The dashboard offers this only for an agent whom it shows as Online.
+  setOffline: async ({ day }) => {
+    const { world, agents } = day;
+    const shown = await Promise.all(agents.map(world.readAgent));
+    const { id } = shown.find(agent => agent.availability === 'online') ?? {};
+    if (id) {
+      world.count('admin sets Offline');
+      noteOffline(day, id, 'forced');
+      await world.admin('PUT', `/agents/${id}/availability`, {
+        availability: 'offline',
+      });
+    }
   },
   resetPassword: ({ day, pick }) => {
     const { id, password } = pick(day.agents);

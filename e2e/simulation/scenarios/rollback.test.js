@@ -190,3 +190,44 @@ scenario('work that can still be sent is not discarded', async s => {
   await s.tap('discardWork', s.task.id);
   assert.equal(s.waiting().length, 3);
 });
+
+for (const [what, status] of Object.entries({
+  'with its Complete waiting': 'completed',
+  'on a task that is still open': 'in_progress',
+})) {
+  scenario(`a photo lost in a rollback goes again, ${what}`, async s => {
+    await s.tap('start', s.view(s.task));
+    await s.world.pass(3);
+    const rollBack = await takeSnapshot(s);
+    const { id } = await s.addPhoto(s.task);
+    await s.world.pass(3);
+    await rollBack();
+    assert.deepEqual((await s.world.readTask(s.task)).photos, []);
+    if (status === 'completed') {
+      await s.tap('complete', s.view(s.task), '');
+    }
+    // The Complete is refused before the list shows the rollback.
+    s.phone.link.inject('held reply', { forMs: 1000, only: /^GET \/tasks\?/ });
+    await s.reconnect(15);
+    const truth = await s.world.readTask(s.task);
+    assert.deepEqual([truth.status, truth.photos[0].id], [status, id]);
+  });
+}
+
+scenario(
+  'a confirmed photo of a lost task stays with its stranded work',
+  async s => {
+    const goBack = await takeBackup(s);
+    const lost = await s.world.addTask(s.agent);
+    await s.world.pass(3);
+    await s.tap('start', s.view(lost));
+    await s.addPhoto(lost);
+    await s.world.pass(3);
+    s.phone.setSignal(false);
+    await s.tap('complete', s.view(lost), '');
+    await goBack();
+    await s.world.pass(10);
+    const [{ photos }] = s.phone.select(selectStrandedWork);
+    assert.match(await s.tap('photoUri', photos[0]), /^file:/);
+  },
+);

@@ -37,16 +37,21 @@ const assertSentAtMost = (s, times, photos) => {
   assert.ok(sent <= times, `${sent} times their bytes were sent`);
 };
 
-scenario('on a good link, a photo is one call', async s => {
-  s.phone.setSignal(false);
-  const photos = await deliver(s, [1e6]);
-  await s.reconnect(0);
-  await assertArrives(s, photos, 5);
-  assert.deepEqual(
-    s.phone.link.sent(PHOTO_ROUTES).map(({ line }) => line),
-    [`POST /tasks/${s.task.id}/photos`],
-  );
-});
+scenario(
+  'on a good link, a photo is one call, begun with the signal',
+  async s => {
+    s.phone.setSignal(false);
+    const photos = await deliver(s, [1e6]);
+    await s.world.pass(60);
+    await s.reconnect(0.02);
+    assert.equal(bodies(s).length, 1);
+    await assertArrives(s, photos, 5);
+    assert.deepEqual(
+      s.phone.link.sent(PHOTO_ROUTES).map(({ line }) => line),
+      [`POST /tasks/${s.task.id}/photos`],
+    );
+  },
+);
 
 const OUTAGES = {
   'a database restart': async s =>
@@ -215,12 +220,15 @@ scenario(
   },
 );
 
-scenario('and so does a waiting problem', async s => {
-  await confirmPhotosOnly(s);
-  await s.tap('reportProblem', s.view(s.task), { reason: 'damaged' });
-  await restoreAndSignIn(s);
-  await s.world.pass(5);
-  const { photos, problems } = await s.world.readTask(s.task);
-  assert.deepEqual([photos.length, problems[0].photos.length], [0, 2]);
-  assert.equal(s.phone.files.size, 0);
-});
+scenario(
+  'after a restore, a waiting problem brings its photos too',
+  async s => {
+    await confirmPhotosOnly(s);
+    await s.tap('reportProblem', s.view(s.task), { reason: 'damaged' });
+    await restoreAndSignIn(s);
+    await s.world.pass(5);
+    const { photos, problems } = await s.world.readTask(s.task);
+    assert.deepEqual([photos.length, problems[0].photos.length], [0, 2]);
+    assert.equal(s.phone.files.size, 0);
+  },
+);

@@ -102,7 +102,8 @@ export const startUploader = context => {
       retries.wait(EVERY_PHOTO, Math.max(askedMs, RETRY_WAITS_MS[0]));
       return null;
     }
-    if (kind === 'cancelled' || (kind === 'unreachable' && attempt.hasMoved)) {
+    const wasCutOff = kind === 'unreachable' && attempt.hasMoved;
+    if (wasCutOff || kind === 'cancelled' || kind === 'outdated') {
       return null;
     }
     const isLinkAtFault =
@@ -126,7 +127,7 @@ export const startUploader = context => {
     fill();
   };
 
-  const fill = () => {
+  const fill = ({ canSend = selectCanSend(store.getState()) } = {}) => {
     if (isStopped || client.isClosed()) {
       retries.cancelWaits();
       return;
@@ -137,7 +138,7 @@ export const startUploader = context => {
         controller.abort();
       }
     });
-    if (selectCanSend(store.getState()) && !retries.isWaiting(EVERY_PHOTO)) {
+    if (canSend && !retries.isWaiting(EVERY_PHOTO)) {
       photosReadyToSend(queue)
         .filter(photo => !attempts.has(photo.id))
         .filter(photo => !retries.isWaiting(retryKeyOf(photo)))
@@ -153,7 +154,8 @@ export const startUploader = context => {
       attempts.forEach(attempt => (attempt.hasReconnected = true));
       retries.cancelWaits();
       retryFailed();
-      fill();
+      // Waiting for /health to answer would cost a round trip at every drop.
+      fill({ canSend: true });
     },
     stop: () => {
       isStopped = true;
