@@ -39,7 +39,7 @@ async function* rowsOf(source, delimiter) {
   } catch (error) {
     throw error instanceof CsvError
       ? unreadableFile(
-          `Line ${line} never ends: a quote is not closed, or this is not a CSV file. ${HOW_TO_SAVE}`,
+          `Line ${line} never ends: a quote is not closed, it is over ${LONGEST_ROW / 1024} KB, or this is not a CSV file. ${HOW_TO_SAVE}`,
         )
       : error;
   }

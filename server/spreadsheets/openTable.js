@@ -12,7 +12,8 @@ const MOST_SPARE_ROWS = 2 ** 16;
 const FEWEST_HEADINGS = 2;
 // A header names nearly all columns, and a title above it only a few.
 const NAMED_SHARE = 0.7;
-const CHUNK_BYTES = 16 * 1024;
+// Small, since a chunk of very short rows is slow to parse.
+const CHUNK_BYTES = 1024;
 
 // A source gives a file's chunks from the start, each time that it is called.
 export const fileSource = path => () => createReadStream(path);

@@ -9,6 +9,7 @@ import { TABLES as FIRST_TABLES } from '../database/migrations/001-first-tables.
 import { MIGRATIONS } from '../database/migrations/index.js';
 import { openPostgres } from '../database/postgres.js';
 import { sqlitePath } from '../database/sqlite.js';
+import { outcomesOf, previewImport } from '../imports/testing/imports.js';
 import {
   bodyOf,
   createStorage,
@@ -17,6 +18,10 @@ import {
 } from '../testing/index.js';
 import { owned, rowsOf } from './testing/support.js';
 
+const DISPATCHER = {
+  email: 'dispatch@example.com',
+  password: 'a long admin passphrase',
+};
 const TASK_TABLES = [
   'tasks',
   'taskEvents',
@@ -54,14 +59,14 @@ const fillPostgres = async (databaseUrl, tables) => {
 };
 
 // A database as 1.0.0 left it, and its rows.
-const firstFormatStorage = async t => {
+const firstFormatStorage = async (t, changes = LATE_COMPLETION) => {
   const storage = await owned(t, createStorage());
   await cp(
     join(import.meta.dirname, 'testing', 'first-format'),
     storage.dataDir,
     { recursive: true },
   );
-  const file = new Sqlite(sqlitePath(storage.dataDir)).exec(LATE_COMPLETION);
+  const file = new Sqlite(sqlitePath(storage.dataDir)).exec(changes);
   const tables = Object.fromEntries(
     [...FIRST_TABLES, 'addresses', 'migrations'].map(table => [
       table,
@@ -94,10 +99,7 @@ test('an upgrade in place keeps every value of every task', async t => {
 test('late work from before the upgrade is in To check, and can be accepted', async t => {
   const server = await startServer((await firstFormatStorage(t)).storage);
   try {
-    const admin = await signInAdmin(server, {
-      email: 'dispatch@example.com',
-      password: 'a long admin passphrase',
-    });
+    const admin = await signInAdmin(server, DISPATCHER);
     const references = async query =>
       (await bodyOf(admin.get(`/admin/tasks?${query}`))).tasks.map(
         task => task.reference,
@@ -120,6 +122,26 @@ test('late work from before the upgrade is in To check, and can be accepted', as
     );
     assert.deepEqual([status, completionNote], ['completed', 'In the porch']);
     await bodyOf(admin.get(photos[0].storageUrl));
+  } finally {
+    await server.stop();
+  }
+});
+
+test('an import knows a task that was edited before the upgrade as first entered', async t => {
+  const edit = `
+    update taskEvents set kind = 'edited',
+      previous = '{"reference":"A1","address":"1 Quay","windowStart":"2031-05-20T09:00:00.000Z"}'
+    where position = 0 and taskId = (select id from tasks where reference = 'UNASSIGNED')`;
+  const server = await startServer((await firstFormatStorage(t, edit)).storage);
+  try {
+    const admin = await signInAdmin(server, DISPATCHER);
+    const file = `Ref,Name,Address,Date
+A1,Ann,1 Quay,2031-05-20
+A1,Ann,1 Quay,2031-05-21`;
+    assert.deepEqual(outcomesOf(await previewImport({ admin }, file)), [
+      'duplicate',
+      'new',
+    ]);
   } finally {
     await server.stop();
   }
