@@ -54,6 +54,13 @@ export const STAGES = {
       ...nodeTest(testsIn('server')),
     ],
   },
+  webkit: {
+    isSystem: true,
+    programs: ['webkit', 'xvfb'],
+    after: 'build',
+    summary: 'node',
+    command: () => nodeTest(testsIn(join('e2e', 'webkit'))),
+  },
   server: {
     after: 'build',
     summary: 'node',

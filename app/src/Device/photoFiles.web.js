@@ -9,11 +9,12 @@ import {
 
 const database = createStore('fleet-field-photos', 'photos');
 
-// Mirrors the database, so that a screen gets a photo's address at once. The
-// bytes of a stored blob stay on disk.
+// Mirrors the database, so that a screen gets a photo's address at once.
 const photos = new Map();
-const remember = (fileName, blob) =>
+const remember = (fileName, stored) => {
+  const blob = new Blob([stored], { type: 'image/jpeg' });
   photos.set(fileName, { blob, uri: URL.createObjectURL(blob) });
+};
 
 export const photosLoaded = onlyTab.then(async () => {
   (await entries(database)).forEach(entry => remember(...entry));
@@ -54,7 +55,8 @@ export const photoFiles = {
     const blob = await encodeToFit(quality =>
       canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 }),
     );
-    await set(fileName, blob, database);
+    // In a private tab, WebKit's database refuses a blob.
+    await set(fileName, await blob.arrayBuffer(), database);
     remember(fileName, blob);
     URL.revokeObjectURL(sourceUri);
   },
