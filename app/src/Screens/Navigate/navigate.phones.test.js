@@ -21,7 +21,7 @@ const openSheet = async () => {
 const choose = async (app, name) => {
   await press(app, name);
   await app.waitFor(() =>
-    expect(app.screen.queryByRole('button', { name })).toBeNull(),
+    expect(app.screen.queryByRole('button', { name })).not.toBeOnTheScreen(),
   );
   return system.opened.at(-1);
 };

@@ -12,6 +12,7 @@ export const startBackgroundWork = ({ device, clock, store }) => {
   const names = Object.keys(background);
   const runExclusive = pLimit(1);
   const reminder = createReminder({ device, clock });
+  let hasHadSession = false;
   let isStopped = false;
 
   const selectStatus = state => state.session.status;
@@ -38,8 +39,9 @@ export const startBackgroundWork = ({ device, clock, store }) => {
     const state = store.getState();
     const needed = selectNeeded(state);
     const withinMs = NEEDS[needed]?.remindWithinMs;
-    // If the session could not be read, the agent still has to open the app.
-    if (!withinMs && selectStatus(state) !== 'blocked') {
+    // A start with no screen that cannot read the session leaves the reminder.
+    hasHadSession ||= selectStatus(state) === 'signedIn';
+    if (!withinMs && (hasHadSession || device.isForeground())) {
       await reminder.withdraw();
     }
     // The new service starts while the old one still allows it to.
