@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 export const IS_OPEN = sql`("tasks"."completedAt" is null and "tasks"."cancelledAt" is null)`;
 export const IS_COMPLETED = sql`"tasks"."completedAt" is not null`;
 export const IS_CANCELLED = sql`"tasks"."cancelledAt" is not null`;
-export const IS_TO_CHECK = sql`"tasks"."hasOpenProblem" + "tasks"."lateWorkToCheck" + "tasks"."locationToCheck" > 0`;
+export const IS_TO_CHECK = sql`("tasks"."hasOpenProblem" = 1 or "tasks"."lateWorkToCheck" = 1 or "tasks"."locationToCheck" = 1)`;
 export const IS_UNCHECKED_CANCELLATION = sql`"tasks"."cancellationToCheck" = 1`;
 
 export const DUE_AT = sql`coalesce("tasks"."windowStart", "tasks"."windowEnd", "tasks"."createdAt")`;

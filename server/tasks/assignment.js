@@ -27,23 +27,26 @@ const recordLoss = prepared((db, { taskId, agentId, reference, version }) =>
 );
 
 // Gives a Map of the agents by id. `ids` may hold nulls and repeats.
-export const lockAgents = async (trx, companyId, ids) => {
+export const lockAgents = async (trx, companyId, ids, alreadyLocked) => {
   const agents = new Map();
   for (const id of [...new Set(ids)].filter(Boolean).sort()) {
-    agents.set(id, await lockAgent(trx, { id, companyId }));
+    agents.set(
+      id,
+      alreadyLocked?.get(id) ?? (await lockAgent(trx, { id, companyId })),
+    );
   }
   return agents;
 };
 
-// Checks that a locked agent may be given `added` more tasks.
-export const refuseUnlessFree = async (trx, agent, { override, added }) => {
+// Checks that a locked agent may be given `added` more tasks, and counts them in.
+export const admitTasks = async (trx, agent, { override, added }) => {
   if (!agent.active) {
     throw new ApiError('agent_disabled', `${agent.name} is disabled`);
   }
   if (agent.availability === 'offline' && !override) {
     throw new ApiError('agent_offline', `${agent.name} is Offline`);
   }
-  const [{ count }] = await openCounts(trx, agent);
+  const count = agent.openCount ?? (await openCounts(trx, agent))[0].count;
   const most = LIMITS.activeTasksPerAgent;
   if (count + added > most) {
     throw new ApiError(
@@ -51,6 +54,7 @@ export const refuseUnlessFree = async (trx, agent, { override, added }) => {
       `${agent.name} already has ${count} active tasks, and ${most} is the most allowed`,
     );
   }
+  agent.openCount = count + added;
 };
 
 // Gives a task to an agent, or to nobody, to be started afresh.
@@ -72,18 +76,23 @@ export const handOver = async (trx, task, agentId, event) => {
   }
 };
 
-export const assignTask = async (trx, task, body, { by, now }) => {
+export const assignTask = async (trx, task, body, context) => {
   const { agentId, override, baseVersion } = body;
   await refuseIfHolderOrStatusChanged(trx, task, baseVersion);
   refuseIfFinished(task);
   const isNewHolder = agentId !== task.agentId;
-  const agents = await lockAgents(trx, task.companyId, [task.agentId, agentId]);
+  const agents = await lockAgents(
+    trx,
+    task.companyId,
+    [task.agentId, agentId],
+    context.batch?.agents,
+  );
   if (agentId) {
     const added = Number(isNewHolder);
-    await refuseUnlessFree(trx, agents.get(agentId), { override, added });
+    await admitTasks(trx, agents.get(agentId), { override, added });
   }
   if (isNewHolder) {
     const kind = task.agentId ? 'reassigned' : 'assigned';
-    await handOver(trx, task, agentId, { kind, by, now });
+    await handOver(trx, task, agentId, { kind, ...context });
   }
 };

@@ -3,6 +3,7 @@ import { ApiError, notFound } from '../http/errors.js';
 import { assignTask } from './assignment.js';
 import { byAdmin } from './changes.js';
 import { cancelTask, markChecked, moveTask } from './editing.js';
+import { createEventBatch } from './eventLog.js';
 import { loadTasks, lockRows } from './rows.js';
 
 // Short transactions, so that agents' writes get their turn in between.
@@ -16,19 +17,21 @@ const ACTIONS = {
   checked: markChecked,
 };
 
+const byId = rows => new Map(rows.map(row => [row.id, row]));
+
 // Everything is locked first, since task by task would be out of order.
-const lockBatch = async (trx, companyId, entries, { agentId }) => {
+const lockAll = async (trx, companyId, entries, { agentId }) => {
   const ids = entries.map(({ id }) => id);
   const tasks = await loadTasks(trx, await lockRows(trx, { ids, companyId }));
-  await trx
+  const agents = await trx
     .selectFrom('agents')
-    .select('id')
+    .selectAll()
     .where('companyId', '=', companyId)
     .where('id', 'in', [agentId ?? null, ...tasks.map(task => task.agentId)])
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  return new Map(tasks.map(task => [task.id, task]));
+  return { tasks: byId(tasks), agents: byId(agents) };
 };
 
 const refusalOf = async change => {
@@ -47,11 +50,17 @@ const refusalOf = async change => {
 export const changeInBulk = async ({ database, now }, admin, body) => {
   const { tasks: entries, action, ...details } = body;
   const results = [];
-  for await (const batch of inBatches(entries, TASKS_PER_WRITE)) {
+  for await (const some of inBatches(entries, TASKS_PER_WRITE)) {
     await database.write(async trx => {
-      const tasks = await lockBatch(trx, admin.companyId, batch, details);
-      const context = { by: byAdmin(admin), now: now() };
-      for (const { id, baseVersion } of batch) {
+      const { tasks, agents } = await lockAll(
+        trx,
+        admin.companyId,
+        some,
+        details,
+      );
+      const batch = createEventBatch(trx, agents);
+      const context = { by: byAdmin(admin), now: now(), batch };
+      for (const { id, baseVersion } of some) {
         const task = tasks.get(id);
         const { code, message } = task
           ? await refusalOf(() =>
@@ -60,6 +69,7 @@ export const changeInBulk = async ({ database, now }, admin, body) => {
           : notFound('task');
         results.push({ id, code, message });
       }
+      await batch.save();
     });
   }
   return results;

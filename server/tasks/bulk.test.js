@@ -44,7 +44,13 @@ test('each task is judged alone, and those that could not be changed say why', a
   );
   assert.match(results[1].message, /Ana Silva changed .* now in progress/);
   assert.deepEqual(idsOf((await agent.get('/tasks')).body.tasks), [started.id]);
-  assert.equal((await bo.get('/tasks')).body.tasks.length, 23);
+  const { body: bosList } = await bo.get('/tasks');
+  assert.deepEqual([bosList.tasks.length, bosList.seq], [23, 23]);
+  const stream = await bo.events('/events', { 'last-event-id': 0 });
+  for (const [index, { id }] of [task, ...rest].entries()) {
+    const event = await stream.next('task');
+    assert.deepEqual([Number(event.id), event.data.taskId], [index + 1, id]);
+  }
 });
 
 test('tasks are unassigned and cancelled in bulk', async () => {

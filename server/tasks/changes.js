@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { raiseSeq } from '../agents/rows.js';
 import { publish } from '../database/publish.js';
-import { inserter } from '../database/prepared.js';
+import { logEvent } from './eventLog.js';
 import { updateTask } from './rows.js';
 import { taskFieldsView } from './views.js';
-
-const insertEvent = inserter('taskEvents');
-const insertAgentEvent = inserter('agentEvents');
 
 export const byAdmin = admin => ({
   actor: 'admin',
@@ -39,24 +35,6 @@ export const addEvent = (task, details) => {
   return event;
 };
 
-export const publishEvent = (trx, { id, companyId }, { position }, agentIds) =>
-  publish(trx, { companyId, agentIds, taskId: id, position });
-
-// Stores an event, and puts it in each agent's stream. Gives their new seqs.
-const recordEvent = async (trx, task, details, agentIds) => {
-  const event = addEvent(task, details);
-  const { taskId, position } = event;
-  await insertEvent(trx, event);
-  const seqs = new Map();
-  for (const agentId of agentIds) {
-    const seq = await raiseSeq(trx, agentId);
-    await insertAgentEvent(trx, { agentId, seq, taskId, position });
-    seqs.set(agentId, seq);
-  }
-  publishEvent(trx, task, event, agentIds);
-  return seqs;
-};
-
 // Those of `fields` that differ from what the task has, as they are stored.
 export const differences = (task, fields) => {
   const changed = {};
@@ -78,25 +56,30 @@ export const setColumns = (trx, task, columns) => {
 /**
  * Makes the next version of a locked task, in the database and in `task`.
  * `fields` are what people see change, and `columns` the server's own notes.
+ * The rest describes its event, which goes in `batch` if one is given.
  */
-export const changeTask = async (trx, task, { fields, columns, ...event }) => {
+export const changeTask = async (trx, task, change) => {
+  const { fields, columns, batch, ...details } = change;
   const before = taskFieldsView(task);
   const changed = differences(task, fields);
   const previous = {
     ...Object.fromEntries(Object.keys(changed).map(f => [f, before[f]])),
-    ...event.previous,
+    ...details.previous,
   };
   const changes = {
     ...changed,
     ...differences(task, columns ?? {}),
     version: task.version + 1,
-    updatedAt: event.now,
+    updatedAt: details.now,
   };
   Object.assign(task, changes);
 
   const agentIds = [...new Set([before.agentId, task.agentId])].filter(Boolean);
-  const seqs = await recordEvent(trx, task, { ...event, previous }, agentIds);
-  if (event.by.actor === 'admin') {
+  const event = addEvent(task, { ...details, previous });
+  const seqs = batch
+    ? batch.log(task, event, agentIds)
+    : await logEvent(trx, task, event, agentIds);
+  if (event.actor === 'admin') {
     changes.adminChangeSeq = seqs.get(task.agentId) ?? 0;
   }
   await setColumns(trx, task, changes);

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { EDITABLE_FIELDS } from '../../contract/taskStates.js';
-import { raiseSeq } from '../agents/rows.js';
 import { inBatches } from '../batches.js';
 import {
   claimIdempotencyKey,
   taskIdOfKey,
 } from '../database/idempotencyKeys.js';
 import { rememberPins } from '../geocode/pinned.js';
-import { lockAgents, refuseUnlessFree } from './assignment.js';
-import { addEvent, byAdmin, publishEvent } from './changes.js';
+import { admitTasks, lockAgents } from './assignment.js';
+import { addEvent, byAdmin } from './changes.js';
+import { createEventBatch } from './eventLog.js';
 import { fieldsSent, refuseFaults } from './fields.js';
 import { numberTasks } from './references.js';
 import { findTask } from './rows.js';
@@ -45,27 +45,22 @@ const rowOf = ({ id, body, number, reference }, companyId, now) => {
 };
 
 // Stores new rows with their first events, and gives them as loaded tasks.
-const insertTasks = async (trx, rows, { by, now }) => {
-  const tables = { tasks: rows, taskEvents: [], agentEvents: [] };
+const insertTasks = async (trx, rows, { agents, by, now }) => {
+  const batch = createEventBatch(trx, agents);
   const tasks = rows.map(row => {
     const task = { ...row, events: [], photos: [], problems: [] };
-    const { id: taskId, agentId, adminChangeSeq: seq } = task;
-    publishEvent(trx, task, addEvent(task, { kind: 'created', by, now }), []);
+    const { agentId } = task;
+    batch.log(task, addEvent(task, { kind: 'created', by, now }), []);
     if (agentId) {
       const previous = { agentId: null };
       const event = addEvent(task, { kind: 'assigned', previous, by, now });
-      const { position } = event;
-      tables.agentEvents.push({ agentId, seq, taskId, position });
-      publishEvent(trx, task, event, [agentId]);
+      row.adminChangeSeq = batch.log(task, event, [agentId]).get(agentId);
+      task.adminChangeSeq = row.adminChangeSeq;
     }
-    tables.taskEvents.push(...task.events);
     return task;
   });
-  for (const [table, values] of Object.entries(tables)) {
-    if (values.length > 0) {
-      await trx.insertInto(table).values(values).execute();
-    }
-  }
+  await trx.insertInto('tasks').values(rows).execute();
+  await batch.save();
   await rememberPins(trx, tasks);
   return tasks;
 };
@@ -75,7 +70,7 @@ const lockFreeAgents = async (trx, companyId, { bodies, override }) => {
   const agents = await lockAgents(trx, companyId, ids);
   for (const agent of agents.values()) {
     const added = ids.filter(id => id === agent.id).length;
-    await refuseUnlessFree(trx, agent, { override, added });
+    await admitTasks(trx, agent, { override, added });
   }
   return agents;
 };
@@ -96,19 +91,14 @@ export const createTasks = async (trx, request, now) => {
     ...numbers[index],
   }));
 
+  const by = byAdmin(admin);
   const tasks = [];
   for await (const batch of inBatches(plans, TASKS_PER_INSERT)) {
     const rows = batch.map(plan => rowOf(plan, companyId, now));
     for (const row of rows.filter(({ agentId }) => agentId)) {
-      const agent = agents.get(row.agentId);
-      agent.seq += 1;
-      row.adminChangeSeq = agent.seq;
       row.stop = timeZone ? await nextStop(row) : null;
     }
-    tasks.push(...(await insertTasks(trx, rows, { by: byAdmin(admin), now })));
-  }
-  for (const id of agents.keys()) {
-    await raiseSeq(trx, id, tasks.filter(task => task.agentId === id).length);
+    tasks.push(...(await insertTasks(trx, rows, { agents, by, now })));
   }
   return tasks;
 };

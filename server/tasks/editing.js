@@ -16,7 +16,7 @@ import {
 } from './refusals.js';
 import { searchTextOf } from './searchText.js';
 
-export const editTask = async (trx, task, body, { by, now }) => {
+export const editTask = async (trx, task, body, context) => {
   refuseIfFinished(task);
   const sent = fieldsSent(body);
   // A task always has a reference, so a blank one leaves it as it is.
@@ -42,7 +42,7 @@ export const editTask = async (trx, task, body, { by, now }) => {
     columns.locationVersion = task.version + 1;
   }
   const before = { ...task };
-  await changeTask(trx, task, { kind: 'edited', fields, columns, by, now });
+  await changeTask(trx, task, { kind: 'edited', fields, columns, ...context });
   await repin(trx, task, before);
 };
 
@@ -60,10 +60,10 @@ const windowOn = (task, { date, timeZone }) => {
 };
 
 // The agent's phone must hear when a task no longer waits for the office.
-const clearFlags = async (trx, task, flags, { by, now }) => {
+const clearFlags = async (trx, task, flags, context) => {
   if (flags.some(flag => task[flag])) {
     const fields = Object.fromEntries(flags.map(flag => [flag, false]));
-    await changeTask(trx, task, { kind: 'edited', fields, by, now });
+    await changeTask(trx, task, { kind: 'edited', fields, ...context });
   }
 };
 
@@ -80,16 +80,15 @@ export const moveTask = async (trx, task, body, context) => {
   await clearFlags(trx, task, ['hasOpenProblem'], context);
 };
 
-export const cancelTask = async (trx, task, body, { by, now }) => {
+export const cancelTask = async (trx, task, body, context) => {
   refuseIfFinished(task);
-  await withdrawPin(trx, task);
   await changeTask(trx, task, {
     kind: 'cancelled',
     fields: { status: 'cancelled', hasOpenProblem: false, reportedDone: false },
-    columns: { cancelledAt: now, cancellationToCheck: 1 },
-    by,
-    now,
+    columns: { cancelledAt: context.now, cancellationToCheck: 1 },
+    ...context,
   });
+  await withdrawPin(trx, task);
 };
 
 export const markChecked = async (trx, task, body, context) => {

@@ -213,5 +213,15 @@ test('an agent holds at most 1,000 active tasks', async () => {
   ]);
   assert.equal((await agent.get('/tasks')).body.tasks.length, 1000);
   await company.cancel(task);
-  await answers(company.admin.post('/admin/tasks', body), 201);
+  const last = await answers(company.admin.post('/admin/tasks', body), 201);
+
+  await company.cancel(last);
+  const { body: bulk } = await company.bulk(
+    await times(2, () => company.addTask()),
+    { action: 'assign', agentId: agent.id, override: true },
+  );
+  assert.deepEqual(
+    bulk.results.map(result => result.code),
+    [null, 'task_limit'],
+  );
 });

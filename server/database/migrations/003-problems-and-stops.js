@@ -72,7 +72,7 @@ const TASK_INDEXES = {
   tasksCompletedByAgent: `("agentId", "completedAt", "number") where ${COMPLETED}`,
   tasksCancelled: `("companyId", ${NEWEST}) where "cancelledAt" is not null`,
   tasksToCheck: `("companyId")
-    where "hasOpenProblem" + "lateWorkToCheck" + "locationToCheck" > 0`,
+    where "hasOpenProblem" = 1 or "lateWorkToCheck" = 1 or "locationToCheck" = 1`,
   tasksCancelledToCheck:
     '("agentId", "adminChangeSeq") where "cancellationToCheck" = 1',
 };
