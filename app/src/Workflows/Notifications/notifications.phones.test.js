@@ -93,6 +93,24 @@ test('many changes in a gap make one summary, which opens the list', async () =>
   await app.screen.findByRole('switch', { name: 'Availability' });
 });
 
+test('a round that is moved in bulk makes one notification, on either phone', async () => {
+  const app = await launchSignedIn(server);
+  const { company } = app;
+  const other = await company.addAgent();
+  const round = await Promise.all(
+    Array.from({ length: 14 }, () => company.addTask({ agentId: other.id })),
+  );
+  for (const { id: agentId } of [app.agent, other]) {
+    await company.bulk(
+      round.map(({ id }) => ({ id })),
+      { action: 'assign', agentId, override: true },
+    );
+    await expectTitles(app, '14 changes to your tasks');
+    tray.tap(tray.shown[0]);
+    await expectTitles(app);
+  }
+});
+
 test('with permission denied, the list still updates and Profile offers the settings', async () => {
   tray.answer = false;
   const app = await launchSignedIn(server);
