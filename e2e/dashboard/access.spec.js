@@ -32,6 +32,7 @@ for (const [colorScheme, viewport] of [
     await phone.upload(task);
     await phone.problem(task, { reason: 'other', note: MARKUP });
     await phone.checkIn({ waiting: 1 });
+    await company.admin.patch('/admin/company', { name: MARKUP });
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
 
@@ -41,20 +42,23 @@ for (const [colorScheme, viewport] of [
       'tasks',
       `tasks/${task.id}`,
       `tasks/${task.id}/edit`,
+      'company',
       'agents',
       `agents/${phone.id}`,
     ]) {
       await page.goto(`/dashboard/${path}`);
-      await expect(page.getByRole('main')).toContainText(MARKUP);
+      const main = page.getByRole('main');
+      await expect(
+        main
+          .getByText(MARKUP)
+          .or(main.locator(`[value='${MARKUP}']`))
+          .first(),
+      ).toBeVisible();
       await expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(
         0,
       );
       // Checks a button's colours under the pointer too.
-      await page
-        .getByRole('main')
-        .locator('.mantine-Button-root')
-        .first()
-        .hover();
+      await main.locator('.mantine-Button-root').first().hover();
       await expectAccessible(page);
       for (const size of [TABLET, viewport]) {
         await page.setViewportSize(size);

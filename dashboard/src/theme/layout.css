@@ -6,11 +6,13 @@
 
 html {
   scroll-padding-block: 128px;
-  scrollbar-gutter: stable;
 }
 
-html:has([role='dialog']) {
-  overflow: hidden;
+/* Keeps the page still behind a dialog. */
+.mantine-Modal-overlay,
+[role='dialog'] {
+  overflow: auto;
+  overscroll-behavior: contain;
 }
 
 .top-bar > .notice {
@@ -276,6 +278,10 @@ main.page {
   .stacks-rows :is(.table, thead, thead tr, tbody) {
     display: block;
     min-width: 0;
+  }
+
+  .card.stacks-rows > [role='region'] {
+    margin-top: 12px;
   }
 
   .stacks-rows :is(thead th, td:empty) {
