@@ -1,5 +1,5 @@
 import { byName } from '../../contract/agentOrder.js';
-import { prepared } from '../database/prepared.js';
+import { isAmong, prepared } from '../database/prepared.js';
 import { IS_OPEN } from '../database/taskConditions.js';
 import { toIso } from '../times.js';
 import { sumOfPhones } from './rows.js';
@@ -44,15 +44,18 @@ const adminView = agent => ({
 });
 
 const agentsById = prepared((db, $) =>
-  selectForAdmin(db).where('id', '=', $.id),
+  selectForAdmin(db).where(isAmong(db, 'agents.id', $.ids)),
 );
 const agentsByCompany = prepared((db, $) =>
   selectForAdmin(db).where('companyId', '=', $.companyId),
 );
 
-// An agent as their company's admins see them.
+// Agents as their company's admins see them.
+export const readAdminAgentsById = async (db, ids) =>
+  (await agentsById(db, { ids: JSON.stringify(ids) })).map(adminView);
+
 export const readAdminAgent = async (db, id) =>
-  adminView((await agentsById(db, { id }))[0]);
+  (await readAdminAgentsById(db, [id]))[0];
 
 export const readAdminAgents = async (db, companyId) =>
   (await agentsByCompany(db, { companyId })).map(adminView).sort(byName);

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { readAdminAgent } from '../agents/views.js';
+import { readAdminAgentsById } from '../agents/views.js';
 import { prepared } from '../database/prepared.js';
 import { findTasks } from '../tasks/rows.js';
 import { adminViews } from '../tasks/views.js';
@@ -36,8 +36,9 @@ const readTexts = async (db, companyId, messages) => {
   for (const { stopsOf } of messages.filter(message => message.stopsOf)) {
     texts.push(eventText('stops', { agentId: stopsOf }));
   }
-  for (const id of new Set(messages.flatMap(one => one.agentIds))) {
-    texts.push(eventText('agent', await readAdminAgent(db, id)));
+  const agentIds = messages.flatMap(message => message.agentIds);
+  for (const agent of await readAdminAgentsById(db, agentIds)) {
+    texts.push(eventText('agent', agent));
   }
   return texts;
 };
