@@ -85,13 +85,16 @@ const isPlaceWord = word => !/\d|^[a-zа-я]{1,2}$/.test(word);
 
 // The stored words that the typed address may use. Half a name, as Newport is
 // of Newport Pagnell, is another name. "12 Main" may still mean Main Street.
-const usableWords = (typed, stored) => {
+// No name counts without the one beside the number: "Gate 4, 9 Park Road" is
+// not 4 Park Road.
+const usableWords = (typed, { parts, line }) => {
   const hasKind = typed.words.some(isKindOfStreet);
   const isNeeded = word => isPlaceWord(word) && (hasKind || isName(word));
-  return stored.parts.flatMap(part =>
-    missingFrom(typed.words, part).some(isNeeded)
-      ? part.filter(word => !isPlaceWord(word))
-      : part,
+  const isTyped = part => !missingFrom(typed.words, part).some(isNeeded);
+  return parts.flatMap(part =>
+    isTyped(line) && isTyped(part)
+      ? part
+      : part.filter(word => !isPlaceWord(word)),
   );
 };
 
@@ -140,7 +143,7 @@ const isStartOf = (typed, stored) => {
   const last = words.at(-1) ?? '';
   const isCutShort =
     !stored.words.includes(last) &&
-    stored.words.some(word => word.startsWith(last));
+    missingFrom(words, stored.words).some(word => word.startsWith(last));
   const begins = parts => parts.flat().join('').startsWith(words.join(''));
   const fromStreetOn = stored.parts.slice(
     Math.max(0, stored.parts.indexOf(stored.line)),

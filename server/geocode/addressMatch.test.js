@@ -54,7 +54,28 @@ const SAVED = {
   },
   '31 Main St, Springfield, IL': {
     same: ['31 Main, Springfield', '31 Main Street, Springfield IL 62701, USA'],
-    other: ['31 Main St, West Springfield', '31 Main Ave, Springfield'],
+    other: [
+      '31 Main St, West Springfield',
+      '31 Main Ave, Springfield',
+      '31 Main St, Springfield, MA',
+    ],
+  },
+  'Building 5, 12 Palm Way, Hull': {
+    same: ['Building 5, 12 Palm Way'],
+    other: [
+      '5 Palm Way, Hull',
+      '5 Palm Wa',
+      '5 Hull',
+      'Building 5, 14 Palm Way',
+    ],
+  },
+  'Whg. 7, Hauptstraße 9, 50667 Köln': {
+    same: ['Whg 7, Hauptstr. 9'],
+    other: [
+      'Hauptstraße 7, Köln',
+      'Hauptstraße 7, 50667 Köln',
+      'Whg. 7, Hauptstraße 19',
+    ],
   },
   '1015 Example Road, Banyo': {
     same: ['11/1015 Example Road, Banyo', 'Unit 11 / 1015 Example Rd'],

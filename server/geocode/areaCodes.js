@@ -1,3 +1,5 @@
+// Dublin 2, or the 12 of "Building 5, 12 Palm Way".
+const SHORT_NUMBER = /^\d{1,3}[a-z]?$/;
 const LONG_NUMBER = /^\d{4,}$/;
 // The two halves of a British or Canadian postcode, apart or joined.
 const DISTRICT = /^[a-z]{1,2}\d[a-z\d]?(?=(?:\d[a-z][a-z\d])?$)/;
@@ -17,7 +19,7 @@ export const disagree = (given, known) =>
 
 // Codes tell two towns of one name apart, or two streets of a town.
 export const areaCodesDisagree = (one, other) =>
-  [LONG_NUMBER, DISTRICT, STREET_CODE, STATE].some(code =>
+  [SHORT_NUMBER, LONG_NUMBER, DISTRICT, STREET_CODE, STATE].some(code =>
     disagree(codesOf(one, code), codesOf(other, code)),
   );
 

@@ -77,6 +77,7 @@ const FOUND = {
   '12 High Street, Oxford': [],
   'High Street, Leeds': [],
   '1 O’Connell Street, Dublin': [],
+  '3 O’Connell Street, Dublin 8': [],
   '66 Route 12, Tulsa': [],
   'Carrera 63 #18-64, Bogotá': [],
   '%': [],
@@ -209,12 +210,18 @@ test('another unit, postcode or street is another place', async () => {
   }
 });
 
-test('an address that was corrected gives up the pin that the task kept', async () => {
+test('an address that was corrected gives up its pin, kept or not', async () => {
   const company = await addCompany(server);
   const pin = { lat: 53.8, lng: -1.54 };
   const task = await company.addTask({ address: '4 Mill Lane', ...pin });
-  await bodyOf(company.edit(task, { address: '40 Mill Lane', ...pin }));
+  const kept = await bodyOf(
+    company.edit(task, { address: '40 Mill Lane', ...pin }),
+  );
   assert.deepEqual(await labelsFor(company, 'mill lane'), ['40 Mill Lane']);
+
+  const address = '40 Mill Lane, Otley';
+  await bodyOf(company.edit(kept, { address, lat: 53.9, lng: -1.69 }));
+  assert.deepEqual(await labelsFor(company, 'mill lane'), [address]);
 });
 
 test('a cancelled task gives its address back the pin that it had before', async () => {

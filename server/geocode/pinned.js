@@ -51,8 +51,15 @@ export const rememberPins = async (trx, tasks) => {
   }
 };
 
-// Withdraws some of the pins of a task's address, and offers the latest one left.
-const withdraw = async (trx, task, which) => {
+// Withdraws a task's pin, or `which` of its address's, and offers the latest left.
+export const withdrawPin = async (
+  trx,
+  task,
+  which = { taskNumber: task.number },
+) => {
+  if (!hasPin(task)) {
+    return;
+  }
   const place = placeOf(rowOf(task));
   await trx
     .deleteFrom('taskPins')
@@ -72,15 +79,8 @@ const withdraw = async (trx, task, which) => {
     : trx.deleteFrom('addresses').where(having(key)).execute());
 };
 
-// A wrong pin is a common reason to cancel, and a wrong pin is worse than none.
-export const withdrawPin = async (trx, task) => {
-  if (hasPin(task)) {
-    await withdraw(trx, task, { taskNumber: task.number });
-  }
-};
-
-// When an admin changes only the address or only the pin, the two were a wrong
-// pair, which is not offered again.
+// A task gives only the pin that it has now. If only the address or only
+// the pin changed, the two were a wrong pair on any other task too.
 export const repin = async (trx, task, before) => {
   const { lat, lng } = before;
   const sameAddress = task.address === before.address;
@@ -88,8 +88,10 @@ export const repin = async (trx, task, before) => {
   if (sameAddress && samePin) {
     return;
   }
-  if ((sameAddress || samePin) && hasPin(before)) {
-    await withdraw(trx, before, { lat, lng });
-  }
+  await withdrawPin(
+    trx,
+    before,
+    sameAddress || samePin ? { lat, lng } : undefined,
+  );
   await rememberPins(trx, [task]);
 };

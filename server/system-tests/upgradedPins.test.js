@@ -1,33 +1,23 @@
 import assert from 'node:assert/strict';
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import Sqlite from 'better-sqlite3';
-import { sqlitePath } from '../database/sqlite.js';
 import { lookUp } from '../geocode/testing/lookUps.js';
 import { bodyOf, signInAdmin, startServer } from '../testing/index.js';
-import { owned, scratchFolder } from './testing/support.js';
+import { DISPATCHER, firstFormatStorage } from './testing/firstFormat.js';
+import { owned } from './testing/support.js';
 
-// As 1.0.0 stored them: a key with "c" for Calle, and a cancelled task's pin on
-// offer in place of an open task's.
+// As 1.0.0 stored them: a key with "c" for Calle, a cancelled task's pin on
+// offer in place of an open task's, and a pin that no task has any more.
 const OLD_ROWS = `
   insert into addresses select id, 'address_file', '7', '7cmayormadrid', '7 C/ Mayor, Madrid', 40.4, -3.7, 'a' from companies;
   insert into addresses select id, 'earlier_task', '4', '4milllane', '4 Mill Lane', 35.8, -1.5, null from companies;
+  insert into addresses select id, 'earlier_task', '6', '6milllane', '6 Mill Lane', 36.8, -1.5, null from companies;
   update tasks set address = '4 Mill Lane', lat = 53.8, lng = -1.5 where reference = 'UNASSIGNED';
   update tasks set address = '4 Mill Lane', lat = 35.8, lng = -1.5 where reference = 'CANCELLED';`;
 
 test('pins saved in the first format are found under today’s rules', async t => {
-  const dataDir = await scratchFolder(t);
-  await cp(join(import.meta.dirname, 'testing', 'first-format'), dataDir, {
-    recursive: true,
-  });
-  new Sqlite(sqlitePath(dataDir)).exec(OLD_ROWS).close();
-
-  const server = await owned(t, startServer({ dataDir, databaseUrl: null }));
-  const admin = await signInAdmin(server, {
-    email: 'dispatch@example.com',
-    password: 'a long admin passphrase',
-  });
+  const { storage } = await firstFormatStorage(t, OLD_ROWS);
+  const server = await owned(t, startServer(storage));
+  const admin = await signInAdmin(server, DISPATCHER);
   const pinsFor = async text =>
     (await lookUp({ admin }, text)).results.map(({ lat }) => lat);
   assert.deepEqual(await pinsFor('Calle Mayor 7, Madrid'), [40.4]);

@@ -1,27 +1,10 @@
 import assert from 'node:assert/strict';
-import { EventEmitter } from 'node:events';
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
-import { TABLES as FIRST_TABLES } from '../database/migrations/001-first-tables.js';
-import { MIGRATIONS } from '../database/migrations/index.js';
-import { openPostgres } from '../database/postgres.js';
-import { sqlitePath } from '../database/sqlite.js';
 import { outcomesOf, previewImport } from '../imports/testing/imports.js';
-import {
-  bodyOf,
-  createStorage,
-  signInAdmin,
-  startServer,
-} from '../testing/index.js';
-import { owned, rowsOf } from './testing/support.js';
+import { bodyOf, signInAdmin, startServer } from '../testing/index.js';
+import { DISPATCHER, firstFormatStorage } from './testing/firstFormat.js';
+import { rowsOf } from './testing/support.js';
 
-const DISPATCHER = {
-  email: 'dispatch@example.com',
-  password: 'a long admin passphrase',
-};
 const TASK_TABLES = [
   'tasks',
   'taskEvents',
@@ -40,48 +23,8 @@ const LATE_COMPLETION = `
   update photos set taskId = (select taskId from lateActions where id = 'late') where state = 'late';
   update tasks set hasLateWork = 1 where reference = 'REASSIGNED'`;
 
-const fillPostgres = async (databaseUrl, tables) => {
-  const database = openPostgres(databaseUrl, new EventEmitter());
-  const fill = async trx => {
-    await sql`create table "migrations" ("number" integer primary key)`.execute(
-      trx,
-    );
-    for (const migration of MIGRATIONS.slice(0, tables.migrations.length)) {
-      await migration(trx, 'postgres');
-    }
-    for (const [table, rows] of Object.entries(tables)) {
-      for (const row of rows) {
-        await trx.insertInto(table).values(row).execute();
-      }
-    }
-  };
-  await database.write(fill).finally(database.close);
-};
-
-// A database as 1.0.0 left it, and its rows.
-const firstFormatStorage = async (t, changes = LATE_COMPLETION) => {
-  const storage = await owned(t, createStorage());
-  await cp(
-    join(import.meta.dirname, 'testing', 'first-format'),
-    storage.dataDir,
-    { recursive: true },
-  );
-  const file = new Sqlite(sqlitePath(storage.dataDir)).exec(changes);
-  const tables = Object.fromEntries(
-    [...FIRST_TABLES, 'addresses', 'migrations'].map(table => [
-      table,
-      file.prepare(`select * from ${table}`).all(),
-    ]),
-  );
-  file.close();
-  if (storage.databaseUrl) {
-    await fillPostgres(storage.databaseUrl, tables);
-  }
-  return { storage, tables };
-};
-
 test('an upgrade in place keeps every value of every task', async t => {
-  const { storage, tables } = await firstFormatStorage(t);
+  const { storage, tables } = await firstFormatStorage(t, LATE_COMPLETION);
   const upgraded = await rowsOf(storage);
   for (const table of TASK_TABLES) {
     const columns = Object.keys(tables[table][0]).filter(
@@ -97,7 +40,9 @@ test('an upgrade in place keeps every value of every task', async t => {
 });
 
 test('late work from before the upgrade is in To check, and can be accepted', async t => {
-  const server = await startServer((await firstFormatStorage(t)).storage);
+  const server = await startServer(
+    (await firstFormatStorage(t, LATE_COMPLETION)).storage,
+  );
   try {
     const admin = await signInAdmin(server, DISPATCHER);
     const references = async query =>

@@ -94,15 +94,17 @@ const createTaskPins = async (db, dialect) => {
 // Where no task that stands has the pin on offer, it came from a cancelled one.
 const PINS_OF_ADDRESS = `from "taskPins" where "taskPins"."companyId" = "addresses"."companyId"
   and "taskPins"."houseNumber" = "addresses"."houseNumber" and "taskPins"."searchKey" = "addresses"."searchKey"`;
+const DROP_WITHDRAWN_PINS = `delete from "addresses"
+  where "source" = 'earlier_task' and not exists (select 1 ${PINS_OF_ADDRESS})`;
 const OFFER_STANDING_PINS = `update "addresses" set ("label", "lat", "lng") =
     (select "label", "lat", "lng" ${PINS_OF_ADDRESS} order by "pinnedAt" desc limit 1)
-  where "source" = 'earlier_task' and exists (select 1 ${PINS_OF_ADDRESS})
-    and not exists (select 1 ${PINS_OF_ADDRESS}
+  where "source" = 'earlier_task' and not exists (select 1 ${PINS_OF_ADDRESS}
       and "taskPins"."lat" = "addresses"."lat" and "taskPins"."lng" = "addresses"."lng")`;
 
 export const addPinsAndSizes = async (db, dialect) => {
   await rekeyAddresses(db);
   await createTaskPins(db, dialect);
+  await sql.raw(DROP_WITHDRAWN_PINS).execute(db);
   await sql.raw(OFFER_STANDING_PINS).execute(db);
   await db.schema.alterTable('photos').addColumn('bytes', 'bigint').execute();
 };
