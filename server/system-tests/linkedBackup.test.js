@@ -1,8 +1,19 @@
 import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { rm, stat, truncate } from 'node:fs/promises';
+import {
+  cp,
+  mkdir,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+  truncate,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { promisify } from 'node:util';
 import { photosDir } from '../photos/files.js';
 import {
   addCompany,
@@ -18,6 +29,9 @@ import {
   owned,
   scratchFolder,
 } from './testing/support.js';
+
+const MANUAL = join(import.meta.dirname, '../../docs/server.md');
+const CLI = join(import.meta.dirname, '../cli.js');
 
 const setUp = async t => {
   const scratch = await scratchFolder(t);
@@ -62,6 +76,42 @@ test('a linked backup shares the earlier one’s whole photos, and outlives it',
     await contentsOf(photosDir(restored.dataDir)),
     await contentsOf(photosDir(server.dataDir)),
   );
+});
+
+test('the manual’s nightly line starts by itself, links, and keeps 30', async t => {
+  const { server, addPhotos } = await setUp(t);
+  const backups = await scratchFolder(t);
+  const line = /^30 2 \* \* \* fleet-field (.*)$/m
+    .exec(await readFile(MANUAL, 'utf8'))[1]
+    .replace('fleet-field backup', `node "${CLI}" backup`)
+    .replace('/var/lib/fleet-field', server.dataDir)
+    .replace('cd /backups', `cd ${backups}`);
+  const runNight = () =>
+    promisify(execFile)('sh', ['-c', line], {
+      env: {
+        PATH: process.env.PATH,
+        FLEET_FIELD_DATABASE_URL: server.databaseUrl ?? '',
+      },
+    });
+  await addPhotos(1);
+  assert.deepEqual(await runNight(), { stdout: '', stderr: '' });
+
+  const [first] = await readdir(backups);
+  await rename(join(backups, first), join(backups, '2001-01-01'));
+  // Thirty older ones, and a later one that never finished.
+  await times(30, at =>
+    cp(
+      join(backups, '2001-01-01/backup.json'),
+      join(backups, `${1970 + at}-01-01/backup.json`),
+    ),
+  );
+  await mkdir(join(backups, '2001-01-02'));
+  await runNight();
+  const kept = (await readdir(backups)).sort();
+  assert.deepEqual([kept.length, kept[0]], [31, '1972-01-01']);
+  const photos = photosDir(join(backups, kept.at(-1)));
+  const [photo] = await filesIn(photos);
+  assert.equal((await stat(join(photos, photo))).nlink, 2);
 });
 
 test('linking to a folder that is no backup is refused before any work', async t => {
