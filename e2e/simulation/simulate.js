@@ -26,7 +26,12 @@ const runInWorkers = (seeds, workers, onDay) =>
   Promise.all(
     Array.from({ length: workers }, (_, index) => {
       const share = seeds.filter(seed => seed % workers === index);
-      const worker = new Worker(import.meta.filename, { workerData: share });
+      const worker = new Worker(import.meta.filename, {
+        workerData: share,
+        // Both save time: no library's development checks, and fewer collections.
+        env: { ...process.env, NODE_ENV: 'production' },
+        resourceLimits: { maxYoungGenerationSizeMb: 192 },
+      });
       return once(worker.on('message', onDay), 'exit');
     }),
   );

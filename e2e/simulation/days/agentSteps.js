@@ -7,6 +7,7 @@ import {
   selectAvailability,
   selectCompletedTasks,
   selectNotices,
+  selectWaitingItems,
 } from '../../../app/src/Store/selectors.js';
 import { PROBLEM_REASONS } from '../../../contract/taskStates.js';
 import { uniquePhoto } from '../world/createWorld.js';
@@ -60,6 +61,10 @@ const tapStep = (step, task, kind, tap) => {
   const note = ['complete', 'problem'].includes(kind) && randomUUID();
   const photoIds = task.photos.map(({ id }) => id);
   const taps = step.chance(0.3) ? 5 : 1;
+  const replaced = step.phone
+    .select(selectWaitingItems)
+    .filter(one => one.refusal && one.kind === kind && one.taskId === task.id);
+  step.day.givenUp.push(...replaced);
   step.day.world.count(kind);
   return record(step, { kind, taskId: task.id, note, photoIds }, session =>
     Promise.all(Array.from({ length: taps }, () => tap(session, note))),

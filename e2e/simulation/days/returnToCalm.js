@@ -85,8 +85,9 @@ export const returnToCalm = async (day, whenSettled) => {
   await whenSettled();
 
   for (const phone of phones) {
+    const { agentId: drainedId } = phone.session();
     for (const agent of day.usedBy.get(phone)) {
-      if (agent.id !== phone.session().agentId) {
+      if (agent.id !== drainedId) {
         day.holders.set(phone, agent);
         await signOut(day, phone);
         await drain(day, phone);
