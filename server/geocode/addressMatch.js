@@ -45,21 +45,13 @@ const isSameHouse = (typed, stored) => {
 
 const isName = word => !isNumber(word) && !isKindOfStreet(word);
 
-// The words from the house number up to one such as Street or Road.
-const streetOf = ({ line, numbers }) => {
-  const after = line.slice(line.indexOf(numbers[0]) + numbers.length);
-  const words = after.length > 0 ? after : line;
-  const end = words.findIndex((word, at) => at > 0 && isKindOfStreet(word));
-  return words.slice(0, end + 1);
-};
-
-// "3 Oxford Street" has only words of "3 High Street, Oxford".
-const namesAnotherStreet = (typed, { line, parts }) => {
-  const street = streetOf(typed);
+// "4 Bath Road, York" has all the words of "4 York Road, Bath".
+const namesAnotherStreet = ({ line }, stored) => {
+  const at = line.findIndex(isKindOfStreet);
   return (
-    line.some(isName) &&
-    !parts.flat().join('').includes(street.join('')) &&
-    !street.filter(isName).every(word => line.join('').includes(word))
+    at > 0 &&
+    isName(line[at - 1]) &&
+    !stored.words.join('').includes(line[at - 1] + line[at])
   );
 };
 
