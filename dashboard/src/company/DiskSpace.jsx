@@ -6,10 +6,22 @@ import { Fact, Facts } from '../widgets/Facts.jsx';
 import { Loaded } from '../widgets/Loaded.jsx';
 import { Notice } from '../widgets/Notice.jsx';
 
-const sizeText = bytes =>
-  bytes < 1e9
-    ? `${(bytes / 1e6).toFixed(1)} MB`
-    : `${(bytes / 1e9).toFixed(1)} GB`;
+const UNITS = Object.entries({
+  terabyte: 1e12,
+  gigabyte: 1e9,
+  megabyte: 1e6,
+  kilobyte: 1e3,
+});
+
+const sizeText = bytes => {
+  const [unit, size] =
+    UNITS.find(([, least]) => bytes >= least) ?? UNITS.at(-1);
+  return (bytes / size).toLocaleString('en', {
+    style: 'unit',
+    unit,
+    maximumFractionDigits: 1,
+  });
+};
 
 export const SpaceCard = () => {
   const { data: disk } = useDisk();
