@@ -63,3 +63,7 @@ export const updater = table =>
   byColumns((db, { id, ...changes }) =>
     db.updateTable(table).set(changes).where('id', '=', id),
   );
+
+// Deletes the rows that have all of the columns given.
+export const deleter = table =>
+  byColumns((db, columns) => db.deleteFrom(table).where(eb => eb.and(columns)));

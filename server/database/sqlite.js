@@ -7,8 +7,9 @@ import { createListener } from './sqliteListener.js';
 import { searchTasks } from './sqliteTextSearch.js';
 import { createThreadDriver } from './sqliteThreadDriver.js';
 
-// Busy pages are rewritten many times between checkpoints, and copied once.
-const PAGES_PER_CHECKPOINT = 8000;
+// Busy pages are rewritten many times between checkpoints, and copied once. More
+// pages than this would hold up requests for too long.
+const PAGES_PER_CHECKPOINT = 4000;
 const READING_CACHE_KB = 4000;
 
 export const sqlitePath = dataDir => join(dataDir, 'fleet-field.db');

@@ -1,5 +1,6 @@
 // "taskPins" holds each pin that a task gave an address. The latest of an
 // address is copied into "addresses", where it is searched for.
+import { deleter, prepared } from '../database/prepared.js';
 import { ADDRESS_KEY, addressRow, EARLIER_TASK } from './addressTable.js';
 
 const hasPin = ({ lat }) => Number.isFinite(lat);
@@ -10,7 +11,18 @@ const placeOf = ({ companyId, houseNumber, searchKey }) => ({
   houseNumber,
   searchKey,
 });
-const having = columns => eb => eb.and(columns);
+
+const deletePins = deleter('taskPins');
+const deleteAddress = deleter('addresses');
+const latestPins = prepared((db, $) =>
+  db
+    .selectFrom('taskPins')
+    .select(['label', 'lat', 'lng'])
+    .where(eb => eb.and(placeOf($)))
+    .orderBy('pinnedAt', 'desc')
+    .orderBy('taskNumber', 'desc')
+    .limit(1),
+);
 
 const upsert = (trx, table, key, rows) =>
   trx
@@ -61,22 +73,12 @@ export const withdrawPin = async (
     return;
   }
   const place = placeOf(rowOf(task));
-  await trx
-    .deleteFrom('taskPins')
-    .where(having({ ...place, ...which }))
-    .execute();
-  const latest = await trx
-    .selectFrom('taskPins')
-    .select(['label', 'lat', 'lng'])
-    .where(having(place))
-    .orderBy('pinnedAt', 'desc')
-    .orderBy('taskNumber', 'desc')
-    .limit(1)
-    .executeTakeFirst();
+  await deletePins(trx, { ...place, ...which });
+  const [latest] = await latestPins(trx, place);
   const key = { ...place, source: EARLIER_TASK };
   await (latest
     ? upsert(trx, 'addresses', ADDRESS_KEY, [{ ...key, ...latest }])
-    : trx.deleteFrom('addresses').where(having(key)).execute());
+    : deleteAddress(trx, key));
 };
 
 // A task gives only the pin that it has now. If only the address or only

@@ -46,7 +46,7 @@ const goodInputs = async ({ url, access }, { company, agent, colleague }) => {
     size: photo.length,
     photoId: randomUUID(),
     sessionId: colleague.sessionId,
-    agentId: agent.id,
+    ...each('agentId agentIds', agent.id),
     loginId: isLogin ? agent.loginId : `${randomUUID()}@example.com`,
     email:
       url === '/admin/login' ? company.email : `${randomUUID()}@example.com`,
