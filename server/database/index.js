@@ -18,7 +18,8 @@ const holdsData = async ({ db }) =>
  *   db              Kysely, for a single read
  *   slowDb          the same, for a read that must not hold up other requests
  *   read(work)      several reads from one snapshot
- *   write(work)     one transaction, on disk when the promise resolves
+ *   write(work)     one transaction, on disk when the promise resolves.
+ *                   Pass { isLarge: true } too for thousands of rows
  *   searchTasks({ terms }, refine, paging)   a page of the tasks that hold
  *                   every term. refine(query) selects, filters and orders them
  *   listen()        starts `changes`, which emits 'message' for all that any

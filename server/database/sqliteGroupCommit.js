@@ -7,7 +7,7 @@ const LOCK_RETRY_MS = 4;
 const LOCK_TRIES = 2500;
 
 // Writes that arrive together share one transaction and so one disk sync. Each
-// has its own savepoint, and none is answered before the commit.
+// can fail alone, and none is answered before the commit.
 export const createGroupCommit = (connection, trx, changes, onPublish) => {
   const run = text => connection.prepare(text).run();
   const waiting = [];
@@ -27,14 +27,17 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
     }
   };
 
-  const attempt = async ({ work, resolve, reject }) => {
-    run('savepoint one_write');
+  // A savepoint copies every page that it changes, in memory. The first write
+  // needs none, since it can be undone with the transaction.
+  const attempt = async ({ work, resolve, reject }, isFirst) => {
+    const savepoint = command => isFirst || run(`${command} one_write`);
+    savepoint('savepoint');
     try {
       const { result, messages } = await collectPublished(trx, work);
       if (messages.length > 0) {
         onPublish();
       }
-      run('release one_write');
+      savepoint('release');
       return () => {
         resolve(result);
         messages.forEach(message => changes.emit('message', message));
@@ -44,8 +47,12 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
       if (!connection.native.inTransaction) {
         throw error;
       }
-      run('rollback to one_write');
-      run('release one_write');
+      savepoint('rollback to');
+      savepoint('release');
+      if (isFirst) {
+        run('rollback');
+        await begin();
+      }
       return () => reject(error);
     }
   };
@@ -55,7 +62,7 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
     try {
       await begin();
       for (const write of writes) {
-        answers.push(await attempt(write));
+        answers.push(await attempt(write, answers.length === 0));
       }
       run('commit');
     } catch (error) {
@@ -80,15 +87,19 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
   const drain = async () => {
     while (waiting.length > 0) {
       await gather();
-      await commit(waiting.splice(0, MOST_WRITES_PER_COMMIT));
+      const next = waiting.findIndex(
+        ({ isLarge }, at) =>
+          at === MOST_WRITES_PER_COMMIT || (isLarge && at > 0),
+      );
+      await commit(waiting.splice(0, next < 0 ? waiting.length : next));
     }
     draining = null;
   };
 
   return {
-    write: work =>
+    write: (work, { isLarge } = {}) =>
       new Promise((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
+        waiting.push({ work, isLarge, resolve, reject });
         draining ??= drain();
       }),
     finish: () => draining,

@@ -29,7 +29,7 @@ export const readAgentNames = async (db, company, agentId) => {
   }
 
   const named = text => {
-    const numbers = /\d{3}/.test(text)
+    const numbers = /^[+(\d]/.test(text)
       ? readPhoneNumbers(text, company.country)
       : [];
     const agent = [text.toLowerCase(), `+${text}`, numbers[0]?.dial]

@@ -110,7 +110,7 @@ export const importTasks = async (database, request, now) => {
     return replyOf(reading, 0);
   }
 
-  const created = await database.write(async trx => {
+  const create = async trx => {
     const keyed = { ownerId: companyId, key: `import ${key}` };
     if (key && !(await claimIdempotencyKey(trx, keyed))) {
       await markDuplicates(trx, rows, search);
@@ -125,6 +125,6 @@ export const importTasks = async (database, request, now) => {
     const bodies = inStopOrder(withOutcome(rows, 'new')).map(row => row.task);
     await createTasks(trx, { admin, bodies, override, timeZone }, now);
     return bodies.length;
-  });
-  return replyOf(reading, created);
+  };
+  return replyOf(reading, await database.write(create, { isLarge: true }));
 };

@@ -1,4 +1,5 @@
 import { parseDateTime } from '@internationalized/date';
+import { LRUCache } from 'lru-cache';
 import { quoted } from '../spreadsheets/cells.js';
 import { DAY, MINUTE, toIso } from '../times.js';
 import { isLeadTime, readClocks, readMoments } from './moments.js';
@@ -8,9 +9,18 @@ export const TIME_FIELDS = ['date', 'window', 'windowStart', 'windowEnd'];
 
 const LAST_MINUTE = DAY - MINUTE;
 
+// A zone is slow to look up, and a file has few different times.
+const instants = new LRUCache({
+  max: 1000,
+  memoMethod: key => {
+    const [day, milliseconds, timeZone] = JSON.parse(key);
+    return parseDateTime(day).add({ milliseconds }).toDate(timeZone).getTime();
+  },
+});
+
 const instantOf = ({ day, time, offset }, timeZone) =>
   offset === undefined
-    ? parseDateTime(day).add({ milliseconds: time }).toDate(timeZone).getTime()
+    ? instants.memo(JSON.stringify([day, time, timeZone]))
     : Date.parse(day) + time - offset;
 
 // A date column may carry times. Midnight there is how programs write a day.
