@@ -37,12 +37,14 @@ test('a write that fails takes back its own rows and changes, and no others', as
     database.write(async trx => {
       await insert(trx, name);
       publish(trx, { name });
-      assert.notEqual(name, 'a2');
+      assert.doesNotMatch(name, /a[02]/);
     });
-  const outcomes = await Promise.allSettled(['a1', 'a2', 'a3'].map(write));
+  const outcomes = await Promise.allSettled(
+    ['a0', 'a1', 'a2', 'a3'].map(write),
+  );
   assert.deepEqual(
     outcomes.map(one => one.status),
-    ['fulfilled', 'rejected', 'fulfilled'],
+    ['rejected', 'fulfilled', 'rejected', 'fulfilled'],
   );
   await write('a4');
   while (!heard.includes('a4')) {

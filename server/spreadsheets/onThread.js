@@ -3,7 +3,10 @@ import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
 import { SECOND } from '../times.js';
 
-const MOST_MEMORY_MB = 256;
+const MEMORY_LIMITS = {
+  maxOldGenerationSizeMb: 256,
+  maxYoungGenerationSizeMb: 4,
+};
 const LONGEST_RUN_MS = 30 * SECOND;
 
 const oneAtATime = pLimit(1);
@@ -12,7 +15,7 @@ const run = async (file, workerData) => {
   const thread = new Worker(new URL(file, import.meta.url), {
     workerData,
     execArgv: [],
-    resourceLimits: { maxOldGenerationSizeMb: MOST_MEMORY_MB },
+    resourceLimits: MEMORY_LIMITS,
   });
   try {
     const signal = AbortSignal.timeout(LONGEST_RUN_MS);
