@@ -5,7 +5,7 @@ import {
 import { ApiError } from '../http/errors.js';
 import { networkOf } from '../http/networkOf.js';
 import {
-  classifyAttempt,
+  admitAttempt,
   clearFailures,
   recordFailure,
   recordSuccess,
@@ -30,17 +30,16 @@ export const withPassword = async (
   then,
 ) => {
   const { db } = database;
-  const attempt = await classifyAttempt(
+  const attempt = await admitAttempt(
     db,
     { ...source, account: accountOf(kind, name), address: ip && networkOf(ip) },
     now(),
   );
-  const { own, isFamiliar } = attempt;
+  const { own, knownBy } = attempt;
   const holderIn = reader =>
     reader.selectFrom(kind.table).selectAll().where(kind.nameColumn, '=', name);
 
-  await refuseIfThrottled(db, attempt, now());
-  const queue = { caller: isFamiliar ? own.account : own.source, isFamiliar };
+  const queue = { caller: knownBy ? own.account : own.source, knownBy };
   return passwords.runCheck(queue, async matches => {
     // Checked again after the wait, so that a burst cannot slip past the count.
     await refuseIfThrottled(db, attempt, now());
@@ -68,30 +67,35 @@ export const changeOwnPassword = async (services, change, save) => {
   const claim = key && { ownerId: caller.id, key: `password ${key}` };
   const isRepeat = () =>
     claim && isIdempotencyKeyUsed(services.database.db, claim);
-  if (await isRepeat()) {
-    return;
-  }
-  const passwordHash = await services.passwords.hashNew(
-    body.newPassword,
-    'newPassword',
-  );
-  const isChanged = await withPassword(
-    services,
-    {
-      kind,
-      name: caller[kind.nameColumn],
-      password: body.currentPassword,
-      sessionId: caller.sessionId,
-    },
-    async trx => {
-      if (!claim || (await claimIdempotencyKey(trx, claim))) {
+  const ifPasswordIs = (password, then) =>
+    withPassword(
+      services,
+      {
+        kind,
+        name: caller[kind.nameColumn],
+        password,
+        sessionId: caller.sessionId,
+      },
+      then,
+    );
+  const makeChange = async () => {
+    const { hashNew } = services.passwords;
+    const passwordHash = await hashNew(body.newPassword, 'newPassword');
+    return ifPasswordIs(body.currentPassword, async trx => {
+      const isFirst = !claim || (await claimIdempotencyKey(trx, claim));
+      if (isFirst) {
         await save(trx, passwordHash);
       }
-      return true;
-    },
-  );
-  // The first try may have landed while this one waited for its hash.
-  if (!isChanged && !(await isRepeat())) {
+      return isFirst;
+    });
+  };
+  if (!(await isRepeat()) && (await makeChange())) {
+    return;
+  }
+  // Asked again, as the first try may have landed while this one was checked.
+  const wasMade =
+    (await isRepeat()) && (await ifPasswordIs(body.newPassword, () => true));
+  if (!wasMade) {
     const message = 'Your current password is incorrect';
     throw new ApiError('wrong_password', message, {
       fields: { currentPassword: message },

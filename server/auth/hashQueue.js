@@ -5,41 +5,51 @@ import { unavailable } from '../http/errors.js';
 const AT_ONCE = 2;
 const MOST_WAITING = 2000;
 
-/**
- * Runs password hashes a few at a time, fairly. Each caller waits in a queue of
- * their own, and strangers then share one more before the last. So nobody waits
- * behind more than a few hashes of any one caller, and someone who has signed in
- * before waits behind no more than a few of all strangers together.
- */
-export const createHashQueue = longestWaitMs => {
-  const hashing = pLimit(AT_ONCE);
-  const strangers = pLimit(AT_ONCE);
+// Callers take turns, so nobody waits behind more than a few jobs of any other.
+const createLane = () => {
+  const shared = pLimit(AT_ONCE);
   const callers = new Map();
-  let strangersWaiting = 0;
+  let waiting = 0;
 
-  return async ({ caller, isFamiliar }, work) => {
-    if (!isFamiliar && strangersWaiting >= MOST_WAITING) {
+  return async (caller, job) => {
+    if (waiting >= MOST_WAITING) {
       throw unavailable();
     }
-    const deadline = performance.now() + longestWaitMs;
-    const hash = () =>
-      hashing(() =>
-        performance.now() > deadline ? Promise.reject(unavailable()) : work(),
-      );
     const own = callers.get(caller) ?? { limit: pLimit(AT_ONCE), waiting: 0 };
-    const count = step => {
-      own.waiting += step;
-      strangersWaiting += isFamiliar ? 0 : step;
-    };
     callers.set(caller, own);
-    count(1);
+    waiting += 1;
+    own.waiting += 1;
     try {
-      return await own.limit(isFamiliar ? hash : () => strangers(hash));
+      return await own.limit(() => shared(job));
     } finally {
-      count(-1);
+      waiting -= 1;
+      own.waiting -= 1;
       if (own.waiting === 0) {
         callers.delete(caller);
       }
     }
+  };
+};
+
+/**
+ * Runs password hashes a few at a time. Known devices, known addresses and
+ * strangers have a lane each, and a flood in one delays the others by only a
+ * few hashes. Behind a proxy, a flood can come from a known address.
+ */
+export const createHashQueue = longestWaitMs => {
+  const hashing = pLimit(AT_ONCE);
+  const lanes = {
+    device: createLane(),
+    address: createLane(),
+    stranger: createLane(),
+  };
+
+  return ({ caller, knownBy }, work) => {
+    const deadline = performance.now() + longestWaitMs;
+    return lanes[knownBy ?? 'stranger'](caller, () =>
+      hashing(() =>
+        performance.now() > deadline ? Promise.reject(unavailable()) : work(),
+      ),
+    );
   };
 };

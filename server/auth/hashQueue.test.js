@@ -25,9 +25,14 @@ test("one address's flood does not hold up another address", async () => {
   );
 });
 
-test('a flood from any number of addresses does not hold up a familiar phone', async () => {
-  const own = { caller: 'ana', isFamiliar: true };
+test('a flood from any number of addresses does not hold up a known one', async () => {
+  const own = { caller: 'ana', knownBy: 'address' };
   assert.ok((await hashedAhead(caller => ({ caller }), own)) < 10);
+});
+
+test('a flood at every account from their known address does not hold up a known phone', async () => {
+  const flood = index => ({ caller: index % 200, knownBy: 'address' });
+  assert.ok((await hashedAhead(flood, { caller: 7, knownBy: 'device' })) < 10);
 });
 
 test('two hashes run at once, and a flood is refused, not queued without end', async () => {

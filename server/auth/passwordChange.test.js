@@ -49,4 +49,14 @@ for (const role of ['agent', 'admin']) {
     await answers(other.get(role === 'agent' ? '/agent' : '/admin/me'), 200);
     await answers(change(body, 'two'), 'wrong_password');
   });
+
+  test(`a used key never tells an ${role} that another change was made`, async () => {
+    const { currentPassword, signIn, change } = await setUp();
+    await answers(change({ currentPassword, newPassword }, 'one'), 204);
+    await answers(
+      change({ currentPassword, newPassword: 'a second thought' }, 'one'),
+      'wrong_password',
+    );
+    await signIn(newPassword);
+  });
 }

@@ -9,7 +9,7 @@ import { createHashQueue } from './hashQueue.js';
 const OWASP_COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 // The app gives up after 15 s, and must hear before then that we are busy.
 const LONGEST_WAIT = 10 * SECOND;
-const SETTING_PASSWORDS = { caller: 'new passwords', isFamiliar: true };
+const SETTING_PASSWORDS = { caller: 'new passwords', knownBy: 'device' };
 
 // Digits are easy to read aloud and to type in any language, and spell nothing.
 export const generatePassword = () =>
@@ -37,7 +37,7 @@ export const createPasswords = (cost = OWASP_COST) => {
       }
       return enqueue(SETTING_PASSWORDS, () => hash(password, cost));
     },
-    // Runs work(matches) through the hash queue of { caller, isFamiliar }.
+    // Runs work(matches) through the hash queue of { caller, knownBy }.
     runCheck: (queue, work) => enqueue(queue, () => work(matches)),
   };
 };

@@ -1,3 +1,4 @@
+import { prepared } from '../database/prepared.js';
 import { tooManyTries } from '../http/errors.js';
 import { DAY, HOUR, MINUTE, SECOND } from '../times.js';
 import { hashToken } from './tokens.js';
@@ -51,60 +52,67 @@ const upsert = (trx, key, changes) =>
     .returningAll()
     .executeTakeFirst();
 
-const readCounts = (db, keys, now) =>
+// Every count that can bear on a try. A rush of sign-ins runs this for each
+// before any has queued, so it is one prepared query.
+const readCounts = prepared((db, $) =>
   db
     .selectFrom('signInFailures')
     .selectAll()
-    .where(eb => eb.or(keys.map(key => eb.and(key))))
-    .where('forgetAt', '>', now)
-    .execute();
+    .where('account', 'in', [$.account, ANY])
+    .where('source', 'in', [$.source, $.otherSource, ANY])
+    .where('forgetAt', '>', $.now),
+);
 
-/**
- * Decides how a try is counted. Gives what the functions below take: its `own`
- * count, the `ceilings` that it adds to, and whether it `isFamiliar`.
- */
-export const classifyAttempt = async (db, origin, now) => {
-  const { account, address, deviceId, sessionId } = origin;
-  if (sessionId) {
-    const own = { account, source: `session:${sessionId}` };
-    return { own, ceilings: [], isFamiliar: true };
+const rowFor = (rows, { account, source }) =>
+  rows.find(row => row.account === account && row.source === source) ?? BLANK;
+
+const refuseIfBlocked = (rows, { own, ceilings, knownBy }, now) => {
+  const keys = [own, ...(knownBy ? [] : ceilings.map(({ key }) => key))];
+  const until = Math.max(...keys.map(key => rowFor(rows, key).blockedUntil));
+  if (until > now) {
+    throw tooManyTries(until - now);
   }
-  const sources = {
-    address: { account, source: address },
-    device: deviceId && { account, source: DEVICE + hashToken(deviceId) },
-  };
-  const rows = await readCounts(
-    db,
-    Object.values(sources).filter(Boolean),
-    now,
-  );
-  const isFamiliar = key =>
-    rows.some(row => row.familiar && row.source === key?.source);
-  if (isFamiliar(sources.device)) {
-    return { ...sources, own: sources.device, ceilings: [], isFamiliar: true };
-  }
-  return {
-    ...sources,
-    own: sources.address,
-    ceilings: [
-      {
-        key: { account: ANY, source: address },
-        count: ceiling(ADDRESS_CEILING),
-      },
-      { key: { account, source: ANY }, count: ceiling(ACCOUNT_CEILING) },
-    ],
-    isFamiliar: isFamiliar(sources.address),
-  };
 };
 
 export const refuseIfThrottled = async (db, attempt, now) => {
-  const shared = attempt.isFamiliar ? [] : attempt.ceilings;
-  const keys = [attempt.own, ...shared.map(({ key }) => key)];
-  const rows = await readCounts(db, keys, now);
-  const blockedUntil = Math.max(...rows.map(row => row.blockedUntil));
-  if (blockedUntil > now) {
-    throw tooManyTries(blockedUntil - now);
+  const rows = await readCounts(db, { ...attempt.own, otherSource: ANY, now });
+  refuseIfBlocked(rows, attempt, now);
+};
+
+const classify = (rows, { address, device, session }) => {
+  if (session || (device && rowFor(rows, device).familiar)) {
+    return { own: session || device, ceilings: [], knownBy: 'device' };
   }
+  return {
+    own: address,
+    ceilings: [
+      { key: { ...address, account: ANY }, count: ceiling(ADDRESS_CEILING) },
+      { key: { ...address, source: ANY }, count: ceiling(ACCOUNT_CEILING) },
+    ],
+    knownBy: rowFor(rows, address).familiar ? 'address' : null,
+  };
+};
+
+/**
+ * Refuses a try that is throttled. Otherwise gives what the functions below
+ * take: its `own` count, the `ceilings` that it adds to, and whether it is
+ * `knownBy` its 'device', its 'address' or neither.
+ */
+export const admitAttempt = async (db, origin, now) => {
+  const { account, address, deviceId, sessionId } = origin;
+  const keys = {
+    address: address && { account, source: address },
+    device: deviceId && { account, source: DEVICE + hashToken(deviceId) },
+    session: sessionId && { account, source: `session:${sessionId}` },
+  };
+  const rows = await readCounts(db, {
+    ...(keys.session ?? keys.address),
+    otherSource: keys.device?.source ?? ANY,
+    now,
+  });
+  const attempt = { ...keys, ...classify(rows, keys) };
+  refuseIfBlocked(rows, attempt, now);
+  return attempt;
 };
 
 export const recordFailure = async (trx, attempt, now) => {
