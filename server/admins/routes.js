@@ -39,6 +39,7 @@ export const adminAccountRoutes = (app, services) => {
         endAdminSessions(trx, admin, { only: admin.sessionId }),
       );
     }
+    return Boolean(admin);
   };
 
   const signIn = async (request, reply) => {
@@ -93,7 +94,9 @@ export const adminAccountRoutes = (app, services) => {
     '/admin/logout',
     forSignedOutAdmin('Sign out', { response: noContent }),
     async (request, reply) => {
-      await endSessionOf(request);
+      if (!(await endSessionOf(request))) {
+        app.admitWithoutSession(request);
+      }
       setSessionCookie(reply.code(204), null);
       setBrowserCookie(reply, browserIdOf(request));
     },

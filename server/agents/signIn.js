@@ -180,11 +180,12 @@ export const refreshSession = async (services, request) => {
 };
 
 // Works once for each session, even one that has already ended in another way.
+// Says whether it did anything.
 export const signOut = async (trx, body, now) => {
   const tokenHash = hashToken(body.refreshToken);
   const { agent, caller } = await lockByRefreshToken(trx, tokenHash);
   if (!caller || caller.signedOut) {
-    return;
+    return false;
   }
   const { sessionId } = caller;
   await recordSignOut(trx, agent, { caller, body }, now);
@@ -194,4 +195,5 @@ export const signOut = async (trx, body, now) => {
   if (Number.isInteger(body.waiting)) {
     await reportWaiting(trx, caller, body, now);
   }
+  return true;
 };

@@ -52,8 +52,10 @@ export const signInRoutes = (app, services) => {
       }),
       bodyLimit: LIMITS.signOutBytes,
     },
-    async ({ body }, reply) => {
-      await database.write(trx => signOut(trx, body, now()));
+    async (request, reply) => {
+      if (!(await database.write(trx => signOut(trx, request.body, now())))) {
+        app.admitWithoutSession(request);
+      }
       reply.code(204);
     },
   );

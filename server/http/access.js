@@ -30,20 +30,23 @@ export const guardRoutes = (app, services, authenticate) => {
   const signedOutCaller = request =>
     `${request.routeOptions.url} ${networkOf(request.ip)}`;
   const countIfServed = async (request, reply) => {
-    if (reply.statusCode < 400) {
+    if (reply.statusCode < 400 && !request.isCounted) {
       rate.count(signedOutCaller(request));
     }
   };
-  // Refusals with no valid session have a count of their own, which can only
-  // turn a refusal into a 429. So they shut out nobody else at their address.
-  const countRefusal = (error, request, reply) => {
-    if (request.agent || request.admin) {
-      return sendError(error, request, reply);
-    }
+  // Requests with no valid session have a count of their own, so they shut out
+  // nobody else at their address. Gives the 429, once that count is used up.
+  const countWithoutSession = request => {
     const caller = `refused ${request.sessionId ?? networkOf(request.ip)}`;
-    const refusal = rate.refusalOf(caller) ?? error;
+    const refusal = rate.refusalOf(caller);
     rate.count(caller);
-    return sendError(refusal, request, reply);
+    request.isCounted = true;
+    return refusal;
+  };
+  const countRefusal = (error, request, reply) => {
+    const isCounted = request.agent || request.admin || request.isCounted;
+    const overCap = isCounted ? null : countWithoutSession(request);
+    return sendError(overCap ?? error, request, reply);
   };
 
   const agent = async request => {
@@ -73,6 +76,14 @@ export const guardRoutes = (app, services, authenticate) => {
   app.decorateRequest('admin', null);
   // The session that an agent's token belongs to, even if it is refused.
   app.decorateRequest('sessionId', null);
+  app.decorateRequest('isCounted', false);
+  // For a sign-out, which succeeds even with no session to end.
+  app.decorate('admitWithoutSession', request => {
+    const refusal = countWithoutSession(request);
+    if (refusal) {
+      throw refusal;
+    }
+  });
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();

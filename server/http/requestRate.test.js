@@ -42,6 +42,22 @@ test('requests with no valid token are capped, and shut out nobody at that addre
   await answers(stranger.get('/agent'), 'unauthorized');
 });
 
+test('nor do sign-outs with no session stop anyone from signing out', async () => {
+  clock.advance(MINUTE);
+  const company = await addCompany(server);
+  const phone = await company.signedInAgent();
+  const madeUp = { refreshToken: 'made-up' };
+
+  await times(CAP, () => answers(stranger.post('/auth/logout', madeUp), 204));
+  await answers(stranger.post('/auth/logout', madeUp), 'too_many_tries');
+  await times(CAP, () =>
+    answers(stranger.post('/admin/logout', {}), 'too_many_tries'),
+  );
+
+  await answers(phone.post('/auth/logout', phone), 204);
+  await answers(company.admin.post('/admin/logout', {}), 204);
+});
+
 test('requests that need no session are capped too', async () => {
   const statuses = [];
   while (statuses.length <= CAP) {
