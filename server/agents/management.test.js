@@ -21,6 +21,7 @@ test('a new mobile number with digits missing is refused, and one in an unlisted
     '+44 7400 12345',
     '+49 151 2345',
     '+91 98765 432',
+    '+52 1 55 1234 567',
   ]) {
     for (const call of [
       add(company, { loginId }),

@@ -1,7 +1,10 @@
 import { isValidPhoneNumber } from 'libphonenumber-js/max';
+import { readLoginId } from '../../contract/loginId.js';
 import { invalid } from '../http/errors.js';
 
 const EXTRA_DIGITS = ['2', '22', '222', '2222', '22222', '222222'];
+
+const isReal = typed => isValidPhoneNumber(readLoginId(typed).loginId ?? '');
 
 // Sign-in takes any number of a possible length, so that every stored ID works.
 // A new ID is also refused if it is only the start of a real number. One in a
@@ -9,8 +12,8 @@ const EXTRA_DIGITS = ['2', '22', '222', '2222', '22222', '222222'];
 export const refuseIfCutShort = loginId => {
   if (
     !loginId.includes('@') &&
-    !isValidPhoneNumber(loginId) &&
-    EXTRA_DIGITS.some(digits => isValidPhoneNumber(loginId + digits))
+    !isReal(loginId) &&
+    EXTRA_DIGITS.some(digits => isReal(loginId + digits))
   ) {
     throw invalid({ loginId: 'That number has digits missing' });
   }
