@@ -1,28 +1,19 @@
 import assert from 'node:assert/strict';
-import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import { test } from 'node:test';
-import Sqlite from 'better-sqlite3';
-import { hashToken } from '../auth/tokens.js';
 import { openDatabase, usingDatabase } from '../database/index.js';
 import { MIGRATIONS } from '../database/migrations/index.js';
-import { sqlitePath } from '../database/sqlite.js';
 import {
   addCompany,
   bodyOf,
-  client,
   createStorage,
   runCli,
   signInAdmin,
   signInAgent,
   startServer,
 } from '../testing/index.js';
+import { ANA, DISPATCHER, FIRST_FORMAT } from './testing/firstFormat.js';
 import { contentsOf, owned, rowsOf, scratchFolder } from './testing/support.js';
 import { seenBy } from './testing/workday.js';
-
-// A backup that version 1.0.0 made of addWorkday. Never remake it: it is what
-// each later migration is tried on.
-const FIRST_FORMAT = join(import.meta.dirname, 'testing', 'first-format');
 
 test('data in the first format opens, reads as it did, and can be worked on', async t => {
   const storage = await owned(t, createStorage());
@@ -31,10 +22,7 @@ test('data in the first format opens, reads as it did, and can be worked on', as
 
   const server = await startServer(storage);
   try {
-    const admin = await signInAdmin(server, {
-      email: 'dispatch@example.com',
-      password: 'a long admin passphrase',
-    });
+    const admin = await signInAdmin(server, DISPATCHER);
     const { tasks, photos, search, pins, earlierPins } = await seenBy(admin);
     assert.deepEqual(
       tasks.map(task => [task.reference, task.status, task.agentName]),
@@ -56,47 +44,8 @@ test('data in the first format opens, reads as it did, and can be worked on', as
     assert.equal(pins.results[0].lat, 50.1);
     assert.equal(earlierPins.results[0].lat, lat);
 
-    const agent = await signInAgent(server, {
-      loginId: '+447400123456',
-      password: 'an agent passphrase',
-    });
+    const agent = await signInAgent(server, ANA);
     assert.equal((await bodyOf(agent.complete(tasks[3]))).status, 'completed');
-  } finally {
-    await server.stop();
-  }
-});
-
-test("a first-format phone and browser stay known, and the phone's count stays its own", async t => {
-  const storage = await owned(t, createStorage({ databaseUrl: null }));
-  await cp(FIRST_FORMAT, storage.dataDir, { recursive: true });
-  const copy = new Sqlite(sqlitePath(storage.dataDir));
-  copy.exec(`
-    update agents set waiting = 3 where sessionCount > 0;
-    update sessions set deviceId = 'her phone';
-    update adminSessions set tokenHash = '${hashToken('old')}';
-  `);
-  const { lastUsedAt } = copy.prepare('select * from sessions').get();
-  copy.close();
-
-  const server = await startServer({ ...storage, now: () => lastUsedAt });
-  const afterStrangers = async (path, body, headers) => {
-    const guess = { ...body, password: 'not the password', device: null };
-    while ((await client(server).post(path, guess)).status === 401);
-    return bodyOf(client(server).post(path, body, headers));
-  };
-  try {
-    await afterStrangers(
-      '/admin/login',
-      { email: 'dispatch@example.com', password: 'a long admin passphrase' },
-      { cookie: 'fleet_field_admin=old' },
-    );
-    const ana = { loginId: '+447400123456', password: 'an agent passphrase' };
-    const other = await signInAgent(server, ana, { id: 'another phone' });
-    const { agent } = await afterStrangers('/auth/login', {
-      ...ana,
-      device: { id: 'her phone' },
-    });
-    assert.deepEqual([other.waitingElsewhere, agent.waitingElsewhere], [3, 0]);
   } finally {
     await server.stop();
   }

@@ -10,9 +10,16 @@ import { sqlitePath } from '../../database/sqlite.js';
 import { createStorage } from '../../testing/index.js';
 import { owned } from './support.js';
 
+// A backup that version 1.0.0 made of addWorkday. Never remake it: it is what
+// each later migration is tried on.
+export const FIRST_FORMAT = join(import.meta.dirname, 'first-format');
 export const DISPATCHER = {
   email: 'dispatch@example.com',
   password: 'a long admin passphrase',
+};
+export const ANA = {
+  loginId: '+447400123456',
+  password: 'an agent passphrase',
 };
 
 const fillPostgres = async (databaseUrl, tables) => {
@@ -33,12 +40,10 @@ const fillPostgres = async (databaseUrl, tables) => {
   await database.write(fill).finally(database.close);
 };
 
-// A database as 1.0.0 left it, and its rows.
+// A database as 1.0.0 left it after the SQL in `changes`, and its rows.
 export const firstFormatStorage = async (t, changes) => {
   const storage = await owned(t, createStorage());
-  await cp(join(import.meta.dirname, 'first-format'), storage.dataDir, {
-    recursive: true,
-  });
+  await cp(FIRST_FORMAT, storage.dataDir, { recursive: true });
   const file = new Sqlite(sqlitePath(storage.dataDir)).exec(changes);
   const tables = Object.fromEntries(
     [...FIRST_TABLES, 'addresses', 'migrations'].map(table => [
