@@ -71,12 +71,15 @@ export const returnToCalm = async (day, whenSettled) => {
   }
   await forEachPhone(drain);
 
-  // A blocked stream hides a session's end, and photos have no live event.
   for (const phone of phones) {
     phone.stopInterrupting?.();
     phone.link.setShape();
   }
-  await world.pass(3);
+  if (day.keepsBreaking) {
+    // A request that the last break swallowed has yet to time out.
+    await world.pass(20);
+  }
+  // A blocked stream hides a session's end, and photos have no live event.
   phones.forEach(phone => phone.foreground());
   await world.pass(5);
   await forEachPhone(drain);

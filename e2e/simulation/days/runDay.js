@@ -26,7 +26,7 @@ const slowDown = (day, { shape, photoBytes, interruption, isReported }) => {
   if (shape.hasBufferingProxy) {
     world.count('buffering proxy');
   }
-  day.photoBytes = photoBytes;
+  Object.assign(day, { photoBytes, keepsBreaking: Boolean(interruption) });
   for (const phone of world.phones) {
     phone.link.setShape(shape);
     if (interruption) {
