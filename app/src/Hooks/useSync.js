@@ -1,7 +1,6 @@
 import { useSelector } from 'react-redux';
 import {
   selectAvailability,
-  selectIsReachable,
   selectNotices,
   selectSaved,
   selectWaitingCount,
@@ -20,9 +19,6 @@ export { taskOfItem } from '../Workflows/Sync/createWorkCommands.js';
 
 // { availability, isConfirmed }
 export const useAvailability = () => useSelector(selectAvailability);
-
-export const useHasNoConnection = () =>
-  useSelector(state => selectIsReachable(state) === false);
 
 export const useCannotSave = () =>
   useSelector(state => state.activity.cannotSave);

@@ -1,26 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { useMemo } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { isInProgress } from '../../../contract/taskStates.js';
 import { selectActiveTasks, selectWaitingItems } from '../Store/selectors.js';
-import { newTaskIds, taskRows } from '../Store/taskRows.js';
+import { taskRows } from '../Store/taskRows.js';
 import { useThisMinute } from './useClock.js';
 
 const selectRows = createSelector(
-  [selectActiveTasks, (_, now) => now, (_, __, query) => query],
-  (tasks, now, query) => taskRows(tasks, { now, query }),
+  [selectActiveTasks, (_, options) => options],
+  taskRows,
 );
-const selectNewIds = createSelector([selectActiveTasks], newTaskIds);
 
 const areSameRows = (a, b) =>
   a.length === b.length && a.every((row, index) => shallowEqual(row, b[index]));
 
 // Rows hold ids and not tasks, so an edit draws one card and not the list.
-export const useTaskRows = query => {
+export const useTaskRows = (query, onlyNew) => {
   const now = useThisMinute();
-  return useSelector(state => selectRows(state, now, query), areSameRows);
+  const options = useMemo(
+    () => ({ now, query, onlyNew }),
+    [now, query, onlyNew],
+  );
+  return useSelector(state => selectRows(state, options), areSameRows);
 };
 
-export const useNewTaskIds = () => useSelector(selectNewIds, shallowEqual);
+export const useNewCount = () =>
+  useSelector(
+    state => selectActiveTasks(state).filter(task => task.isNew).length,
+  );
 
 export const useHasMoreTasksThan = count =>
   useSelector(state => selectActiveTasks(state).length > count);

@@ -16,11 +16,11 @@ export const TYPE_SCALE = {
   tag: { weight: 'semiBold', fontSize: 13, lineHeight: 18 },
 };
 
-// The palette keys of each tone's ink and of the tint behind it.
+// The palette keys of each tone's textColor and of the tint behind it.
 export const TONES = {
-  primary: { ink: 'primary', tint: 'primaryTint' },
-  success: { ink: 'success', tint: 'successTint' },
-  warning: { ink: 'warning', tint: 'warningTint' },
-  danger: { ink: 'danger', tint: 'dangerTint' },
-  neutral: { ink: 'mutedText', tint: 'neutralTint' },
+  primary: { textColor: 'primary', tint: 'primaryTint' },
+  success: { textColor: 'success', tint: 'successTint' },
+  warning: { textColor: 'warning', tint: 'warningTint' },
+  danger: { textColor: 'danger', tint: 'dangerTint' },
+  neutral: { textColor: 'mutedText', tint: 'neutralTint' },
 };

@@ -38,7 +38,7 @@ export const Banner = ({
   dismissLabel,
   children,
 }) => {
-  const { ink } = TONES[tone];
+  const { textColor } = TONES[tone];
   const liveRegion = useAnnouncement(
     [title, text].filter(Boolean).join('. '),
     tone === 'danger' ? 'alert' : 'status',
@@ -46,10 +46,10 @@ export const Banner = ({
   return (
     <View style={[styles.banner, slim && styles.slim, useTints()[tone]]}>
       <View style={[styles.row, slim && styles.slimRow]}>
-        <Icon name={icon} color={ink} size={22} />
+        <Icon name={icon} color={textColor} size={22} />
         <View style={slim ? styles.slimWords : styles.words} {...liveRegion}>
           {title && (
-            <Text variant="strong" color={ink}>
+            <Text variant="strong" color={textColor}>
               {title}
             </Text>
           )}
@@ -59,7 +59,7 @@ export const Banner = ({
         {onDismiss && (
           <IconButton
             icon="close"
-            color={ink}
+            color={textColor}
             label={dismissLabel}
             onPress={onDismiss}
             style={styles.dismiss}

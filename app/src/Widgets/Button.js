@@ -8,13 +8,15 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable, dimWhenPressed } from './Touchable.js';
 
-const INK = {
+const TEXT_COLORS = {
   primary: 'onPrimary',
   secondary: 'primary',
   plain: 'primary',
   raised: 'primary',
   danger: 'danger',
 };
+
+const NOTE_HEIGHT = 22;
 
 const useStyles = themedStyles(palette => ({
   face: {
@@ -34,7 +36,13 @@ const useStyles = themedStyles(palette => ({
   danger: { backgroundColor: palette.dangerTint },
   disabled: { backgroundColor: palette.neutralTint },
   title: { flexShrink: 1, textAlign: 'center' },
-  lines: { flexShrink: 1 },
+  withNote: { borderRadius: RADIUS },
+  overNote: { paddingBottom: NOTE_HEIGHT },
+  note: {
+    marginTop: -NOTE_HEIGHT,
+    paddingBottom: SPACE.xs,
+    pointerEvents: 'none',
+  },
   round: {
     width: TARGET,
     height: TARGET,
@@ -60,9 +68,9 @@ const ButtonFace = memo(
   }) => {
     const styles = useStyles();
     const palette = usePalette();
-    const ink = disabled ? 'mutedText' : INK[kind];
+    const textColor = disabled ? 'mutedText' : TEXT_COLORS[kind];
     const noteId = useId();
-    return (
+    const button = (
       <ThemedButton
         aria-label={label}
         aria-describedby={note && noteId}
@@ -72,36 +80,45 @@ const ButtonFace = memo(
         disabled={disabled}
         onPress={onPress}
         style={dimWhenPressed()}
-        containerStyle={style}
+        containerStyle={!note && style}
         buttonStyle={[
           styles.face,
           styles[kind],
           compact && styles.compact,
           small && styles.small,
+          note && styles.overNote,
         ]}
         disabledStyle={styles.disabled}
       >
-        {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
-        {!busy && icon && <Icon name={icon} color={ink} />}
-        {note ? (
-          <View style={styles.lines}>
-            <Text variant="strong" color={ink}>
-              {title}
-            </Text>
-            <Text id={noteId} variant="caption" color={ink}>
-              {note}
-            </Text>
-          </View>
-        ) : (
+        {busy && <ActivityIndicator aria-hidden color={palette[textColor]} />}
+        {!busy && icon && <Icon name={icon} color={textColor} />}
+        <Text
+          variant={small ? 'tag' : 'strong'}
+          color={textColor}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      </ThemedButton>
+    );
+    // Voice control needs all text inside a button to be in its name, so the
+    // note only lies over it.
+    return note ? (
+      <View style={[styles.withNote, styles[kind], style]}>
+        {button}
+        <View style={styles.note}>
           <Text
-            variant={small ? 'tag' : 'strong'}
-            color={ink}
+            id={noteId}
+            variant="caption"
+            color={textColor}
             style={styles.title}
           >
-            {title}
+            {note}
           </Text>
-        )}
-      </ThemedButton>
+        </View>
+      </View>
+    ) : (
+      button
     );
   },
 );
@@ -115,20 +132,11 @@ export const Button = ({ onPress, ...props }) => (
   />
 );
 
-export const IconButton = ({
-  icon,
-  color = 'primary',
-  tinted = false,
-  style,
-  ...props
-}) => {
+export const IconButton = ({ icon, color = 'primary', style, ...props }) => {
   const styles = useStyles();
   return (
-    <Touchable
-      style={[styles.round, tinted && styles.secondary, style]}
-      {...props}
-    >
-      <Icon name={icon} color={color} size={tinted ? 22 : 24} />
+    <Touchable style={[styles.round, style]} {...props}>
+      <Icon name={icon} color={color} size={24} />
     </Touchable>
   );
 };

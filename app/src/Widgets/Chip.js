@@ -30,11 +30,11 @@ const styles = StyleSheet.create({
 
 // Shows a state. `tone` is a key of TONES.
 export const Chip = memo(({ label, icon, tone = 'neutral' }) => {
-  const { ink } = TONES[tone];
+  const { textColor } = TONES[tone];
   return (
     <View style={[styles.chip, useTints()[tone]]}>
-      {icon && <Icon name={icon} color={ink} size={14} />}
-      <Text variant="tag" color={ink} style={styles.label}>
+      {icon && <Icon name={icon} color={textColor} size={14} />}
+      <Text variant="tag" color={textColor} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -66,13 +66,13 @@ export const FieldError = ({ id, text }) => {
   );
 };
 
-// One field of a react-hook-form form. `tally` sits across from the label, where
+// One field of a react-hook-form form. `counter` sits across from the label, where
 // neither an error nor the keyboard hides it. Other props go to the TextInput.
 export const Field = ({
   control,
   name,
   label,
-  tally,
+  counter,
   hint,
   aside,
   onChangeText,
@@ -91,12 +91,12 @@ export const Field = ({
         <Text variant="label" aria-hidden style={inRow.share}>
           {label}
         </Text>
-        {tally && (
+        {counter && (
           <Text
             variant={error ? 'label' : 'small'}
             color={error ? 'danger' : 'mutedText'}
           >
-            {tally}
+            {counter}
           </Text>
         )}
       </Row>

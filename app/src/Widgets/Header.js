@@ -11,7 +11,7 @@ import { Text } from './Text.js';
 export const HEADER_TEXT = { numberOfLines: 1, maxFontSizeMultiplier: 1.5 };
 
 const useStyles = themedStyles(palette => ({
-  ground: { backgroundColor: palette.header },
+  background: { backgroundColor: palette.header },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -23,17 +23,17 @@ const useStyles = themedStyles(palette => ({
   title: { flex: 1, textAlign: 'left' },
 }));
 
-export const HeaderGround = ({ children }) => {
+export const HeaderBackground = ({ children }) => {
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
-  return <View style={[useStyles().ground, insets]}>{children}</View>;
+  return <View style={[useStyles().background, insets]}>{children}</View>;
 };
 
 export const Header = memo(({ title, aside }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
-    <HeaderGround>
+    <HeaderBackground>
       <View style={styles.bar}>
         <IconButton
           icon="chevron-back"
@@ -53,6 +53,6 @@ export const Header = memo(({ title, aside }) => {
         </Text>
         {aside}
       </View>
-    </HeaderGround>
+    </HeaderBackground>
   );
 });

@@ -12,7 +12,7 @@ export const IconDisc = ({ icon, tone = 'primary', size }) => {
   const box = { width: size, height: size };
   return (
     <View style={[styles.disc, box, useTints()[tone]]}>
-      <Icon name={icon} color={TONES[tone].ink} size={size / 2} />
+      <Icon name={icon} color={TONES[tone].textColor} size={size / 2} />
     </View>
   );
 };

@@ -7,6 +7,12 @@ export const dimWhenPressed =
   style =>
   ({ pressed }) => [style, pressed && styles.pressed];
 
+// The props of a button that stays on. A browser reads one, and a phone the other.
+export const pressedState = isOn => ({
+  'aria-pressed': isOn,
+  accessibilityState: { selected: isOn },
+});
+
 export const Touchable = ({ label, style, onPress, ...props }) => (
   <Pressable
     role="button"

@@ -1,15 +1,16 @@
 import { useEffect, useRef } from 'react';
 
 // Gives the ref of a list or page whose top holds `count` urgent messages. It
-// scrolls up when one is added or `status` changes, so none arrives out of sight.
-export const useScrollToAlerts = (count, status) => {
+// scrolls up when one is added, so none arrives out of sight, and whenever
+// `subject` changes.
+export const useScrollToAlerts = (count, subject) => {
   const scroller = useRef(null);
-  const shown = useRef({ count, status });
+  const shown = useRef({ count, subject });
   useEffect(() => {
-    if (count > shown.current.count || status !== shown.current.status) {
+    if (count > shown.current.count || subject !== shown.current.subject) {
       scroller.current.getNativeScrollRef().scrollTo({ y: 0, animated: false });
     }
-    shown.current = { count, status };
-  }, [count, status]);
+    shown.current = { count, subject };
+  }, [count, subject]);
   return scroller;
 };

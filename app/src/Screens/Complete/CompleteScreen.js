@@ -4,7 +4,7 @@ import { EDITABLE_FIELDS } from '../../../../contract/taskStates.js';
 import { noteForm } from '../../../../contract/taskSteps.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
-import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
+import { useIsAddingPhotos } from '../../Hooks/useAddPhotos.js';
 import { useNoteDraft } from '../../Hooks/useTasks.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';

@@ -14,7 +14,7 @@ export const NoteField = ({ control, ...field }) => {
       control={control}
       name="note"
       label="Note"
-      tally={`${countCharacters(typed)} of ${LIMITS.note}`}
+      counter={`${countCharacters(typed)} of ${LIMITS.note}`}
       hint="Optional"
       {...field}
     />

@@ -46,7 +46,7 @@ const useStyles = themedStyles(palette => ({
 export const AppChoice = ({ app, onPress }) => {
   const styles = useStyles();
   const notesId = useId();
-  const ink = app.isLastChoice ? 'onPrimary' : 'primary';
+  const textColor = app.isLastChoice ? 'onPrimary' : 'primary';
   const notes = [
     app.isLastChoice && 'Last used',
     app.isMissing && 'Not installed. Opens in the browser',
@@ -76,17 +76,17 @@ export const AppChoice = ({ app, onPress }) => {
         </View>
         <Text
           variant="heading"
-          color={ink}
+          color={textColor}
           style={[styles.name, hasNotes && styles.nameOverNotes]}
         >
           {app.name}
         </Text>
-        <Icon name="open-outline" color={ink} />
+        <Icon name="open-outline" color={textColor} />
       </Touchable>
       {hasNotes && (
         <View id={notesId} style={styles.notes}>
           {notes.map(note => (
-            <Text key={note} variant="small" color={ink}>
+            <Text key={note} variant="small" color={textColor}>
               {note}
             </Text>
           ))}

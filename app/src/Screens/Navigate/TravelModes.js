@@ -26,7 +26,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS,
     borderColor: 'transparent',
   },
-  icon: { width: 24, height: 24, lineHeight: 24 },
+  icon: { width: 24, height: 24 },
   chosen: { borderColor: palette.primary, backgroundColor: palette.card },
 }));
 
@@ -37,7 +37,7 @@ export const TravelModes = ({ chosen, onChoose }) => {
     <View role="radiogroup" aria-label="Travel mode" style={styles.track}>
       {Object.entries(TRAVEL_MODES).map(([mode, label]) => {
         const isChosen = mode === chosen;
-        const ink = isChosen ? 'primary' : 'mutedText';
+        const textColor = isChosen ? 'primary' : 'mutedText';
         return (
           <Touchable
             key={mode}
@@ -52,18 +52,18 @@ export const TravelModes = ({ chosen, onChoose }) => {
                 aria-hidden
                 alt=""
                 source={motorbike}
-                tintColor={palette[ink]}
+                tintColor={palette[textColor]}
                 style={styles.icon}
               />
             ) : (
               <Icon
                 name={ICONS[mode]}
-                color={ink}
+                color={textColor}
                 size={24}
                 style={styles.icon}
               />
             )}
-            <Text variant="tag" color={ink}>
+            <Text variant="tag" color={textColor}>
               {label}
             </Text>
           </Touchable>

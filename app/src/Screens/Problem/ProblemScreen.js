@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { problemForm } from '../../../../contract/taskSteps.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
-import { useIsAddingPhotos } from '../../Hooks/usePhotoIntake.js';
+import { useIsAddingPhotos } from '../../Hooks/useAddPhotos.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { FieldError } from '../../Widgets/Field.js';

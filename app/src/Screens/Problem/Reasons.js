@@ -7,7 +7,7 @@ import { themedStyles } from '../../Theme/theme.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { iconOfProblem } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
-import { Touchable } from '../../Widgets/Touchable.js';
+import { Touchable, pressedState } from '../../Widgets/Touchable.js';
 
 const useStyles = themedStyles(palette => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
@@ -39,9 +39,7 @@ export const Reasons = memo(({ control }) => {
           <Touchable
             key={reason}
             label={label}
-            // A browser reads the first of these, and a phone the second.
-            aria-pressed={isChosen}
-            accessibilityState={{ selected: isChosen }}
+            {...pressedState(isChosen)}
             onPress={() => field.onChange(reason)}
             style={[styles.reason, isChosen && styles.chosen]}
           >

@@ -3,7 +3,7 @@ import { LIMITS } from '../../../../contract/limits.js';
 import { countOf } from '../../../../contract/messages.js';
 import { pickFromGallery } from '../../Device/gallery';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
-import { usePhotoIntake } from '../../Hooks/usePhotoIntake.js';
+import { useAddPhotos } from '../../Hooks/useAddPhotos.js';
 import { Button } from '../../Widgets/Button.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
@@ -37,7 +37,7 @@ const pickAtMost = async room => {
 // chosen at once, and a retake both lead straight back.
 const Capture = ({ task, ending, navigation, route }) => {
   const { replaces, isForProblem } = route.params;
-  const addPhotos = usePhotoIntake(task, { replaces });
+  const addPhotos = useAddPhotos(task, { replaces });
   const [busyWith, setBusyWith] = useState(null);
   const room = replaces ? 1 : LIMITS.photosPerTask - task.photos.length;
 

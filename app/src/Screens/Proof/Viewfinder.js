@@ -44,7 +44,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: PILL,
     backgroundColor: palette.onHeader,
   },
-  spent: { backgroundColor: palette.fieldBorder },
+  disabled: { backgroundColor: palette.fieldBorder },
 }));
 
 // `onShutter` is given the function that takes the picture.
@@ -90,7 +90,7 @@ export const Viewfinder = ({ busy, disabled, onShutter }) => {
             onPress={() => onShutter(camera.current.capture)}
             style={styles.ring}
           >
-            <View style={[styles.shutter, disabled && styles.spent]}>
+            <View style={[styles.shutter, disabled && styles.disabled]}>
               {busy && <ActivityIndicator aria-hidden color={palette.header} />}
             </View>
           </Touchable>

@@ -10,7 +10,7 @@ import { Banner } from '../../Widgets/Banner.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { Field, PasswordField, VERBATIM } from '../../Widgets/Field.js';
-import { HeaderGround } from '../../Widgets/Header.js';
+import { HeaderBackground } from '../../Widgets/Header.js';
 import { FormPage } from '../../Widgets/Page.js';
 import { RefusalBanner } from '../../Widgets/RefusalBanner.js';
 import { Text } from '../../Widgets/Text.js';
@@ -77,7 +77,7 @@ export const SignInScreen = ({ linkedLoginId }) => {
   return (
     <FormPage
       style={styles.page}
-      header={<HeaderGround />}
+      header={<HeaderBackground />}
       footer={
         <>
           {hasForgotten ? (

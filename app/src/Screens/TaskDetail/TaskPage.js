@@ -1,7 +1,7 @@
 import { useToday } from '../../Hooks/useClock.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { PageBody } from '../../Widgets/Page.js';
-import { RefreshPull } from '../../Widgets/RefreshPull.js';
+import { PullToRefresh } from '../../Widgets/PullToRefresh.js';
 import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
 import { ProofCard } from '../Proof/ProofCard.js';
 import { ChangeHistory } from './ChangeHistory.js';
@@ -39,7 +39,7 @@ export const TaskPage = ({ task }) => {
     <Highlights value={highlights}>
       <PageBody
         ref={page}
-        refreshControl={<RefreshPull refresh={refresh} />}
+        refreshControl={<PullToRefresh refresh={refresh} />}
         scrollEventThrottle={100}
         onScroll={check}
         onContentSizeChange={check}

@@ -51,21 +51,21 @@ const NoRows = ({ query }) => {
   );
 };
 
-export const ActiveList = memo(({ reveal }) => {
-  // A search ends when the list is asked to show something else.
-  const [search, setSearch] = useState({ query: '', reveal });
-  const query = search.reveal === reveal ? search.query : '';
+// Each new `view` starts at the top, with no search.
+export const ActiveList = memo(({ view }) => {
+  const [search, setSearch] = useState({ query: '', view });
+  const query = search.view === view ? search.query : '';
   const isSearchable = useHasMoreTasksThan(SHORT_LIST) || query !== '';
   const { refresh } = useRefresh();
 
   return (
     <TaskList
-      data={useTaskRows(query)}
+      data={useTaskRows(query, view.onlyNew)}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
       refresh={refresh}
-      reveal={reveal}
+      view={view}
       header={
         <>
           <UpdateOffer />
@@ -75,7 +75,7 @@ export const ActiveList = memo(({ reveal }) => {
               label="Search tasks"
               placeholder="Reference, name or address"
               value={query}
-              onChange={typed => setSearch({ query: typed, reveal })}
+              onChange={typed => setSearch({ query: typed, view })}
             />
           )}
         </>

@@ -3,14 +3,14 @@ import { useSyncWarning } from '../../Hooks/useSync.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { LoadFailed, Loading } from '../../Widgets/EmptyState.js';
 
-const PATIENCE_MS = 10_000;
+const LOAD_TIMEOUT_MS = 10_000;
 
 // Stands in for the list until this session has had one.
 export const FirstLoad = () => {
   const { refresh, isRefreshing, error } = useRefresh();
   const [isOverdue, setOverdue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setOverdue(true), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
 

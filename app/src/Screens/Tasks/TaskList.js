@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotices } from '../../Hooks/useSync.js';
 import { useToday } from '../../Hooks/useClock.js';
 import { SPACE } from '../../Theme/metrics.js';
-import { RefreshPull } from '../../Widgets/RefreshPull.js';
+import { PullToRefresh } from '../../Widgets/PullToRefresh.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
 import { StuckWorkBanner } from './StuckWorkBanner.js';
 
 // A task that arrives at the top must be seen, not scrolled past.
-const FOLLOW_THE_TOP = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 // About one card beyond the screen's edge, in points.
 const DRAWN_AHEAD = 120;
 
@@ -24,22 +23,9 @@ const styles = StyleSheet.create({
 const Gap = () => <View style={styles.gap} />;
 
 // The list of both tabs. `renderItem` is given today's date as `extraData`. It
-// scrolls to the `taskId` of each new `reveal`, or else to the top.
-export const TaskList = ({ header, refresh, reveal, ...list }) => {
-  const scroller = useScrollToAlerts(useNotices().length);
-  const scrollToRevealed = () => {
-    if (reveal?.taskId) {
-      const index = list.data.map(list.keyExtractor).indexOf(reveal.taskId);
-      const scroll = () =>
-        scroller.current?.scrollToIndex({ index, viewPosition: 0.5 });
-      // The first try can fall short, as the rows on the way were not yet measured.
-      scroll().then(scroll);
-    } else if (reveal) {
-      scroller.current.scrollToTop();
-    }
-  };
-  const onReveal = useEffectEvent(scrollToRevealed);
-  useEffect(() => onReveal(), [reveal]);
+// scrolls to the top for each new `view`.
+export const TaskList = ({ header, refresh, view, ...list }) => {
+  const scroller = useScrollToAlerts(useNotices().length, view);
 
   const padding = {
     paddingHorizontal: SPACE.m,
@@ -48,13 +34,12 @@ export const TaskList = ({ header, refresh, reveal, ...list }) => {
   return (
     <FlashList
       ref={scroller}
-      onLoad={scrollToRevealed}
       keyboardShouldPersistTaps="handled"
       extraData={useToday()}
       drawDistance={DRAWN_AHEAD}
       contentContainerStyle={padding}
-      maintainVisibleContentPosition={FOLLOW_THE_TOP}
-      refreshControl={<RefreshPull refresh={refresh} />}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      refreshControl={<PullToRefresh refresh={refresh} />}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAgent } from '../../Hooks/useAccount.js';
 import { SPACE } from '../../Theme/metrics.js';
-import { HEADER_TEXT, HeaderGround } from '../../Widgets/Header.js';
+import { HEADER_TEXT, HeaderBackground } from '../../Widgets/Header.js';
 import { IconDisc } from '../../Widgets/IconDisc.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { Text } from '../../Widgets/Text.js';
@@ -23,7 +23,7 @@ export const TasksHeader = memo(() => {
   const { name, companyName } = useAgent();
   const onBlue = { ...HEADER_TEXT, style: styles.start };
   return (
-    <HeaderGround>
+    <HeaderBackground>
       <View style={styles.header}>
         <Row style={styles.top}>
           <View style={inRow.fill}>
@@ -45,6 +45,6 @@ export const TasksHeader = memo(() => {
         </Row>
         <AvailabilitySwitch />
       </View>
-    </HeaderGround>
+    </HeaderBackground>
   );
 });

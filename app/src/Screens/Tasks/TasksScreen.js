@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../Theme/metrics.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
@@ -18,17 +18,17 @@ const styles = StyleSheet.create({
 });
 
 export const TasksScreen = ({ route }) => {
-  // `reveal` asks the Active list to scroll to its `taskId`, or else to the top.
-  const [{ tab, reveal }, setView] = useState({ tab: 'Active' });
+  const [view, setView] = useState({ tab: 'Active' });
   const [range, setRange] = useState(ALL_DAYS);
-  const show = taskId => setView({ tab: 'Active', reveal: { taskId } });
+  const showActive = onlyNew => setView({ tab: 'Active', onlyNew });
 
+  // Each stop ends at the top of the Active list, where the next one is.
   const stopEndedAt = route.params?.stopEndedAt;
-  useEffect(() => {
-    if (stopEndedAt) {
-      show();
-    }
-  }, [stopEndedAt]);
+  const [handledEnd, setHandledEnd] = useState(stopEndedAt);
+  if (stopEndedAt !== handledEnd) {
+    setHandledEnd(stopEndedAt);
+    showActive(false);
+  }
 
   return (
     <Page>
@@ -38,14 +38,14 @@ export const TasksScreen = ({ route }) => {
         <View style={inRow.fill}>
           <SegmentedControl
             segments={TABS}
-            selected={tab}
-            onSelect={chosen => setView({ tab: chosen })}
+            selected={view.tab}
+            onSelect={tab => setView({ tab })}
           />
         </View>
-        <NewTasksButton shownId={reveal?.taskId} onShow={show} />
+        <NewTasksButton isOn={Boolean(view.onlyNew)} onChange={showActive} />
       </Row>
-      {tab === 'Active' ? (
-        <ActiveList reveal={reveal} />
+      {view.tab === 'Active' ? (
+        <ActiveList view={view} />
       ) : (
         <HistoryList range={range} onChangeRange={setRange} />
       )}

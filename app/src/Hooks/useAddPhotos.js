@@ -1,11 +1,11 @@
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useSession } from './runtime.js';
 
-const keyOf = task => ['photoIntake', task.id];
+const keyOf = task => ['addPhotos', task.id];
 
 // Gives `add({ getUris, fromGallery })`, which queues those photos and resolves
 // to how many there were. It carries on if the agent leaves the screen.
-export const usePhotoIntake = (task, { replaces }) => {
+export const useAddPhotos = (task, { replaces }) => {
   const session = useSession();
   return useMutation({
     mutationKey: keyOf(task),

@@ -5,7 +5,7 @@ import { attempt } from './Toast.js';
 
 // `refresh` is a query's refetch. Only a pull shows the spinner, so a refresh
 // in the background moves nothing under the agent's thumb.
-export const RefreshPull = ({ refresh, ...fromScrollView }) => {
+export const PullToRefresh = ({ refresh, ...fromScrollView }) => {
   const { primary, card } = usePalette();
   const [isPulled, setPulled] = useState(false);
   const pull = async () => {
