@@ -107,6 +107,18 @@ test('a move keeps times of day across a clock change, and gives a whole day whe
   }
 });
 
+test('a window moved into the hour that the clocks skip keeps its length', async () => {
+  const { company, task } = await server.withTask({
+    windowStart: '2027-03-26T01:30:00Z',
+    windowEnd: '2027-03-26T02:15:00Z',
+  });
+  const day = { date: '2027-03-28', timeZone: 'Europe/London' };
+  await company.bulk([task], { action: 'move', ...day });
+  const { windowStart, windowEnd } = await company.readTask(task);
+  assert.equal(windowStart, '2027-03-28T01:30:00.000Z');
+  assert.equal(windowEnd, '2027-03-28T02:15:00.000Z');
+});
+
 test('a malformed or oversized bulk change is refused whole', async () => {
   const { company, task } = await server.withTask();
   const move = { action: 'move', date: '2027-02-30', timeZone: 'Mars/Olympus' };

@@ -53,9 +53,12 @@ const windowOn = (task, { date, timeZone }) => {
   }
   const days = daysBetween(dayOf(firstEnd, timeZone), date);
   const moved = time => (time === null ? null : addDays(time, days, timeZone));
+  const [start, end] = [task.windowStart, task.windowEnd].map(moved);
+  // A start in the hour that the clocks skip moves on, and may pass the end.
+  const isReversed = start !== null && end !== null && start >= end;
   return {
-    windowStart: moved(task.windowStart),
-    windowEnd: moved(task.windowEnd),
+    windowStart: start,
+    windowEnd: isReversed ? start + task.windowEnd - task.windowStart : end,
   };
 };
 

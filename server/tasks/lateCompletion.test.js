@@ -102,6 +102,21 @@ test('accepting needs a late completion, its photo, a fresh page and an open tas
   ]);
 });
 
+test("a late problem's photos are not accepted as proof, named or not", async () => {
+  for (const isNamed of [true, false]) {
+    const { company, agent, task } = await server.withTask();
+    const shutDoor = await answers(agent.upload(task), 201);
+    await company.assign(task, null);
+    clock.advance(2 * HOUR);
+    const parcel = await answers(agent.upload(task), 201);
+    const photoIds = isNamed ? [shutDoor.id] : undefined;
+    await answers(agent.problem(task, { photoIds, ...madeAgo(HOUR) }), 409);
+    await answers(agent.complete(task), 409);
+    const accepted = await answers(company.accept(task, agent), 200);
+    assert.deepEqual(idsOf(accepted.photos), [parcel.id]);
+  }
+});
+
 test('a task that is completed or cancelled is no longer reported done', async () => {
   const first = await deliveredUnheard();
   assert.equal((await first.bo.deliver(first.bosTask)).reportedDone, false);

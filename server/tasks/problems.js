@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { id as uuid } from '../../contract/fields.js';
 import { inserter } from '../database/prepared.js';
-import { readLateActions } from './lateWork.js';
+import { keepLateAction, readLateActions, readLatePhotos } from './lateWork.js';
 import { loadPhotos, namesPhoto, setPhotoState } from './rows.js';
 
 const insertProblem = inserter('problems');
@@ -40,6 +40,18 @@ export const recordProblem = async (trx, task, action) => {
     previous: { problems: earlierIds },
     columns: { problemCount: task.problems.length },
   };
+};
+
+// One that names no photos takes its agent's late ones from before it, so that
+// accepting a later completion does not make them proof.
+export const keepLateProblem = async (trx, task, action) => {
+  const { agent, body, at } = action;
+  const photoIds =
+    body.photoIds ??
+    (await readLatePhotos(trx, task))
+      .filter(photo => photo.agentId === agent.id && photo.takenAt <= at)
+      .map(photo => photo.id);
+  await keepLateAction(trx, task, { ...action, body: { ...body, photoIds } });
 };
 
 // The state of an arriving photo that a problem has named, or null. It is never

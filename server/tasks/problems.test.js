@@ -112,6 +112,19 @@ test('a repeated problem is recorded once, however late', async () => {
   assert.equal((await company.readTask(task)).hasLateWork, false);
 });
 
+test('a Start repeated without a key does not close the problem that followed it', async () => {
+  const { agent, task } = await server.withTask();
+  const occurredAt = clock.iso();
+  const start = () => agent.start(task, { occurredAt, sentAt: clock.iso() });
+  await start();
+  clock.advance(MINUTE);
+  await agent.problem(task);
+  hasFields(await answers(start(), 200), { hasOpenProblem: true });
+  const newTap = { occurredAt: clock.iso(), sentAt: clock.iso() };
+  const restarted = await answers(agent.start(task, newTap), 200);
+  hasFields(restarted, { status: 'in_progress', hasOpenProblem: false });
+});
+
 test("a problem's photos are its own whenever they arrive, and are never proof", async () => {
   const { agent, task } = await server.withTask();
   const photoIds = [randomUUID(), randomUUID()];

@@ -7,7 +7,7 @@ import { agentAccess } from './agentAccess.js';
 import { byAgent, changeTask } from './changes.js';
 import { completionChanges, reportDone } from './lateCompletion.js';
 import { keepLateAction } from './lateWork.js';
-import { recordProblem } from './problems.js';
+import { keepLateProblem, recordProblem } from './problems.js';
 import { lockTask } from './rows.js';
 import { dateStep, eventsAfterStep } from './stepTimes.js';
 
@@ -39,7 +39,8 @@ const RULES = {
   },
   problem: {
     record: recordProblem,
-    whenCompleted: keepLateAction,
+    inConflict: keepLateProblem,
+    whenCompleted: keepLateProblem,
   },
   unstart: { inConflict: nothing },
 };
@@ -65,9 +66,16 @@ const claimAction = async (trx, task, action, { inConflict }) => {
     const endsNewVisit = isInProgress(task) && !inConflict && !isDelayed;
     return (await claimContent()) || endsNewVisit;
   }
-  const wasApplied = ({ kind, actorId, version }) =>
-    kind === step.event && actorId === agent.id && version > baseVersion;
-  return !inConflict || (!task.events.some(wasApplied) && claimContent());
+  const applied = task.events.filter(
+    ({ kind, actorId, version }) =>
+      kind === step.event && actorId === agent.id && version > baseVersion,
+  );
+  if (inConflict) {
+    return applied.length === 0 && claimContent();
+  }
+  // After a problem, only the time of the tap tells a repeated Start from a new one.
+  const tappedAt = fromIso(body.occurredAt);
+  return !tappedAt || applied.every(event => event.phoneTime !== tappedAt);
 };
 
 // The status and fields that the step gives, or null if it changes none.
