@@ -10,8 +10,11 @@ const UNREADABLE =
 const blockedWith = status =>
   `A firewall or proxy turned this away (error ${status}). Tell your admin if it goes on.`;
 
-// A newer server may have codes that this app does not know.
-const anyErrorReply = errorReply.extend({ code: z.string() });
+// A newer server may have codes that this app does not know. One that is spelled
+// otherwise, such as RequestTimeout, is a gateway's.
+const anyErrorReply = errorReply.extend({
+  code: z.string().regex(/^[a-z_]+$/),
+});
 
 // These say nothing of the request itself, so it may pass later, unchanged.
 const isAboutAccess = (status, isKnownCode) =>

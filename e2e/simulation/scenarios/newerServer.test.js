@@ -106,6 +106,16 @@ for (const [status, code] of [
   );
 }
 
+scenario("a gateway's own error is not taken for a refusal", async s => {
+  refuseStarts(s.world, 408, 'RequestTimeout');
+  await s.tap('start', s.view(s.task));
+  await s.world.pass(60);
+  assert.match(s.waiting()[0].delay, /proxy.*408/);
+  mock.restoreAll();
+  await s.world.pass(31);
+  assert.deepEqual(s.waiting(), []);
+});
+
 scenario('an app that is too old says so, and keeps its queue', async s => {
   s.phone.appVersion = '0.9.12';
   await s.phone.restart();

@@ -157,6 +157,27 @@ scenario('a moving upload outlasts a server that cannot say so', async s => {
   assert.equal(bodies(s).length, 1);
 });
 
+scenario(
+  'a photo that moves in short bursts never shows as failed',
+  async s => {
+    const states = new Set();
+    s.phone.link.setShape({ bitsPerSecond: 200_000, roundTripMs: 300 });
+    const photos = await deliver(s, [500_000]);
+    s.phone.onChange.add(() => states.add(uploadStates(s)[0]));
+    for (let burst = 0; burst < 10; burst += 1) {
+      await s.world.pass(4);
+      s.phone.link.cutConnections();
+    }
+    await assertArrives(s, photos, 1);
+    assert.deepEqual(states, new Set(['pending', 'uploaded']));
+  },
+);
+
+scenario('a photo that a proxy turns away whole goes in pieces', async s => {
+  s.phone.link.firewall = /POST .*photos/;
+  await assertArrives(s, await deliver(s, [1e6]), 10);
+});
+
 scenario('an upload goes on after the app and the server restart', async s => {
   s.phone.link.setShape({ bitsPerSecond: 400_000 });
   const photos = await deliver(s, [1e6]);

@@ -73,11 +73,16 @@ export const createPhotoTransfer = context => {
       }
       return status;
     } catch (failure) {
-      if (failure.kind === 'unreachable') {
+      const hasBroken = failure.kind === 'unreachable';
+      if (hasBroken) {
         wastedMs += tookMs();
-        if (wastedMs > FIRST_BYTES_MS) {
-          resizePieces(Math.min(length / 2, FIRST_PIECE_BYTES));
-        }
+      }
+      // A proxy may also turn a request away for its size.
+      if (
+        (hasBroken && wastedMs > FIRST_BYTES_MS) ||
+        failure.kind === 'blocked'
+      ) {
+        resizePieces(Math.min(length / 2, FIRST_PIECE_BYTES));
       }
       throw failure;
     }

@@ -41,6 +41,7 @@ export const startUploader = context => {
   });
   // By photo id, the try under way: { controller, hasMoved, hasReconnected }.
   const attempts = new Map();
+  const lastProgress = new Map();
   const turns = new Map();
   const turnsOf = ({ id }) => turns.get(id) ?? 0;
   let isStopped = false;
@@ -58,9 +59,11 @@ export const startUploader = context => {
     let startedFrom;
     const onProgress = fraction => {
       showPercent(id, Math.floor(fraction * 100));
+      // A try that breaks early learns nothing, so its bytes count for the next.
+      attempt.hasMoved ||= fraction > lastProgress.get(id);
+      lastProgress.set(id, fraction);
       startedFrom ??= fraction;
       if (fraction > startedFrom) {
-        attempt.hasMoved = true;
         retries.succeeded(id);
         // The server takes photos again.
         if (hasFailed(photo)) {
