@@ -5,8 +5,8 @@ import {
 import { createAddresses } from './002-addresses.js';
 import { addProblemsAndStops } from './003-problems-and-stops.js';
 import { extendAccounts } from './004-accounts.js';
-import { addOrders, TABLES as ORDER_TABLES } from './006-orders.js';
-import { addPinsAndSizes } from './007-pins-and-sizes.js';
+import { addOrders, TABLES as ORDER_TABLES } from './005-orders.js';
+import { addPinsAndSizes } from './006-pins-and-sizes.js';
 
 // Append only: a migration's place in this list is its number. Each is called
 // with the transaction and the dialect's name.
