@@ -67,7 +67,7 @@ const recordedSpells = async ({ world }, { id }) => {
 // From each tap, sign-out or admin's change until the next, the record agrees.
 export const checkRecord = async day => {
   const { world } = day;
-  if (day.wasRestored || day.hadClockJump) {
+  if (day.wasRestored || day.hadClockJump || day.mayLoseSignOut) {
     return;
   }
   const wasAnyLate = world.phones

@@ -19,6 +19,8 @@ export const signOut = async (day, phone) => {
   const availability = 'offline';
   const entry = note(day, { kind: 'signOut', agentId, phone, availability });
   day.signedOut.add(key);
+  // It lives only in memory until there is room or signal.
+  day.mayLoseSignOut ||= phone.isFull;
   entry.isSaved = await attempt(phone, phone.runtime.account.signOut());
 };
 

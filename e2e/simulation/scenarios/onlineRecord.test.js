@@ -132,3 +132,18 @@ for (const hasSignal of [true, false]) {
     },
   );
 }
+
+scenario('a sign-out on a full phone is saved once there is room', async s => {
+  const { until, record } = await startShift(s);
+  s.phone.setSignal(false);
+  await until(0.25);
+  s.phone.isFull = true;
+  await s.phone.signOut();
+  await s.world.pass(5);
+  s.phone.isFull = false;
+  await s.world.pass(60);
+  await s.phone.restart();
+  await s.reconnect();
+  assert.equal(await record(), 'online 0, offline 0.25');
+  assert.ok(s.phone.errors.splice(0).length > 0);
+});

@@ -9,21 +9,29 @@ export const createSignOutOutbox = ({
   connection,
 }) => {
   let unsent = [];
+  let isSaved = true;
 
   // With a keychain that fails, signing out must still work.
   const keep = list => {
     unsent = list;
+    isSaved = true;
     const saving =
       list.length > 0
         ? keychain.write('signOuts', list)
         : keychain.remove('signOuts');
-    return saving.catch(device.reportError);
+    return saving.catch(error => {
+      isSaved = false;
+      device.reportError(error);
+    });
   };
 
   const loop = createLoop({
     clock,
     device,
     step: async () => {
+      if (!isSaved) {
+        await keep(unsent);
+      }
       while (unsent.length > 0) {
         const [signOut] = unsent;
         await logOut(connection.http, signOut, clock);
