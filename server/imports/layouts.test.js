@@ -47,6 +47,19 @@ const LAYOUTS = {
     skipped('fulfilled'),
     skipped('cancelled'),
   ],
+  Squarespace: [
+    `Order ID,Financial Status,Paid at,Fulfillment Status,Shipping,Lineitem name,Billing Name,Billing Address1,Billing Phone,Shipping Name,Shipping Address1,Shipping Address2,Shipping City,Shipping Zip,Shipping Province,Shipping Country,Shipping Phone
+00012,PAID,2026-12-18 09:12:00 -0500,pending,5.00,Tea,Paul Lee,1 Bill Road,6175550100,Ann Lee,2 Elm St,,Boston,02134,MA,United States,617-555-0123
+00012,,,,,Cups,,,,,,,,,,,
+00013,REFUNDED,,pending,5.00,Tea,,,,Bo Li,3 Elm St,,Boston,02134,MA,United States,`,
+    {
+      reference: '00012',
+      recipientName: 'Ann Lee',
+      recipientPhone: '617-555-0123',
+      address: '2 Elm St, Boston, MA, 02134, United States',
+    },
+    skipped('refunded'),
+  ],
   WooCommerce: [
     `order_id,order_number,order_date,status,billing_first_name,billing_last_name,billing_phone,billing_address_1,billing_city,shipping_first_name,shipping_last_name,shipping_address_1,shipping_address_2,shipping_postcode,shipping_city,shipping_state,customer_note
 71,W-71,2026-12-18 09:11:00,processing,Paul,Lee,07400 123456,1 Bill Road,York,Ann,Lee,5 Quay,Flat 2,LS2 7EW,Leeds,WY,Side gate

@@ -26,7 +26,7 @@ const Marks = ({ marks }) => (
 
 const Figure = ({ name, share, children }) => (
   <td>
-    <div className={`figure ${name}`}>
+    <div className={`figure of-${name}`}>
       <span>{children}</span>
       {share > 0 && (
         <div className="bar" style={{ width: `${share * 100}%` }} />

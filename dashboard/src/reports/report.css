@@ -21,11 +21,11 @@
   white-space: nowrap;
 }
 
-.figure.stops {
+.figure.of-stops {
   --width: 64px;
 }
 
-.figure.hours {
+.figure.of-hours {
   --width: 112px;
 }
 
@@ -37,7 +37,7 @@
   print-color-adjust: exact;
 }
 
-.figure.hours .bar {
+.figure.of-hours .bar {
   background: var(--primary);
 }
 
