@@ -2,16 +2,18 @@
 import { current } from '@reduxjs/toolkit';
 import { isActive } from '../../../contract/taskStates.js';
 import { itemsOf } from './queueItems.js';
+import { findItem } from './queueRules.js';
 
 // One is kept while other work on its task waits, or while it is the proof of
 // an open task. `saved` is missing once the agent is signed out.
 export const neededSentPhotos = ({ queue, saved }) => {
   const withWork = new Set(itemsOf(queue).map(item => item.taskId));
+  const isConfirmed = problem => !findItem(queue, problem.id);
   return queue.sentPhotos.filter(({ id, taskId }) => {
     const task = saved?.entries[taskId]?.task;
     const holdsIt = ({ photos }) => photos.some(photo => photo.id === id);
     return withWork.has(taskId)
-      ? !task?.problems?.some(holdsIt)
+      ? !task?.problems?.filter(isConfirmed).some(holdsIt)
       : task && isActive(task) && holdsIt(task);
   });
 };

@@ -245,7 +245,11 @@ scenario(
   'after a restore, a waiting problem brings its photos too',
   async s => {
     await confirmPhotosOnly(s);
+    // The stream shows the problem, though no reply confirms it.
+    s.phone.link.inject('lost reply', { forMs: 9000, only: /problem/ });
+    await s.reconnect();
     await s.tap('reportProblem', s.view(s.task), { reason: 'damaged' });
+    await s.world.pass(3);
     await restoreAndSignIn(s);
     await s.world.pass(5);
     const { photos, problems } = await s.world.readTask(s.task);
