@@ -159,7 +159,7 @@ test('every resource parses, and each one that is named exists', () => {
   }
   const [smallIcon] = captures(
     read('src/Device/notifier.js'),
-    /smallIcon: '(\w+)'/g,
+    /SMALL_ICON = '(\w+)'/g,
   );
   const named = [...captures(xml, /[">]@(\w+\/\w+)/g), `drawable/${smallIcon}`];
   // AppCompat supplies the abc_ ones.
