@@ -1,7 +1,7 @@
 import { isActive } from './taskStates.js';
 
 // In the order that they are listed.
-export const TASK_GROUPS = {
+const TASK_GROUPS = {
   inProgress: 'In progress',
   today: 'Today',
   tomorrow: 'Tomorrow',
