@@ -17,6 +17,11 @@ const degrees = max =>
     .max(max, `Must be between -${max} and ${max}`)
     .nullish();
 
+// A year typed as 27 arrives as 0027.
+const windowTime = time
+  .refine(iso => !iso.startsWith('0'), 'Check the year')
+  .nullish();
+
 const taskFields = z.object({
   reference: optionalText(LIMITS.name),
   senderName: optionalText(LIMITS.name),
@@ -28,8 +33,8 @@ const taskFields = z.object({
   lat: degrees(90),
   lng: degrees(180),
   remarks: optionalText(LIMITS.remarks),
-  windowStart: time.nullish(),
-  windowEnd: time.nullish(),
+  windowStart: windowTime,
+  windowEnd: windowTime,
 });
 
 // Rules across fields, as { field: message }. An edit is judged as merged.

@@ -81,6 +81,7 @@ test('a value past a limit, half a pin or a backwards window names its field', a
     ['lat', { lat: 0, lng: 0 }],
     ['lng', { lat: 1 }],
     ['windowStart', { windowStart: '2027-03-01T10:00:00' }],
+    ['windowStart', { windowStart: '0027-03-01T10:00:00Z' }],
     [
       'windowEnd',
       {
