@@ -6,7 +6,7 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 30_000;
 
 // Jittered, so that a fleet does not return all at once after an outage.
-export const backoffMs = (failures, clock = systemClock) =>
+const backoffMs = (failures, clock) =>
   Math.min(FIRST_WAIT_MS * 2 ** (failures - 1), LONGEST_WAIT_MS) *
   (0.5 + clock.random() / 2);
 

@@ -50,6 +50,26 @@ scenario('the new holder is told that a task is reported done', async s => {
   ]);
 });
 
+scenario('the agent is told what the office made of a problem', async s => {
+  for (const [task, change] of [
+    [s.task, { action: 'checked' }],
+    [s.other, { action: 'move', date: '2040-01-02', timeZone: 'UTC' }],
+  ]) {
+    await s.tap('reportProblem', s.view(task), { reason: 'nobody_home' });
+    await s.world.pass(3);
+    const tasks = [{ id: task.id }];
+    await s.world.admin('POST', '/tasks/bulk', { tasks, ...change });
+    await s.world.pass(30);
+  }
+  assert.deepEqual(
+    s.phone.notifier.shown.map(({ body }) => body),
+    [
+      'The office has checked it, and it is still to do.',
+      'Changed: Time window',
+    ],
+  );
+});
+
 scenario('stuck work makes one notification, until it has gone', async s => {
   s.phone.setSignal(false);
   await s.deliver(s.task);

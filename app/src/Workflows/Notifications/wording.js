@@ -7,6 +7,17 @@ import {
 } from '../../../../contract/taskStates.js';
 
 const TITLES_IN_SUMMARY = 5;
+const FLAGS_TO_CHECK = ['hasOpenProblem', 'reportedDone'];
+
+const describeEdit = changedFields => {
+  const labels = labelsOfFields(changedFields);
+  if (labels.length > 0) {
+    return `Changed: ${labels.join(', ')}`;
+  }
+  return changedFields.some(field => FLAGS_TO_CHECK.includes(field))
+    ? 'The office has checked it, and it is still to do.'
+    : 'Your admin changed it.';
+};
 
 // `destinationChanged` names the place whose link is no longer the one followed.
 const editWording = ({ task, changedFields }, { destinationChanged }) => {
@@ -24,7 +35,7 @@ const editWording = ({ task, changedFields }, { destinationChanged }) => {
   }
   return {
     title: `Task updated: ${task.reference}`,
-    body: `Changed: ${labelsOfFields(changedFields).join(', ')}`,
+    body: describeEdit(changedFields),
   };
 };
 
