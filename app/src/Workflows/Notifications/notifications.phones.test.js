@@ -111,6 +111,22 @@ test('a round that is moved in bulk makes one notification, on either phone', as
   }
 });
 
+test('an imported round makes one notification', async () => {
+  const app = await launchSignedIn(server);
+  const options = { timeZone: 'UTC', agentId: app.agent.id, override: true };
+  // Written out, since FormData here is React Native's, which fetch cannot send.
+  const part = (name, content) =>
+    `--part\r\nContent-Disposition: form-data; name="${name}"; filename="${name}"\r\n\r\n${content}\r\n`;
+  await app.company.admin.post(
+    '/admin/tasks/import',
+    part('options', JSON.stringify(options)) +
+      part('file', `Name,Address${'\nAnn,1 Quay'.repeat(30)}`) +
+      '--part--',
+    { 'content-type': 'multipart/form-data; boundary=part' },
+  );
+  await expectTitles(app, expect.stringMatching(/^30 /));
+});
+
 test('with permission denied, the list still updates and Profile offers the settings', async () => {
   tray.answer = false;
   const app = await launchSignedIn(server);
