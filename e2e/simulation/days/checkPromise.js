@@ -56,12 +56,14 @@ const checkNotes = ({ deeds, found, givenUp, fail }) => {
 };
 
 const checkPhotos = ({ day, task, deeds, found, givenUp, fail }) => {
+  // Problems from two phones can both show one photo.
+  const stored = new Map(found.photos.map(one => [one.storageUrl, one]));
   const removals = deeds.filter(({ kind }) => kind === 'removal');
   for (const deed of deeds.filter(({ bytes }) => bytes)) {
     checkOnce(
       fail,
       deed,
-      found.photos.filter(({ bytes }) => bytes.equals(deed.bytes)),
+      [...stored.values()].filter(({ bytes }) => bytes.equals(deed.bytes)),
       removals.some(one => one.photoId === day.photoIds.get(deed.bytes)) ||
         givenUp.some(item => item.bytes === deed.bytes),
     );

@@ -231,3 +231,22 @@ scenario(
     assert.match(await s.tap('photoUri', photos[0]), /^file:/);
   },
 );
+
+scenario(
+  'a lost Start goes again though the restored task changed hands',
+  async s => {
+    await s.world.server.backUp();
+    await s.tap('start', s.view(s.task));
+    await s.world.pass(3);
+    s.phone.setSignal(false);
+    await s.addPhoto(s.task);
+    await s.tap('complete', s.view(s.task), '');
+    await s.world.restoreServer();
+    await s.world.assign(s.task, null);
+    await s.world.assign(s.task, s.agent);
+    await s.reconnect();
+    await s.phone.signIn(s.agent);
+    await s.world.pass(10);
+    assert.deepEqual(s.waiting(), []);
+  },
+);

@@ -36,7 +36,9 @@ export const startSender = ({ device, clock, store, client, writer }) => {
       sent?.kind === kind
         ? sent
         : { ...blocked, kind, payload: {}, isEstimate: true };
-    const action = { ...step, id: device.newId() };
+    // With one version, the server finds both in conflict or neither.
+    const { baseVersion } = blocked;
+    const action = { ...step, baseVersion, id: device.newId() };
     return stepRepeated({ action, blockedId: blocked.id });
   };
 
