@@ -22,7 +22,7 @@ test('Call shows the number that it dials, offers a choice of two, and is absent
   await press(app, /P-1/);
 
   await press(app, 'Call recipient');
-  expect(app.screen.getByText('07700 900123')).toBeOnTheScreen();
+  await app.screen.findByText('07700 900123');
   await press(app, 'Call office');
   await press(app, 'Call sender');
   await press(app, '07700 900456');
