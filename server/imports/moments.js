@@ -5,8 +5,8 @@ import { DATE, readDate } from './dates.js';
 import { RowFault } from './RowFault.js';
 
 const NOON = 12 * HOUR;
-// With no am or pm, an hour before this more likely means the afternoon.
-const EARLIEST_BARE_HOUR = 7;
+// With no am, pm or leading 0, these hours more likely mean the afternoon.
+const EARLY_CLOCK = /^[1-6](?:[:.]\d\d)?$/;
 const LONGEST_TEXT = 120;
 
 const CLOCK = String.raw`(?:\d\d?:\d\d(?::\d\d(?:\.\d+)?)?|(?!0\.)\d\d?[.h]\d\d|\d{4}|\d\d?)(?: ?(?:[ap]m|hrs|h|uhr))?`;
@@ -61,10 +61,10 @@ const startTimeOf = (start, end) => {
     : timeOf(start, halfOf(end) === 'am' ? 'pm' : 'am');
 };
 
-// Whether a 12-hour clock may be meant, as in "2", "1-3" and "9:00-5:00".
+// Whether a 12-hour clock may be meant, as in "2", "1:00-3:00" and "9-5".
 const lacksHalf = (start, end) => {
-  const first = start ?? end;
-  const isEarly = /^\d$/.test(first) && Number(first) < EARLIEST_BARE_HOUR;
+  const endsAfterOne = end && timeOf(end) >= NOON + HOUR;
+  const isEarly = EARLY_CLOCK.test(start ?? end) && !endsAfterOne;
   const runsBackwards =
     start &&
     /^[1-9]/.test(end ?? '') &&
