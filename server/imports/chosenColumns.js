@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import {
-  EXPORT_ONLY_HEADING,
   IMPORT_FIELDS,
   NEEDED_FIELDS,
   SUPPORTING_FIELDS,
@@ -43,8 +42,7 @@ const guessFor = (file, agents) => {
   const guess = guessColumns(file.columns);
   const names = file.columns.find(({ kind }) => kind === 'agent')?.samples;
   const isForeignExport =
-    headingsOf(file).includes(EXPORT_ONLY_HEADING) &&
-    !names?.some(name => agents.named(name).length > 0);
+    file.isTaskExport && !names?.some(name => agents.named(name).length > 0);
   return isForeignExport ? { ...guess, agent: [] } : guess;
 };
 

@@ -105,8 +105,10 @@ export const guessColumns = fileColumns => {
     bestOf(columns, 'company'),
   ];
   // A route planner's bare list of stops names nobody, and a task needs a name.
-  const isBareList = columns.every(
-    ({ kind }) => kind && !['reference', 'phone', 'name'].includes(kind),
+  const isBareList = columns.every(({ kind, samples }) =>
+    kind
+      ? !['reference', 'phone', 'name'].includes(kind)
+      : !samples.some(cell => /\p{L}/u.test(cell)),
   );
   const street = address.filter(
     ({ kind }) => isBareList && ['house', 'street'].includes(kind),

@@ -169,8 +169,8 @@ for (const [source, [file, ...expected]] of Object.entries(LAYOUTS)) {
 }
 
 test("Circuit's stops have no recipient, so each is named by its street", async () => {
-  const file = `Address Line 1,Address Line 2,City,State,Zip,Earliest Time,Latest Time
-2 Elm St,Apt 4,Boston,MA,02134,9:00 AM,11:30 AM`;
+  const file = `Address Line 1,Address Line 2,City,State,Zip,Earliest Time,Latest Time,Time at Stop,Colour
+2 Elm St,Apt 4,Boston,MA,02134,9:00 AM,11:30 AM,5,`;
   assert.deepEqual(resultsOf(await preview(file, { date: '2026-12-20' })), [
     {
       recipientName: '2 Elm St',
@@ -188,6 +188,13 @@ test('orders with no column of names are not named by their street', async () =>
       ['invalid: No column is chosen for the recipient name.'],
     );
   }
+});
+
+test('a damaged character in a column that is not read stops nothing', async () => {
+  const file = 'Name,Address,Item\nZoë,5 Quay,Caf\ufffd mug';
+  assert.deepEqual(resultsOf(await preview(file)), [
+    { recipientName: 'Zoë', address: '5 Quay' },
+  ]);
 });
 
 test('the reply says which columns are read, and can be sent back as it is', async () => {

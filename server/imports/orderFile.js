@@ -1,4 +1,8 @@
-import { FILE_LIMITS, MEGABYTE } from '../../contract/importFields.js';
+import {
+  EXPORT_ONLY_HEADING,
+  FILE_LIMITS,
+  MEGABYTE,
+} from '../../contract/importFields.js';
 import { LIMITS } from '../../contract/limits.js';
 import { countOf } from '../../contract/messages.js';
 import {
@@ -23,7 +27,7 @@ const countHeadings = cells =>
     cell => cell && cell.length <= LIMITS.name && readHeading(cell).kind,
   ).length;
 
-const refuseUndecoded = ({ line, cells }) => {
+export const refuseUndecoded = ({ line, cells }) => {
   if (cells.some(cell => UNDECODED.test(cell))) {
     throw unreadableFile(`Line ${line} is not UTF-8 text. ${HOW_TO_SAVE}`);
   }
@@ -32,7 +36,6 @@ const refuseUndecoded = ({ line, cells }) => {
 const readRows = async ({ header, rows }) => {
   const found = [];
   for await (const row of rows()) {
-    refuseUndecoded(row);
     // Two exports pasted into one file repeat the header.
     const isHeader = header.cells.every((cell, at) => cell === row.cells[at]);
     if (!isHeader && found.push(row) > FILE_LIMITS.rows) {
@@ -80,8 +83,9 @@ const columnsOf = (header, rows) => {
 /**
  * Reads a whole order file, within its limits.
  *
- *   columns   [{ heading, at, kind, party, rank, isRepeated, samples }]
- *   rows      [{ line, cells }]
+ *   columns        [{ heading, at, kind, party, rank, isRepeated, samples }]
+ *   rows           [{ line, cells }]
+ *   isTaskExport   whether this product wrote it, with one row for each task
  */
 export const readOrderFile = async bytes => {
   const table = await openTable(bytesSource(bytes), countHeadings);
@@ -94,6 +98,7 @@ export const readOrderFile = async bytes => {
   return {
     columns: columnsOf(header, rows),
     rows,
+    isTaskExport: header.cells.includes(EXPORT_ONLY_HEADING),
     width: header.cells.length,
     headerLine: header.line,
     sheetName,

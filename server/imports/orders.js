@@ -2,6 +2,7 @@ import { IMPORT_FIELDS } from '../../contract/importFields.js';
 import { foldText } from '../../contract/plainText.js';
 import { withPauses } from '../batches.js';
 import { shapeFault, withoutTextMark } from '../spreadsheets/cells.js';
+import { refuseUndecoded } from './orderFile.js';
 import { TIME_FIELDS } from './windows.js';
 
 // Rows with one reference are two orders if they disagree on any of these.
@@ -93,16 +94,19 @@ export const readOrders = async (file, columns) => {
       headings.map(heading => byHeading.get(heading)),
     ]),
   );
+  const used = Object.values(columnsOfField).flat();
   const orders = [];
   const byReference = new Map();
   for await (const { line, cells } of withPauses(file.rows)) {
+    refuseUndecoded({ line, cells: used.map(({ at }) => cells[at]) });
     const fields = cellsOfFields(cells, columnsOfField);
     if (isFooter(cells, fields)) {
       continue;
     }
     const fault = shapeFault(cells, file.width);
     const row = { line, fields, closedAs: closedAs(fields.status), fault };
-    const reference = fault ? '' : foldText(textOf(fields.reference));
+    const standsAlone = fault || file.isTaskExport;
+    const reference = standsAlone ? '' : foldText(textOf(fields.reference));
     const earlier = (reference && byReference.get(reference)) || [];
     const order = earlier.find(one => continues(row, one));
     if (order) {

@@ -9,6 +9,7 @@ import {
 } from '../../contract/taskStates.js';
 import { createWallClock } from '../days.js';
 import { matchingTasks } from '../tasks/adminList.js';
+import { HOUR, toIso } from '../times.js';
 
 // Late work can also be older than the cancellation, from a former holder.
 const idsWorkedAfterCancellation = async (db, tasks) => {
@@ -48,10 +49,21 @@ export const taskColumns = timeZone => {
   const wallClock = createWallClock(timeZone);
   const timeOf = field => task =>
     task[field] && { wallTime: wallClock(task[field]) };
-  // In a date cell, midnight would be imported as the end of that whole day.
-  const endOf = task => {
-    const end = timeOf('windowEnd')(task);
-    return end?.wallTime.endsWith('00:00:00') ? end.wallTime : end;
+  // A window's time is text where an import would misread its date cell.
+  const windowTimeOf = field => task => {
+    const time = task[field];
+    if (!time) {
+      return null;
+    }
+    const wallTime = wallClock(time);
+    const isRepeatedHour =
+      wallTime === wallClock(toIso(Date.parse(time) - HOUR));
+    if (isRepeatedHour) {
+      return time;
+    }
+    const isLast = field === 'windowEnd' || !task.windowEnd;
+    const looksLikeWholeDay = isLast && wallTime.endsWith('00:00:00');
+    return looksLikeWholeDay ? wallTime : { wallTime };
   };
   const describe = problem =>
     `${labelOfProblem(problem)} (${wallClock(problem.at)}, ${problem.agentName})${problem.note ? `: ${problem.note}` : ''}`;
@@ -63,8 +75,8 @@ export const taskColumns = timeZone => {
     [COLUMN_LABELS.agent]: task => task.agentName,
     ...asEntered('stop', 'recipientName', 'recipientPhone', 'address'),
     ...asEntered('lat', 'lng', 'remarks'),
-    [COLUMN_LABELS.windowStart]: timeOf('windowStart'),
-    [COLUMN_LABELS.windowEnd]: endOf,
+    [COLUMN_LABELS.windowStart]: windowTimeOf('windowStart'),
+    [COLUMN_LABELS.windowEnd]: windowTimeOf('windowEnd'),
     ...asEntered('senderName', 'senderPhone', 'senderAddress'),
     Created: timeOf('createdAt'),
     Started: timeOf('startedAt'),

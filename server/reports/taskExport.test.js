@@ -98,6 +98,9 @@ const AWKWARD = [
     windowEnd: '2031-06-03T18:30:00.000Z',
   },
   { reference: '24.001', remarks: '-' },
+  { reference: '24.001', remarks: 'The second box' },
+  // The second 01:30 of the night on which New York's clocks go back.
+  { windowEnd: '2031-11-02T06:30:00.000Z' },
 ];
 
 test("users' text stays text in a spreadsheet", async () => {
@@ -117,14 +120,24 @@ test("users' text stays text in a spreadsheet", async () => {
   }
 });
 
-for (const format of ['csv', 'xlsx']) {
-  test(`open tasks exported as ${format} import into another company with the same fields`, async () => {
-    const { company } = await server.withTask(AWKWARD[0]);
-    await company.addTask(AWKWARD[1]);
+const FROM_MIDNIGHT = [{ windowStart: '2031-06-03T04:00:00.000Z' }];
+
+for (const [format, name, [first, ...others]] of [
+  ['csv', 'open tasks', AWKWARD],
+  ['xlsx', 'open tasks', AWKWARD],
+  ['xlsx', 'tasks due from midnight', FROM_MIDNIGHT],
+]) {
+  test(`${name} exported as ${format} import into another company with the same fields`, async () => {
+    const { company } = await server.withTask(first);
+    await Promise.all(others.map(company.addTask));
     const other = await addCompany(server);
     await runImport(
       other,
-      await download(company, { format, status: 'active' }),
+      await download(company, {
+        format,
+        status: 'active',
+        timeZone: 'America/New_York',
+      }),
     );
     const fieldsIn = async ({ admin }) =>
       (await bodyOf(admin.get('/admin/tasks'))).tasks
