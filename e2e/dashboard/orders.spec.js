@@ -7,6 +7,7 @@ import {
   card,
   chooseAgent,
   link,
+  loseReply,
   openSection,
   row,
 } from '../support/dashboardSteps.js';
@@ -172,8 +173,12 @@ test('pasted cells get their columns, date order and agent, and a lost reply dou
     ),
   );
   await dashboard.keyboard.press('ControlOrMeta+v');
-  await dashboard.getByLabel('Kunde').selectOption('Recipient name');
   await dashboard.getByLabel('Anschrift').selectOption({ label: 'Address' });
+  const recipient = row(dashboard, 'Line 2').getByRole('cell').first();
+  await button(dashboard, 'Use the address as the name').click();
+  await expect(recipient).toHaveText('Ringweg 4');
+  await dashboard.getByLabel('Kunde').selectOption('Recipient name');
+  await expect(recipient).toHaveText('Jo Ulm');
   await expect(row(dashboard, 'Line 2')).toContainText(
     'day first or month first',
   );
@@ -191,8 +196,7 @@ test('pasted cells get their columns, date order and agent, and a lost reply dou
   );
   await dashboard.getByLabel('Leave out 1 invalid row').check();
   await dashboard.getByLabel('Assign anyway').check();
-  const loseReply = route => route.fetch().then(() => route.abort());
-  await dashboard.route('**/admin/tasks/import', loseReply, { times: 1 });
+  await loseReply(dashboard, '**/admin/tasks/import');
   await button(dashboard, 'Import 2 tasks').click();
   await expect(dashboard.getByRole('alert')).toContainText('No connection');
   await button(dashboard, 'Import 2 tasks').click();

@@ -16,15 +16,18 @@ const OPTIONS = IMPORT_FIELDS.map(field => (
   </option>
 ));
 
+// An address that also stands in for the name counts as the address.
+const fieldOf = (columns, header) =>
+  IMPORT_FIELDS.findLast(field => columns[field]?.includes(header));
+
 // Every field is listed, so that the server guesses none.
 const withHeaderAs = (columns, header, chosenField) =>
   Object.fromEntries(
-    IMPORT_FIELDS.map(field => [
-      field,
-      (columns[field] ?? [])
-        .filter(other => other !== header)
-        .concat(field === chosenField ? header : []),
-    ]),
+    IMPORT_FIELDS.map(field => {
+      const others = (columns[field] ?? []).filter(other => other !== header);
+      const own = others.filter(other => fieldOf(columns, other) === field);
+      return [field, field === chosenField ? [...own, header] : others];
+    }),
   );
 
 const ColumnChoices = ({
@@ -45,9 +48,7 @@ const ColumnChoices = ({
         </div>
         <select
           aria-label={header}
-          value={
-            IMPORT_FIELDS.findLast(f => columns[f]?.includes(header)) ?? ''
-          }
+          value={fieldOf(columns, header) ?? ''}
           onChange={({ target }) =>
             onChange(withHeaderAs(columns, header, target.value))
           }
@@ -95,6 +96,15 @@ export const ColumnsCard = ({ preview, columns, onChange }) => {
             .join(' and ')}
           . Line {preview.headerLine} is read as the headings.
         </Notice>
+      )}
+      {missing.length > 0 && !missing.includes('address') && (
+        <SmallButton
+          onClick={() =>
+            onChange({ ...columns, recipientName: columns.address.slice(0, 1) })
+          }
+        >
+          Use the address as the name
+        </SmallButton>
       )}
       {isOpen ? (
         <ColumnChoices
