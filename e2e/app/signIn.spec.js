@@ -1,3 +1,4 @@
+import { browserSignInLink } from '../../contract/signInLink.js';
 import { client, signInAgent } from '../../server/testing/index.js';
 import {
   availability,
@@ -205,6 +206,29 @@ test('Sign out forces Offline and remembers the login ID, but not the password',
   await page.reload();
   await expect(field(page, 'Login ID')).toHaveValue(agent.loginId);
   await expect(field(page, 'Password')).toHaveValue('');
+});
+
+test('a card’s login ID waits for the home-screen app, and gives way to a newer one', async ({
+  page,
+  company,
+  agent,
+}) => {
+  const link = browserSignInLink('', agent.loginId);
+  await page.goto(link);
+  await expect(field(page, 'Login ID')).toHaveValue(agent.loginId);
+  await button(page, 'Forgot password').click();
+  await page.goto('/app/');
+  await expect(field(page, 'Login ID')).toHaveValue(agent.loginId);
+
+  await page.goto(link);
+  await signIn(page, agent);
+  const edit = { name: 'Ana Costa', loginId: `new-${agent.loginId}` };
+  await company.admin.patch(`/admin/agents/${agent.id}`, edit);
+  await expect(text(page, edit.name)).toBeVisible();
+  await signOut(page);
+  await expect(field(page, 'Login ID')).toHaveValue(edit.loginId);
+  await page.reload();
+  await expect(field(page, 'Login ID')).toHaveValue(edit.loginId);
 });
 
 test('on a shared phone, unsent work is warned of, kept, and hidden from the next agent', async ({

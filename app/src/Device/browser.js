@@ -1,3 +1,4 @@
-// Neither applies to the phone app.
+// None of these applies to the phone app.
 export const needsHttps = false;
 export const shouldInstallFirst = false;
+export const removeLinkFromAddress = () => {};

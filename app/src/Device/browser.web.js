@@ -5,3 +5,11 @@ export const needsHttps = !window.isSecureContext;
 // storage, and Safari wipes a tab's after a week unused.
 export const shouldInstallFirst =
   navigator.standalone === false && navigator.maxTouchPoints > 0;
+
+// Otherwise each reload opens the sign-in link again.
+export const removeLinkFromAddress = () =>
+  window.history.replaceState(
+    window.history.state,
+    '',
+    window.location.pathname,
+  );

@@ -6,7 +6,8 @@ import { useRuntime, useSession } from './runtime.js';
 // { status, key, lastLoginId, lastCountry, ending: { message, waiting }, holdsUnsentWork, problem }
 export const useSessionState = () => useSelector(state => state.session);
 
-// { signIn(credentials), signOut(), start() }. `start` tries again when blocked.
+// { signIn(credentials), signOut(), rememberLoginId(id), start() }. `start` tries
+// again when blocked.
 export const useAccount = () => useRuntime().account;
 
 export const useAgent = () => useSelector(selectAgent);

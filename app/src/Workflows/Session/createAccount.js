@@ -216,6 +216,9 @@ export const createAccount = ({ queryClient, ...shared }) => {
           signingIn = null;
         },
       )),
+    // For the next start's Sign-in. Call it only while nobody is signed in.
+    rememberLoginId: lastLoginId =>
+      runExclusive(savePhoneRecord, { lastLoginId }).catch(reportError),
     signOut: () => end(session?.key ?? null),
     stop: () => {
       stopListening();
