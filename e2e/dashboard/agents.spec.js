@@ -235,7 +235,9 @@ test('two phones of one model are told apart, and the count of a lost one can be
   await expect(page.getByText('4 changes waiting')).toBeVisible();
   await button(page, 'Sign out Pixel 7 (sign-in 1)').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
-  await expect(button(page, 'Sign out Pixel 7')).toBeVisible();
+  await expect(card(page, 'Signed-in phones').getByRole('listitem')).toHaveText(
+    [/Pixel 7 \(sign-in 2\)/],
+  );
   await expectAccessible(page);
 
   await button(page, 'Dismiss Pixel 7 (sign-in 1)').click();
@@ -243,6 +245,7 @@ test('two phones of one model are told apart, and the count of a lost one can be
   await expect(card(page, 'Unsent work').getByRole('listitem')).toHaveText([
     /1 change waiting/,
   ]);
+  await expect(button(page, 'Sign out Pixel 7')).toBeVisible();
 });
 
 test("disabling offers to move the agent's tasks", async ({

@@ -50,6 +50,12 @@ for (const [title, openForm] of Object.entries(FORMS)) {
           button(dialog(page), 'Cancel').click(),
         ),
       url => submitAndLeave(page, { title, url }, () => page.goBack()),
+      async () => {
+        await button(dialog(page), title).click();
+        await passwordOnCard(page);
+        await page.goBack();
+        await expect(button(page, title)).toHaveCount(0);
+      },
       async url => {
         await loseReply(page, url);
         await button(dialog(page), title).click();

@@ -17,16 +17,19 @@ const PLATFORMS = new Map([
 
 const modelOf = phone => phone.model ?? 'Unknown phone';
 
-// Two phones of one model also get the number that the app's Profile shows.
-const withNames = (phones, numberField) =>
-  phones.map(phone => ({
-    ...phone,
-    name: phones.some(
-      other => other !== phone && modelOf(other) === modelOf(phone),
-    )
-      ? `${modelOf(phone)} (sign-in ${phone[numberField]})`
-      : modelOf(phone),
-  }));
+const numberOf = phone => phone.number ?? phone.sessionNumber;
+
+// Two phones of one model, in either list, also get the number that the app's
+// Profile shows. A count from before 1.1 has none.
+const withNames = (phones, { sessions, unsent }) =>
+  phones.map(phone => {
+    const [model, number] = [modelOf(phone), numberOf(phone)];
+    const hasTwin = [...sessions, ...unsent].some(
+      other => modelOf(other) === model && numberOf(other) !== number,
+    );
+    const name = hasTwin && number ? `${model} (sign-in ${number})` : model;
+    return { ...phone, name };
+  });
 
 const line = (...parts) => parts.filter(Boolean).join(' · ');
 
@@ -44,7 +47,7 @@ const reportNotes = ({ waiting, stuck, reportedAt }) => [
   `Reported: ${formatTime(reportedAt)}`,
 ];
 
-const UnsentWorkCard = ({ agentId, reports }) => {
+const UnsentWorkCard = ({ agentId, phones }) => {
   const [dismissing, setDismissing] = useState(null);
   return (
     <Card title="Unsent work">
@@ -52,7 +55,7 @@ const UnsentWorkCard = ({ agentId, reports }) => {
         It arrives once the agent is signed in on that phone, with signal.
       </Text>
       <ul className="rows">
-        {withNames(reports, 'sessionNumber').map(report => (
+        {withNames(phones.unsent, phones).map(report => (
           <IconRow
             key={report.id}
             icon={RefreshCw}
@@ -90,7 +93,7 @@ export const PhonesCard = ({ agentId }) => {
       <Text c="dimmed">Not signed in on any phone.</Text>
     ) : (
       <ul className="rows">
-        {withNames(sessions, 'number').map(session => (
+        {withNames(sessions, query.data).map(session => (
           <IconRow
             key={session.id}
             icon={Smartphone}
@@ -105,7 +108,7 @@ export const PhonesCard = ({ agentId }) => {
   return (
     <>
       {query.data?.unsent.length > 0 && (
-        <UnsentWorkCard agentId={agentId} reports={query.data.unsent} />
+        <UnsentWorkCard agentId={agentId} phones={query.data} />
       )}
       <Card title="Signed-in phones">
         <Loaded query={query}>{list}</Loaded>

@@ -1,5 +1,5 @@
 import { Button, Group, Stack } from '@mantine/core';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Dialog } from '../widgets/Dialog.jsx';
 import { useQueueDialog } from '../widgets/DialogQueue.jsx';
 import { Form, FormActions } from '../widgets/Form.jsx';
@@ -41,6 +41,19 @@ export const IssueDialog = props => {
   );
   const showIfLeft = render => !fields.current && queueDialog(render);
 
+  // Nor can the browser's Back lose it, if pressed just as the card appears.
+  const isDismissed = useRef(false);
+  const dismiss = () => {
+    isDismissed.current = true;
+    onClose();
+  };
+  const keepCard = useEffectEvent(() => {
+    if (issued && !isDismissed.current) {
+      queueDialog(close => cardDialog(issued, close));
+    }
+  });
+  useEffect(() => () => keepCard(), []);
+
   const save = async values => {
     try {
       const card = await issue(values);
@@ -56,7 +69,7 @@ export const IssueDialog = props => {
   };
 
   return issued ? (
-    cardDialog(issued, onClose)
+    cardDialog(issued, dismiss)
   ) : (
     <Dialog
       title={title}
