@@ -14,12 +14,15 @@ const wasMadeBefore = (event, { at, timeIsApproximate }, body) => {
   if (timeIsApproximate || event.timeIsApproximate) {
     return event.actor === 'admin' && event.version > body.baseVersion;
   }
-  // A Start that was slow to arrive can be dated after the tap that followed
-  // it. The phone's own clock tells which came first.
   const isClose = at <= event.at && event.at - at < LONGEST_TRANSIT;
-  return isClose && event.phoneTime !== null && body.occurredAt
-    ? fromIso(body.occurredAt) < event.phoneTime
-    : at < event.at;
+  if (!isClose || event.phoneTime === null || !body.occurredAt) {
+    return at < event.at;
+  }
+  // A Start that was slow to arrive can be dated after the tap that followed
+  // it. The phone's own clock tells which came first, unless it was changed
+  // between the two, which shows as a gap that no transit explains.
+  const gap = event.phoneTime - fromIso(body.occurredAt);
+  return gap > 0 && gap < event.at - at + LONGEST_TRANSIT;
 };
 
 // The task's latest Start and move, each only if the step was made before it.

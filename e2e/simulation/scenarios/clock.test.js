@@ -60,3 +60,18 @@ scenario(
     assert.deepEqual(marks, [true, true, true]);
   },
 );
+
+scenario(
+  'a clock put back just after a slow Start does not reorder the next step',
+  async s => {
+    s.phone.link.setShape({ roundTripMs: 8000 });
+    await s.tap('start', s.view(s.task));
+    await s.world.pass(1);
+    s.phone.link.setShape();
+    s.phone.clockOffsetMs = -HOUR_MS;
+    await s.tap('unstart', s.view(s.task));
+    await s.world.pass(10);
+    assert.deepEqual(s.waiting(), []);
+    assert.equal((await s.world.readTask(s.task)).status, 'assigned');
+  },
+);
