@@ -21,16 +21,27 @@ const ADMIN = 0;
 
 const currentAvailability = ({ availability, seq }) => ({ availability, seq });
 
+// A tap that waited through the end of a session holds again from the sign-in
+// that sent it. The agent saw it then, and their next taps come after that.
+const resumesAt = async (trx, agent, { sessionNumber = ADMIN }, now) => {
+  const signIn = await sessionsOf(trx, agent)
+    .select('createdAt as at')
+    .where('number', '=', sessionNumber)
+    .where('createdAt', '<', now)
+    .executeTakeFirst();
+  return signIn && !(await entryAfter(trx, agent, signIn)) ? signIn.at : now;
+};
+
 /**
  * Adds `entries` to the record and makes `standing` the present state. If a
- * later entry says otherwise, `standing` takes effect again now.
+ * later entry says otherwise, `standing` takes effect again after it.
  */
 const apply = async (trx, agent, { entries, standing, columns }, now) => {
   const { availability } = standing;
   await addEntries(trx, agent, entries, now);
   let latest = await latestChange(trx, agent);
   if ((latest?.availability ?? 'offline') !== availability) {
-    latest = { ...standing, at: now };
+    latest = { ...standing, at: await resumesAt(trx, agent, standing, now) };
     await addEntries(trx, agent, [latest], now);
   }
   const isChange = availability !== agent.availability;

@@ -150,7 +150,7 @@ export const endSessions = async (trx, agent, ending, now) => {
       .deleteFrom('deviceTokens')
       .where('sessionId', 'in', ids)
       .execute();
-    await setOfflineIfNoneLive(trx, agent, reason, now);
   }
+  await setOfflineIfNoneLive(trx, agent, reason, now);
   publishAgent(trx, agent);
 };

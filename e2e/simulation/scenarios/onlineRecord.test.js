@@ -20,6 +20,10 @@ const startShift = async ({ world, agent, tap }) => {
     until: hour =>
       world.pass((start + hour * HOUR_MS - world.clock.now()) / 1000),
     setOffline: () => world.admin('PUT', path, { availability: 'offline' }),
+    resetPassword: () =>
+      world.admin('POST', `/agents/${agent.id}/password`, {
+        password: agent.password,
+      }),
     record: async () =>
       (await world.admin('GET', path)).changes
         .map(({ availability, at, timeIsApproximate }) => {
@@ -147,3 +151,54 @@ scenario('a sign-out on a full phone is saved once there is room', async s => {
   assert.equal(await record(), 'online 0, offline 0.25');
   assert.ok(s.phone.errors.splice(0).length > 0);
 });
+
+scenario(
+  'a tap that waited through a password reset holds again from the sign-in',
+  async s => {
+    const { until, resetPassword, record } = await startShift(s);
+    s.phone.link.inject('server 503', {
+      only: /availability/,
+      times: Infinity,
+    });
+    await until(0.05);
+    await s.tap('setAvailability', 'offline');
+    await until(0.1);
+    await s.tap('setAvailability', 'online');
+    await until(0.15);
+    await resetPassword();
+    await until(0.2);
+    await s.phone.signIn(s.agent);
+    await until(0.25);
+    await s.tap('setAvailability', 'offline');
+    await until(0.3);
+    s.phone.link.heal();
+    await s.reconnect();
+    assert.equal(
+      await record(),
+      'online 0, offline 0.05, online 0.1, offline 0.15, online 0.2, offline 0.25',
+    );
+  },
+);
+
+scenario(
+  'a second password reset ends a tap that was made after the first',
+  async s => {
+    const { until, resetPassword, record } = await startShift(s);
+    s.phone.setSignal(false);
+    await until(0.05);
+    await resetPassword();
+    await s.tap('setAvailability', 'offline');
+    await until(0.1);
+    await s.tap('setAvailability', 'online');
+    await until(0.15);
+    await resetPassword();
+    await s.reconnect();
+    await until(0.2);
+    await s.phone.signIn(s.agent);
+    await s.world.pass(5);
+    assert.equal(
+      await record(),
+      'online 0, offline 0.05, online 0.1, offline 0.15, online 0.2',
+    );
+  },
+);
