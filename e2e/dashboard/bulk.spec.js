@@ -5,7 +5,9 @@ import {
   chooseAgent,
   dialog,
   fill,
+  loseReply,
   openSection,
+  references,
   row,
   savedTasks,
   tick,
@@ -85,4 +87,46 @@ test('all that match are assigned with one Assign anyway, and those refused are 
   await button(dialog(page), 'Done').click();
   await expect(row(page, 'Zed Moyo')).toHaveCount(20);
   expect((await company.readAgent(zed)).activeTasks).toBe(21);
+});
+
+test('rows that a new filter is about to replace cannot be ticked', async ({
+  dashboard: page,
+  company,
+}) => {
+  await company.addTask({ reference: 'MISSED', ...wholeDay(-1) });
+  await company.addTask({ reference: 'WANTED', ...wholeDay(1) });
+  await openSection(page, 'Tasks');
+  await expect(references(page)).toHaveCount(2);
+  let answer;
+  const answered = new Promise(resolve => (answer = resolve));
+  await page.route(/admin\/tasks\?.*overdue/, route =>
+    answered.then(() => route.continue()),
+  );
+
+  await button(page, 'Overdue').click();
+  await expect(page.getByRole('checkbox', { disabled: true })).toHaveCount(3);
+  answer();
+  await tick(page, 'Select all on this page');
+  await chooseAction(page, 'Cancel tasks');
+  await expect(dialog(page)).toContainText(
+    /^Cancel MISSED\?Ben Okafor12 High Street, Leeds/,
+  );
+});
+
+test('a change that is sent again after a lost reply says that the first may have worked', async ({
+  dashboard: page,
+  company,
+}) => {
+  await addPhone(company, { name: 'Ana Silva' });
+  await Promise.all([company.addTask(), company.addTask()]);
+  await openSection(page, 'Tasks');
+  await tick(page, 'Select all on this page');
+  await chooseAction(page, 'Assign');
+  await chooseAgent(page, 'Ana Silva');
+  await loseReply(page, '**/admin/tasks/bulk');
+  await confirm(page, 'Assign', 'Check the network and try again');
+  await confirm(page, 'Assign', 'Your earlier try may have worked');
+  await expect(dialog(page).getByText('now assigned to Ana Silva')).toHaveCount(
+    2,
+  );
 });

@@ -93,6 +93,13 @@ test('the list is filtered by the day due or completed, and by overdue', async (
   await page.getByLabel('By date').selectOption('Completed');
   await expect(references(page)).toHaveText(['EARLY']);
   await expect(row(page, 'EARLY')).toContainText(/CompletedToday, \d\d:\d\d$/);
+  await button(page, 'Today').click();
+  await expect(references(page)).toHaveText([
+    'EARLY',
+    'TOMORROW',
+    'TODAY',
+    'MISSED',
+  ]);
 });
 
 test('search takes words in any order, and Assigned leaves out Unassigned', async ({

@@ -24,7 +24,13 @@ const TakenNotice = ({ task }) => {
   );
 };
 
-export const AssignDialog = ({ tasks, subject, onApply, onClose }) => {
+export const AssignDialog = ({
+  tasks,
+  subject,
+  onApply,
+  onClose,
+  children,
+}) => {
   const only = tasks.length === 1 ? tasks[0] : undefined;
   const form = useForm({
     resolver: zodResolver(assignBody),
@@ -40,6 +46,7 @@ export const AssignDialog = ({ tasks, subject, onApply, onClose }) => {
   return (
     <Dialog title={`${assignLabel(only)} ${subject}`} onClose={onClose}>
       <Form form={form} onSave={save}>
+        {children}
         {only && !form.formState.isSubmitting && <TakenNotice task={only} />}
         <StartedNotice tasks={tasks} />
         <AssigneeFields

@@ -2,6 +2,7 @@ import { Button, Group, Stack } from '@mantine/core';
 import { useState } from 'react';
 import { countOf } from '../../../../contract/messages.js';
 import { changeTasks } from '../../api/taskChanges.js';
+import { formatWindow } from '../../time.js';
 import { Dialog } from '../../widgets/Dialog.jsx';
 import { Notice } from '../../widgets/Notice.jsx';
 import { TaskLink } from '../TaskLink.jsx';
@@ -18,13 +19,28 @@ const DIALOGS = {
 // These refuse the chosen agent, so the admin is asked again.
 const AGENT_REFUSALS = ['agent_offline', 'agent_disabled', 'task_limit'];
 
-const RefusalsDialog = ({ summary, refused, onClose }) => (
+const TaskSummary = ({ task }) => (
+  <div>
+    <bdi className="clamped">{task.recipientName}</bdi>
+    <div className="note">
+      <bdi className="clamped">{task.address}</bdi>
+      {formatWindow(task)}
+    </div>
+  </div>
+);
+
+const RefusalsDialog = ({ summary, refused, isRetry, onClose }) => (
   <Dialog
-    title={`${countOf(refused.length, 'task')} not changed`}
+    title={`${countOf(refused.length, 'task')} not changed${isRetry ? ' this time' : ''}`}
     onClose={onClose}
   >
     <Stack>
       {summary && <Notice tone="success">{summary}</Notice>}
+      {isRetry && (
+        <Notice tone="primary" title="Your earlier try may have worked">
+          It got no reply. See below how each task stands now.
+        </Notice>
+      )}
       {/* Takes the focus, so that a second Enter does not dismiss it. */}
       <ul className="rows" tabIndex={-1} data-autofocus>
         {refused.map(({ task, message }) => (
@@ -46,10 +62,15 @@ const RefusalsDialog = ({ summary, refused, onClose }) => (
 export const ChangeDialog = ({ kind, tasks: current, onChanged, onClose }) => {
   const [tasks] = useState(current);
   const [outcome, setOutcome] = useState(null);
+  const [isRetry, setIsRetry] = useState(false);
   const Ask = DIALOGS[kind];
 
   const apply = async (change, wording) => {
-    const refused = await changeTasks(tasks, change);
+    const refused = await changeTasks(tasks, change).catch(error => {
+      // Only the server's own refusal has a code.
+      setIsRetry(isRetry || !error.code);
+      throw error;
+    });
     const changed = tasks.length - refused.length;
     const ofAgent = refused.find(({ code }) => AGENT_REFUSALS.includes(code));
     if (changed === 0 && ofAgent) {
@@ -65,7 +86,7 @@ export const ChangeDialog = ({ kind, tasks: current, onChanged, onClose }) => {
   };
 
   return outcome ? (
-    <RefusalsDialog {...outcome} onClose={onClose} />
+    <RefusalsDialog {...outcome} isRetry={isRetry} onClose={onClose} />
   ) : (
     <Ask
       tasks={tasks}
@@ -74,6 +95,8 @@ export const ChangeDialog = ({ kind, tasks: current, onChanged, onClose }) => {
       }
       onApply={apply}
       onClose={onClose}
-    />
+    >
+      {tasks.length === 1 && <TaskSummary task={tasks[0]} />}
+    </Ask>
   );
 };

@@ -2,7 +2,13 @@ import { Text } from '@mantine/core';
 import { ConfirmDialog } from '../../widgets/Dialog.jsx';
 import { StartedNotice } from './StartedNotice.jsx';
 
-export const UnassignDialog = ({ tasks, subject, onApply, onClose }) => (
+export const UnassignDialog = ({
+  tasks,
+  subject,
+  onApply,
+  onClose,
+  children,
+}) => (
   <ConfirmDialog
     title={`Unassign ${subject}?`}
     confirmLabel="Unassign"
@@ -11,6 +17,7 @@ export const UnassignDialog = ({ tasks, subject, onApply, onClose }) => (
     onConfirm={() => onApply({ action: 'assign', agentId: null }, 'unassigned')}
     onClose={onClose}
   >
+    {children}
     <Text>
       The work leaves the agent’s phone, and waits under Unassigned on the
       board.
@@ -19,7 +26,13 @@ export const UnassignDialog = ({ tasks, subject, onApply, onClose }) => (
   </ConfirmDialog>
 );
 
-export const CancelDialog = ({ tasks, subject, onApply, onClose }) => {
+export const CancelDialog = ({
+  tasks,
+  subject,
+  onApply,
+  onClose,
+  children,
+}) => {
   const noun = tasks.length === 1 ? 'task' : 'tasks';
   return (
     <ConfirmDialog
@@ -30,6 +43,7 @@ export const CancelDialog = ({ tasks, subject, onApply, onClose }) => {
       onConfirm={() => onApply({ action: 'cancel' }, 'cancelled')}
       onClose={onClose}
     >
+      {children}
       <Text>
         This cannot be undone.{' '}
         {tasks.some(task => task.agentId) &&

@@ -21,7 +21,7 @@ const resolveDay = values => {
   return { values: { day }, errors: message ? { day: { message } } : {} };
 };
 
-export const MoveDialog = ({ subject, onApply, onClose }) => {
+export const MoveDialog = ({ subject, onApply, onClose, children }) => {
   const form = useForm({
     resolver: resolveDay,
     defaultValues: { day: tomorrow() },
@@ -31,6 +31,7 @@ export const MoveDialog = ({ subject, onApply, onClose }) => {
   return (
     <Dialog title={`Move ${subject} to a day`} onClose={onClose}>
       <Form form={form} onSave={save}>
+        {children}
         <Field
           as={DayPicker}
           name="day"

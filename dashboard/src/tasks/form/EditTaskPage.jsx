@@ -20,7 +20,8 @@ const ClashNotice = ({ clash }) => (
         </div>
       ),
     )}
-    What you typed is still in the form.
+    What you typed is still in the form. Choose Replace with mine to save it, or
+    Cancel to keep the task as it is now.
   </Notice>
 );
 

@@ -16,13 +16,14 @@ const FLAGS = { overdue: 'Overdue', toCheck: 'To check' };
 const UNASSIGNED = { value: 'none', label: 'Unassigned' };
 
 const QuickFilters = ({ filters, setFilters, children }) => {
+  // With no day, the order by day due would put the oldest task ever first.
   const showDay = day =>
-    setFilters({ by: filters.by ?? 'due', from: day, to: day });
+    setFilters({ by: day && (filters.by ?? 'due'), from: day, to: day });
   return (
     <div className="quick-filters">
       <SearchField
         aria-label="Search"
-        placeholder="Reference, name, phone or address"
+        placeholder="Reference, name, phone, address"
         value={filters.q ?? ''}
         onSearch={q => setFilters({ q })}
       />

@@ -1,5 +1,5 @@
 import './taskList.css';
-import { Button } from '@mantine/core';
+import { Button, Fieldset } from '@mantine/core';
 import { ClipboardList, SearchX } from 'lucide-react';
 import { useTasks } from '../../api/tasks.js';
 import { ImportButton } from '../../imports/ImportButton.jsx';
@@ -31,7 +31,8 @@ const NoTasks = ({ isFiltered, onClear }) =>
     />
   ) : (
     <Empty icon={ClipboardList} title="No tasks yet">
-      Choose New task. It reaches the agent’s phone as soon as you assign it.
+      Choose New task, or Import a spreadsheet. A task reaches the agent’s phone
+      as soon as you assign it.
     </Empty>
   );
 
@@ -76,7 +77,11 @@ const TaskList = ({ children }) => {
       <NoTasks isFiltered={isFiltered} onClear={clear} />
     ) : (
       <>
-        <TaskTable tasks={tasks} selection={selection} />
+        {/* The last filter's rows show until the next arrive. Ticking them
+            would select tasks that are then out of sight. */}
+        <Fieldset variant="unstyled" m={0} disabled={result.isPlaceholderData}>
+          <TaskTable tasks={tasks} selection={selection} />
+        </Fieldset>
         <Pager page={page} hasMore={hasMore} onChange={setPage} />
       </>
     );
