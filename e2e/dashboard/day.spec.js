@@ -37,6 +37,9 @@ const addVan = async (company, number) => {
 const lineOf = (page, name) =>
   page.getByRole('row').filter({ has: link(page, name) });
 
+// Times with AM and PM are the widest that the board has to fit.
+test.use({ locale: 'en-US' });
+
 test('two dispatchers run a day of twelve vans and 250 stops', async ({
   company,
   openDashboard,

@@ -16,7 +16,7 @@ import { Progress } from './Progress.jsx';
 
 export const BOARD_COLUMNS = {
   Agent: '15%',
-  Availability: '19%',
+  Availability: 168,
   Today: '22%',
   'Present or next stop': undefined,
   Phone: '18%',

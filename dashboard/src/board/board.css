@@ -109,6 +109,10 @@
   text-decoration: underline;
 }
 
+.progress-link > .danger-text {
+  white-space: nowrap;
+}
+
 .progress-bar {
   display: flex;
   height: 6px;
@@ -167,7 +171,21 @@
   }
 }
 
-@media (width < 740px) {
+/* Two short lines, like the other cells, whatever the width of the time. */
+@media (width >= 740px) {
+  .availability > .chips {
+    display: grid;
+    gap: 0;
+  }
+
+  .availability .chip:first-child {
+    padding: 0;
+    background: none;
+    font-size: inherit;
+  }
+}
+
+@media (width < 900px) {
   .tile {
     flex-basis: 100px;
     justify-content: center;
@@ -178,7 +196,9 @@
   .tile > .lucide {
     display: none;
   }
+}
 
+@media (width < 740px) {
   .day-total {
     flex-basis: 100%;
     min-width: 0;

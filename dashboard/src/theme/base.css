@@ -85,7 +85,7 @@ a:not([class]) {
 }
 
 .mantine-Combobox-options {
-  max-height: 320px;
+  max-height: min(50vh, 480px);
   overflow-y: auto;
 }
 

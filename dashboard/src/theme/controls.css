@@ -90,6 +90,15 @@
 }
 
 @media (width < 440px) {
+  .page-actions {
+    flex-basis: 100%;
+  }
+
+  .page-actions > .mantine-Button-root {
+    flex: 1 0 auto;
+    padding-inline: 4px;
+  }
+
   .day-picker > :first-child {
     flex-basis: 100%;
   }

@@ -234,6 +234,10 @@ main.page {
 }
 
 @media (width < 900px) {
+  .nav-link {
+    padding-inline: 8px;
+  }
+
   .nav-link .lucide {
     display: none;
   }
@@ -267,7 +271,7 @@ main.page {
   }
 
   .facts {
-    grid-template-columns: 88px minmax(0, 1fr);
+    grid-template-columns: 92px minmax(0, 1fr);
   }
 
   .form-foot {

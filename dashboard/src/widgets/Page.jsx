@@ -23,7 +23,11 @@ export const Page = ({ title, badge, lead, back, actions, children }) => {
           </Group>
           {lead && <Text c="dimmed">{lead}</Text>}
         </div>
-        {actions && <Group gap={8}>{actions}</Group>}
+        {actions && (
+          <Group gap={8} className="page-actions">
+            {actions}
+          </Group>
+        )}
       </Group>
       {children}
     </Stack>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Link } from 'wouter';
-import { formatTime } from '../../time.js';
+import { formatShortTime } from '../../time.js';
 import { FlagChips, StatusChip } from '../TaskChips.jsx';
 import { TimeWindow } from '../TimeWindow.jsx';
 import { formatCompletionTime } from '../work/DoneAt.jsx';
@@ -41,7 +41,7 @@ export const TaskRow = memo(({ task, href, now, isTicked, onTick }) => (
       <Link href={href} className="name-link row-link">
         <span className="clamped">{task.reference}</span>
       </Link>
-      <div className="note">{formatTime(task.createdAt)}</div>
+      <div className="note">Created {formatShortTime(task.createdAt)}</div>
     </th>
     <td>
       <bdi className="clamped">{task.recipientName}</bdi>

@@ -50,10 +50,6 @@
   background: var(--primaryTint);
 }
 
-.task-list .overdue {
-  display: block;
-}
-
 .selection-bar {
   position: sticky;
   bottom: 8px;
@@ -90,6 +86,10 @@
   .quick-filters > :last-child {
     display: none;
   }
+
+  .task-list .overdue {
+    display: block;
+  }
 }
 
 @media (width < 740px) {
@@ -118,7 +118,8 @@
     grid-template:
       'tick reference status'
       'tick recipient recipient'
-      'tick window agent'
+      'tick window window'
+      'tick agent agent'
       / 24px minmax(0, 1fr) fit-content(60%);
   }
 
@@ -143,12 +144,14 @@
     grid-area: window;
   }
 
-  .task-list .table td:nth-child(n + 5) {
+  .task-list td:nth-child(5) {
+    display: flex;
     grid-area: agent;
-    text-align: end;
+    gap: 8px;
+    align-items: baseline;
   }
 
-  .task-list .table td:nth-child(6) {
+  .task-list td:nth-child(6) {
     grid-area: status;
   }
 
