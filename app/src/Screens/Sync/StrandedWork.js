@@ -28,11 +28,13 @@ const lineOf = action => {
 // Work on a task that the server does not know, as after an old backup was
 // restored. This phone has the only copy, so the agent can pass it on by hand.
 export const StrandedWork = ({
-  work: { taskId, reference, actions, photos },
+  work: { taskId, reference, recipientName, address, actions, photos },
 }) => {
   const session = useSession();
   const items = useWaitingItems().filter(item => item.taskId === taskId);
-  const lines = actions.map(lineOf);
+  const lines = [recipientName, address, ...actions.map(lineOf)].filter(
+    Boolean,
+  );
 
   const shareWork = () =>
     attempt(
