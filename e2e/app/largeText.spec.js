@@ -6,6 +6,7 @@ import {
   expect,
   goBack,
   loseSignal,
+  openTask,
   signIn,
   tab,
   test,
@@ -96,4 +97,21 @@ test('with text at 200% on 320 points, a delivery can be made and no word is bro
   await goBack(page);
   await button(page, 'Profile').click();
   await check(button(page, 'Change password'));
+});
+
+test('on 320 points, the four buttons of a task stand in two even columns', async ({
+  page,
+  agent,
+  assign,
+}) => {
+  await openTask(page, agent, await assign());
+  await button(page, 'Start').click();
+  await expect(button(page, 'Complete')).toBeVisible();
+  const [navigate, photo, problem, complete] = await Promise.all(
+    ['Navigate', 'Add photo', 'Report a problem', 'Complete'].map(name =>
+      button(page, name).boundingBox(),
+    ),
+  );
+  expect([photo.y, complete.y]).toEqual([navigate.y, problem.y]);
+  expect(Math.abs(photo.width - complete.width)).toBeLessThan(1);
 });

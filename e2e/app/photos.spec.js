@@ -84,6 +84,7 @@ test('the camera stays open for more, previews each photo, and can remove one', 
   await openTask(page, agent, task);
   await button(page, 'Start').click();
   await button(page, 'Add photo').click();
+  const shutter = await button(page, 'Take photo').boundingBox();
   for (const count of [1, 2, 3, 4, 5]) {
     await button(page, 'Take photo').click();
     await expect(button(page, `Photo ${count}, Sent`)).toBeInViewport({
@@ -91,6 +92,7 @@ test('the camera stays open for more, previews each photo, and can remove one', 
     });
   }
   await expect(button(page, 'Take photo')).toBeDisabled();
+  expect(await button(page, 'Take photo').boundingBox()).toEqual(shutter);
   await button(page, 'Remove photo 1').click();
   await button(page, 'Remove photo').click();
   await expect(text(page, 'Proof photos · 4 of 5')).toBeVisible();

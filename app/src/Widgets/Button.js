@@ -1,6 +1,6 @@
 import { Button as ThemedButton } from '@rneui/themed';
 import { memo, useId } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, PixelRatio, View } from 'react-native';
 import { RADIUS, SPACE, TARGET } from '../Theme/metrics.js';
 import { themedStyles, usePalette } from '../Theme/theme.js';
 import { useGuardedPress } from './DoubleTapGuard.js';
@@ -17,6 +17,9 @@ const TEXT_COLORS = {
 };
 
 const NOTE_HEIGHT = 22;
+
+// Large text takes the icon's room, so that two buttons still share a line.
+const hasRoomForIcon = () => PixelRatio.getFontScale() <= 1.1;
 
 const useStyles = themedStyles(palette => ({
   face: {
@@ -91,7 +94,9 @@ const ButtonFace = memo(
         disabledStyle={styles.disabled}
       >
         {busy && <ActivityIndicator aria-hidden color={palette[textColor]} />}
-        {!busy && icon && <Icon name={icon} color={textColor} />}
+        {!busy && icon && hasRoomForIcon() && (
+          <Icon name={icon} color={textColor} />
+        )}
         <Text
           variant={small ? 'tag' : 'strong'}
           color={textColor}

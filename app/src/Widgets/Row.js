@@ -5,6 +5,8 @@ import { SPACE } from '../Theme/metrics.js';
 export const inRow = StyleSheet.create({
   share: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
+  // Two even columns, until large text needs a whole line.
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '48.5%' },
 });
 
 const styles = StyleSheet.create({

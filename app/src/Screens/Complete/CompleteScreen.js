@@ -81,13 +81,6 @@ export const CompleteScreen = ({ route }) => {
       <ReportedDoneBanner task={task} />
       <StopSummary task={task} />
       <ProofCard task={task} />
-      <Card>
-        <NoteField
-          control={control}
-          placeholder="Who took it, or where you left it"
-          onChangeText={saveDraft}
-        />
-      </Card>
       <QuickNotes
         control={control}
         onChange={note => {
@@ -95,6 +88,13 @@ export const CompleteScreen = ({ route }) => {
           saveDraft(note);
         }}
       />
+      <Card>
+        <NoteField
+          control={control}
+          placeholder="Who took it, or where you left it"
+          onChangeText={saveDraft}
+        />
+      </Card>
     </FormPage>
   );
 };

@@ -25,10 +25,10 @@ export const QuickNotes = ({ control, onChange }) => {
         <Button
           key={phrase}
           small
-          kind="raised"
+          kind={note.includes(phrase) ? 'primary' : 'raised'}
           title={phrase}
           onPress={() => onChange(withPhrase(note, phrase))}
-          style={inRow.share}
+          style={inRow.half}
         />
       ))}
     </Row>

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '../../../../contract/limits.js';
 import { countOf } from '../../../../contract/messages.js';
 import { pickFromGallery } from '../../Device/gallery';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { useAddPhotos } from '../../Hooks/useAddPhotos.js';
+import { SPACE } from '../../Theme/metrics.js';
 import { Button } from '../../Widgets/Button.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
@@ -20,6 +22,10 @@ import { photoCountOf } from './ProofCard.js';
 import { Viewfinder } from './Viewfinder.js';
 
 const NOT_TAKEN = 'The photo could not be taken. Try again.';
+
+const styles = StyleSheet.create({
+  photos: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s },
+});
 
 // A browser's picker, and an older Android's, ignores the limit.
 const pickAtMost = async room => {
@@ -77,6 +83,12 @@ const Capture = ({ task, ending, navigation, route }) => {
 
   return (
     <>
+      {/* Above the viewfinder, so that the shutter stays under the thumb. */}
+      {hasPhotos && (
+        <View style={styles.photos}>
+          <PhotoStrip followsNewest task={task} />
+        </View>
+      )}
       <Viewfinder
         busy={busyWith !== null}
         disabled={room <= 0}
@@ -84,7 +96,6 @@ const Capture = ({ task, ending, navigation, route }) => {
       />
       <PageFooter>
         {ending === 'taken' && <EndedBanner ending={ending} />}
-        {hasPhotos && <PhotoStrip followsNewest task={task} />}
         <Row wrap>
           <Button
             kind="secondary"

@@ -36,13 +36,13 @@ export const CompleteButton = props => (
   />
 );
 
-export const ReportProblemButton = ({ task }) => (
+export const ReportProblemButton = props => (
   <ScreenButton
     screen="Problem"
-    task={task}
     kind="secondary"
     title="Report a problem"
-    disabled={!task.canReportProblem}
+    disabled={!props.task.canReportProblem}
+    {...props}
   />
 );
 
