@@ -161,17 +161,19 @@ export const chooseAsAgent = async (trx, agent, { caller, body, key }, now) => {
     : currentAvailability(agent);
 };
 
-// A sign-out with no time of its own may have been made long ago, so it never
-// outranks what a newer session chose, whichever arrives first.
-const rankUndated = async (trx, agent, { sessionNumber }) => {
-  const next = await sessionsOf(trx, agent)
+const sessionsAfter = (trx, agent, { sessionNumber }) =>
+  sessionsOf(trx, agent)
     .select('createdAt')
     .where('number', '>', sessionNumber)
     .orderBy('number')
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1);
+
+// A sign-out with no time of its own may have been made long ago, so it never
+// outranks what a newer session chose, whichever arrives first.
+const rankUndated = async (trx, agent, caller) => {
+  const next = await sessionsAfter(trx, agent, caller).executeTakeFirst();
   return {
-    stands: agent.availabilityChosenBy <= sessionNumber,
+    stands: agent.availabilityChosenBy <= caller.sessionNumber,
     ranksAt: next?.createdAt,
   };
 };
@@ -184,10 +186,25 @@ const rankDated = async (trx, agent, { entries, isLatest }, now) => ({
       .executeTakeFirst()),
 });
 
+// A slow request or a changed clock can date a sign-out too late, but it was
+// surely made before the same phone signed in again.
+const beforeNextSignIn = async (trx, agent, caller, signOut) => {
+  const next = await sessionsAfter(trx, agent, caller)
+    .where('deviceId', '=', caller.deviceId)
+    .executeTakeFirst();
+  return next?.createdAt <= signOut.at
+    ? redated(signOut, next.createdAt - 1)
+    : signOut;
+};
+
 // The unsent changes come first and Offline last, so none of them can stand.
 export const recordSignOut = async (trx, agent, { caller, body }, now) => {
   const { occurredAt, sentAt } = body;
-  const signOut = tapOf({ ...body, availability: 'offline' }, now);
+  const isDated = occurredAt && sentAt;
+  const asSent = tapOf({ ...body, availability: 'offline' }, now);
+  const signOut = isDated
+    ? await beforeNextSignIn(trx, agent, caller, asSent)
+    : asSent;
   const taps = [];
   for (const change of body.changes ?? []) {
     if (await claimTap(trx, agent, change.id)) {
@@ -197,7 +214,7 @@ export const recordSignOut = async (trx, agent, { caller, body }, now) => {
   }
   const placed = await placeTaps(trx, agent, caller, [...taps, signOut], now);
   const { entries } = placed;
-  const { stands, ranksAt } = await (occurredAt && sentAt
+  const { stands, ranksAt } = await (isDated
     ? rankDated(trx, agent, placed, now)
     : rankUndated(trx, agent, caller));
   await (stands

@@ -202,3 +202,18 @@ scenario(
     );
   },
 );
+
+scenario(
+  "a sign-out that is slow to arrive does not outrank the same phone's next tap",
+  async s => {
+    s.phone.link.setShape({ roundTripMs: 12_000 });
+    await s.phone.signOut();
+    await s.world.pass(1);
+    s.phone.link.setShape();
+    await s.phone.signIn(s.agent);
+    await s.tap('setAvailability', 'online');
+    await s.world.pass(15);
+    assert.equal(s.phone.link.sent(/logout/).length, 1);
+    assert.equal((await s.world.readAgent(s.agent)).availability, 'online');
+  },
+);
