@@ -4,6 +4,7 @@ import '@fontsource/inter/700.css';
 import '@mantine/core/styles.layer.css';
 import './theme/base.css';
 import './theme/controls.css';
+import './theme/header.css';
 import './theme/layout.css';
 import { MantineProvider } from '@mantine/core';
 import { QueryClientProvider } from '@tanstack/react-query';
