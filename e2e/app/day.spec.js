@@ -56,6 +56,8 @@ test('a day of 25 stops takes five taps each, partly with no signal, with a prob
       await loseSignal(page);
     } else if (stop === SIGNAL_BACK_AT) {
       await regainSignal(page);
+      // The page moves up as the strip goes, and a tap aimed before would miss.
+      await expect(text(page, 'No connection')).toHaveCount(0);
     }
     await expect(groupHeadings(page).first()).toHaveText(
       `Today · ${STOPS + 1 - stop} left`,
