@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { BrowserBack } from './Device/browserBack';
 import { SheetHost } from './Device/sheets';
 import { PausedWhileCovered } from './Hooks/PausedWhileCovered.js';
@@ -53,6 +53,20 @@ const screenLayout = ({ children }) => (
   <PausedWhileCovered>{children}</PausedWhileCovered>
 );
 
+const ScreenStack = memo(() => {
+  const cardStyle = { flex: 1, backgroundColor: usePalette().page };
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, cardStyle }}
+      screenLayout={screenLayout}
+    >
+      {SCREENS.map(screen => (
+        <Stack.Screen key={screen.name} {...screen} />
+      ))}
+    </Stack.Navigator>
+  );
+});
+
 const NotificationTaps = ({ navigation }) => {
   useTaskToOpen(taskId => {
     closeAllSheets();
@@ -73,7 +87,6 @@ const RetryOnReconnect = () => {
 const AgentScreens = () => {
   const navigation = useNavigationContainerRef();
   const [isReady, setReady] = useState(false);
-  const cardStyle = { flex: 1, backgroundColor: usePalette().page };
   // The system may have killed the app while a navigation app was in front.
   const taskId = useTaskToReturnTo();
   const initialState = taskId
@@ -89,14 +102,7 @@ const AgentScreens = () => {
       documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, cardStyle }}
-        screenLayout={screenLayout}
-      >
-        {SCREENS.map(screen => (
-          <Stack.Screen key={screen.name} {...screen} />
-        ))}
-      </Stack.Navigator>
+      <ScreenStack />
       {isReady && <BrowserBack navigation={navigation} />}
       <SheetHost sheets={SHEETS} />
       <RetryOnReconnect />

@@ -1,10 +1,12 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsForeground } from './appState.js';
+import { drawToSize } from './photoFiles.web.js';
+import { LONGEST_SIDE } from './photoFormat.js';
 
 const openCamera = () =>
   navigator.mediaDevices.getUserMedia({
-    video: { facingMode: 'environment', width: { ideal: 1920 } },
+    video: { facingMode: 'environment', width: { ideal: LONGEST_SIDE } },
   });
 const close = stream => stream.getTracks().forEach(track => track.stop());
 
@@ -42,15 +44,12 @@ export const CameraView = ({ ref, style, active, onError }) => {
   }, [isOn]);
 
   useImperativeHandle(ref, () => ({
+    // Gives a canvas in place of a URI, so that the photo is encoded only once.
     async capture() {
       const element = video.current;
       // Resolves once there is a frame to take.
       await element.play();
-      const { videoWidth, videoHeight } = element;
-      const canvas = new OffscreenCanvas(videoWidth, videoHeight);
-      canvas.getContext('2d').drawImage(element, 0, 0);
-      const frame = await canvas.convertToBlob({ type: 'image/jpeg' });
-      return URL.createObjectURL(frame);
+      return drawToSize(element, element.videoWidth, element.videoHeight);
     },
   }));
 

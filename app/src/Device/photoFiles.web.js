@@ -32,15 +32,10 @@ const unreadablePhoto = async sourceUri => {
 };
 
 // Drawing applies the orientation tag and leaves all metadata behind.
-const drawToSize = async sourceUri => {
-  const image = new Image();
-  image.src = sourceUri;
-  await image.decode().catch(async () => {
-    throw await unreadablePhoto(sourceUri);
-  });
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(image.width, image.height));
+export const drawToSize = (image, width, height) => {
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
   const scaled = side => Math.max(1, Math.round(side * scale));
-  const canvas = new OffscreenCanvas(scaled(image.width), scaled(image.height));
+  const canvas = new OffscreenCanvas(scaled(width), scaled(height));
   const context = canvas.getContext('2d');
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);
@@ -49,16 +44,27 @@ const drawToSize = async sourceUri => {
   return canvas;
 };
 
+const drawFile = async sourceUri => {
+  const image = new Image();
+  image.src = sourceUri;
+  await image.decode().catch(async () => {
+    throw await unreadablePhoto(sourceUri);
+  });
+  const canvas = drawToSize(image, image.width, image.height);
+  URL.revokeObjectURL(sourceUri);
+  return canvas;
+};
+
 export const photoFiles = {
-  async keep(sourceUri, fileName) {
-    const canvas = await drawToSize(sourceUri);
+  // `source` is a chosen file's URI, or the camera's canvas.
+  async keep(source, fileName) {
+    const canvas = typeof source === 'string' ? await drawFile(source) : source;
     const blob = await encodeToFit(quality =>
       canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 }),
     );
     // In a private tab, WebKit's database refuses a blob.
     await set(fileName, await blob.arrayBuffer(), database);
     remember(fileName, blob);
-    URL.revokeObjectURL(sourceUri);
   },
   exists: fileName => photosLoaded.then(() => photos.has(fileName)),
   async remove(fileName) {

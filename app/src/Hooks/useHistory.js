@@ -17,15 +17,16 @@ const rangeOfDays = (firstDay, lastDay) => ({
 
 // Completed tasks, newest first, pending ones included. The store holds them all,
 // and the query knows only how far its pages reach. `firstDay` and `lastDay`
-// are Dates or null.
-export const useHistory = ({ firstDay, lastDay }) => {
+// are Dates or null. Nothing is fetched unless it `isShown`.
+export const useHistory = ({ firstDay, lastDay, isShown }) => {
   const session = useSession();
   const { from, to } = rangeOfDays(firstDay, lastDay);
   const saved = useSelector(selectCompletedTasks, shallowEqual);
   const hasSavedPage = useSelector(state => selectSaved(state).hasHistory);
 
   const query = useInfiniteQuery({
-    queryKey: [session?.key, 'history', from, to],
+    queryKey: [session?.key, 'history', from, to, isShown],
+    enabled: isShown,
     queryFn: async ({ pageParam: page }) => {
       const { tasks, hasMore } = await session.loadHistory({ from, to, page });
       return { page, hasMore, oldestAt: tasks.at(-1)?.completedAt };
@@ -36,17 +37,17 @@ export const useHistory = ({ firstDay, lastDay }) => {
     gcTime: 0,
   });
   const { data, refetch } = query;
-  useOldTasksKept();
+  useOldTasksKept(isShown);
 
   // A new completion shifts every page, so those that are loaded are read again.
   const newestId = saved.find(task => !task.isPending)?.id;
   const loadedFor = useRef(newestId);
   useEffect(() => {
-    if (loadedFor.current !== newestId) {
-      loadedFor.current = newestId;
+    if (isShown && loadedFor.current !== newestId) {
       refetch({ cancelRefetch: false });
     }
-  }, [newestId, refetch]);
+    loadedFor.current = newestId;
+  }, [isShown, newestId, refetch]);
 
   // The agent can reach the end of the saved rows while a page is still loading.
   const [wantsMore, setWantsMore] = useState(false);

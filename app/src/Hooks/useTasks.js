@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { isActive } from '../../../contract/taskStates.js';
 import {
   selectMarks,
@@ -30,9 +30,12 @@ export const useSavedTask = taskId =>
   useSelector(state => selectTask(state, taskId));
 
 // For a screen that may show a task from beyond the saved page of History.
-export const useOldTasksKept = () => {
+export const useOldTasksKept = (isShown = true) => {
   const session = useSession();
-  useEffect(() => session?.keepOldTasks(), [session]);
+  useEffect(
+    () => (isShown ? session?.keepOldTasks() : undefined),
+    [session, isShown],
+  );
 };
 
 // A saved task, or one fetched if the phone lacks it. `task` is null if it is not theirs.
@@ -56,9 +59,14 @@ export const useTask = taskId => {
 export const useNoteDraft = taskId =>
   useSelector(state => selectPreferences(state).noteDrafts?.[taskId] ?? '');
 
-// The open task that the agent left for a navigation app, until forgetReturn().
-export const useTaskToReturnTo = () =>
-  useSelector(state => {
+// The open task that the agent had left for a navigation app when this was
+// first drawn. It is read once, since only the first screen depends on it.
+export const useTaskToReturnTo = () => {
+  const store = useStore();
+  const [taskId] = useState(() => {
+    const state = store.getState();
     const task = selectTask(state, selectMarks(state).returnToTaskId);
     return task && isActive(task) ? task.id : null;
   });
+  return taskId;
+};

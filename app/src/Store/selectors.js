@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { MESSAGES } from '../../../contract/messages.js';
 import { isActive, isCompleted } from '../../../contract/taskStates.js';
 import { failureOf, isAvailability, itemsOf } from './queueItems.js';
@@ -34,8 +35,8 @@ export const selectItemsByTask = createSelector([selectQueue], queue => {
   return byTask;
 });
 
-// A view keeps its identity until its own task, marks or queued items change,
-// so one change draws one card.
+// A view keeps its identity until its own task changes, or a mark or queued item
+// changes what it shows. So one change draws one card at most.
 const views = new WeakMap();
 const viewOf = (entry, marksByTask, itemsByTask) => {
   const marks = marksByTask[entry.task.id] ?? NO_MARKS;
@@ -49,7 +50,7 @@ const viewOf = (entry, marksByTask, itemsByTask) => {
     views.set(entry, {
       marks,
       items,
-      view: viewTask(entry.task, marks, items),
+      view: replaceEqualDeep(known?.view, viewTask(entry.task, marks, items)),
     });
   }
   return views.get(entry).view;
@@ -102,6 +103,8 @@ export const selectNotices = createSelector(
       message: NOTICE_TEXT[notice.kind],
       isSent: !itemsByTask[notice.id],
     })),
+  // Mostly there are none, and then a change to the queue draws nothing.
+  { memoizeOptions: { resultEqualityCheck: (a, b) => !a.length && !b.length } },
 );
 
 // Everything unsent, oldest first. `failure` says why an item needs the agent,

@@ -1,13 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isLost } from '../../../../contract/taskStates.js';
 import { useNotices } from '../../Hooks/useSync.js';
 import { useToday } from '../../Hooks/useClock.js';
+import { useSavedTask } from '../../Hooks/useTasks.js';
 import { SPACE } from '../../Theme/metrics.js';
 import { PullToRefresh } from '../../Widgets/PullToRefresh.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
+import { Text } from '../../Widgets/Text.js';
 import { useScrollToAlerts } from '../../Widgets/useScrollToAlerts.js';
+import { useHistoryTab } from '../History/useHistoryTab.js';
 import { StuckWorkBanner } from './StuckWorkBanner.js';
+import { TaskCard } from './TaskCard.js';
+import { useActiveTab } from './useActiveTab.js';
 
 // A task that arrives at the top must be seen, not scrolled past.
 const NO_SCROLL_ANCHORING = { disabled: true };
@@ -22,9 +29,30 @@ const styles = StyleSheet.create({
 
 const Gap = () => <View style={styles.gap} />;
 
-// The list of both tabs. `renderItem` is given today's date as `extraData`. It
-// scrolls to the top for each new `view`.
-export const TaskList = ({ header, refresh, view, ...list }) => {
+// Reads its own task, so that a live event draws one card and not the list.
+const SavedCard = memo(({ taskId, ...card }) => {
+  const task = useSavedTask(taskId);
+  return task && !isLost(task) && <TaskCard task={task} {...card} />;
+});
+
+const renderRow = ({ item: { type, key, ...row }, extraData: today }) =>
+  type === 'heading' ? (
+    <Text role="heading" aria-level={2} variant="label" color="mutedText">
+      {row.title}
+    </Text>
+  ) : (
+    <SavedCard taskId={key} today={today} {...row} />
+  );
+const keyOf = row => row.key;
+const typeOf = row => row.type;
+
+// One list serves both tabs, so a change of tab fills the cards that are already
+// drawn. It scrolls to the top for each new `view`.
+export const TaskList = memo(({ view }) => {
+  const isHistory = view.tab === 'History';
+  const activeTab = useActiveTab(view);
+  const historyTab = useHistoryTab(isHistory);
+  const { header, refresh, ...list } = isHistory ? historyTab : activeTab;
   const scroller = useScrollToAlerts(useNotices().length, view);
 
   const padding = {
@@ -35,6 +63,9 @@ export const TaskList = ({ header, refresh, view, ...list }) => {
     <FlashList
       ref={scroller}
       keyboardShouldPersistTaps="handled"
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
       extraData={useToday()}
       drawDistance={DRAWN_AHEAD}
       contentContainerStyle={padding}
@@ -52,4 +83,4 @@ export const TaskList = ({ header, refresh, view, ...list }) => {
       {...list}
     />
   );
-};
+});

@@ -5,10 +5,8 @@ import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { Page } from '../../Widgets/Page.js';
 import { Row, inRow } from '../../Widgets/Row.js';
 import { SegmentedControl } from '../../Widgets/SegmentedControl.js';
-import { ALL_DAYS } from '../History/DateRange.js';
-import { HistoryList } from '../History/HistoryList.js';
-import { ActiveList } from './ActiveList.js';
 import { NewTasksButton } from './NewTasksButton.js';
+import { TaskList } from './TaskList.js';
 import { TasksHeader } from './TasksHeader.js';
 
 const TABS = ['Active', 'History'];
@@ -19,7 +17,6 @@ const styles = StyleSheet.create({
 
 export const TasksScreen = ({ route }) => {
   const [view, setView] = useState({ tab: 'Active' });
-  const [range, setRange] = useState(ALL_DAYS);
   const showActive = onlyNew => setView({ tab: 'Active', onlyNew });
 
   // Each stop ends at the top of the Active list, where the next one is.
@@ -44,11 +41,7 @@ export const TasksScreen = ({ route }) => {
         </View>
         <NewTasksButton isOn={Boolean(view.onlyNew)} onChange={showActive} />
       </Row>
-      {view.tab === 'Active' ? (
-        <ActiveList view={view} />
-      ) : (
-        <HistoryList range={range} onChangeRange={setRange} />
-      )}
+      <TaskList view={view} />
     </Page>
   );
 };

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { countOf, MESSAGES } from '../../../../contract/messages.js';
 import { useHistory } from '../../Hooks/useHistory.js';
@@ -11,18 +11,11 @@ import {
   adviceOn,
 } from '../../Widgets/EmptyState.js';
 import { Text } from '../../Widgets/Text.js';
-import { TaskCard } from '../Tasks/TaskCard.js';
-import { TaskList } from '../Tasks/TaskList.js';
-import { DateRange } from './DateRange.js';
+import { ALL_DAYS, DateRange } from './DateRange.js';
 
 const styles = StyleSheet.create({
   end: { padding: SPACE.m, textAlign: 'center' },
 });
-
-const renderCard = ({ item, extraData }) => (
-  <TaskCard task={item} today={extraData} />
-);
-const keyOf = task => task.id;
 
 const NoRows = ({ history, isFiltered }) => {
   if (!history.isWhole) {
@@ -69,22 +62,27 @@ const EndOfRows = ({ history }) => {
   );
 };
 
-export const HistoryList = memo(({ range, onChangeRange }) => {
-  const history = useHistory({ firstDay: range.from, lastDay: range.to });
-  return (
-    <TaskList
-      data={history.tasks}
-      keyExtractor={keyOf}
-      renderItem={renderCard}
-      refresh={history.refresh}
-      onEndReached={history.loadMore}
-      header={<DateRange range={range} onChange={onChangeRange} />}
-      ListEmptyComponent={
-        <NoRows history={history} isFiltered={range.from || range.to} />
-      }
-      ListFooterComponent={
-        history.tasks.length > 0 ? <EndOfRows history={history} /> : null
-      }
-    />
-  );
-});
+// What the list shows under History.
+export const useHistoryTab = isShown => {
+  const [range, setRange] = useState(ALL_DAYS);
+  const history = useHistory({
+    firstDay: range.from,
+    lastDay: range.to,
+    isShown,
+  });
+  const { tasks } = history;
+  return {
+    data: useMemo(
+      () => tasks.map(({ id }) => ({ type: 'card', key: id })),
+      [tasks],
+    ),
+    refresh: history.refresh,
+    onEndReached: history.loadMore,
+    header: <DateRange range={range} onChange={setRange} />,
+    ListEmptyComponent: (
+      <NoRows history={history} isFiltered={range.from || range.to} />
+    ),
+    ListFooterComponent:
+      tasks.length > 0 ? <EndOfRows history={history} /> : null,
+  };
+};
