@@ -277,7 +277,10 @@ test('a live event redraws only its own card', async ({
       onCommitFiberRoot: (_, root) => visit(root.current),
     };
   });
+  // The first check-in completes the agent's profile, which redraws the header.
+  const checkedIn = page.waitForResponse('**/agent/check-in', { timeout: 0 });
   await openApp(page, agent);
+  await checkedIn;
   // A card that slides under the pointer would be redrawn for its hover.
   await page.mouse.move(0, 0);
   await edit(tasks[0], { recipientName: 'Settled' });

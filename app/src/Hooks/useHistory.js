@@ -22,7 +22,9 @@ export const useHistory = ({ firstDay, lastDay, isShown }) => {
   const session = useSession();
   const { from, to } = rangeOfDays(firstDay, lastDay);
   const saved = useSelector(selectCompletedTasks, shallowEqual);
-  const hasSavedPage = useSelector(state => selectSaved(state).hasHistory);
+  const hasSavedPage = useSelector(
+    state => isShown && selectSaved(state).hasHistory,
+  );
 
   const query = useInfiniteQuery({
     queryKey: [session?.key, 'history', from, to, isShown],
