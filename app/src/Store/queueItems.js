@@ -40,3 +40,7 @@ export const describeItem = ({ kind, payload, reference }) => {
   const { label, icon } = WORDING[payload?.availability ?? kind];
   return { label, icon, title: reference ? `${label} of ${reference}` : label };
 };
+
+// A task that is taken away and given back is a new assignment.
+export const isSameAssignment = (one, other) =>
+  one.taskId === other.taskId && one.assignmentId === other.assignmentId;

@@ -10,6 +10,7 @@ import { followStatus, marksOf } from './markRules.js';
 import {
   isAvailability,
   isPhoto,
+  isSameAssignment,
   stepOf,
   waitsForPhotos,
 } from './queueItems.js';
@@ -69,7 +70,7 @@ export const queueReducers = {
   // A step that waits for photos now has none, so the agent must take it again.
   lastPhotoRemoved({ queue, preferences }, { payload: removal }) {
     const isWaiting = item =>
-      item.taskId === removal.taskId && waitsForPhotos(item);
+      isSameAssignment(item, removal) && waitsForPhotos(item);
     restoreDraft(preferences, original(queue).actions.find(isWaiting));
     removeItems(queue, isWaiting);
     addAction(queue, removal);

@@ -1,6 +1,11 @@
 // The agent's unsent work. These change an Immer draft of the queue.
 import { current } from '@reduxjs/toolkit';
-import { isPhoto, isPhotoRemoval, waitsForPhotos } from './queueItems.js';
+import {
+  isPhoto,
+  isPhotoRemoval,
+  isSameAssignment,
+  waitsForPhotos,
+} from './queueItems.js';
 
 export const emptyQueue = () => ({
   actions: [],
@@ -96,13 +101,9 @@ export const addPhoto = (queue, photo) => {
 
 // One notice covers all the work that the same change overtook.
 export const noteConflict = (queue, item) => {
-  const { taskId, reference, assignmentId } = item;
+  const { taskId, reference } = item;
   if (!item.isTold && !queue.notices.some(notice => notice.id === taskId)) {
     queue.notices.push({ id: taskId, kind: 'taskChanged', reference });
   }
-  changeItems(
-    queue,
-    other => other.taskId === taskId && other.assignmentId === assignmentId,
-    { isTold: true },
-  );
+  changeItems(queue, other => isSameAssignment(other, item), { isTold: true });
 };

@@ -238,6 +238,27 @@ scenario(
 );
 
 scenario(
+  "removing the only photo leaves an earlier assignment's Complete alone",
+  started(async s => {
+    s.phone.link.inject('server 500', { forMs: 20_000, only: /complete/ });
+    await s.addPhoto(s.task);
+    await s.tap('complete', s.view(s.task), 'In the porch');
+    await s.world.assign(s.task, null);
+    await s.world.assign(s.task, s.agent);
+    await s.world.pass(3);
+    await s.tap('start', s.view(s.task));
+    const { id } = await s.addPhoto(s.task);
+    await s.tap('removePhoto', s.view(s.task), id);
+    await s.world.pass(60);
+    const { lateWork } = await s.world.readTask(s.task);
+    assert.deepEqual(
+      lateWork.actions.map(({ note }) => note),
+      ['In the porch'],
+    );
+  }),
+);
+
+scenario(
   'the admin can tell a photo from the gallery, also one sent in pieces',
   started(async s => {
     s.phone.link.setShape({ bitsPerSecond: 100_000 });
