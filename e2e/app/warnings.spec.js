@@ -136,9 +136,7 @@ test('work that the server cannot take can be read and shared', async ({
   await button(page, 'Share').click();
   await expect.poll(() => saved.length).toBe(2);
   const [note, photo] = saved.toSorted((a, b) => a.length - b.length);
-  expect(String(note)).toMatch(
-    /^JOB-1\nBen Okafor\n12 High Street, Leeds\n.*In the porch$/s,
-  );
+  expect(String(note)).toMatch(/^JOB-1\n.*In the porch$/s);
   expect(photo.readUInt16BE()).toBe(0xffd8);
 
   await button(page, 'Discard').click();

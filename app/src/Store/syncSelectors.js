@@ -91,8 +91,6 @@ export const selectStrandedWork = createSelector(
       .map(items => ({
         taskId: items[0].taskId,
         reference: items[0].reference,
-        recipientName: items[0].recipientName,
-        address: items[0].address,
         actions: items.filter(item => !isPhoto(item)),
         photos: items.filter(isPhoto).map(queuedPhoto),
       })),

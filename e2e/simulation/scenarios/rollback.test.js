@@ -116,11 +116,11 @@ for (const [how, prepare] of Object.entries({
       await s.phone.restart();
       await s.world.pass(30);
 
-      const [{ reference, recipientName, address, actions, photos }] =
+      const [{ reference, actions, photos }] =
         s.phone.select(selectStrandedWork);
       assert.deepEqual(
-        [reference, recipientName, address, actions.at(-1).payload.note],
-        ['Lost', lost.recipientName, lost.address, 'Handed over'],
+        [reference, actions.at(-1).payload.note],
+        ['Lost', 'Handed over'],
       );
       assert.match(await s.tap('photoUri', photos[0]), /^file:/);
       assert.equal((await s.world.readAgent(s.agent)).stuck, 3);

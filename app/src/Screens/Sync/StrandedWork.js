@@ -28,13 +28,11 @@ const lineOf = action => {
 // Work on a task that the server does not know, as after an old backup was
 // restored. This phone has the only copy, so the agent can pass it on by hand.
 export const StrandedWork = ({
-  work: { taskId, reference, recipientName, address, actions, photos },
+  work: { taskId, reference, actions, photos },
 }) => {
   const session = useSession();
   const items = useWaitingItems().filter(item => item.taskId === taskId);
-  const lines = [recipientName, address, ...actions.map(lineOf)].filter(
-    Boolean,
-  );
+  const lines = actions.map(lineOf);
 
   const shareWork = () =>
     attempt(

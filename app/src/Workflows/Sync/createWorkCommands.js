@@ -29,9 +29,6 @@ export const createWorkCommands = context => {
     kind,
     taskId: task?.id ?? null,
     reference: task?.reference ?? null,
-    // For when the server loses the task, and the reference then tells nothing.
-    recipientName: task?.recipientName ?? null,
-    address: task?.address ?? null,
     baseVersion: task?.version ?? null,
     assignmentId: task?.assignmentId ?? null,
     createdAt: new Date(clock.now()).toISOString(),
@@ -158,8 +155,6 @@ export const createWorkCommands = context => {
 export const taskOfItem = item => ({
   id: item.taskId,
   reference: item.reference,
-  recipientName: item.recipientName,
-  address: item.address,
   version: item.baseVersion,
   assignmentId: item.assignmentId,
 });
