@@ -91,7 +91,3 @@ export const conflictReply = z.object({
   ...taskAndSeq,
 });
 export const liveTaskEvent = taskEvent.extend(taskAndSeq);
-export const liveStops = z.object({
-  stops: z.array(task.pick({ id: true, stop: true })),
-  ...seq,
-});

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { liveStops } from '../../contract/taskSchemas.js';
 import {
   answers,
   hasFields,
@@ -45,7 +44,7 @@ test('stops reach an open app, one that was away, and the board', async () => {
     open,
     await agent.events('/events', { 'last-event-id': 3 }),
   ]) {
-    const { stops, seq } = liveStops.parse((await stream.next('stops')).data);
+    const { stops, seq } = (await stream.next('stops')).data;
     assert.equal(seq, 4);
     assert.deepEqual(
       idsOf(stops.sort((a, b) => b.stop - a.stop)),

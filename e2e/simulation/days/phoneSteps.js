@@ -24,7 +24,7 @@ export const signOut = async (day, phone) => {
   entry.isSaved = await attempt(phone, phone.runtime.account.signOut());
 };
 
-export const takeOutOfPocket = (day, phone) =>
+const takeOutOfPocket = (day, phone) =>
   day.pocketed.delete(phone) && phone.foreground();
 
 // Opens the app, and signs its last agent in again if it asks.
