@@ -1,6 +1,18 @@
 import { defineConfig } from '@playwright/test';
 import { programPath } from '../scripts/programs.js';
 
+const UNWANTED_FEATURES = [
+  // Chromium builds its address bar anew for each context: seconds for each test.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup'],
+  ...['InitialWebUI', 'PreloadTopChromeWebUI'],
+  // This list replaces Playwright's own, which has these.
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose'],
+  ...['AvoidCorsURLLoaderRestartOnRedirect', 'HttpsUpgrades', 'PaintHolding'],
+  ...['HttpsFirstBalancedModeAutoEnable', 'AimEnabled', 'LensOverlay'],
+  ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying'],
+  ...['PreconnectToSearch', 'ThirdPartyStoragePartitioning'],
+];
+
 export default defineConfig({
   testMatch: '**/*.spec.js',
   outputDir: process.env.FLEET_FIELD_E2E_OUTPUT ?? '../test-results',
@@ -21,6 +33,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         '--disable-sync',
+        `--disable-features=${UNWANTED_FEATURES}`,
         // Not even a preconnect, which request interception cannot see, leaves.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],

@@ -1,5 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import { createPasswords } from '../../server/auth/passwords.js';
+import { openDatabase } from '../../server/database/index.js';
 import { addCompany, spawnServer } from '../../server/testing/index.js';
+import { storeCompany } from '../../server/testing/startServer.js';
 import { createBrowserGuard } from './browserGuard.js';
 import { liveState } from './dashboardSteps.js';
 
@@ -15,7 +18,15 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const server = await spawnServer();
+      // Quicker by a second for each test than running `company add`.
+      const services = {
+        database: await openDatabase(server),
+        passwords: createPasswords(),
+        now: Date.now,
+      };
+      server.createCompany = company => storeCompany(services, company);
       await provide(server);
+      await services.database.close();
       await server.stop();
     },
     { scope: 'worker' },
