@@ -56,6 +56,17 @@ const addPhoto = (step, task) => {
   );
 };
 
+// Repeated taps count as saved if one is, as when a full disk frees up between two.
+const anyOf = async taps => {
+  const errors = (await Promise.allSettled(taps)).flatMap(
+    ({ reason }) => reason ?? [],
+  );
+  const crash = errors.find(error => !isShownRefusal(error));
+  if (crash || errors.length === taps.length) {
+    throw crash ?? errors[0];
+  }
+};
+
 // `tap(session, note)` may come several times, as from a hurried thumb.
 const tapStep = (step, task, kind, tap) => {
   const note = ['complete', 'problem'].includes(kind) && randomUUID();
@@ -67,7 +78,7 @@ const tapStep = (step, task, kind, tap) => {
   step.day.givenUp.push(...replaced);
   step.day.world.count(kind);
   return record(step, { kind, taskId: task.id, note, photoIds }, session =>
-    Promise.all(Array.from({ length: taps }, () => tap(session, note))),
+    anyOf(Array.from({ length: taps }, () => tap(session, note))),
   );
 };
 
