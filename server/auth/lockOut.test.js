@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCompany, client } from '../testing/index.js';
-import { answers, serverForTests, times } from '../testing/suite.js';
+import {
+  answers,
+  serverForTests,
+  times,
+  timesFewAtOnce,
+} from '../testing/suite.js';
 import { DAY } from '../times.js';
 
 // As behind a proxy that is not trusted: everyone comes from one address.
@@ -103,7 +108,7 @@ test('after 300 failures at the depot, those who signed in there before get in, 
     await company.signedInAgent(),
     await company.addAgent(),
   ];
-  await times(300, index =>
+  await timesFewAtOnce(300, index =>
     login({ loginId: `a${index}@example.com`, ...WRONG }),
   );
   await answers(login(newcomer), 429);

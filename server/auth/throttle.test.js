@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addCompany, client } from '../testing/index.js';
-import { answers, serverForTests, times } from '../testing/suite.js';
+import {
+  answers,
+  serverForTests,
+  times,
+  timesFewAtOnce,
+} from '../testing/suite.js';
 import { HOUR, MINUTE, SECOND } from '../times.js';
 
 const server = serverForTests();
@@ -88,7 +93,9 @@ test("an ID's ceiling stops many addresses, but not one that the agent has used"
 
 test("an address's ceiling counts failures only, so a depot signs in together", async () => {
   const agent = await newAgent();
-  await times(299, index => fail(1, 8, { loginId: `a${index}@example.com` }));
+  await timesFewAtOnce(299, index =>
+    fail(1, 8, { loginId: `a${index}@example.com` }),
+  );
   await times(20, () => answers(login(8, agent), 200));
   await fail(1, 8, agent);
   const newcomer = await newAgent();

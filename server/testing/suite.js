@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before } from 'node:test';
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import { ERROR_STATUS, errorReply } from '../../contract/errors.js';
 import { addCompany } from './company.js';
@@ -99,6 +100,10 @@ export const hasFields = (actual, expected) =>
 
 export const times = (count, work) =>
   Promise.all(Array.from({ length: count }, (_, index) => work(index)));
+
+// For more sign-ins than a slow machine gets through before the server is "busy".
+export const timesFewAtOnce = (count, work) =>
+  pLimit(20).map(Array(count).keys(), work);
 
 export const kindsOf = task => task.events.map(event => event.kind);
 export const idsOf = items => items.map(item => item.id);

@@ -67,9 +67,9 @@ export const pinInForce = ({ pin, address }) =>
 
 const bodyOf = values => {
   const { lat = null, lng = null } = pinInForce(values) ?? {};
-  // A window with a fault is left out, so that only the input at fault shows it.
-  const hasFault = Object.values(windowFaults(values)).some(Boolean);
-  return { ...values, lat, lng, ...windowOf(hasFault ? {} : values) };
+  // A faulty day gives no window, so that its times show no fault of their own.
+  const { day, lastDay } = windowFaults(values);
+  return { ...values, lat, lng, ...windowOf(day || lastDay ? {} : values) };
 };
 
 // A react-hook-form resolver that gives the request body.
