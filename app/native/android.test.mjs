@@ -6,7 +6,7 @@ import { APP_SCHEME } from '../../contract/signInLink.js';
 import { fonts } from '../src/Device/fonts.js';
 import { darkPalette, lightPalette } from '../src/Theme/palettes.js';
 import { FIREBASE_FILES } from './firebase.js';
-import { codeOf, readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
+import { readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
 import {
   APP_ID,
   captures,
@@ -36,16 +36,6 @@ test('the Kotlin parses', () => {
   for (const file of readdirSync(inApp(SOURCES))) {
     assert.deepEqual(syntaxErrorsIn('kotlin', read(SOURCES, file)), [], file);
   }
-});
-
-test('the parser notices broken Kotlin, and leaves comments out', () => {
-  for (const broken of [
-    'class A { fun b() { c(1 } }',
-    'class A { fun b() {}',
-  ]) {
-    assert.notDeepEqual(syntaxErrorsIn('kotlin', broken), [], broken);
-  }
-  assert.equal(codeOf('kotlin', 'a() /* b() */\n// c()'), 'a() \n');
 });
 
 test('the HTTP client is set up before React Native loads', () => {

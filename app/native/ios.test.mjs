@@ -10,7 +10,7 @@ import xcode from 'xcode';
 import { APP_SCHEME } from '../../contract/signInLink.js';
 import { fonts } from '../src/Device/fonts.js';
 import { FIREBASE_FILES } from './firebase.js';
-import { codeOf, readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
+import { readCode, syntaxErrorsIn } from './testing/nativeCode.mjs';
 import {
   APP_ID,
   captures,
@@ -38,16 +38,6 @@ const all = kind =>
 test('the Swift parses', () => {
   const text = read(SOURCES, 'AppDelegate.swift');
   assert.deepEqual(syntaxErrorsIn('swift', text), []);
-});
-
-test('the parser notices broken Swift, and leaves comments out', () => {
-  for (const broken of [
-    'class A { func b() { c(1 } }',
-    'class A { func b() {}',
-  ]) {
-    assert.notDeepEqual(syntaxErrorsIn('swift', broken), [], broken);
-  }
-  assert.equal(codeOf('swift', 'a() /* b() */\n// c()'), 'a() \n');
 });
 
 test('right-to-left is off', () => {

@@ -5,13 +5,14 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { hasFirebase } from './firebase.js';
-import { APP, inApp, missing, readJson } from './testing/projectFiles.mjs';
+import { inApp, missing, readJson } from './testing/projectFiles.mjs';
 import {
   buildRelease,
   CLI,
   MAX_BYTECODE_BYTES,
   MODULES,
   node,
+  runCodegen,
 } from './testing/releaseBundle.mjs';
 
 const output = await mkdtemp(path.join(tmpdir(), 'fleet-field-native-'));
@@ -38,10 +39,7 @@ for (const platform of ['android', 'ios']) {
 
   test(`${platform}: codegen accepts every library's specs`, async () => {
     const folder = path.join(output, `codegen-${platform}`);
-    await node(
-      path.join(MODULES, 'react-native/scripts/generate-codegen-artifacts.js'),
-      ...['--path', APP, '--targetPlatform', platform, '--outputPath', folder],
-    );
+    await runCodegen(platform, { folder, scratch: output });
     const files = (await readdir(folder, { recursive: true })).join('\n');
     assert.match(files, /ImageResizerSpec/);
   });

@@ -14,9 +14,24 @@ const HERMESC = path.join(
   'hermesc',
 );
 
-const run = (file, args) =>
-  promisify(execFile)(file, args, { cwd: APP, maxBuffer: 2 ** 26 });
+const run = (file, args, env) =>
+  promisify(execFile)(file, args, {
+    cwd: APP,
+    env: { ...process.env, ...env },
+    maxBuffer: 2 ** 26,
+  });
 export const node = (...args) => run(process.execPath, args);
+
+// Codegen never removes its temporary folders, so they go in `scratch`.
+export const runCodegen = (platform, { folder, scratch }) =>
+  run(
+    process.execPath,
+    [
+      path.join(MODULES, 'react-native/scripts/generate-codegen-artifacts.js'),
+      ...['--path', APP, '--targetPlatform', platform, '--outputPath', folder],
+    ],
+    { TMPDIR: scratch },
+  );
 
 // Builds into `folder`. Gives the bytecode's size and the source map's path.
 export const buildRelease = async (platform, folder) => {
