@@ -1,17 +1,15 @@
 import * as z from 'zod';
-import { availability, count, id, paging, time } from './fields.js';
+import { availability, count, id, paging, textOrNull, time } from './fields.js';
 import { taskEvent } from './taskSchemas.js';
-
-const text = z.string().nullable();
 
 export const adminReply = z.object({
   id,
   email: z.string(),
   companyId: id,
   companyName: z.string(),
-  companyPhone: text,
-  country: text,
-  appDownloadUrl: text,
+  companyPhone: textOrNull,
+  country: textOrNull,
+  appDownloadUrl: textOrNull,
 });
 
 export const adminAgent = z.object({
@@ -40,9 +38,9 @@ export const sessionsReply = z.object({
     z.object({
       id,
       number: count,
-      model: text,
-      platform: text,
-      appVersion: text,
+      model: textOrNull,
+      platform: textOrNull,
+      appVersion: textOrNull,
       createdAt: time,
       lastSeenAt: time,
     }),
@@ -52,7 +50,7 @@ export const sessionsReply = z.object({
     z.object({
       id,
       sessionNumber: count,
-      model: text,
+      model: textOrNull,
       waiting: count,
       stuck: count,
       reportedAt: time,

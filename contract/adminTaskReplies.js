@@ -1,9 +1,8 @@
 import * as z from 'zod';
-import { count, id, paging, time } from './fields.js';
+import { count, id, paging, textOrNull, time } from './fields.js';
 import { photo, problem, task, taskEvent } from './taskSchemas.js';
 import { TASK_STEPS } from './taskSteps.js';
 
-const text = z.string().nullable();
 const doneBy = { agentId: id, agentName: z.string() };
 const dated = { at: time, timeIsApproximate: z.boolean() };
 const partOfTask = (...fields) =>
@@ -11,7 +10,7 @@ const partOfTask = (...fields) =>
 
 export const adminTask = task.extend({
   createdAt: time,
-  agentName: text,
+  agentName: textOrNull,
   notOnPhone: z.boolean(),
   hasLateWork: z.boolean(),
   staleLocation: z.boolean(),
@@ -46,8 +45,8 @@ const taskWithLateWork = adminTask.extend({
         ...doneBy,
         ...dated,
         kind: z.enum(Object.keys(TASK_STEPS)),
-        reason: text,
-        note: text,
+        reason: textOrNull,
+        note: textOrNull,
         receivedAt: time,
       }),
     ),
@@ -83,7 +82,7 @@ export const boardReply = z.object({
 });
 
 export const bulkReply = z.object({
-  results: z.array(z.object({ id, code: text, message: text })),
+  results: z.array(z.object({ id, code: textOrNull, message: textOrNull })),
 });
 
 export const customersReply = z.object({

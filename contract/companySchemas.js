@@ -1,7 +1,7 @@
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as z from 'zod';
 import { adminEmail, name } from './adminSchemas.js';
-import { id, optionalText } from './fields.js';
+import { id, optionalText, textOrNull } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const companyEditBody = z
@@ -22,8 +22,8 @@ export const companyEditBody = z
 export const companyReply = z.object({
   id,
   name: z.string(),
-  phone: z.string().nullable(),
-  country: z.string().nullable(),
+  phone: textOrNull,
+  country: textOrNull,
 });
 
 const admin = z.object({ id, email: z.string() });

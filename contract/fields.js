@@ -32,6 +32,9 @@ export const optionalText = max =>
     .transform(value => value || null)
     .nullish();
 
+// In a reply.
+export const textOrNull = z.string().nullable();
+
 export const password = limited(
   z
     .string('Enter a password')

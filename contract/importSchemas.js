@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { count, date, id, timeZone, version } from './fields.js';
+import { count, date, id, textOrNull, timeZone, version } from './fields.js';
 import {
   DATE_ORDERS,
   FILE_LIMITS,
@@ -12,7 +12,6 @@ import { EDITABLE_FIELDS } from './taskStates.js';
 const MOST_COLUMNS_PER_FIELD = 20;
 
 const flag = z.boolean('Must be true or false').nullish();
-const text = z.string().nullable();
 const names = z.array(z.string('Must be text'), 'Must be a list');
 const columnsOf = headings => z.partialRecord(z.enum(IMPORT_FIELDS), headings);
 
@@ -38,7 +37,7 @@ export const importReply = z.object({
   headers: names,
   examples: names,
   headerLine: version,
-  sheetName: text,
+  sheetName: textOrNull,
   otherSheets: names,
   needsDateOrder: z.boolean(),
   created: count,
@@ -49,11 +48,11 @@ export const importReply = z.object({
       // An invalid row has whatever could be read of it.
       task: z.record(
         z.enum([...EDITABLE_FIELDS, 'agentId']),
-        z.union([text, z.number()]),
+        z.union([textOrNull, z.number()]),
       ),
-      message: text,
+      message: textOrNull,
       pinSource: z.enum(Object.keys(PIN_SOURCE_LABELS)).nullable(),
-      agentName: text,
+      agentName: textOrNull,
     }),
   ),
 });

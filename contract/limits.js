@@ -22,4 +22,6 @@ export const LIMITS = {
 
 export const DEFAULT_PAGE_SIZE = 20;
 export const HEARTBEAT_SECONDS = 20;
+// A stream that has missed two heartbeats is reopened.
+export const STREAM_SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
 export const CHECK_IN_SECONDS = 60;

@@ -8,6 +8,7 @@ import {
   password,
   phoneTimes,
   requiredText,
+  textOrNull,
   time,
 } from './fields.js';
 import { LIMITS } from './limits.js';
@@ -66,8 +67,8 @@ export const agentReply = z.object({
   id,
   name: z.string(),
   companyName: z.string(),
-  companyPhone: z.string().nullable(),
-  country: z.string().nullable(),
+  companyPhone: textOrNull,
+  country: textOrNull,
   loginId: z.string(),
   availability,
   // While the agent is Offline because an admin made them so, since when.

@@ -1,8 +1,14 @@
 import * as z from 'zod';
-import { count, id, oldestApp, time, version } from './fields.js';
+import {
+  count,
+  id,
+  oldestApp,
+  paging,
+  textOrNull,
+  time,
+  version,
+} from './fields.js';
 import { EVENT_KINDS, TASK_STATUSES } from './taskStates.js';
-
-const text = z.string().nullable();
 
 export const taskEvent = z.object({
   id,
@@ -24,7 +30,7 @@ export const photo = z.object({
 export const problem = z.object({
   id,
   reason: z.string(),
-  note: text,
+  note: textOrNull,
   at: time,
   photos: z.array(photo),
 });
@@ -35,21 +41,21 @@ export const task = z.object({
   reference: z.string(),
   status: z.enum(TASK_STATUSES),
   agentId: id.nullable(),
-  senderName: text,
-  senderPhone: text,
-  senderAddress: text,
+  senderName: textOrNull,
+  senderPhone: textOrNull,
+  senderAddress: textOrNull,
   recipientName: z.string(),
-  recipientPhone: text,
+  recipientPhone: textOrNull,
   address: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
-  remarks: text,
+  remarks: textOrNull,
   windowStart: time.nullable(),
   windowEnd: time.nullable(),
   version,
   startedAt: time.nullable(),
   completedAt: time.nullable(),
-  completionNote: text,
+  completionNote: textOrNull,
   updatedAt: time,
   stop: version.nullable().default(null),
   hasOpenProblem: z.boolean().default(false),
@@ -74,10 +80,7 @@ const taskAndSeq = { task: z.union([task, lostTask]), ...seq };
 export const taskReply = z.union([task.extend(seq), lostTask.extend(seq)]);
 const taskList = z.object({ tasks: z.array(task), ...seq });
 export const activeTasksReply = taskList.extend(oldestApp);
-export const historyReply = taskList.extend({
-  page: version,
-  hasMore: z.boolean(),
-});
+export const historyReply = taskList.extend(paging);
 export const photoReply = z.object({
   id,
   storageUrl: z.string(),

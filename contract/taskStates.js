@@ -53,6 +53,8 @@ export const FIELD_LABELS = {
 };
 export const EDITABLE_FIELDS = Object.keys(FIELD_LABELS);
 export const LOCATION_FIELDS = ['address', 'lat', 'lng'];
+export const WINDOW_FIELDS = ['windowStart', 'windowEnd'];
+export const SENDER_FIELDS = ['senderName', 'senderAddress', 'senderPhone'];
 
 export const isActive = task => ACTIVE_STATUSES.includes(task.status);
 export const isInProgress = task => task.status === 'in_progress';

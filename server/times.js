@@ -55,12 +55,3 @@ export const datedAction = (times, now, notBefore) => {
     timeIsApproximate: times.timeIsApproximate || !isExact ? 1 : 0,
   };
 };
-
-export const actionTime = (...args) => datedAction(...args).at;
-
-// For a record of when something was done, and when the server heard of it.
-export const withIsoTimes = record => ({
-  ...record,
-  at: toIso(record.at),
-  receivedAt: toIso(record.receivedAt),
-});

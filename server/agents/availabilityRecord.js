@@ -1,6 +1,6 @@
 import { readPage } from '../database/paging.js';
 import { prepared } from '../database/prepared.js';
-import { MINUTE, withIsoTimes } from '../times.js';
+import { MINUTE, toIso } from '../times.js';
 
 // An agent's Online and Offline times, in order of `at` and then `seq`. A tap
 // that arrives late is entered at its own time. An entry that changes nothing
@@ -113,7 +113,9 @@ export const listAvailabilityChanges = async (db, agent, query) => {
     query,
   );
   const changes = rows.map(row => ({
-    ...withIsoTimes(row),
+    ...row,
+    at: toIso(row.at),
+    receivedAt: toIso(row.receivedAt),
     timeIsApproximate: Boolean(row.timeIsApproximate),
   }));
   return { changes, ...paging };

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import pLimit from 'p-limit';
 
 // A Kysely driver that reads on a thread of its own, started at the first
 // query, one query at a time.
 export const createThreadDriver = path => {
   let thread;
-  let lastQuery = Promise.resolve();
+  const runExclusive = pLimit(1);
 
   const ask = async ({ sql, parameters }) => {
     thread ??= new Worker(new URL('sqliteThread.js', import.meta.url), {
@@ -22,21 +23,12 @@ export const createThreadDriver = path => {
     return { rows };
   };
 
-  const connection = {
-    executeQuery: query => {
-      const answer = lastQuery.then(() => ask(query));
-      lastQuery = answer.catch(() => {});
-      return answer;
-    },
-  };
+  const connection = { executeQuery: query => runExclusive(ask, query) };
 
   return {
     init: async () => {},
     acquireConnection: async () => connection,
     releaseConnection: async () => {},
-    destroy: async () => {
-      await lastQuery;
-      await thread?.terminate();
-    },
+    destroy: () => runExclusive(() => thread?.terminate()),
   };
 };

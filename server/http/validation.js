@@ -54,10 +54,7 @@ export const wholeNumberText = (min, max) =>
     .min(min, `Must be ${min} or more`)
     .max(max, `Must be ${max} or less`);
 
-export const flagText = z
-  .enum(['true', 'false'], 'Must be true or false')
-  .transform(text => text === 'true')
-  .optional();
+export const flagText = z.stringbool('Must be true or false').optional();
 
 export const idParams = z.object({ id });
 export const notModified = { 304: z.null().describe('Unchanged') };

@@ -78,7 +78,7 @@ const refuseUnlessAllowed = (reading, { skipInvalid, override }) => {
 };
 
 // Rows with no stop number follow those with one, in the file's order.
-const inStopOrder = rows =>
+const byStopColumn = rows =>
   rows.toSorted(
     (one, other) =>
       (one.stop ?? Number.MAX_VALUE) - (other.stop ?? Number.MAX_VALUE),
@@ -122,7 +122,7 @@ export const importTasks = async (database, request, now) => {
     if (options.columns ?? options.corrections) {
       await rememberColumns(trx, companyId, file, columns);
     }
-    const bodies = inStopOrder(withOutcome(rows, 'new')).map(row => row.task);
+    const bodies = byStopColumn(withOutcome(rows, 'new')).map(row => row.task);
     await createTasks(trx, { admin, bodies, override, timeZone }, now);
     return bodies.length;
   };

@@ -27,7 +27,7 @@ const readReference = cells =>
 const readPhones = (cells, context) =>
   cells.map(({ text }) => mendPhone(text, context)).join(' / ');
 
-const readAddress = (cells, { country, warn }) => {
+const readAddressCells = (cells, { country, warn }) => {
   const ownCountry = cells.find(({ kind }) => kind === 'country')?.text;
   const parts = [];
   cells.forEach(({ text, kind }, at) => {
@@ -133,14 +133,14 @@ export const readOrderRow = (order, settings) => {
     reference: read(readReference, fields.reference),
     senderName: textOf(fields.senderName) || null,
     senderPhone: read(readPhones, fields.senderPhone),
-    senderAddress: read(readAddress, fields.senderAddress),
+    senderAddress: read(readAddressCells, fields.senderAddress),
     recipientName:
       textOf(orElse(fields.recipientName, fields.fallbackName)) || null,
     recipientPhone: read(
       readPhones,
       orElse(fields.recipientPhone, fields.fallbackPhone),
     ),
-    address: read(readAddress, fields.address),
+    address: read(readAddressCells, fields.address),
     lat: pin?.lat ?? null,
     lng: pin?.lng ?? null,
     remarks: textOf(fields.remarks, '\n') || null,

@@ -2,25 +2,26 @@ import * as z from 'zod';
 import { phoneTimes } from '../../contract/fields.js';
 import { LIMITS } from '../../contract/limits.js';
 import { ApiError, invalid } from '../http/errors.js';
-import { parse, wholeNumberText, withoutBlanks } from '../http/validation.js';
+import {
+  flagText,
+  parse,
+  wholeNumberText,
+  withoutBlanks,
+} from '../http/validation.js';
 
-const FORM_LIMITS = {
+export const FORM_LIMITS = {
   fileSize: LIMITS.photoBytes,
   files: 1,
   fields: 10,
   parts: 11,
   fieldSize: 1024,
 };
-export const MULTIPART_OPTIONS = { limits: FORM_LIMITS };
-
-const booleanText = z.stringbool('Must be true or false').optional();
-
 // What a phone says about a photo, as text in a form or a query.
 export const photoFields = z.object({
   baseVersion: wholeNumberText(1, Number.MAX_SAFE_INTEGER).optional(),
   ...phoneTimes,
-  timeIsApproximate: booleanText,
-  fromGallery: booleanText,
+  timeIsApproximate: flagText,
+  fromGallery: flagText,
 });
 export const photoForm = photoFields.extend({ photo: z.file() });
 

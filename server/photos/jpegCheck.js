@@ -5,7 +5,7 @@ import { ApiError, invalid } from '../http/errors.js';
 import { readStart } from './files.js';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-const decodeInTurn = pLimit(2);
+const limitDecoding = pLimit(2);
 
 // Its cache would hold uploads open, and in memory, to no purpose.
 sharp.cache(false);
@@ -30,7 +30,7 @@ export const checkJpeg = async path => {
     });
   }
   // Decoding at the smallest scale reads to the end of the image data.
-  await decodeInTurn(() =>
+  await limitDecoding(() =>
     image.resize(8, 8, { fit: 'fill' }).raw().toBuffer(),
   ).catch(notJpeg);
 };

@@ -7,7 +7,7 @@ import { afterPhotoChange } from '../tasks/photoChanges.js';
 import { stateOfProblemPhoto } from '../tasks/problems.js';
 import { findTask, lockTask } from '../tasks/rows.js';
 import { agentAccess, taskChanged, taskClosed } from '../tasks/agentAccess.js';
-import { actionTime } from '../times.js';
+import { datedAction } from '../times.js';
 
 const insertPhoto = inserter('photos');
 const photosByAgent = prepared((db, $) =>
@@ -62,7 +62,7 @@ export const recordPhoto = async (trx, upload, now) => {
     fileId: upload.fileId,
     state,
     fromGallery: Number(upload.fromGallery ?? false),
-    takenAt: actionTime(upload, now, task.createdAt),
+    takenAt: datedAction(upload, now, task.createdAt).at,
     updatedAt: now,
   };
   await insertPhoto(trx, photo);

@@ -11,7 +11,7 @@ import { checkJpeg } from './jpegCheck.js';
 import { partialPath, removePartial } from './partials.js';
 import { recordPhoto } from './records.js';
 
-export const photoView = ({ photo, taskAndSeq }) => ({
+export const photoReplyOf = ({ photo, taskAndSeq }) => ({
   id: photo.id,
   storageUrl: storageUrlOf(photo),
   late: photo.state === 'late',
@@ -56,5 +56,5 @@ export const savePhoto = async ({ database, dataDir }, upload, receive) => {
     await discardPhoto(dataDir, fileId);
   }
   await removePartial(partial);
-  return photoView(recorded);
+  return photoReplyOf(recorded);
 };

@@ -11,12 +11,7 @@ import { PIECE_TYPE, uploadStatus } from '../../contract/uploadSchemas.js';
 import { ApiError } from '../http/errors.js';
 import { forAgent } from '../http/routeOptions.js';
 import { idParams, wholeNumberText } from '../http/validation.js';
-import {
-  MULTIPART_OPTIONS,
-  photoFields,
-  photoForm,
-  readPhotoForm,
-} from './form.js';
+import { FORM_LIMITS, photoFields, photoForm, readPhotoForm } from './form.js';
 import {
   copyToPartial,
   ifWhole,
@@ -24,7 +19,7 @@ import {
   partialPath,
 } from './partials.js';
 import { findPhoto } from './records.js';
-import { photoView, savePhoto } from './savePhoto.js';
+import { photoReplyOf, savePhoto } from './savePhoto.js';
 
 const uploadParams = idParams.extend({ photoId: id });
 const pieceQuery = photoFields.extend({
@@ -56,7 +51,7 @@ const receiveForm = (services, request) => {
 const readStatus = async ({ database, dataDir }, upload) => {
   const received = await partialLength(partialPath(dataDir, upload));
   const found = await database.read(db => findPhoto(db, upload));
-  return { received, photo: found && photoView(found) };
+  return { received, photo: found && photoReplyOf(found) };
 };
 
 // Leaves the request open on a refusal, so that the caller can be told.
@@ -88,7 +83,7 @@ const receivePiece = async (services, request) => {
 
 export const uploadRoutes = (app, services) => {
   app.register(async forms => {
-    await forms.register(multipart, MULTIPART_OPTIONS);
+    await forms.register(multipart, { limits: FORM_LIMITS });
     forms.post(
       '/tasks/:id/photos',
       forAgent('Upload a proof photo', {

@@ -1,4 +1,4 @@
-import { LOCATION_FIELDS } from '../../contract/taskStates.js';
+import { LOCATION_FIELDS, WINDOW_FIELDS } from '../../contract/taskStates.js';
 import { addDays, dayOf, daysBetween, wholeDayWindow } from '../days.js';
 import { repin, withdrawPin } from '../geocode/pinned.js';
 import { toIso } from '../times.js';
@@ -8,7 +8,7 @@ import {
   publishProof,
   setColumns,
 } from './changes.js';
-import { fieldsSent, refuseFaults, WINDOW_FIELDS } from './fields.js';
+import { fieldsSent, refuseFaults } from './fields.js';
 import {
   refuseIfFieldsChanged,
   refuseIfFinished,

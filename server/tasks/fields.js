@@ -1,10 +1,8 @@
 import { taskFaults } from '../../contract/adminTaskSchemas.js';
-import { EDITABLE_FIELDS } from '../../contract/taskStates.js';
+import { EDITABLE_FIELDS, WINDOW_FIELDS } from '../../contract/taskStates.js';
 import { invalid } from '../http/errors.js';
 import { fromIso } from '../times.js';
 import { taskFieldsView } from './views.js';
-
-export const WINDOW_FIELDS = ['windowStart', 'windowEnd'];
 
 // The editable fields that a request holds, as they are stored.
 export const fieldsSent = body =>

@@ -40,7 +40,7 @@ test('`by` chooses the time that a period bounds, and the order', async () => {
   await lists({ by: 'completed' }, [undated, late]);
   await lists({ by: 'completed', to: clock.iso() }, [late]);
   await refusesFields(
-    company.admin.get('/admin/tasks?by=name&overdue=1'),
+    company.admin.get('/admin/tasks?by=name&overdue=maybe'),
     'by',
     'overdue',
   );

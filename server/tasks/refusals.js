@@ -4,11 +4,11 @@ import {
   labelsOfFields,
   LOCATION_FIELDS,
   STATUS_LABELS,
+  WINDOW_FIELDS,
 } from '../../contract/taskStates.js';
 import { waitsForOffice } from '../../contract/taskOrder.js';
 import { ApiError } from '../http/errors.js';
 import { taskClosed } from './agentAccess.js';
-import { WINDOW_FIELDS } from './fields.js';
 import { adminView, changedFieldsOf } from './views.js';
 
 // Half of one of these from each of two admins would be right for neither.

@@ -1,5 +1,5 @@
+import { WINDOW_FIELDS } from '../../contract/taskStates.js';
 import { datedAction, fromIso, MINUTE } from '../times.js';
-import { WINDOW_FIELDS } from './fields.js';
 import { changedFieldsOf } from './views.js';
 
 // A step is dated late by as long as its request was on the way.

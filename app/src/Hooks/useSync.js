@@ -14,7 +14,7 @@ import {
   selectTaskSyncState,
 } from '../Store/syncSelectors.js';
 
-export { describeItem, isPhoto } from '../Store/queueItems.js';
+export { describeItem } from '../Store/queueItems.js';
 export { taskOfItem } from '../Workflows/Sync/createWorkCommands.js';
 
 // { availability, isConfirmed }

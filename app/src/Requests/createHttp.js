@@ -1,12 +1,11 @@
 import axios from 'axios';
-import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { STREAM_SILENCE_MS } from '../../../contract/limits.js';
 import { needsNewerApp } from './appVersion.js';
 import { readFailure } from './readFailure.js';
 import { cancelled, outdated, unreachable } from './RequestFailure.js';
 import { watchRequest } from './watchRequest.js';
 
 export const REQUEST_SILENCE_MS = 15_000;
-const STREAM_SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
 
 const parseJson = text => {
   try {

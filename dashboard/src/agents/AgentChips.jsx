@@ -7,8 +7,9 @@ import {
   RefreshCw,
 } from 'lucide-react';
 import { countOf } from '../../../contract/messages.js';
+import { LONG_SHIFT_HOURS } from '../../../contract/reportRules.js';
 import { Chip } from '../widgets/Chip.jsx';
-import { isOnline, isOnLongShift, LONG_SHIFT_HOURS } from './agentState.js';
+import { isOnline, isOnLongShift } from './agentState.js';
 
 export const AvailabilityChip = ({ agent }) => {
   if (agent.active === false) {

@@ -1,8 +1,8 @@
 import { CHECK_IN_SECONDS } from '../../../contract/limits.js';
 import { searchable } from '../../../contract/plainText.js';
+import { LONG_SHIFT_HOURS } from '../../../contract/reportRules.js';
 import { HOUR } from '../time.js';
 
-export const LONG_SHIFT_HOURS = 12;
 const QUIET_AFTER_MS = 5 * CHECK_IN_SECONDS * 1000;
 
 export const isOnline = agent => agent.availability === 'online';

@@ -1,8 +1,6 @@
 import { createParser } from 'eventsource-parser';
-import { HEARTBEAT_SECONDS } from '../../../contract/limits.js';
+import { STREAM_SILENCE_MS } from '../../../contract/limits.js';
 import { adminHeader } from '../api/request.js';
-
-const SILENCE_MS = (2 * HEARTBEAT_SECONDS + 5) * 1000;
 
 // Reads the company's stream until it ends. EventSource is not used because it
 // hides the status, and so cannot tell an outage from a sign-out.
@@ -13,7 +11,7 @@ export const readAdminStream = async ({
   onSignedOut,
 }) => {
   const silence = new AbortController();
-  const watch = () => setTimeout(() => silence.abort(), SILENCE_MS);
+  const watch = () => setTimeout(() => silence.abort(), STREAM_SILENCE_MS);
   let watchdog = watch();
   try {
     const response = await fetch('/admin/events', {

@@ -8,7 +8,7 @@ const note = (day, deed) => {
 };
 
 // A sign-in finds the switch as it is, which can be either way.
-export const signIn = (day, phone, agent) => {
+const signIn = (day, phone, agent) => {
   day.usedBy.get(phone).add(agent);
   note(day, { kind: 'signIn', agentId: agent.id, phone, availability: null });
   return attempt(phone, phone.runtime.account.signIn(agent));

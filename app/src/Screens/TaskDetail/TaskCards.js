@@ -8,6 +8,8 @@ import {
   isActive,
   isCompleted,
   LOCATION_FIELDS,
+  SENDER_FIELDS,
+  WINDOW_FIELDS,
 } from '../../../../contract/taskStates.js';
 import TaskMap, { canShowMap } from '../../Device/TaskMap';
 import { useThisMinute } from '../../Hooks/useClock.js';
@@ -22,8 +24,6 @@ import { formatTime, formatWindow } from '../../Widgets/wording.js';
 import { NavigateButton } from '../Navigate/NavigateButton.js';
 import { Contact } from './Contact.js';
 import { Highlight, hasChanged } from './Highlight.js';
-
-export const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
 
 // The header can cut off a longer one.
 const SHORT_REFERENCE = 16;
@@ -74,7 +74,7 @@ export const RecipientCard = ({ task, today }) => {
       <Highlight task={task} fields={LOCATION_FIELDS}>
         <Place task={task} />
       </Highlight>
-      <Highlight task={task} fields={['windowStart', 'windowEnd']}>
+      <Highlight task={task} fields={WINDOW_FIELDS}>
         <Row wrap>
           <IconLine icon="time-outline" variant="strong">
             {formatWindow(task, today)}

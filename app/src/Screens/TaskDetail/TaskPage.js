@@ -1,3 +1,4 @@
+import { SENDER_FIELDS } from '../../../../contract/taskStates.js';
 import { useToday } from '../../Hooks/useClock.js';
 import { useRefresh } from '../../Hooks/useTasks.js';
 import { PageBody } from '../../Widgets/Page.js';
@@ -15,7 +16,6 @@ import {
   CompletionCard,
   RecipientCard,
   RemarksCard,
-  SENDER_FIELDS,
   SenderCard,
 } from './TaskCards.js';
 import { Highlights, useShownEdits } from './useShownEdits.js';

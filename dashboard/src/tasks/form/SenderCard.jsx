@@ -1,12 +1,11 @@
 import { Textarea } from '@mantine/core';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { SENDER_FIELDS } from '../../../../contract/taskStates.js';
 import { useLastSender } from '../../api/taskLookups.js';
 import { Card } from '../../widgets/Card.jsx';
 import { SmallButton } from '../../widgets/SmallButton.jsx';
 import { PhoneField } from './PhoneField.jsx';
 import { TaskField } from './TaskField.jsx';
-
-const SENDER_FIELDS = ['senderName', 'senderAddress', 'senderPhone'];
 
 const LastSenderButton = () => {
   const { setValue } = useFormContext();

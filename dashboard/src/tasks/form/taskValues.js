@@ -5,11 +5,11 @@ import {
 import {
   EDITABLE_FIELDS,
   LOCATION_FIELDS,
+  WINDOW_FIELDS,
 } from '../../../../contract/taskStates.js';
 import { toLocalInput } from '../../time.js';
 import { windowFaults, windowOf, windowValuesOf } from './windowValues.js';
 
-const WINDOW_FIELDS = ['windowStart', 'windowEnd'];
 const TEXT_FIELDS = EDITABLE_FIELDS.filter(
   name => ![...LOCATION_FIELDS, ...WINDOW_FIELDS].includes(name),
 );
