@@ -1,4 +1,4 @@
-import { card, link, row } from '../support/dashboardSteps.js';
+import { card, link, openSection, row } from '../support/dashboardSteps.js';
 import {
   addPhotos,
   availability,
@@ -6,7 +6,6 @@ import {
   cardOf,
   deliver,
   expect,
-  expectAllSent,
   expectProofOnDashboard,
   goBack,
   loseSignal,
@@ -92,12 +91,10 @@ test.describe(() => {
 
 test('5. Task edit: new remarks appear highlighted without a refresh', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   edit,
 }) => {
-  const task = await assign({ remarks: 'Ring twice' });
-  await openTask(page, agent, task);
+  const task = await openNewTask({ remarks: 'Ring twice' });
   await expect(text(page, 'Ring twice')).toBeVisible();
   await expect(text(page, 'Task updated')).toHaveCount(0);
 
@@ -110,13 +107,10 @@ test('5. Task edit: new remarks appear highlighted without a refresh', async ({
 
 test('7. Completion needs a photo, and then moves the task to History', async ({
   page,
-  agent,
-  assign,
-  company,
+  startNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await expect(button(page, 'Complete')).toBeDisabled();
 
   await addPhotos(page);
@@ -125,19 +119,15 @@ test('7. Completion needs a photo, and then moves the task to History', async ({
   await expect(text(page, /^No tasks assigned/)).toBeVisible();
   await tab(page, 'History').click();
   await expect(cardOf(page, task)).toContainText('Completed');
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('completed');
+  expect((await readSynced(task)).status).toBe('completed');
 });
 
 test('8. Photo limit: Add photo is disabled at 5, until one is removed', async ({
   page,
-  agent,
-  assign,
-  company,
+  startNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await addPhotos(page, Array(6).fill(await plainPhoto()));
   await expect(text(page, '5 of 5')).toBeVisible();
   await expect(button(page, 'Add photo')).toBeDisabled();
@@ -145,19 +135,16 @@ test('8. Photo limit: Add photo is disabled at 5, until one is removed', async (
   await button(page, 'Remove photo 2').click();
   await button(page, 'Remove photo').click();
   await expect(button(page, 'Add photo')).toBeEnabled();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).photos).toHaveLength(4);
+  expect((await readSynced(task)).photos).toHaveLength(4);
 });
 
 test('9. Offline completion: pending, then synced, and the admin sees the photos', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   company,
   dashboard,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await loseSignal(page);
   await deliver(page, 'Left in the porch');
   await expect(text(page, 'Saved in History, pending sync')).toBeVisible();
@@ -171,7 +158,7 @@ test('9. Offline completion: pending, then synced, and the admin sees the photos
   await regainSignal(page);
   await expect(cardOf(page, task)).not.toContainText('Pending');
   await expect(text(page, 'No connection')).toHaveCount(0);
-  await link(dashboard.getByRole('navigation'), 'Tasks').click();
+  await openSection(dashboard, 'Tasks');
   await link(dashboard, task.reference).click();
   await expectProofOnDashboard(dashboard);
   await expect(card(dashboard, 'Proof')).toContainText('Left in the porch');
@@ -208,13 +195,11 @@ test('10. Cancelled while offline: the agent is told, and the task shows Cancell
 
 test('11. Camera permission: when denied, Add photo explains and offers Open settings', async ({
   page,
+  startNewTask,
   context,
-  agent,
-  assign,
 }) => {
   await context.grantPermissions([]);
-  await openTask(page, agent, await assign());
-  await button(page, 'Start').click();
+  await startNewTask();
   await button(page, 'Add photo').click();
   await expect(
     text(page, /needs the camera to take proof photos/),

@@ -4,7 +4,6 @@ import {
   cardOf,
   expect,
   goBack,
-  openTask,
   signOut,
   test,
 } from './testing/phone.js';
@@ -17,11 +16,9 @@ const expectToLeaveApp = async page => {
 
 test('the browser’s Back closes a sheet, then each screen, and only then leaves', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
 }) => {
-  await openTask(page, agent, await assign());
-  await button(page, 'Start').click();
+  await startNewTask();
   await button(page, 'Add photo').click();
   await expect(button(page, 'Choose from gallery')).toBeVisible();
   await page.goBack();
@@ -40,11 +37,9 @@ test('the browser’s Back closes a sheet, then each screen, and only then leave
 
 test('the app’s own Back, Forward, a reload and signing out leave no dead steps', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await goBack(page);
   await cardOf(page, task).click();
   await expect(button(page, 'Navigate')).toBeVisible();

@@ -1,12 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import {
-  button,
-  expect,
-  goBack,
-  openTask,
-  signOut,
-  test,
-} from './testing/phone.js';
+import { button, expect, goBack, signOut, test } from './testing/phone.js';
 
 test.use({ viewport: { width: 1280, height: 800 } });
 
@@ -33,11 +26,10 @@ test('the first load is under 600 KB of compressed script, and a wide window get
 
 test('a sheet, and Sign-in after a session, follow a window that shrinks', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
   await page.setViewportSize({ width: 800, height: 1280 });
-  await openTask(page, agent, await assign());
+  await openNewTask();
   await button(page, 'Navigate').click();
   await expect(button(page, 'Copy address')).toBeInViewport({ ratio: 1 });
   await page.setViewportSize({ width: 1280, height: 800 });

@@ -4,7 +4,6 @@ import {
   expect,
   expectAllSent,
   goBack,
-  openTask,
   prepareDelivery,
   test,
 } from './testing/phone.js';
@@ -29,13 +28,10 @@ test.beforeEach(({ page }) => page.clock.install());
 
 test('a double tap on Complete does not press Confirm', async ({
   page,
-  agent,
-  assign,
-  company,
+  startNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await addPhotos(page);
   await expectAllSent(page);
   for (const gapMs of GAPS_MS) {
@@ -43,18 +39,15 @@ test('a double tap on Complete does not press Confirm', async ({
     await button(page, 'Confirm').click({ trial: true });
     await goBack(page);
   }
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('in_progress');
+  expect((await readSynced(task)).status).toBe('in_progress');
 });
 
 test('a double tap neither closes the sheet that it opens, nor goes through one that it closes', async ({
   page,
-  agent,
-  assign,
-  company,
+  openNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await prepareDelivery(page);
   for (const gapMs of GAPS_MS) {
     await doubleTap(page, button(page, 'Remove photo 1'), gapMs);
@@ -62,6 +55,5 @@ test('a double tap neither closes the sheet that it opens, nor goes through one 
     await button(page, 'Confirm').click({ trial: true });
   }
   await goBack(page);
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('in_progress');
+  expect((await readSynced(task)).status).toBe('in_progress');
 });

@@ -4,7 +4,6 @@ import {
   expect,
   expectAllSent,
   goBack,
-  openTask,
   prepareDelivery,
   SMALL_PHONE,
   tab,
@@ -20,14 +19,12 @@ import {
 
 test('a field that is edited again while scrolled away stays marked until it has been on screen', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   edit,
 }) => {
-  const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
   const highlight = page.getByTestId('updated-recipientName');
   await page.setViewportSize(SMALL_PHONE);
-  await openTask(page, agent, task);
+  const task = await openNewTask({ remarks: 'A long story.\n'.repeat(40) });
   await edit(task, { recipientName: 'Priya' });
   await expect(highlight).toBeInViewport();
   await text(page, 'Task created').scrollIntoViewIfNeeded();
@@ -47,13 +44,12 @@ test.describe('in the background', () => {
 
   test('an edit stays marked through a visit to another task’s notification', async ({
     page,
+    openNewTask,
     context,
-    agent,
     assign,
     edit,
   }) => {
-    const task = await assign();
-    await openTask(page, agent, task);
+    const task = await openNewTask();
     await untilInstalled(page);
     await setVisibility(page, 'hidden');
     const other = await assign({ recipientName: 'Priya Nair' });
@@ -71,20 +67,17 @@ test.describe('in the background', () => {
 
 test('Destination changed is raised exactly when the link that was followed would change', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
   edit,
   caughtLinks,
 }) => {
-  const task = await assign({
+  const alarm = text(page, 'Destination changed');
+  const task = await startNewTask({
     address: '12 High St',
     lat: 53.8,
     lng: -1.55,
     senderAddress: '3 Kirkgate',
   });
-  const alarm = text(page, 'Destination changed');
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
   await expectAllSent(page);
   await edit(task, { address: '12 High Street', lat: 53.8, lng: -1.55 });
   await expect(text(page, '12 High Street')).toBeVisible();
@@ -103,12 +96,10 @@ test('Destination changed is raised exactly when the link that was followed woul
 
 test('a completed card does not say Task updated', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   edit,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await prepareDelivery(page);
   await expect(button(page, 'Confirm')).toBeVisible();
   await edit(task, { senderName: 'Northside Pharmacy' });

@@ -28,6 +28,17 @@ const backdate = async (server, task, time) => {
   await database.close();
 };
 
+// One more than a page, of which the phone has then saved the first.
+const openAppWithLongHistory = async (page, company) => {
+  const agent = await company.signedInAgent();
+  for (let count = 0; count < 21; count += 1) {
+    await agent.deliver(await company.addTask({ agentId: agent.id }));
+  }
+  const saving = page.waitForResponse(/tasks\/history/);
+  await openApp(page, agent);
+  await (await saving).finished();
+};
+
 test('a date range is in the agent’s own days, with both ends included', async ({
   page,
   company,
@@ -107,13 +118,7 @@ test('on a slow link, the saved page of a long History is not called all of it',
   page,
   company,
 }) => {
-  const agent = await company.signedInAgent();
-  for (let count = 0; count < 21; count += 1) {
-    await agent.deliver(await company.addTask({ agentId: agent.id }));
-  }
-  const saving = page.waitForResponse(/tasks\/history/);
-  await openApp(page, agent);
-  await (await saving).finished();
+  await openAppWithLongHistory(page, company);
   await page.route(/tasks\/history/, () => {});
   await tab(page, 'History').click();
   await expect(page.getByLabel('Loading older tasks')).toBeAttached();
@@ -124,13 +129,7 @@ test('History names the real cause of a failure, and loads by itself when the si
   page,
   company,
 }) => {
-  const agent = await company.signedInAgent();
-  for (let count = 0; count < 21; count += 1) {
-    await agent.deliver(await company.addTask({ agentId: agent.id }));
-  }
-  const saving = page.waitForResponse(/tasks\/history/);
-  await openApp(page, agent);
-  await (await saving).finished();
+  await openAppWithLongHistory(page, company);
   const note = page.getByText(/^There may be older tasks/);
 
   await page.route(/tasks\/history/, refusal(500, 'internal', 'Failed'));

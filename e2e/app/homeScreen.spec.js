@@ -18,10 +18,9 @@ import {
   cardOf,
   deliver,
   expect,
-  expectAllSent,
   expectWaiting,
   field,
-  signIn,
+  openApp,
   test as base,
   text,
 } from './testing/phone.js';
@@ -68,7 +67,7 @@ const test = base.extend({
 
 test('from the card’s link to signed in, then a delivery with the server stopped and the browser restarted', async ({
   ownServer,
-  company,
+  readSynced,
   agent,
   assign,
   restartBrowser,
@@ -96,8 +95,7 @@ test('from the card’s link to signed in, then a delivery with the server stopp
   page = await restartBrowser('/app/');
   await expect(text(page, 'No connection')).toBeVisible();
   await ownServer.start();
-  await expectAllSent(page);
-  expect(await company.readTask(task)).toMatchObject({
+  expect(await readSynced(task)).toMatchObject({
     status: 'completed',
     completionNote: 'Left in the porch',
     photos: [expect.anything()],
@@ -106,9 +104,9 @@ test('from the card’s link to signed in, then a delivery with the server stopp
 
 test('the app asks to keep its storage, and an update is offered and loses no unsent work', async ({
   page,
+  readSynced,
   folder,
   ownServer,
-  company,
   agent,
   assign,
 }) => {
@@ -116,8 +114,7 @@ test('the app asks to keep its storage, and an update is offered and loses no un
     navigator.storage.persist = async () => (window.askedToPersist = true);
   });
   const task = await assign();
-  await page.goto('/app/');
-  await signIn(page, agent);
+  await openApp(page, agent);
   await untilInstalled(page);
   expect(await page.evaluate('window.askedToPersist')).toBe(true);
   await expect(button(page, 'Update')).toBeHidden();
@@ -142,6 +139,5 @@ test('the app asks to keep its storage, and an update is offered and loses no un
   await expect(button(page, 'Update')).toBeHidden();
 
   await ownServer.start();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('completed');
+  expect((await readSynced(task)).status).toBe('completed');
 });

@@ -6,7 +6,6 @@ import {
   expect,
   goBack,
   loseSignal,
-  openTask,
   signIn,
   tab,
   test,
@@ -101,11 +100,9 @@ test('with text at 200% on 320 points, a delivery can be made and no word is bro
 
 test('on 320 points, the four buttons of a task stand in two even columns', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
 }) => {
-  await openTask(page, agent, await assign());
-  await button(page, 'Start').click();
+  await startNewTask();
   await expect(button(page, 'Complete')).toBeVisible();
   const [navigate, photo, problem, complete] = await Promise.all(
     ['Navigate', 'Add photo', 'Report a problem', 'Complete'].map(name =>

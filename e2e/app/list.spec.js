@@ -2,11 +2,9 @@ import {
   button,
   cardOf,
   expect,
-  expectAllSent,
   field,
   goBack,
   openApp,
-  openTask,
   SMALL_PHONE,
   test,
   text,
@@ -72,12 +70,11 @@ test('only a long list has a search, and it needs no signal', async ({
 
 test('starting a later day’s task asks first', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
+  readSynced,
   company,
 }) => {
-  const task = await assign({ windowStart: inHours(48) });
-  await openTask(page, agent, task);
+  const task = await openNewTask({ windowStart: inHours(48) });
   await button(page, 'Start').click();
   await expect(text(page, 'This task is for a later day')).toBeVisible();
   await button(page, 'Cancel').click();
@@ -86,18 +83,17 @@ test('starting a later day’s task asks first', async ({
 
   await button(page, 'Start anyway').click();
   await expect(button(page, 'Add photo')).toBeVisible();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('in_progress');
+  expect((await readSynced(task)).status).toBe('in_progress');
 });
 
 test('the detail shows all of a long reference', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  const task = await assign({ reference: `ORDER-${'1234567890'.repeat(8)}` });
   await page.setViewportSize(SMALL_PHONE);
-  await openTask(page, agent, task);
+  const task = await openNewTask({
+    reference: `ORDER-${'1234567890'.repeat(8)}`,
+  });
   await expect(text(page, 'Reference')).toBeVisible();
   const isWhole = await text(page, task.reference)
     .last()

@@ -11,10 +11,9 @@ import {
   field,
   goBack,
   loseSignal,
-  openTask,
   plainPhoto,
   prepareDelivery,
-  refusal,
+  refuseNextPhoto,
   regainSignal,
   tab,
   test,
@@ -46,13 +45,10 @@ const sidewaysPhoto = () =>
 
 test('a photo arrives upright, at 1600 px, under 1 MB and without its location', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await addPhotos(page, [
     await sidewaysPhoto(),
     await jpeg({ width: 1600, height: 1600 }),
@@ -76,13 +72,10 @@ test('a photo arrives upright, at 1600 px, under 1 MB and without its location',
 
 test('the camera stays open for more, previews each photo, and can remove one', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await button(page, 'Add photo').click();
   const shutter = await button(page, 'Take photo').boundingBox();
   for (const count of [1, 2, 3, 4, 5]) {
@@ -113,11 +106,9 @@ test('the camera stays open for more, previews each photo, and can remove one', 
 
 test('the agent is told of chosen photos that do not fit', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
 }) => {
-  await openTask(page, agent, await assign());
-  await button(page, 'Start').click();
+  await startNewTask();
   await button(page, 'Add photo').click();
   await chooseFromGallery(page, Array(7).fill(await plainPhoto()));
   await expect(text(page, '2 photos left out. A task takes 5.')).toBeVisible();
@@ -126,17 +117,12 @@ test('the agent is told of chosen photos that do not fit', async ({
 
 test('after the only photo of a pending Complete is removed, new ones wait for a new Confirm', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
+  readSynced,
   company,
 }) => {
-  const task = await assign();
-  await page.route(
-    '**/photos',
-    refusal(415, 'unsupported_type', 'Not a JPEG'),
-    { times: 1 },
-  );
-  await openTask(page, agent, task);
+  await refuseNextPhoto(page);
+  const task = await openNewTask();
   await deliver(page, 'In the porch');
   await expect(text(page, 'Saved in History, but not sent')).toBeVisible();
   await tab(page, 'History').click();
@@ -153,20 +139,17 @@ test('after the only photo of a pending Complete is removed, new ones wait for a
   await button(page, 'Complete').click();
   await expect(field(page, 'Note')).toHaveValue('In the porch');
   await button(page, 'Confirm').click();
-  await expectAllSent(page);
-  const { status, photos } = await company.readTask(task);
+  const { status, photos } = await readSynced(task);
   expect([status, photos.length]).toEqual(['completed', 3]);
 });
 
 test('the camera stops, and says why, when another phone completes the task', async ({
   page,
+  startNewTask,
   agent,
-  assign,
   server,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await button(page, 'Add photo').click();
   await expect(button(page, 'Take photo')).toBeVisible();
 
@@ -177,12 +160,10 @@ test('the camera stops, and says why, when another phone completes the task', as
 
 test('on Confirm, a photo loses its cross when the task is cancelled', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await prepareDelivery(page);
   await expect(button(page, 'Remove photo 1')).toBeVisible();
   await bodyOf(company.cancel(task));
@@ -192,13 +173,11 @@ test('on Confirm, a photo loses its cross when the task is cancelled', async ({
 
 test('a finished task’s photo says when it needs a signal, then loads and zooms', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  const task = await assign();
   const photo = page.getByRole('img', { name: 'Photo 1' }).last();
   const message = text(page, 'This photo is not on the phone');
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await deliver(page);
   await expectAllSent(page);
   await loseSignal(page);

@@ -152,12 +152,12 @@ test('a disabled agent is out at once, and is told so again at Sign-in', async (
 
 test('a reset session says why and what waits, which goes out once the agent is back', async ({
   page,
+  openNewTask,
+  readSynced,
   agent,
-  assign,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await loseSignal(page);
   await button(page, 'Start').click();
   await expect(text(page, 'Pending')).toBeVisible();
@@ -178,8 +178,7 @@ test('a reset session says why and what waits, which goes out once the agent is 
   await expect(page.getByRole('alert')).toHaveCount(0);
   await signIn(page, { ...agent, password: reset.body.password });
   await expect(cardOf(page, task)).toContainText('In progress');
-  await expectAllSent(page);
-  expect((await company.readTask(task)).status).toBe('in_progress');
+  expect((await readSynced(task)).status).toBe('in_progress');
 });
 
 test('Sign out forces Offline and remembers the login ID, but not the password', async ({

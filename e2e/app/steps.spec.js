@@ -6,7 +6,6 @@ import {
   cardOf,
   chooseFromGallery,
   expect,
-  expectAllSent,
   field,
   goBack,
   loseSignal,
@@ -22,13 +21,12 @@ import {
 
 test('a problem needs a reason, takes a photo before any Start, and shows to the next agent', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
+  readSynced,
   company,
   newBrowserPage,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await button(page, 'Report a problem').click();
   await button(page, 'Send report').click();
   await expect(text(page, 'Choose a reason')).toBeInViewport();
@@ -44,8 +42,7 @@ test('a problem needs a reason, takes a photo before any Start, and shows to the
 
   await expect(text(page, 'Waiting for the office · 1')).toBeVisible();
   await expect(startAndGo(page)).toHaveCount(0);
-  await expectAllSent(page);
-  expect(await company.readTask(task)).toMatchObject({
+  expect(await readSynced(task)).toMatchObject({
     hasOpenProblem: true,
     photos: [],
     problems: [{ reason: 'other', photos: [expect.anything()] }],
@@ -60,13 +57,10 @@ test('a problem needs a reason, takes a photo before any Start, and shows to the
 
 test('a Start can be taken back until the task has a photo', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await button(page, 'Undo Start').click();
   await expect(text(page, 'Start taken back')).toBeVisible();
   expect(await company.readTask(task)).toMatchObject({
@@ -81,10 +75,9 @@ test('a Start can be taken back until the task has a photo', async ({
 
 test('starting while Offline offers to go Online, and going Offline names unfinished work', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  await openTask(page, agent, await assign());
+  await openNewTask();
   await loseSignal(page);
   await button(page, 'Start').click();
   await expect(button(page, 'Add photo')).toBeEnabled();
@@ -123,13 +116,11 @@ test('a task that its last agent delivered says that it is reported done', async
 
 test('Confirm repeats the remarks and a changed destination, and offers notes to tap', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
+  readSynced,
   edit,
-  company,
 }) => {
-  const task = await assign({ remarks: 'Ask for ID' });
-  await openTask(page, agent, task);
+  const task = await openNewTask({ remarks: 'Ask for ID' });
   await prepareDelivery(page);
   await expect(button(page, 'Left at reception')).toBeInViewport({ ratio: 1 });
   await edit(task, { address: '14 Low Road' });
@@ -140,8 +131,7 @@ test('Confirm repeats the remarks and a changed destination, and offers notes to
   await button(page, 'Left at reception').click();
   await button(page, 'Left with neighbour').click();
   await button(page, 'Confirm').click();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).completionNote).toBe(
+  expect((await readSynced(task)).completionNote).toBe(
     'Left with neighbour. Number 14',
   );
 });

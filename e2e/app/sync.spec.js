@@ -7,7 +7,6 @@ import {
   chooseFromGallery,
   deliver,
   expect,
-  expectAllSent,
   expectWaiting,
   field,
   goBack,
@@ -18,6 +17,7 @@ import {
   portalPage,
   prepareDelivery,
   refusal,
+  refuseNextPhoto,
   regainSignal,
   tab,
   tapRepeatedly,
@@ -55,12 +55,10 @@ test('the switch moves with no signal, says that it is not confirmed, and hides 
 
 test('Confirm tapped five times makes one action, which the Sync screen lists and sends', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   company,
 }) => {
-  const task = await assign({ reference: 'JOB-1' });
-  await openTask(page, agent, task);
+  const task = await openNewTask({ reference: 'JOB-1' });
   await page.route(API, route => route.fulfill(portalPage(200)));
   await prepareDelivery(page);
   await tapRepeatedly(button(page, 'Confirm'), 5);
@@ -91,12 +89,10 @@ test('Confirm tapped five times makes one action, which the Sync screen lists an
 
 test('the Sync screen shows an upload in progress', async ({
   page,
+  startNewTask,
   context,
-  agent,
-  assign,
 }) => {
-  await openTask(page, agent, await assign({ reference: 'JOB-1' }));
-  await button(page, 'Start').click();
+  await startNewTask({ reference: 'JOB-1' });
   const network = await context.newCDPSession(page);
   const limitUploads = uploadThroughput =>
     network.send('Network.emulateNetworkConditions', {
@@ -154,17 +150,11 @@ test('a refused action stays with its reason, and can be retried, or discarded a
 
 test('a refused photo can be retaken while Complete is pending', async ({
   page,
-  agent,
-  assign,
-  company,
+  openNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
-  await page.route(
-    '**/photos',
-    refusal(415, 'unsupported_type', 'Not a JPEG'),
-    { times: 1 },
-  );
-  await openTask(page, agent, task);
+  await refuseNextPhoto(page);
+  const task = await openNewTask();
   await deliver(page);
   await tab(page, 'History').click();
   await cardOf(page, task).click();
@@ -177,8 +167,7 @@ test('a refused photo can be retaken while Complete is pending', async ({
   await button(page, 'Retake').click();
   await chooseFromGallery(page, [await plainPhoto('navy')]);
   await expect(button(page, 'Photo 1, Sent')).toBeVisible();
-  await expectAllSent(page);
-  expect(await company.readTask(task)).toMatchObject({
+  expect(await readSynced(task)).toMatchObject({
     status: 'completed',
     photos: [expect.anything()],
   });
@@ -215,12 +204,12 @@ test('with no signal, a cold start opens the saved tasks, their detail and Histo
 
 test('a task reassigned during Confirm, even back again, keeps the note and photo as late work', async ({
   page,
+  openNewTask,
+  readSynced,
   agent,
-  assign,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await prepareDelivery(page);
   await field(page, 'Note').fill('Already delivered');
   await company.assign(task, await company.addAgent());
@@ -231,8 +220,7 @@ test('a task reassigned during Confirm, even back again, keeps the note and phot
 
   await button(page, 'Confirm').click();
   await expect(cardOf(page, task)).toContainText('Assigned');
-  await expectAllSent(page);
-  const { lateWork } = await company.readTask(task);
+  const { lateWork } = await readSynced(task);
   expect(lateWork.actions).toContainEqual(
     expect.objectContaining({ kind: 'complete', note: 'Already delivered' }),
   );
@@ -241,19 +229,16 @@ test('a task reassigned during Confirm, even back again, keeps the note and phot
 
 test('a photo added just after a cancellation is said to be saved, as late work', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
+  readSynced,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask();
   await button(page, 'Add photo').click();
   await company.cancel(task);
   await expect(text(page, 'This task was changed by your admin')).toBeVisible();
 
   await chooseFromGallery(page, [await plainPhoto()]);
   await expect(text(page, 'Saved for your admin')).toBeVisible();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).lateWork.photos).toHaveLength(1);
+  expect((await readSynced(task)).lateWork.photos).toHaveLength(1);
 });

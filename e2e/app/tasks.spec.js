@@ -2,12 +2,12 @@ import {
   button,
   cardOf,
   expect,
-  expectAllSent,
   field,
   goBack,
   openApp,
   openTask,
   prepareDelivery,
+  refusal,
   signIn,
   signOut,
   SMALL_PHONE,
@@ -84,12 +84,7 @@ test('a first list that fails is never shown as empty, and can be tried again', 
 }) => {
   const task = await assign();
   await page.clock.install();
-  await page.route(/status=active/, route =>
-    route.fulfill({
-      status: 500,
-      json: { code: 'internal', message: 'The server has a problem' },
-    }),
-  );
+  await page.route(/status=active/, refusal(500, 'internal', 'Failed'));
   await openApp(page, agent);
   await page.clock.fastForward(10_000);
   await expect(text(page, 'Your tasks have not loaded yet')).toBeVisible();
@@ -129,14 +124,12 @@ test('an edit made while the app was closed is marked until it has been seen', a
 
 test('no edit stays out of sight, in the detail or on the way to Confirm', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
+  readSynced,
   edit,
-  company,
 }) => {
-  const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
   await page.setViewportSize(SMALL_PHONE);
-  await openTask(page, agent, task);
+  const task = await openNewTask({ remarks: 'A long story.\n'.repeat(40) });
   await text(page, 'Task created').scrollIntoViewIfNeeded();
   await edit(task, { senderPhone: '+44 113 496 0000' });
   await expect(text(page, 'Changed: Sender phone')).toBeInViewport();
@@ -149,8 +142,7 @@ test('no edit stays out of sight, in the detail or on the way to Confirm', async
   await edit(task, { address: '14 Low Road', remarks: 'Hand over in person' });
   await expect(text(page, 'Changed: Address, Remarks')).toBeInViewport();
   await button(page, 'Confirm').click();
-  await expectAllSent(page);
-  expect(await company.readTask(task)).toMatchObject({
+  expect(await readSynced(task)).toMatchObject({
     status: 'completed',
     staleLocation: true,
   });
@@ -158,14 +150,11 @@ test('no edit stays out of sight, in the detail or on the way to Confirm', async
 
 test('a destination changed after setting off is brought into view, with Navigate again', async ({
   page,
-  agent,
-  assign,
+  startNewTask,
   edit,
   caughtLinks,
 }) => {
-  const task = await assign({ remarks: 'A long story.\n'.repeat(40) });
-  await openTask(page, agent, task);
-  await button(page, 'Start').click();
+  const task = await startNewTask({ remarks: 'A long story.\n'.repeat(40) });
   await text(page, 'Task started').scrollIntoViewIfNeeded();
 
   await edit(task, { address: '14 Low Road' });
@@ -182,12 +171,10 @@ test('a destination changed after setting off is brought into view, with Navigat
 
 test('an open task that is reassigned says so, and leaves the list', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await company.assign(task, null);
   await expect(text(page, 'This task is no longer yours')).toBeVisible();
   await expect(text(page, task.address)).toHaveCount(0);
@@ -197,13 +184,11 @@ test('an open task that is reassigned says so, and leaves the list', async ({
 
 test('a note holds 500 characters, and says how far over it is', async ({
   page,
-  agent,
-  assign,
-  company,
+  openNewTask,
+  readSynced,
 }) => {
-  const task = await assign();
   const longest = '📦'.repeat(500);
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await prepareDelivery(page);
   await field(page, 'Note').fill(`${longest}!`);
   await button(page, 'Confirm').click();
@@ -214,8 +199,7 @@ test('a note holds 500 characters, and says how far over it is', async ({
 
   await field(page, 'Note').fill(longest);
   await button(page, 'Confirm').click();
-  await expectAllSent(page);
-  expect((await company.readTask(task)).completionNote).toBe(longest);
+  expect((await readSynced(task)).completionNote).toBe(longest);
 
   await tab(page, 'History').click();
   await cardOf(page, task).click();

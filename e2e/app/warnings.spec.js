@@ -11,7 +11,6 @@ import {
   goBack,
   loseSignal,
   openApp,
-  openTask,
   refusal,
   regainSignal,
   test,
@@ -23,11 +22,10 @@ const AGENT_ROUTES = url => /^\/(tasks|agent|events)/.test(url.pathname);
 
 test('with no signal the switch is not called Confirmed, and work stuck for minutes gets a banner', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
   await page.clock.install();
-  await openTask(page, agent, await assign());
+  await openNewTask();
   await loseSignal(page);
   await button(page, 'Start').click();
   await goBack(page);
@@ -45,12 +43,10 @@ test('with no signal the switch is not called Confirmed, and work stuck for minu
 
 test('the admin is said to see unapplied work only once it has arrived', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
   company,
 }) => {
-  const task = await assign();
-  await openTask(page, agent, task);
+  const task = await openNewTask();
   await loseSignal(page);
   await deliver(page);
   await bodyOf(company.cancel(task));
@@ -93,10 +89,9 @@ for (const [what, answer, warning] of [
 
 test('an app that is too old says Update the app, and keeps its queue', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  await openTask(page, agent, await assign());
+  await openNewTask();
   await page.route(/status=active|health/, async route => {
     const headers = { ...route.request().headers(), 'if-none-match': '' };
     const reply = await (await route.fetch({ headers })).json();
@@ -112,11 +107,9 @@ test('an app that is too old says Update the app, and keeps its queue', async ({
 
 test('work that the server cannot take can be read and shared', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
-  const task = await assign({ reference: 'JOB-1' });
-  await openTask(page, agent, task);
+  const task = await openNewTask({ reference: 'JOB-1' });
   await loseSignal(page);
   await deliver(page, 'In the porch');
   await page.route(`**/tasks/${task.id}/*`, refusal(404, 'not_found', 'Gone'));

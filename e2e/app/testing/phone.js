@@ -25,6 +25,25 @@ export const test = base.extend({
   agent: async ({ company }, provide) => provide(await company.addAgent()),
   assign: ({ company, agent }, provide) =>
     provide(fields => company.addTask({ agentId: agent.id, ...fields })),
+  // Assigns a task, signs in and opens its detail. Gives the task.
+  openNewTask: ({ page, agent, assign }, provide) =>
+    provide(async fields => {
+      const task = await assign(fields);
+      await openTask(page, agent, task);
+      return task;
+    }),
+  startNewTask: ({ page, openNewTask }, provide) =>
+    provide(async fields => {
+      const task = await openNewTask(fields);
+      await button(page, 'Start').click();
+      return task;
+    }),
+  // The admin's view of a task, once the phone has sent everything.
+  readSynced: ({ page, company }, provide) =>
+    provide(async task => {
+      await expectAllSent(page);
+      return company.readTask(task);
+    }),
   // Acts as the admin on the task as it stands now.
   edit: ({ company }, provide) =>
     provide(async (task, fields) =>
@@ -145,6 +164,11 @@ export const expectProofOnDashboard = dashboard =>
 // A route handler that answers as the server does when it refuses.
 export const refusal = (status, code, message) => route =>
   route.fulfill({ status, json: { code, message } });
+
+export const refuseNextPhoto = page =>
+  page.route('**/photos', refusal(415, 'unsupported_type', 'Not a JPEG'), {
+    times: 1,
+  });
 
 // What a Wi-Fi login page answers to every request.
 export const portalPage = status => ({

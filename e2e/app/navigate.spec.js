@@ -5,14 +5,14 @@ import {
   expectAccessible,
   goBack,
   loseSignal,
-  openApp,
   openTask,
   signIn,
+  signOut,
   SMALL_PHONE,
   tapRepeatedly,
   test,
   text,
-} from '../app/testing/phone.js';
+} from './testing/phone.js';
 
 const PINNED = { lat: -33.86, lng: 151.21, remarks: 'Ring twice' };
 const google = (place, rest = 'driving&dir_action=navigate') =>
@@ -40,13 +40,11 @@ const choose = async ({ page, caughtLinks }, app) => {
 for (const [app, link] of Object.entries(LINKS_TO_PIN)) {
   test(`6. Navigation: ${app} opens routed to the pin`, async ({
     page,
+    openNewTask,
     caughtLinks,
     company,
-    agent,
-    assign,
   }) => {
-    const task = await assign(PINNED);
-    await openTask(page, agent, task);
+    const task = await openNewTask(PINNED);
     await button(page, 'Navigate').click();
     await expect(text(sheetOf(page), 'Exact pin')).toBeVisible();
 
@@ -63,15 +61,13 @@ for (const [app, link] of Object.entries(LINKS_TO_PIN)) {
 
 test('with no pin it searches the address, as it does for a pickup', async ({
   page,
+  openNewTask,
   caughtLinks,
-  agent,
-  assign,
 }) => {
-  const task = await assign({
+  await openNewTask({
     address: 'Cra 18#63-64 B\nBogotá',
     senderAddress: 'Brighton & Hove',
   });
-  await openTask(page, agent, task);
   await button(page, 'Navigate').click();
   await expect(text(sheetOf(page), 'Address search')).toBeVisible();
   await expect(button(page, 'Copy coordinates')).toBeHidden();
@@ -98,8 +94,7 @@ test("the choice and options are one agent's, across restarts and sign-outs", as
   const switchTo = async (next, nextTask) => {
     await button(sheetOf(page), 'Close').click();
     await goBack(page);
-    await button(page, 'Profile').click();
-    await button(page, 'Sign out').click();
+    await signOut(page);
     await signIn(page, next);
     await cardOf(page, nextTask).click();
     await button(page, 'Navigate').click();
@@ -137,11 +132,10 @@ test("the choice and options are one agent's, across restarts and sign-outs", as
 
 test('it opens from an in-progress card, with no signal', async ({
   page,
+  openNewTask,
   caughtLinks,
-  agent,
-  assign,
 }) => {
-  await openTask(page, agent, await assign(PINNED));
+  await openNewTask(PINNED);
   await loseSignal(page);
   await button(page, 'Start').click();
   await goBack(page);
@@ -151,13 +145,11 @@ test('it opens from an in-progress card, with no signal', async ({
 
 test('a destination changed on the way is shown until the agent navigates again', async ({
   page,
+  openNewTask,
   caughtLinks,
-  agent,
-  assign,
   edit,
 }) => {
-  const task = await assign(PINNED);
-  await openTask(page, agent, task);
+  const task = await openNewTask(PINNED);
   await button(page, 'Navigate').click();
   await choose({ page, caughtLinks }, 'Waze');
 
@@ -182,8 +174,7 @@ test('an open sheet says when its task is cancelled or taken away', async ({
   assign,
 }) => {
   const [cancelled, taken] = [await assign(), await assign()];
-  await openApp(page, agent);
-  await cardOf(page, cancelled).click();
+  await openTask(page, agent, cancelled);
   await button(page, 'Navigate').click();
   await company.cancel(cancelled);
   await expect(sheetOf(page)).toContainText('This task was cancelled');
@@ -199,13 +190,12 @@ test('an open sheet says when its task is cancelled or taken away', async ({
 
 test('when the browser blocks the tab, the sheet stays and offers to copy', async ({
   page,
+  openNewTask,
   context,
-  agent,
-  assign,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.addInitScript(() => (window.open = () => null));
-  await openTask(page, agent, await assign(PINNED));
+  await openNewTask(PINNED);
   await button(page, 'Navigate').click();
   await button(page, 'Google Maps').click();
   await expect(sheetOf(page)).toContainText('Google Maps did not open');
@@ -219,11 +209,10 @@ test('when the browser blocks the tab, the sheet stays and offers to copy', asyn
 
 test('the travel modes are equal quarters of one row on a small phone', async ({
   page,
-  agent,
-  assign,
+  openNewTask,
 }) => {
   await page.setViewportSize(SMALL_PHONE);
-  await openTask(page, agent, await assign(PINNED));
+  await openNewTask(PINNED);
   await button(page, 'Navigate').click();
   await expect
     .poll(() =>
