@@ -18,7 +18,7 @@ export const prepared = build => {
   const byDialect = new Map();
   return async (db, values) => {
     const executor = db.getExecutor();
-    const dialect = executor.adapter.constructor;
+    const { constructor: dialect, runNow } = executor.adapter;
     if (!byDialect.has(dialect)) {
       byDialect.set(dialect, build(db, slots).compile());
     }
@@ -26,8 +26,9 @@ export const prepared = build => {
     const parameters = compiled.parameters.map(parameter =>
       parameter instanceof Slot ? values[parameter.name] : parameter,
     );
-    const { rows } = await executor.executeQuery({ ...compiled, parameters });
-    return rows;
+    return runNow
+      ? runNow(compiled.sql, parameters)
+      : (await executor.executeQuery({ ...compiled, parameters })).rows;
   };
 };
 

@@ -1,6 +1,12 @@
 import { closeSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import { Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import {
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteQueryCompiler,
+} from 'kysely';
+import pLimit from 'p-limit';
 import { connect } from './sqliteConnection.js';
 import { createGroupCommit } from './sqliteGroupCommit.js';
 import { createListener } from './sqliteListener.js';
@@ -27,9 +33,36 @@ const kyselyOn = (database, overrides) =>
   new Kysely({
     dialect: Object.assign(new SqliteDialect({ database }), {
       createQueryCompiler: () => new Compiler(),
+      // For prepared(), whose queries take less time than Kysely's wait for a connection.
+      createAdapter: () =>
+        Object.assign(new SqliteAdapter(), { runNow: database?.runNow }),
       ...overrides,
     }),
   });
+
+const connectReader = path => {
+  const connection = connect(path, { readonly: true });
+  // Every commit empties this cache, so a large one only holds memory.
+  connection.native.pragma(`cache_size = -${READING_CACHE_KB}`);
+  return connection;
+};
+
+// Gives read(work). Kysely's own transaction costs as much as a short read does.
+const createSnapshotReader = connection => {
+  const db = kyselyOn(connection);
+  const oneAtATime = pLimit(1);
+  const inSnapshot = async work => {
+    connection.runNow('begin');
+    try {
+      return await work(db);
+    } finally {
+      if (connection.native.inTransaction) {
+        connection.runNow('commit');
+      }
+    }
+  };
+  return work => oneAtATime(inSnapshot, work);
+};
 
 export const openSqlite = (dataDir, changes) => {
   const path = sqlitePath(dataDir);
@@ -59,20 +92,18 @@ export const openSqlite = (dataDir, changes) => {
     listener.onPublish,
   );
 
-  // Readers have their own connection, so they never see an uncommitted write.
-  const reading = connect(path, { readonly: true });
-  // Every commit empties this cache, so a large one only holds memory.
-  reading.native.pragma(`cache_size = -${READING_CACHE_KB}`);
-  const db = kyselyOn(reading);
+  // Readers have their own connections, so they never see an uncommitted write.
+  const reading = connectReader(path);
+  const snapshots = connectReader(path);
   const slowDb = kyselyOn(null, {
     createDriver: () => createThreadDriver(path),
   });
 
   return {
     dialect: 'sqlite',
-    db,
+    db: kyselyOn(reading),
     slowDb,
-    read: work => db.transaction().execute(work),
+    read: createSnapshotReader(snapshots),
     write: commits.write,
     lockSchema: async () => {},
     listen: listener.start,
@@ -81,8 +112,7 @@ export const openSqlite = (dataDir, changes) => {
       await commits.finish();
       listener.stop();
       await slowDb.destroy();
-      reading.close();
-      writing.close();
+      [reading, snapshots, writing].forEach(connection => connection.close());
     },
   };
 };

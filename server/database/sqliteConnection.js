@@ -38,6 +38,14 @@ export const connect = (path, options) => {
   return {
     native,
     prepare: text => statements.memo(text),
+    runNow: (text, parameters = []) => {
+      const statement = statements.memo(text);
+      if (statement.reader) {
+        return statement.all(parameters);
+      }
+      statement.run(parameters);
+      return [];
+    },
     close: () => native.close(),
   };
 };

@@ -9,7 +9,7 @@ const LOCK_TRIES = 2500;
 // Writes that arrive together share one transaction and so one disk sync. Each
 // can fail alone, and none is answered before the commit.
 export const createGroupCommit = (connection, trx, changes, onPublish) => {
-  const run = text => connection.prepare(text).run();
+  const run = connection.runNow;
   const waiting = [];
   let draining = null;
 

@@ -15,9 +15,10 @@ export const byAgent = agent => ({
   actorName: agent.name,
 });
 
-// Adds an event to a loaded task's history, and gives its row.
-export const addEvent = (task, details) => {
-  const { kind, previous = {}, by, now, at = now } = details;
+// Adds an event to a loaded task's history, and gives its row. `previous` has
+// the values that it replaced.
+export const addEvent = (task, details, previous = {}) => {
+  const { kind, by, now, at = now } = details;
   const event = {
     id: randomUUID(),
     taskId: task.id,
@@ -59,23 +60,25 @@ export const setColumns = (trx, task, columns) => {
  * The rest describes its event, which goes in `batch` if one is given.
  */
 export const changeTask = async (trx, task, change) => {
-  const { fields, columns, batch, ...details } = change;
+  const { fields, columns = {}, batch, now } = change;
   const before = taskFieldsView(task);
   const changed = differences(task, fields);
-  const previous = {
-    ...Object.fromEntries(Object.keys(changed).map(f => [f, before[f]])),
-    ...details.previous,
-  };
+  const previous = {};
+  Object.keys(changed).forEach(field => (previous[field] = before[field]));
   const changes = {
-    ...changed,
-    ...differences(task, columns ?? {}),
     version: task.version + 1,
-    updatedAt: details.now,
+    updatedAt: now,
+    ...changed,
+    ...differences(task, columns),
   };
   Object.assign(task, changes);
 
   const agentIds = [...new Set([before.agentId, task.agentId])].filter(Boolean);
-  const event = addEvent(task, { ...details, previous });
+  const event = addEvent(
+    task,
+    change,
+    Object.assign(previous, change.previous),
+  );
   const seqs = batch
     ? batch.log(task, event, agentIds)
     : await logEvent(trx, task, event, agentIds);

@@ -53,7 +53,7 @@ const insertTasks = async (trx, rows, { agents, by, now }) => {
     batch.log(task, addEvent(task, { kind: 'created', by, now }), []);
     if (agentId) {
       const previous = { agentId: null };
-      const event = addEvent(task, { kind: 'assigned', previous, by, now });
+      const event = addEvent(task, { kind: 'assigned', by, now }, previous);
       row.adminChangeSeq = batch.log(task, event, [agentId]).get(agentId);
       task.adminChangeSeq = row.adminChangeSeq;
     }

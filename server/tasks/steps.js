@@ -130,9 +130,9 @@ export const takeStep = async (trx, request) => {
   const later = step.endsVisit ? eventsAfterStep(task, body, now) : {};
   const isDelayed = Boolean(later.start ?? later.move);
   const action = {
-    ...request,
     isDelayed,
     nextVisitAt: later.start?.at ?? Infinity,
+    ...request,
     ...dateStep(task, request, { followsOn: !wasTakenAway && !later.start }),
   };
 
