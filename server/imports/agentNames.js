@@ -5,10 +5,27 @@ import { RowFault } from './RowFault.js';
 
 const NOBODY = /^(?:[-–—]*|unassigned|nobody|none|n\/a|null)$/i;
 
+// "Sam" and "Sam L" for Sam Lee. A number is no initial: "Van 1" is not Van 12.
+const shortNamesOf = name => {
+  const words = comparable(name).split(' ');
+  const [initial] = /^\p{L}/u.exec(words.slice(1).at(-1) ?? '') ?? [];
+  return initial ? [words[0], `${words[0]} ${initial}`] : [];
+};
+
+const indexBy = (agents, keysOf) => {
+  const index = new Map();
+  for (const agent of agents) {
+    for (const key of keysOf(agent.name)) {
+      index.set(key, [...(index.get(key) ?? []), agent]);
+    }
+  }
+  return index;
+};
+
 /**
  * The company's agents, as a driver column names them.
  *
- *   named(text)   all whose name or login ID that is
+ *   named(text)   all whose login ID that is, else whole name, else short name
  *   of(text)      the one who gets the row, or null. With no name, `agentId`
  */
 export const readAgentNames = async (db, company, agentId) => {
@@ -22,11 +39,8 @@ export const readAgentNames = async (db, company, agentId) => {
     throw notFound('agent');
   }
   const byLoginId = new Map(agents.map(agent => [agent.loginId, agent]));
-  const byName = new Map();
-  for (const agent of agents) {
-    const key = comparable(agent.name);
-    byName.set(key, [...(byName.get(key) ?? []), agent]);
-  }
+  const byName = indexBy(agents, name => [comparable(name)]);
+  const byShortName = indexBy(agents, shortNamesOf);
 
   const named = text => {
     const numbers = /^[+(\d]/.test(text)
@@ -35,7 +49,8 @@ export const readAgentNames = async (db, company, agentId) => {
     const agent = [text.toLowerCase(), `+${text}`, numbers[0]?.dial]
       .map(loginId => byLoginId.get(loginId))
       .find(Boolean);
-    return agent ? [agent] : (byName.get(comparable(text)) ?? []);
+    const name = comparable(text);
+    return agent ? [agent] : (byName.get(name) ?? byShortName.get(name) ?? []);
   };
 
   const onlyActive = (fitting, text) => {
@@ -45,7 +60,7 @@ export const readAgentNames = async (db, company, agentId) => {
     }
     if (active.length > 1) {
       throw new RowFault(
-        `${active.length} agents are called ${quoted(text)}. Write the login ID instead.`,
+        `${active.length} agents are called ${quoted(text)}. Write the whole name or the login ID.`,
       );
     }
     throw new RowFault(

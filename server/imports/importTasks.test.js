@@ -167,14 +167,45 @@ test('a name that fits no agent, two, or a disabled one is a fault of its row', 
     assert.deepEqual(
       (await previewImport(company, file)).rows.map(row => row.message),
       [
-        '2 agents are called "Sam Lee". Write the login ID instead.',
-        'No agent has the name or login ID "Sam".',
+        '2 agents are called "Sam Lee". Write the whole name or the login ID.',
+        '2 agents are called "Sam". Write the whole name or the login ID.',
         'The agent Jo Day is disabled.',
         `No agent has the name or login ID "${outsider.loginId}".`,
       ],
     );
   }
   await answers(sendImport(company, TWO_ORDERS, { agentId: outsider.id }), 404);
+});
+
+test('a first name, with or without an initial, names the one agent whom it fits', async () => {
+  const company = await addCompany(server);
+  for (const name of [
+    'José Ruiz',
+    'Sam Lee',
+    'Sam Patel',
+    'Jo',
+    'Jo Day',
+    'Van 12',
+  ]) {
+    await company.addAgent({ name });
+  }
+  const meanings = {
+    jose: 'José Ruiz',
+    'Sam P.': 'Sam Patel',
+    Jo: 'Jo',
+    Sam: 'invalid',
+    'Jose Diaz': 'invalid',
+    'Van 1': 'invalid',
+  };
+  const lines = Object.keys(meanings).map(name => `\nAnn,1 Quay,${name}`);
+  const { rows } = await previewImport(
+    company,
+    `Name,Address,Driver${lines.join('')}`,
+  );
+  assert.deepEqual(
+    rows.map(row => row.agentName ?? row.outcome),
+    Object.values(meanings),
+  );
 });
 
 test('a pin comes from the row, or from exactly the same saved address', async () => {
