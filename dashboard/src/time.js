@@ -53,6 +53,12 @@ export const isWholeDays = ({ windowStart, windowEnd }) =>
   clockTimeOf(windowStart) === WHOLE_DAY.from &&
   clockTimeOf(windowEnd) === WHOLE_DAY.until;
 
+// A window with no end is past once its day is.
+export const isPast = ({ windowStart, windowEnd }) =>
+  windowEnd
+    ? new Date(windowEnd) < Date.now()
+    : Boolean(windowStart) && dayOf(windowStart) < today();
+
 export const formatDay = time => {
   const date = new Date(time);
   const isThisYear = date.getFullYear() === new Date().getFullYear();

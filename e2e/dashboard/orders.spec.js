@@ -223,6 +223,16 @@ test('a file that cannot be read is told how to save it, and the mended one is d
   await expect(row(dashboard, 'Line 2')).toContainText('Zoë');
 });
 
+test('a row for a past day is marked, also when its window has no end', async ({
+  dashboard,
+}) => {
+  const lines = [-1, 0].map(days => `Zoë,1 Quay,${londonDay(days)},00:00`);
+  await link(dashboard, 'Import').click();
+  await chooseFile(dashboard, ['Name,Address,Date,Start', ...lines].join('\n'));
+  await expect(row(dashboard, 'Line 2')).toContainText('Already past');
+  await expect(row(dashboard, 'Line 3')).not.toContainText('Already past');
+});
+
 test('a filtered list is exported, and a proof prints with nothing that is for staff', async ({
   dashboard,
   company,

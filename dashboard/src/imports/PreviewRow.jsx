@@ -1,6 +1,6 @@
 import { CircleAlert, CircleMinus, CirclePlus, Copy } from 'lucide-react';
 import { PIN_SOURCE_LABELS } from '../../../contract/importFields.js';
-import { formatWindow } from '../time.js';
+import { formatWindow, isPast } from '../time.js';
 import { Chip } from '../widgets/Chip.jsx';
 
 export const OUTCOMES = {
@@ -20,8 +20,6 @@ export const ROW_COLUMNS = {
   Address: undefined,
   'When and who': '24%',
 };
-
-export const isPast = ({ windowEnd }) => Date.parse(windowEnd) < Date.now();
 
 const Note = ({ label, parts }) =>
   parts.some(Boolean) && (

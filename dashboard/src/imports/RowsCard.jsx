@@ -1,9 +1,10 @@
 import { Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { countOutcomes } from '../../../contract/importFields.js';
+import { isPast } from '../time.js';
 import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
 import { Toggle } from '../widgets/Toggle.jsx';
-import { isPast, OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
+import { OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
 
 // Faults come first, and then warnings, so that none hides on a later page.
 const urgencyOf = ({ outcome, message, task }) =>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Link } from 'wouter';
 import { useTask } from '../../api/tasks.js';
-import { formatWindow } from '../../time.js';
+import { formatWindow, isPast } from '../../time.js';
 import { Loaded } from '../../widgets/Loaded.jsx';
 import { Notice } from '../../widgets/Notice.jsx';
 import { Page } from '../../widgets/Page.jsx';
@@ -11,7 +11,6 @@ import { TaskForm } from './TaskForm.jsx';
 import { valuesOf } from './taskValues.js';
 import { useDraftForm } from './useDraftForm.js';
 import { useLeave } from './useLeave.js';
-import { isPast } from './windowValues.js';
 
 const NewTaskForm = ({ draftName, startFrom, onAddAnother }) => {
   const draft = useDraftForm(draftName, {

@@ -1,10 +1,10 @@
 import { Checkbox } from '@mantine/core';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { formatWindow, timeZone } from '../../time.js';
+import { formatWindow, isPast, timeZone } from '../../time.js';
 import { DayInput, DayPicker } from '../../widgets/DayInput.jsx';
 import { TaskField } from './TaskField.jsx';
-import { isPast, windowOf } from './windowValues.js';
+import { windowOf } from './windowValues.js';
 
 export const WindowFields = () => {
   const { setValue } = useFormContext();

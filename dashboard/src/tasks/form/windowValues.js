@@ -50,9 +50,3 @@ export const windowFaults = values => {
     lastDay: dayFault(values.lastDay),
   };
 };
-
-// A window with no end is past once its day is.
-export const isPast = ({ windowStart, windowEnd }) =>
-  windowEnd
-    ? new Date(windowEnd) < Date.now()
-    : Boolean(windowStart) && dayOf(windowStart) < today();
