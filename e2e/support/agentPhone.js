@@ -6,17 +6,9 @@ export const addPhone = async (company, { online = true, ...fields } = {}) => {
   if (online) {
     await bodyOf(agent.setAvailability('online'));
   }
-  const profile = () => bodyOf(agent.get('/agent'));
   return {
     ...agent,
-    profile,
+    profile: () => bodyOf(agent.get('/agent')),
     receiveTask: task => company.addTask({ agentId: agent.id, ...task }),
-    // Reports that the phone has caught up with everything.
-    checkIn: async unsent => {
-      const { seq } = await profile();
-      await bodyOf(
-        agent.post('/agent/check-in', { waiting: 0, ...unsent, seq }),
-      );
-    },
   };
 };

@@ -9,11 +9,6 @@ import { DAY, MINUTE, SECOND } from '../../server/times.js';
 import { AGENTS, COMPANY, DISPATCHERS } from './company.js';
 import { planWorkday } from './workday.js';
 
-const checkIn = async phone => {
-  const { seq } = await bodyOf(phone.get('/agent'));
-  await bodyOf(phone.post('/agent/check-in', { waiting: 0, seq }));
-};
-
 const addPeople = async server => {
   const company = await addCompany(server, {
     companyName: COMPANY.name,
@@ -57,7 +52,8 @@ export const startDemo = async () => {
     pastTime = null;
 
     // Without check-ins, the board would soon call every agent Quiet.
-    const checkAllIn = () => Promise.allSettled(phones.map(checkIn));
+    const checkAllIn = () =>
+      Promise.allSettled(phones.map(phone => phone.checkIn()));
     await checkAllIn();
     setInterval(checkAllIn, MINUTE).unref();
 

@@ -44,6 +44,11 @@ export const signInAgent = async (server, { loginId, password }, device) => {
       ),
     setAvailability: (availability, { key, ...times } = {}) =>
       api.put('/agent/availability', { availability, ...times }, keyed(key)),
+    // Reports that the phone has caught up with everything.
+    checkIn: async unsent => {
+      const { seq } = await bodyOf(api.get('/agent'));
+      await bodyOf(api.post('/agent/check-in', { waiting: 0, ...unsent, seq }));
+    },
     deliver: async (task, completion) => {
       await bodyOf(phone.start(task));
       await bodyOf(phone.upload(task));

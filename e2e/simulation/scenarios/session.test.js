@@ -86,7 +86,7 @@ for (const fault of [
 scenario('new tokens are saved before they are used', async s => {
   await s.world.pass(EXPIRY_SECONDS);
   s.phone.isFull = true;
-  await assert.rejects(s.tap('syncNow'));
+  await assert.rejects(s.tap('syncNow'), /ENOSPC/);
   const { tokens } = JSON.parse(s.phone.keychain.get('session')).data;
   const used = s.phone.link.sent(/tasks/).map(r => r.headers.Authorization);
   assert.deepEqual([...new Set(used)], [`Bearer ${tokens.accessToken}`]);
@@ -297,8 +297,8 @@ scenario(
 scenario('sign-ins whose replies were lost leave one session', async s => {
   await s.phone.signOut();
   s.phone.link.inject('lost reply', { times: 2, only: /login/ });
-  await assert.rejects(s.phone.signIn(s.agent));
-  await assert.rejects(s.phone.signIn(s.agent));
+  await assert.rejects(s.phone.signIn(s.agent), { kind: 'unreachable' });
+  await assert.rejects(s.phone.signIn(s.agent), { kind: 'unreachable' });
   await s.phone.signIn(s.agent);
   assert.equal((await adminOf(s)('GET', '/sessions')).sessions.length, 1);
 });

@@ -6,11 +6,11 @@ import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addCompany } from '../../../server/admins/accounts.js';
 import { buildApp } from '../../../server/app.js';
 import { backUp } from '../../../server/backup/backUp.js';
 import { restore } from '../../../server/backup/restore.js';
 import { CHEAP_HASH } from '../../../server/testing/index.js';
+import { storeCompany } from '../../../server/testing/startServer.js';
 
 // Every commit is still synced, which costs nothing on a disk in memory.
 const SCRATCH = existsSync('/dev/shm') ? '/dev/shm' : tmpdir();
@@ -119,16 +119,12 @@ export const startSimulatedServer = async ({
 
   // Gives admin(method, path, body), which throws on a refusal.
   const addCompanyAndSignIn = async () => {
-    const { database, passwords } = app.services;
     const email = `${randomUUID()}@example.com`;
-    const passwordHash = await passwords.hashNew(ADMIN_PASSWORD);
-    await database.write(trx =>
-      addCompany(
-        trx,
-        { companyName: 'Couriers', email, passwordHash },
-        clock.now(),
-      ),
-    );
+    await storeCompany(app.services, {
+      companyName: 'Couriers',
+      email,
+      password: ADMIN_PASSWORD,
+    });
     const call = async (method, url, payload, cookie) => {
       const reply = await inject({ method, url, payload, headers: { cookie } });
       if (reply.statusCode >= 300) {

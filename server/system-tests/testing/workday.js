@@ -44,8 +44,7 @@ export const addWorkday = async (server, scratch, details) => {
   await bodyOf(company.assign(await forAgent('REASSIGNED'), colleague));
   await company.addTask({ reference: 'UNASSIGNED' });
   // Caught up, so that nothing the admin sees depends on the phone's session.
-  const { seq } = await bodyOf(agent.get('/agent'));
-  await bodyOf(agent.post('/agent/check-in', { waiting: 1, seq }));
+  await agent.checkIn({ waiting: 1 });
 
   const file = join(scratch, 'addresses.csv');
   await writeFile(file, 'address,lat,lon\n3 Quay Road,50.1,-5.1\n');
