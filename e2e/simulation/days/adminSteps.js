@@ -32,7 +32,7 @@ const editing = field =>
   });
 
 const noteOffline = (day, agentId, kind) =>
-  day.ledger.push({
+  day.operations.push({
     kind,
     agentId,
     availability: 'offline',

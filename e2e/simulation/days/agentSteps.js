@@ -1,4 +1,4 @@
-// What an agent does on a phone. Each deed goes in the ledger, and is marked
+// What an agent does on a phone. Each operation is recorded, and is marked
 // `isSaved` once the app has said that it is.
 import { randomUUID } from 'node:crypto';
 import { CANNOT_SAVE } from '../../../app/src/Store/createWriter.js';
@@ -26,16 +26,16 @@ export const attempt = (phone, promise) =>
     return false;
   });
 
-const record = async ({ day, phone }, deed, command) => {
+const record = async ({ day, phone }, operation, command) => {
   const session = phone.session();
   const entry = {
-    ...deed,
+    ...operation,
     phone,
     agentId: session.agentId,
     sessionKey: session.key,
     at: day.world.clock.now(),
   };
-  day.ledger.push(entry);
+  day.operations.push(entry);
   entry.isSaved = await attempt(phone, command(session));
 };
 
@@ -142,11 +142,16 @@ export const AGENT_STEPS = {
     const { id: taskId, status, photos } = task;
     const photoId = pick(photos.filter(canRemove)).id;
     const withdraws = status === 'completed' && photos.length === 1;
-    day.ledger
-      .filter(deed => deed.taskId === taskId && deed.kind === 'complete')
-      .forEach(deed => (deed.mayBeUndone ||= withdraws));
-    const deed = { kind: 'removal', taskId, photoId, withdraws };
-    await record(step, deed, session => session.removePhoto(task, photoId));
+    day.operations
+      .filter(
+        operation =>
+          operation.taskId === taskId && operation.kind === 'complete',
+      )
+      .forEach(operation => (operation.mayBeUndone ||= withdraws));
+    const operation = { kind: 'removal', taskId, photoId, withdraws };
+    await record(step, operation, session =>
+      session.removePhoto(task, photoId),
+    );
   },
   dismiss: async ({ phone, pick }) => {
     const notice = pick(phone.select(selectNotices));

@@ -5,11 +5,11 @@ const TRANSIT_MS = 1500;
 const LATE_TRANSIT_MS = 45_000;
 
 const changesOf = (day, agent) =>
-  day.ledger.filter(
-    deed =>
-      deed.agentId === agent.id &&
-      'availability' in deed &&
-      deed.isSaved !== false,
+  day.operations.filter(
+    operation =>
+      operation.agentId === agent.id &&
+      'availability' in operation &&
+      operation.isSaved !== false,
   );
 
 // Null when rival changes leave the right answer open.
@@ -47,7 +47,7 @@ export const checkLastChoice = async day => {
 };
 
 // Each of `changes`, oldest first, lasts until the next.
-const spellsOf = (changes, now) =>
+const periodsOf = (changes, now) =>
   changes.map((change, index) => ({
     ...change,
     until: changes[index + 1]?.at ?? now,
@@ -56,12 +56,12 @@ const spellsOf = (changes, now) =>
 const overlapMs = (one, other) =>
   Math.max(Math.min(one.until, other.until) - Math.max(one.at, other.at), 0);
 
-const recordedSpells = async ({ world }, { id }) => {
+const recordedPeriods = async ({ world }, { id }) => {
   const path = `/agents/${id}/availability?limit=100`;
   const { changes } = await world.admin('GET', path);
   const entries = changes.map(one => ({ ...one, at: Date.parse(one.at) }));
   const beginning = { availability: 'offline', at: 0 };
-  return spellsOf([beginning, ...entries.reverse()], world.clock.now());
+  return periodsOf([beginning, ...entries.reverse()], world.clock.now());
 };
 
 // From each tap, sign-out or admin's change until the next, the record agrees.
@@ -76,25 +76,25 @@ export const checkRecord = async day => {
   const allowedMs = 2 * (wasAnyLate ? LATE_TRANSIT_MS : TRANSIT_MS);
 
   for (const agent of day.agents) {
-    const recorded = await recordedSpells(day, agent);
-    const lived = spellsOf(changesOf(day, agent), world.clock.now());
-    const isInDoubt = (spell, index) =>
-      !spell.availability ||
-      !spell.isSaved ||
-      lived
+    const recorded = await recordedPeriods(day, agent);
+    const actual = periodsOf(changesOf(day, agent), world.clock.now());
+    const isInDoubt = (period, index) =>
+      !period.availability ||
+      !period.isSaved ||
+      actual
         .slice(0, index)
         .some(
-          one => one.phone !== spell.phone && spell.at - one.at < allowedMs,
+          one => one.phone !== period.phone && period.at - one.at < allowedMs,
         );
-    for (const spell of lived.filter((...args) => !isInDoubt(...args))) {
+    for (const period of actual.filter((...args) => !isInDoubt(...args))) {
       world.count('record checked');
       const wrongMs = recorded
-        .filter(({ availability }) => availability !== spell.availability)
-        .reduce((sum, other) => sum + overlapMs(spell, other), 0);
+        .filter(({ availability }) => availability !== period.availability)
+        .reduce((sum, other) => sum + overlapMs(period, other), 0);
       if (wrongMs > allowedMs) {
         day.violations.push({
           check: 'the record of Online time is true',
-          detail: `${spell.kind} made them ${spell.availability}, and the record differs for ${wrongMs} ms`,
+          detail: `${period.kind} made them ${period.availability}, and the record differs for ${wrongMs} ms`,
         });
       }
     }

@@ -1,4 +1,4 @@
-// The ledger of what agents did, held against what the admin can see.
+// Compares what agents did with what the admin can see.
 import { stepOfEvent, TASK_STEPS } from '../../../contract/taskSteps.js';
 
 const findings = async (world, task) => {
@@ -32,40 +32,40 @@ const findings = async (world, task) => {
   };
 };
 
-const mustArrive = deed => deed.isSaved && !deed.mayBeUndone;
+const mustArrive = operation => operation.isSaved && !operation.mayBeUndone;
 
-const checkOnce = (fail, deed, matches, mayBeAbsent) => {
+const checkOnce = (fail, operation, matches, mayBeAbsent) => {
   if (matches.length > 1) {
-    fail('never doubled', deed.kind);
-  } else if (matches.length === 0 && mustArrive(deed) && !mayBeAbsent) {
-    fail('never lost', deed.kind);
-  } else if (matches.some(({ agentId }) => agentId !== deed.agentId)) {
-    fail('never as someone else', deed.kind);
+    fail('never doubled', operation.kind);
+  } else if (matches.length === 0 && mustArrive(operation) && !mayBeAbsent) {
+    fail('never lost', operation.kind);
+  } else if (matches.some(({ agentId }) => agentId !== operation.agentId)) {
+    fail('never as someone else', operation.kind);
   }
 };
 
-const checkNotes = ({ deeds, found, givenUp, fail }) => {
-  for (const deed of deeds.filter(({ note }) => note)) {
+const checkNotes = ({ operations, found, givenUp, fail }) => {
+  for (const operation of operations.filter(({ note }) => note)) {
     checkOnce(
       fail,
-      deed,
-      found.notes.filter(({ note }) => note === deed.note),
-      givenUp.some(item => item.payload?.note === deed.note),
+      operation,
+      found.notes.filter(({ note }) => note === operation.note),
+      givenUp.some(item => item.payload?.note === operation.note),
     );
   }
 };
 
-const checkPhotos = ({ day, task, deeds, found, givenUp, fail }) => {
+const checkPhotos = ({ day, task, operations, found, givenUp, fail }) => {
   // Problems from two phones can both show one photo.
   const stored = new Map(found.photos.map(one => [one.storageUrl, one]));
-  const removals = deeds.filter(({ kind }) => kind === 'removal');
-  for (const deed of deeds.filter(({ bytes }) => bytes)) {
+  const removals = operations.filter(({ kind }) => kind === 'removal');
+  for (const operation of operations.filter(({ bytes }) => bytes)) {
     checkOnce(
       fail,
-      deed,
-      [...stored.values()].filter(({ bytes }) => bytes.equals(deed.bytes)),
-      removals.some(one => one.photoId === day.photoIds.get(deed.bytes)) ||
-        givenUp.some(item => item.bytes === deed.bytes),
+      operation,
+      [...stored.values()].filter(({ bytes }) => bytes.equals(operation.bytes)),
+      removals.some(one => one.photoId === day.photoIds.get(operation.bytes)) ||
+        givenUp.some(item => item.bytes === operation.bytes),
     );
   }
   for (const { photoId } of removals.filter(mustArrive)) {
@@ -79,9 +79,9 @@ const checkPhotos = ({ day, task, deeds, found, givenUp, fail }) => {
   }
 };
 
-const checkProblemPhotos = ({ deeds, found, hasRival, fail }) => {
+const checkProblemPhotos = ({ operations, found, hasRival, fail }) => {
   for (const { id, isProof, problem } of found.photos) {
-    const reports = deeds.filter(
+    const reports = operations.filter(
       ({ kind, photoIds }) => kind === 'problem' && photoIds.includes(id),
     );
     if (problem && !reports.some(({ note }) => note === problem.note)) {
@@ -92,18 +92,18 @@ const checkProblemPhotos = ({ deeds, found, hasRival, fail }) => {
   }
 };
 
-const checkStarts = ({ day, deeds, found, fail }) => {
+const checkStarts = ({ day, operations, found, fail }) => {
   // A Complete sends a Start again, if a restore or another phone undid it.
   const mayRepeat = day.wasRestored || day.world.phones.length > 1;
   for (const { id } of day.agents) {
     const theirs = (steps, kind) =>
       steps.filter(step => step.kind === kind && step.agentId === id);
     const spare = {
-      start: mayRepeat ? theirs(deeds, 'complete').length : 0,
+      start: mayRepeat ? theirs(operations, 'complete').length : 0,
       unstart: 0,
     };
     for (const kind of ['start', 'unstart']) {
-      const made = theirs(deeds, kind);
+      const made = theirs(operations, kind);
       const { length: recorded } = theirs(found.steps, kind);
       if (recorded > made.length + spare[kind]) {
         fail(made.length > 0 ? 'never doubled' : 'never as someone else', kind);
@@ -115,8 +115,8 @@ const checkStarts = ({ day, deeds, found, fail }) => {
 };
 
 // With nobody else at it, a task ends as the agent's last step left it.
-const checkOutcome = ({ deeds, found, givenUp, hasRival, fail }) => {
-  const last = deeds.findLast(
+const checkOutcome = ({ operations, found, givenUp, hasRival, fail }) => {
+  const last = operations.findLast(
     ({ kind, isSaved }) => TASK_STEPS[kind] && isSaved !== false,
   );
   if (hasRival) {
@@ -124,7 +124,7 @@ const checkOutcome = ({ deeds, found, givenUp, hasRival, fail }) => {
   }
   // A report's photo follows it at any time, and a restore may lose the report.
   const lostItsReport = ({ id }) =>
-    deeds.some(
+    operations.some(
       ({ kind, photoIds, mayBeUndone }) =>
         kind === 'problem' && mayBeUndone && photoIds.includes(id),
     );
@@ -152,7 +152,7 @@ export const checkWork = async day => {
     const evidence = {
       day,
       task,
-      deeds: day.ledger.filter(isOfTask),
+      operations: day.operations.filter(isOfTask),
       givenUp: day.givenUp.filter(isOfTask),
       found: await findings(day.world, task),
       hasRival: day.takenAway.has(task.id) || day.world.phones.length > 1,

@@ -16,7 +16,7 @@ const WEIGHTS = {
   awayAndBack: 3,
   setOffline: 2,
   resetPassword: 1,
-  troubleRequests: 22,
+  breakRequests: 22,
   makeUpReplies: 8,
   failForLong: 3,
   alwaysRefuse: 1,
@@ -42,8 +42,8 @@ const step = fc.record({
       weight,
     })),
   ),
-  // Drawn from in turn, for the step's own choices.
-  dice: fc.array(fc.nat(599), { minLength: 4, maxLength: 4 }),
+  // Used in turn, for the step's own choices.
+  draws: fc.array(fc.nat(599), { minLength: 4, maxLength: 4 }),
   thenWaitMs: fc.constantFrom(0, 0, 30, 150, 400, 1500, 6000, 40_000),
 });
 
@@ -77,7 +77,7 @@ const dayPlan = fc.noBias(
 export const planOfSeed = seed => {
   const [plan] = fc.sample(dayPlan, { seed, numRuns: 1 });
   const insert = (index, name) =>
-    plan.steps.splice(index, 0, { name, dice: [0], thenWaitMs: 0 });
+    plan.steps.splice(index, 0, { name, draws: [0], thenWaitMs: 0 });
   if (plan.hasRestore) {
     insert(plan.restoreAt, 'restore');
     insert(plan.backupAt, 'backUp');

@@ -1,4 +1,4 @@
-// Once calm returns, a running, signed-in app sends its work with no tap,
+// Once the faults end, a running, signed-in app sends its work with no tap,
 // foreground or NetInfo event.
 import { isPhoto } from '../../../app/src/Store/queueItems.js';
 import { selectWaitingItems } from '../../../app/src/Store/selectors.js';
@@ -30,13 +30,16 @@ const isFairRefusal = (day, { refusal: { code }, taskId }) => {
     return day.wasRestored && (!isKnown || day.takenAway.has(taskId));
   }
   // Two phones can undo each other's photos, and so can a removal or a restore.
-  const isUndoing = deed => deed.kind === 'removal' || deed.mayBeUndone;
+  const isUndoing = operation =>
+    operation.kind === 'removal' || operation.mayBeUndone;
   return (
     ['photo_limit', 'photo_required', 'has_photos', 'task_closed'].includes(
       code,
     ) &&
     (day.world.phones.length > 1 ||
-      day.ledger.some(deed => deed.taskId === taskId && isUndoing(deed)))
+      day.operations.some(
+        operation => operation.taskId === taskId && isUndoing(operation),
+      ))
   );
 };
 
@@ -46,12 +49,12 @@ const giveUp = (day, phone, item) => {
     day.violations.push({ check: 'never lost', detail: item.failure });
   }
   if (item.refusal.code === 'not_found') {
-    day.ledger
+    day.operations
       .filter(
         ({ taskId, agentId }) =>
           taskId === item.taskId && agentId === session.agentId,
       )
-      .forEach(deed => (deed.mayBeUndone = true));
+      .forEach(operation => (operation.mayBeUndone = true));
     return session.discardWork(item.taskId);
   }
   day.givenUp.push({ ...item, bytes: phone.files.get(item.fileName) });

@@ -26,7 +26,7 @@ const injecting =
     });
 
 export const FAULT_STEPS = {
-  troubleRequests: injecting(REQUEST_FAULTS),
+  breakRequests: injecting(REQUEST_FAULTS),
   makeUpReplies: injecting(Object.keys(MADE_UP)),
   // A database restart, or a token refresh that keeps failing.
   failForLong: ({ day, phone, pick }) => {

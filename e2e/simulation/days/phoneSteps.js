@@ -1,9 +1,9 @@
 // Who is signed in, and on which phone.
 import { attempt } from './agentSteps.js';
 
-const note = (day, deed) => {
-  const entry = { ...deed, at: day.world.clock.now() };
-  day.ledger.push(entry);
+const note = (day, operation) => {
+  const entry = { ...operation, at: day.world.clock.now() };
+  day.operations.push(entry);
   return entry;
 };
 

@@ -8,21 +8,22 @@ const queuedItems = ({ phone, agentId }) => {
 
 // A restore may undo what the server had confirmed. What still waits on a phone
 // must arrive, and so must the photos that a waiting step was taken with.
-const markUndoneDeeds = day => {
-  const deeds = day.ledger.filter(deed => deed.taskId);
-  const photoIdOf = deed => day.photoIds.get(deed.bytes);
-  const waiting = deeds.filter(deed =>
-    queuedItems(deed).some(
+const markUndoneOperations = day => {
+  const operations = day.operations.filter(operation => operation.taskId);
+  const photoIdOf = operation => day.photoIds.get(operation.bytes);
+  const waiting = operations.filter(operation =>
+    queuedItems(operation).some(
       ({ id, payload }) =>
-        id === photoIdOf(deed) || (deed.note && payload?.note === deed.note),
+        id === photoIdOf(operation) ||
+        (operation.note && payload?.note === operation.note),
     ),
   );
-  const goesWith = (step, deed) =>
-    step.sessionKey === deed.sessionKey &&
-    step.photoIds?.includes(photoIdOf(deed));
-  for (const deed of deeds) {
-    deed.mayBeUndone ||= !waiting.some(
-      one => one === deed || goesWith(one, deed),
+  const goesWith = (step, operation) =>
+    step.sessionKey === operation.sessionKey &&
+    step.photoIds?.includes(photoIdOf(operation));
+  for (const operation of operations) {
+    operation.mayBeUndone ||= !waiting.some(
+      one => one === operation || goesWith(one, operation),
     );
   }
 };
@@ -36,7 +37,7 @@ export const RESTORE_STEPS = {
     const { world } = day;
     world.count('restore');
     await world.restoreServer();
-    markUndoneDeeds(day);
+    markUndoneOperations(day);
     Object.assign(day, { tasks: day.tasksInBackup, wasRestored: true });
     day.agents.forEach(({ id }) => day.wasReset.add(id));
     world.phones.forEach(phone =>

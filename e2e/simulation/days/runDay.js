@@ -9,7 +9,7 @@ import { planOfSeed } from './dayPlan.js';
 import { FAULT_STEPS } from './faultSteps.js';
 import { PHONE_STEPS, pickUp } from './phoneSteps.js';
 import { RESTORE_STEPS } from './restoreSteps.js';
-import { returnToCalm } from './returnToCalm.js';
+import { endFaults } from './endFaults.js';
 import { checkClaims, watchPhone } from './watchPhone.js';
 
 const NEED_SESSION = { ...AGENT_STEPS, ...PHONE_STEPS };
@@ -34,7 +34,7 @@ const slowDown = (day, { shape, photoBytes, interruption, isReported }) => {
         world,
         phone,
         interruption,
-        () => isReported && !day.isCalm,
+        () => isReported && !day.haveFaultsEnded,
       );
     }
   }
@@ -47,7 +47,7 @@ const beginDay = async (world, plan) => {
     tasks: [],
     tasksMade: 0,
     photoBytes: 0,
-    ledger: [],
+    operations: [],
     givenUp: [],
     violations: [],
     takenAway: new Set(),
@@ -87,10 +87,10 @@ const beginDay = async (world, plan) => {
   return day;
 };
 
-const takeStep = async (day, { name, dice, thenWaitMs }) => {
-  let thrown = 0;
-  const roll = () => dice[thrown++ % dice.length];
-  const pick = options => options[roll() % options.length];
+const takeStep = async (day, { name, draws, thenWaitMs }) => {
+  let drawn = 0;
+  const draw = () => draws[drawn++ % draws.length];
+  const pick = options => options[draw() % options.length];
   const phone = pick(day.world.phones);
   if (NEED_SESSION[name]) {
     await pickUp(day, phone);
@@ -100,7 +100,7 @@ const takeStep = async (day, { name, dice, thenWaitMs }) => {
       day,
       phone,
       pick,
-      chance: odds => roll() < odds * 600,
+      chance: odds => draw() < odds * 600,
     });
   }
   await day.world.clock.advance(thenWaitMs);
@@ -117,7 +117,7 @@ const checkForCrashes = ({ world, violations }) => {
   }
 };
 
-// Lives through the day that `seed` names. Gives what went wrong, and how often
+// Runs the day that `seed` names. Gives what went wrong, and how often
 // each fault struck.
 export const runDay = async (server, seed, onStep = () => {}) => {
   const plan = planOfSeed(seed);
@@ -132,8 +132,8 @@ export const runDay = async (server, seed, onStep = () => {}) => {
       onStep(step, day);
       await takeStep(day, step);
     }
-    onStep({ name: 'calm' }, day);
-    await returnToCalm(day, () => checkLastChoice(day));
+    onStep({ name: 'endFaults' }, day);
+    await endFaults(day, () => checkLastChoice(day));
     await checkWork(day);
     await checkRecord(day);
   } catch (error) {

@@ -9,7 +9,7 @@ import { TASK_STEPS } from '../../../contract/taskSteps.js';
 const PROGRESS = { assigned: 0, in_progress: 1, completed: 2, cancelled: 2 };
 
 const wasRemoved = (day, id) =>
-  day.ledger.some(deed => deed.photoId === id) ||
+  day.operations.some(operation => operation.photoId === id) ||
   day.givenUp.some(item => item.id === id);
 
 const photosOf = ({ photos = [], problems = [] }) => [
@@ -19,12 +19,17 @@ const photosOf = ({ photos = [], problems = [] }) => [
 
 // The agent's latest step took it back. Their other phone's arrive at any time.
 const wasTakenBack = (day, { id }) => {
-  const deeds = day.ledger.filter(
-    deed => deed.taskId === id && (TASK_STEPS[deed.kind] || deed.withdraws),
+  const operations = day.operations.filter(
+    operation =>
+      operation.taskId === id &&
+      (TASK_STEPS[operation.kind] || operation.withdraws),
   );
-  return deeds
+  return operations
     .slice(day.world.phones.length > 1 || day.wasRestored ? 0 : -1)
-    .some(deed => deed.withdraws || TASK_STEPS[deed.kind].to === 'assigned');
+    .some(
+      operation =>
+        operation.withdraws || TASK_STEPS[operation.kind].to === 'assigned',
+    );
 };
 
 const sharedPhotos = ({ photos = [] }, other) =>

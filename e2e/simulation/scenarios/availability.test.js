@@ -3,7 +3,7 @@ import {
   selectActiveTasks,
   selectAvailability,
 } from '../../../app/src/Store/selectors.js';
-import { handsOn, scenario } from './scenario.js';
+import { controlsOf, scenario } from './scenario.js';
 
 const switchOn = phone => Object.values(phone.select(selectAvailability));
 const board = s => s.world.readAgent(s.agent);
@@ -38,7 +38,7 @@ scenario('late duplicates never undo the last choice', async s => {
 
 scenario('a change by another phone or the admin shows here', async s => {
   const second = await s.world.addPhone(s.agent);
-  await handsOn(s.world, second).tap('setAvailability', 'online');
+  await controlsOf(s.world, second).tap('setAvailability', 'online');
   await s.world.pass(2);
   assert.deepEqual(switchOn(s.phone), ['online', true]);
   await s.world.admin('PUT', `/agents/${s.agent.id}/availability`, {

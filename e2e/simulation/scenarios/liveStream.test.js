@@ -3,7 +3,7 @@ import {
   selectActiveTasks,
   selectCompletedTasks,
 } from '../../../app/src/Store/selectors.js';
-import { handsOn, scenario } from './scenario.js';
+import { controlsOf, scenario } from './scenario.js';
 
 const streams = s => s.phone.link.sent(/events/);
 
@@ -57,7 +57,7 @@ scenario('with the stream blocked, a pull gives the same screens', async s => {
 
   await s.world.cancel(s.task);
   await s.world.assign(s.other, null);
-  await handsOn(s.world, live).deliver(third);
+  await controlsOf(s.world, live).deliver(third);
   await s.world.edit(await s.world.addTask(s.agent), { remarks: 'New' });
   await s.world.pass(5);
   await s.tap('syncNow');

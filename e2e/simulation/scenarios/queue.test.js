@@ -6,7 +6,7 @@ import {
 } from '../../../app/src/Store/selectors.js';
 import { MESSAGES } from '../../../contract/messages.js';
 import { MADE_UP } from '../world/simulatedLink.js';
-import { handsOn, scenario } from './scenario.js';
+import { controlsOf, scenario } from './scenario.js';
 
 const kinds = task => task.events.map(event => event.kind);
 const DELIVERED = ['created', 'assigned', 'started', 'completed'];
@@ -160,7 +160,7 @@ scenario(
   async s => {
     await s.tap('start', s.view(s.task));
     await s.addPhoto(s.task);
-    const second = handsOn(s.world, await s.world.addPhone(s.agent));
+    const second = controlsOf(s.world, await s.world.addPhone(s.agent));
     await s.world.pass(3);
     await second.tap('complete', second.view(s.task), 'First');
     await s.world.pass(3);

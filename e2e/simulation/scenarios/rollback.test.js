@@ -7,7 +7,7 @@ import {
   selectCompletedTasks,
 } from '../../../app/src/Store/selectors.js';
 import { selectStrandedWork } from '../../../app/src/Store/syncSelectors.js';
-import { handsOn, scenario } from './scenario.js';
+import { controlsOf, scenario } from './scenario.js';
 
 // Each gives a function that takes the server back to now.
 const takeSnapshot = async ({ world: { server, pass }, phone }) => {
@@ -136,7 +136,7 @@ for (const [how, prepare] of Object.entries({
 scenario(
   'a Complete arrives though the other phone undid its Start',
   async s => {
-    const second = handsOn(s.world, await s.world.addPhone(s.agent));
+    const second = controlsOf(s.world, await s.world.addPhone(s.agent));
     await s.world.pass(3);
     await second.tap('start', second.view(s.task));
     await s.world.pass(3);

@@ -14,8 +14,8 @@ before(async () => {
 });
 after(() => server.stop());
 
-// The agent's hands and eyes on one phone.
-export const handsOn = (world, phone) => {
+// What an agent can do and see on one phone.
+export const controlsOf = (world, phone) => {
   const view = task => phone.select(selectTask, task.id);
   const tap = (command, ...args) =>
     phone.finish(phone.session()[command](...args));
@@ -52,7 +52,14 @@ export const scenario = (name, run, phoneOptions) =>
     const other = await world.addTask(agent, { reference: 'B' });
     const phone = await world.addPhone(agent, phoneOptions);
     await world.pass(3);
-    await run({ world, agent, task, other, phone, ...handsOn(world, phone) });
+    await run({
+      world,
+      agent,
+      task,
+      other,
+      phone,
+      ...controlsOf(world, phone),
+    });
     assert.deepEqual(
       phone.errors,
       [],

@@ -3,7 +3,7 @@ import { selectPreferences } from '../../../app/src/Store/selectors.js';
 import { MESSAGES } from '../../../contract/messages.js';
 import { stepOfEvent, TASK_STEPS } from '../../../contract/taskSteps.js';
 import { uniquePhoto } from '../world/createWorld.js';
-import { handsOn, scenario } from './scenario.js';
+import { controlsOf, scenario } from './scenario.js';
 
 const NOBODY_HOME = { reason: 'nobody_home', note: 'Rang twice' };
 const idsOf = photos => photos.map(({ id }) => id).sort();
@@ -176,7 +176,7 @@ const LOSES_ITS_PHOTO = {
   'whose photo the other phone removed': async s => {
     const { id } = await s.addPhoto(s.task);
     await s.world.pass(3);
-    const second = handsOn(s.world, await s.world.addPhone(s.agent));
+    const second = controlsOf(s.world, await s.world.addPhone(s.agent));
     s.phone.setSignal(false);
     await s.tap('complete', s.view(s.task), 'Kept');
     await s.world.pass(3);

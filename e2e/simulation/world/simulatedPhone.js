@@ -55,7 +55,7 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
     runtime: null,
   };
   const id = randomUUID();
-  let life = null;
+  let appRun = null;
 
   const createDevice = ({ isAlive, signals, system }) => {
     const slowly =
@@ -154,14 +154,14 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
   // `asService`, Android is restarting the service, and there is no screen.
   const boot = async ({ asService = false } = {}) => {
     const own = {
-      isAlive: () => life === own,
+      isAlive: () => appRun === own,
       signals: createListeners(),
       system: createSystem(world, {
         platform,
         onSuspend: () => own.isAlive() && phone.link.cutConnections(),
       }),
     };
-    life = own;
+    appRun = own;
     if (asService) {
       own.system.held.add('wakeLockService');
       own.system.background();
@@ -187,9 +187,9 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
 
   return Object.assign(phone, {
     boot,
-    isRunning: () => life !== null,
+    isRunning: () => appRun !== null,
     kill: () => {
-      life = null;
+      appRun = null;
       phone.writesBeforeKill = null;
       phone.link.cutStreams();
     },
@@ -200,29 +200,29 @@ export const createPhone = (world, { platform = 'android' } = {}) => {
     state: () => phone.runtime.store.getState(),
     select: (selector, ...args) => selector(phone.state(), ...args),
     session: () =>
-      life && phone.state().session.status === 'signedIn'
+      appRun && phone.state().session.status === 'signedIn'
         ? phone.runtime.account.session()
         : null,
     reportSignal: isConnected =>
-      life?.system.deliver(life.signals.emit.bind(null, isConnected)),
-    foreground: () => life?.system.foreground(),
-    background: () => life?.system.background(),
+      appRun?.system.deliver(appRun.signals.emit.bind(null, isConnected)),
+    foreground: () => appRun?.system.foreground(),
+    background: () => appRun?.system.background(),
     // Its timers have stopped.
-    isSuspended: () => Boolean(life?.system.isSuspended()),
-    held: () => [...life.system.held],
+    isSuspended: () => Boolean(appRun?.system.isSuspended()),
+    held: () => [...appRun.system.held],
     setSignal: hasSignal => {
       phone.link.setCondition(hasSignal ? 'good' : 'down');
       phone.reportSignal(hasSignal);
     },
     // Lets time pass until `promise` settles. Gives undefined after a kill.
     finish: async promise => {
-      const startedIn = life;
+      const startedIn = appRun;
       let outcome;
       promise.then(
         value => (outcome = { value }),
         error => (outcome = { error }),
       );
-      const isOver = () => outcome || life !== startedIn;
+      const isOver = () => outcome || appRun !== startedIn;
       if (!(await clock.runUntil(isOver, 120_000))) {
         throw new Error('The app never finished what it was asked to do');
       }

@@ -52,7 +52,7 @@ const checkAgreement = async (day, phone) => {
   }
 };
 
-export const returnToCalm = async (day, whenSettled) => {
+export const endFaults = async (day, whenSettled) => {
   const { world } = day;
   const { phones } = world;
   const forEachPhone = async act => {
@@ -60,7 +60,7 @@ export const returnToCalm = async (day, whenSettled) => {
       await act(day, phone);
     }
   };
-  day.isCalm = true;
+  day.haveFaultsEnded = true;
   for (const phone of phones) {
     Object.assign(phone, { isFull: false, writesBeforeKill: null });
     phone.link.heal();
