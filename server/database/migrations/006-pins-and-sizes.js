@@ -6,48 +6,48 @@ const ADDRESS_KEY = ['companyId', 'source', 'houseNumber', 'searchKey'];
 
 const required = column => column.notNull();
 
-// Every row of `query`, a page at a time, in the order of the unique `key`.
-async function* pagesOf(query, key) {
+const columnsOf = key => sql`(${sql.join(key.map(sql.ref))})`;
+const valuesOf = (key, row) =>
+  sql`(${sql.join(key.map(column => row[column]))})`;
+
+// Every row of `table`, a page at a time, in the order of the unique `key`.
+async function* pagesOf(db, table, key) {
   const ordered = key
-    .reduce((all, column) => all.orderBy(column), query)
+    .reduce((all, column) => all.orderBy(column), db.selectFrom(table))
+    .selectAll()
     .limit(ROWS_AT_ONCE);
-  const after = row =>
-    sql`(${sql.join(key.map(sql.ref))}) > (${sql.join(key.map(column => row[column]))})`;
   let rows = await ordered.execute();
   while (rows.length > 0) {
     yield rows;
-    rows = await ordered.where(after(rows.at(-1))).execute();
+    rows = await ordered
+      .where(columnsOf(key), '>', valuesOf(key, rows.at(-1)))
+      .execute();
   }
 }
 
 // More spellings of an address share one key than did in format 2.
 const rekeyAddresses = async db => {
-  for await (const rows of pagesOf(
-    db.selectFrom('addresses').selectAll(),
-    ADDRESS_KEY,
-  )) {
-    for (const row of rows) {
-      const { companyId, source, houseNumber, searchKey } = row;
-      const key = addressKey(row.label);
-      if (key.houseNumber !== houseNumber || key.searchKey !== searchKey) {
-        await db
-          .insertInto('addresses')
-          .values({ ...row, ...key })
-          .onConflict(conflict => conflict.doNothing())
-          .execute();
-        await db
-          .deleteFrom('addresses')
-          .where(({ and }) =>
-            and({ companyId, source, houseNumber, searchKey }),
-          )
-          .execute();
-      }
+  for await (const rows of pagesOf(db, 'addresses', ADDRESS_KEY)) {
+    const moves = rows
+      .map(from => ({ from, to: { ...from, ...addressKey(from.label) } }))
+      .filter(({ from, to }) =>
+        ADDRESS_KEY.some(column => from[column] !== to[column]),
+      );
+    if (moves.length > 0) {
+      const oldKeys = moves.map(({ from }) => valuesOf(ADDRESS_KEY, from));
+      await sql`with "old" as (values ${sql.join(oldKeys)}) delete from "addresses"
+        where ${columnsOf(ADDRESS_KEY)} in (select * from "old")`.execute(db);
+      await db
+        .insertInto('addresses')
+        .values(moves.map(({ to }) => to))
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
     }
   }
 };
 
-const createTaskPins = async (db, dialect) => {
-  await db.schema
+const createTaskPins = (db, dialect) =>
+  db.schema
     .createTable('taskPins')
     .addColumn('companyId', 'text', column =>
       column.notNull().references('companies.id'),
@@ -68,27 +68,28 @@ const createTaskPins = async (db, dialect) => {
     .modifyEnd(dialect === 'sqlite' ? sql`without rowid` : sql``)
     .execute();
 
-  const pinned = db
-    .selectFrom('tasks')
-    .select([
-      'id',
-      'companyId',
-      'number as taskNumber',
-      'address as label',
-      'lat',
-      'lng',
-      'createdAt as pinnedAt',
-    ])
-    .where('lat', 'is not', null)
-    .where('status', '!=', 'cancelled');
-  for await (const rows of pagesOf(pinned, ['id'])) {
+const GIVES_PIN = sql`"lat" is not null and "status" <> 'cancelled'`;
+
+// Reading an address is the slow part, so each is read once, however many tasks have it.
+const fillTaskPins = async db => {
+  const run = statement => statement.execute(db);
+  await run(sql`create temporary table "labels" ("label" text primary key)`);
+  await run(sql`insert into "labels"
+    select distinct "address" from "tasks" where ${GIVES_PIN} order by 1`);
+  await run(sql`create temporary table "labelKeys"
+    ("label" text primary key, "houseNumber" text, "searchKey" text)`);
+  for await (const rows of pagesOf(db, 'labels', ['label'])) {
     await db
-      .insertInto('taskPins')
-      .values(
-        rows.map(({ id, ...row }) => ({ ...row, ...addressKey(row.label) })),
-      )
+      .insertInto('labelKeys')
+      .values(rows.map(({ label }) => ({ label, ...addressKey(label) })))
       .execute();
   }
+  await run(sql`insert into "taskPins"
+    select "companyId", "houseNumber", "searchKey", "number", "label", "lat", "lng", "createdAt"
+    from "tasks" join "labelKeys" on "label" = "address"
+    where ${GIVES_PIN} order by 1, 2, 3, 4`);
+  await run(sql`drop table "labels"`);
+  await run(sql`drop table "labelKeys"`);
 };
 
 // Where no task that stands has the pin on offer, it came from a cancelled one.
@@ -104,6 +105,7 @@ const OFFER_STANDING_PINS = `update "addresses" set ("label", "lat", "lng") =
 export const addPinsAndSizes = async (db, dialect) => {
   await rekeyAddresses(db);
   await createTaskPins(db, dialect);
+  await fillTaskPins(db);
   await sql.raw(DROP_WITHDRAWN_PINS).execute(db);
   await sql.raw(OFFER_STANDING_PINS).execute(db);
   await db.schema.alterTable('photos').addColumn('bytes', 'bigint').execute();
