@@ -20,8 +20,10 @@ const holdsData = async ({ db }) =>
  *   read(work)      several reads from one snapshot
  *   write(work)     one transaction, on disk when the promise resolves.
  *                   Pass { isLarge: true } too for thousands of rows
- *   searchTasks({ terms }, refine, paging)   a page of the tasks that hold
- *                   every term. refine(query) selects, filters and orders them
+ *   searchTasks({ companyId, terms, ofRecipient }, refine, paging)
+ *                   a page of the tasks that hold every term. refine(query)
+ *                   selects, filters and orders them, in keeping with
+ *                   `paging`, which is { by, from, to, page, limit }
  *   listen()        starts `changes`, which emits 'message' for all that any
  *                   process publishes, and 'gap' if some may have been missed
  *

@@ -31,6 +31,8 @@ export const openPostgres = (connectionString, changes) => {
   });
   const listener = createListener(settings, changes);
 
+  const read = work =>
+    db.transaction().setIsolationLevel('repeatable read').execute(work);
   const write = work =>
     db.transaction().execute(async trx => {
       const { result, messages } = await collectPublished(trx, work);
@@ -46,13 +48,12 @@ export const openPostgres = (connectionString, changes) => {
     dialect: 'postgres',
     db,
     slowDb: db,
-    read: work =>
-      db.transaction().setIsolationLevel('repeatable read').execute(work),
+    read,
     write,
     lockSchema: trx =>
       sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(trx),
     listen: listener.start,
-    searchTasks: (...search) => searchTasks(db, ...search),
+    searchTasks: (...search) => read(trx => searchTasks(trx, ...search)),
     close: async () => {
       await listener.stop();
       await db.destroy();

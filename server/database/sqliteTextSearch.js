@@ -1,18 +1,19 @@
 import { sql } from 'kysely';
 import { countCharacters } from '../../contract/fields.js';
 import { readPage } from './paging.js';
-import { containing } from './textSearch.js';
+import { holdsTerms } from './textSearch.js';
 
 const TRIGRAM_LENGTH = 3;
 // Text that starts this many trigrams is common, and needs no index.
 const MOST_TRIGRAMS = 300;
-const MOST_MATCHES = 1000;
+// For those that the other filters turn away.
+const SPARE_MATCHES = 1000;
 const LAST_CHARACTER = '\u{10ffff}';
 
 // Steps from one trigram to the next, without reading where each occurs.
-const trigramsStartingWith = async (db, text) => {
+const trigramsStartingWith = async (db, index, text) => {
   const firstFrom = start =>
-    sql`(select term from "taskTextTrigrams" where term >= ${start} limit 1)`;
+    sql`(select term from ${sql.table(`${index}Trigrams`)} where term >= ${start} limit 1)`;
   const isWanted = sql`trigram < ${text + LAST_CHARACTER}`;
   const { rows } = await sql`
     with recursive found (trigram) as (
@@ -27,10 +28,10 @@ const trigramsStartingWith = async (db, text) => {
 };
 
 // What the index is asked for one term, or null if the term is too common.
-const indexQueryOf = async (db, term) => {
+const indexQueryOf = async (db, index, term) => {
   const phrases =
     countCharacters(term) < TRIGRAM_LENGTH
-      ? await trigramsStartingWith(db, term)
+      ? await trigramsStartingWith(db, index, term)
       : [term];
   const anyPhrase = phrases
     .map(phrase => `"${phrase.replaceAll('"', '""')}"`)
@@ -38,13 +39,14 @@ const indexQueryOf = async (db, term) => {
   return phrases.length < MOST_TRIGRAMS ? `(${anyPhrase || '""'})` : null;
 };
 
-const newestMatches = async (db, queries) => {
+const newestMatches = async (db, index, queries, most) => {
+  const table = sql.table(index);
   const { rows } = await sql`
-    select "taskId" from "taskText"
-    cross join "taskTextKeys" on "taskTextKeys"."id" = "taskText".rowid
-    where "taskText" match ${queries.join(' AND ')}
-    order by "taskText".rowid desc
-    limit ${MOST_MATCHES}`.execute(db);
+    select "taskId" from ${table}
+    cross join "taskTextKeys" on "taskTextKeys"."id" = ${table}.rowid
+    where ${table} match ${queries.join(' AND ')}
+    order by ${table}.rowid desc
+    limit ${most}`.execute(db);
   return rows.map(row => row.taskId);
 };
 
@@ -59,17 +61,16 @@ const tasksAmong = (db, ids) =>
 // newest first. Otherwise the text is common enough to find by reading on.
 export const searchTasks = async (db, search, refine, paging) => {
   const pageOf = tasks =>
-    readPage(refine(tasks.$call(containing(search))), paging);
+    readPage(refine(tasks.where(holdsTerms(search))), paging);
+  const index = search.ofRecipient ? 'taskTextOfRecipient' : 'taskText';
   const queries = (
-    await Promise.all(search.terms.map(term => indexQueryOf(db, term)))
+    await Promise.all(search.terms.map(term => indexQueryOf(db, index, term)))
   ).filter(Boolean);
   if (queries.length > 0) {
-    const ids = await newestMatches(db, queries);
+    const most = paging.page * paging.limit + SPARE_MATCHES;
+    const ids = await newestMatches(db, index, queries, most);
     const page = await pageOf(tasksAmong(db, ids));
-    if (
-      ids.length < MOST_MATCHES ||
-      (page.hasMore && paging.by === 'created')
-    ) {
+    if (ids.length < most || (page.hasMore && paging.by === 'created')) {
       return page;
     }
   }

@@ -1,13 +1,16 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
-// `before` and `after` are LIKE patterns for the rest of the task's text.
-export const holdsText = (term, before = '%', after = '%') => {
-  const pattern = before + term.replace(/[!%_]/g, '!$&') + after;
-  return sql`"tasks"."searchText" like ${pattern} escape '!'`;
+// The recipient's name and phone are the fifth and sixth of the text's seven lines.
+const patternOf = (term, ofRecipient) => {
+  const anywhere = `%${term.replace(/[!%_]/g, '!$&')}%`;
+  return ofRecipient ? `${'%\n'.repeat(4)}${anywhere}\n%` : anywhere;
 };
 
-// Narrows a query to the tasks that hold every one of `terms`.
-export const containing =
-  ({ terms, holds = holdsText }) =>
-  query =>
-    terms.reduce((narrowed, term) => narrowed.where(holds(term)), query);
+// Whether a task holds every one of `terms`.
+export const holdsTerms = ({ terms, ofRecipient }) =>
+  expressionBuilder().and(
+    terms.map(
+      term =>
+        sql`"tasks"."searchText" like ${patternOf(term, ofRecipient)} escape '!'`,
+    ),
+  );

@@ -1,8 +1,8 @@
-import { sql } from 'kysely';
 import { inBatches } from '../batches.js';
 import { readPage } from '../database/paging.js';
-import { containing } from '../database/textSearch.js';
-import { matching, ORDERS, termsOf } from './filters.js';
+import { after, ORDERS } from '../database/taskOrders.js';
+import { holdsTerms } from '../database/textSearch.js';
+import { matching, termsOf } from './filters.js';
 import { findTasks } from './rows.js';
 import { adminViews } from './views.js';
 
@@ -22,7 +22,7 @@ export const listTasks = async (database, companyId, filters, now) => {
   const refine = tasks =>
     tasks.select('tasks.id').$call(matching(companyId, filters, now));
   const { rows, ...paging } = await (terms.length > 0
-    ? database.searchTasks({ terms }, refine, filters)
+    ? database.searchTasks({ companyId, terms }, refine, filters)
     : readPage(refine(database.slowDb.selectFrom('tasks')), filters));
   return { tasks: await viewsOf(database, companyId, rows), ...paging };
 };
@@ -30,19 +30,13 @@ export const listTasks = async (database, companyId, filters, now) => {
 // Every match, in the list's order, as batches of the admin's views. Each read
 // goes on from the last row of the one before, so memory stays flat.
 export async function* matchingTasks(database, companyId, filters, now) {
-  const { key, direction } = ORDERS[filters.by];
+  const order = ORDERS[filters.by];
   const first = database.slowDb
     .selectFrom('tasks')
-    .select(['id', 'number', key.as('time')])
-    .$call(containing({ terms: termsOf(filters) }))
+    .select(['id', 'number', order.key.as('time')])
+    .where(holdsTerms({ terms: termsOf(filters) }))
     .$call(matching(companyId, filters, now))
     .limit(IDS_PER_READ);
-  const after = ({ time, number }) => {
-    const beyond = direction === 'asc' ? '>' : '<';
-    return first
-      .where(key, `${beyond}=`, time)
-      .where(sql`(${key}, "number")`, beyond, sql`(${time}, ${number})`);
-  };
 
   let query = first;
   while (query) {
@@ -50,6 +44,9 @@ export async function* matchingTasks(database, companyId, filters, now) {
     for await (const batch of inBatches(rows, TASKS_PER_BATCH)) {
       yield await viewsOf(database, companyId, batch);
     }
-    query = rows.length === IDS_PER_READ ? after(rows.at(-1)) : null;
+    query =
+      rows.length === IDS_PER_READ
+        ? first.$call(after(order, rows.at(-1)))
+        : null;
   }
 }

@@ -4,18 +4,18 @@ import { id, optionalText, time } from '../../contract/fields.js';
 import { LIMITS } from '../../contract/limits.js';
 import { within } from '../database/paging.js';
 import {
-  DUE_AT,
   IS_CANCELLED,
   IS_COMPLETED,
   IS_OPEN,
   IS_TO_CHECK,
   isOverdueAt,
 } from '../database/taskConditions.js';
+import { inOrder, ORDERS } from '../database/taskOrders.js';
 import { flagText } from '../http/validation.js';
 import { LOWER_REFERENCE } from './references.js';
 import { searchTermOf, searchTermsOf } from './searchText.js';
 
-export const UNASSIGNED = 'none';
+const UNASSIGNED = 'none';
 
 const STATUS_CONDITIONS = {
   assigned: sql`${IS_OPEN} and "status" = 'assigned'`,
@@ -23,13 +23,6 @@ const STATUS_CONDITIONS = {
   completed: IS_COMPLETED,
   cancelled: IS_CANCELLED,
   active: IS_OPEN,
-};
-
-// What `from` and `to` bound, and the list's order.
-export const ORDERS = {
-  created: { key: sql.ref('createdAt'), direction: 'desc' },
-  due: { key: DUE_AT, direction: 'asc' },
-  completed: { key: sql.ref('completedAt'), direction: 'desc' },
 };
 
 export const taskFilters = z.object({
@@ -59,12 +52,13 @@ const holderCondition = agentId =>
 
 // Few tasks meet these conditions, so each is looked up first in its own index.
 // SQLite would rather read every task of the company in the list's order.
-const rareConditions = ({ toCheck, reference, agentId, status }) =>
+const rareConditions = ({ toCheck, reference, agentId, status, by, from }) =>
   [
     toCheck && IS_TO_CHECK,
     agentId &&
       status === 'active' &&
       sql`${holderCondition(agentId)} and ${IS_OPEN}`,
+    agentId && by === 'due' && !from && holderCondition(agentId),
     reference && sql`${LOWER_REFERENCE} = lower(${reference})`,
   ].filter(Boolean);
 
@@ -74,7 +68,7 @@ const rareConditions = ({ toCheck, reference, agentId, status }) =>
  */
 export const matching = (companyId, filters, now) => query => {
   const { status, agentId, assigned, overdue, by } = filters;
-  const { key, direction } = ORDERS[by];
+  const order = ORDERS[by];
   const allOf = conditions => sql.join(conditions.filter(Boolean), sql` and `);
   const inCompany = sql`"companyId" = ${companyId}`;
   const rare = rareConditions(filters);
@@ -91,7 +85,6 @@ export const matching = (companyId, filters, now) => query => {
         by === 'completed' && IS_COMPLETED,
       ]),
     )
-    .$call(within(key, filters))
-    .orderBy(key, direction)
-    .orderBy('number', direction);
+    .$call(within(order.key, filters))
+    .$call(inOrder(order));
 };

@@ -108,6 +108,19 @@ test('an earlier customer is found once, by part of their name or phone', async 
   }
 });
 
+test('a corrected customer is found by the new name alone', async () => {
+  const { company, task } = await server.withTask({ recipientName: 'Nadia' });
+  const edit = { baseVersion: task.version, recipientName: 'Надя' };
+  await answers(company.admin.patch(`/admin/tasks/${task.id}`, edit), 200);
+  const namesFor = async q => {
+    const path = `/admin/customers?${new URLSearchParams({ q })}`;
+    const { customers } = await answers(company.admin.get(path), 200);
+    return customers.map(customer => customer.recipientName);
+  };
+  assert.deepEqual(await namesFor('дя'), ['Надя']);
+  assert.deepEqual(await namesFor('nadia'), []);
+});
+
 test('the last sender is that of the latest task that has one', async () => {
   const { company } = await server.withTask();
   const lastSender = async () =>

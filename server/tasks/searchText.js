@@ -1,8 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { readLoginId } from '../../contract/loginId.js';
 import { searchable } from '../../contract/plainText.js';
-import { holdsText } from '../database/textSearch.js';
 
+// One to a line. Searches and their indexes rely on this order.
 const SEARCHED_FIELDS = [
   'reference',
   'senderName',
@@ -31,10 +31,4 @@ export const searchTermsOf = typed => {
   return /\p{L}/u.test(typed) && words.length > 0
     ? [...new Set(words.map(searchTermOf))]
     : [searchTermOf(typed)];
-};
-
-// Whether the term is in the lines that hold the recipient's name and phone.
-export const recipientHolds = term => {
-  const linesBefore = SEARCHED_FIELDS.indexOf('recipientName');
-  return holdsText(term, `${'%\n'.repeat(linesBefore)}%`, '%\n%');
 };

@@ -1,17 +1,17 @@
 // What earlier tasks can fill in on a new one.
 import { searchable } from '../../contract/plainText.js';
+import { SENDER_FIELDS } from '../../contract/taskStates.js';
 import { matching } from './filters.js';
-import { recipientHolds, searchTermsOf } from './searchText.js';
+import { searchTermsOf } from './searchText.js';
 
 const MOST_CUSTOMERS = 8;
 const RECENT_TASKS = 100;
-const SENDER_FIELDS = ['senderName', 'senderPhone', 'senderAddress'];
 
 const newestOf = companyId => matching(companyId, { by: 'created' });
 
 export const findCustomers = async (database, companyId, typed) => {
   const { rows } = await database.searchTasks(
-    { terms: searchTermsOf(typed), holds: recipientHolds },
+    { companyId, terms: searchTermsOf(typed), ofRecipient: true },
     tasks =>
       tasks
         .select(['recipientName', 'recipientPhone', 'address', 'lat', 'lng'])

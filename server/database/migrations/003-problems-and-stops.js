@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { TASK_SEARCH_INDEX } from './003-task-search-index.js';
 
 const COUNTER = 'bigint not null default 0';
 const FLAG = COUNTER;
@@ -77,15 +78,6 @@ const TASK_INDEXES = {
     '("agentId", "adminChangeSeq") where "cancellationToCheck" = 1',
 };
 
-// For text that PostgreSQL's trigram index cannot find.
-const PAIRS_INDEX = [
-  `create function "characterPairs"(text) returns tsvector
-  language sql immutable parallel safe
-  as 'select array_to_tsvector(array(
-    select substr($1, "at", 2) from generate_series(1, length($1)) as "at"))'`,
-  'create index "tasksByPairs" on "tasks" using gin ("characterPairs"("searchText"))',
-];
-
 export const addProblemsAndStops = async (db, dialect) => {
   const statements = [
     ...Object.entries(NEW_COLUMNS).flatMap(([table, columns]) =>
@@ -97,7 +89,7 @@ export const addProblemsAndStops = async (db, dialect) => {
     ...Object.entries(TASK_INDEXES).map(
       ([name, definition]) => `create index "${name}" on "tasks" ${definition}`,
     ),
-    ...(dialect === 'postgres' ? PAIRS_INDEX : []),
+    ...TASK_SEARCH_INDEX[dialect],
   ];
   for (const statement of statements) {
     await sql.raw(statement).execute(db);
