@@ -2,17 +2,21 @@ import { Button } from '@mantine/core';
 import { SearchX } from 'lucide-react';
 import { Empty } from '../widgets/Empty.jsx';
 import { SearchField } from '../widgets/SearchField.jsx';
-import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
+import { pageOf, Pager, Table } from '../widgets/Table.jsx';
 import { useUrlFilters } from '../widgets/useUrlFilters.js';
 import { searchAgents } from './agentState.js';
 
 // A searchable table that draws a page of agents, however many there are.
 export const AgentTable = ({ agents, columns, Row, ...rowProps }) => {
-  const { filters, page, setFilter, setPage, clear } = useUrlFilters();
+  const {
+    filters,
+    page: chosenPage,
+    setFilter,
+    setPage,
+    clear,
+  } = useUrlFilters();
   const matches = searchAgents(agents, filters.q);
-  const shownPage = Math.min(page, Math.ceil(matches.length / ROWS_PER_PAGE));
-  const start = (shownPage - 1) * ROWS_PER_PAGE;
-  const end = Math.min(start + ROWS_PER_PAGE, matches.length);
+  const { shown, start, page, hasMore } = pageOf(matches, chosenPage);
   return (
     <>
       <SearchField
@@ -37,14 +41,14 @@ export const AgentTable = ({ agents, columns, Row, ...rowProps }) => {
       ) : (
         <>
           <Table label="Agents" columns={columns}>
-            {matches.slice(start, end).map(agent => (
+            {shown.map(agent => (
               <Row key={agent.id} agent={agent} {...rowProps} />
             ))}
           </Table>
           <Pager
-            page={shownPage}
-            hasMore={end < matches.length}
-            summary={`${start + 1}–${end} of ${matches.length}`}
+            page={page}
+            hasMore={hasMore}
+            summary={`${start + 1}–${start + shown.length} of ${matches.length}`}
             onChange={setPage}
           />
         </>

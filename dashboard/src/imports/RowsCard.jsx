@@ -2,7 +2,7 @@ import { Group, Text } from '@mantine/core';
 import { useState } from 'react';
 import { countOutcomes } from '../../../contract/importFields.js';
 import { isPast } from '../time.js';
-import { Pager, ROWS_PER_PAGE, Table } from '../widgets/Table.jsx';
+import { pageOf, Pager, Table } from '../widgets/Table.jsx';
 import { Toggle } from '../widgets/Toggle.jsx';
 import { OUTCOMES, PreviewRow, ROW_COLUMNS } from './PreviewRow.jsx';
 
@@ -17,8 +17,7 @@ export const RowsCard = ({ rows, alsoLines, onAlsoLines }) => {
   const listed = rows
     .filter(row => !outcome || row.outcome === outcome)
     .sort((one, other) => urgencyOf(other) - urgencyOf(one));
-  const lastPage = Math.max(1, Math.ceil(listed.length / ROWS_PER_PAGE));
-  const page = Math.min(view.page, lastPage);
+  const { shown, page, lastPage, hasMore } = pageOf(listed, view.page);
   const tick = (line, isOn) =>
     onAlsoLines(
       isOn ? [...alsoLines, line] : alsoLines.filter(l => l !== line),
@@ -43,21 +42,19 @@ export const RowsCard = ({ rows, alsoLines, onAlsoLines }) => {
         </Text>
       ) : (
         <Table label="Rows" columns={ROW_COLUMNS}>
-          {listed
-            .slice((page - 1) * ROWS_PER_PAGE, page * ROWS_PER_PAGE)
-            .map(row => (
-              <PreviewRow
-                key={row.line}
-                row={row}
-                isTicked={alsoLines.includes(row.line)}
-                onTick={tick}
-              />
-            ))}
+          {shown.map(row => (
+            <PreviewRow
+              key={row.line}
+              row={row}
+              isTicked={alsoLines.includes(row.line)}
+              onTick={tick}
+            />
+          ))}
         </Table>
       )}
       <Pager
         page={page}
-        hasMore={page < lastPage}
+        hasMore={hasMore}
         summary={`Page ${page} of ${lastPage}`}
         onChange={next => setView({ outcome, page: next })}
       />

@@ -3,7 +3,7 @@ import { Radio, TriangleAlert } from 'lucide-react';
 import { useState } from 'react';
 import { SHIFT_MARK_LABELS } from '../../../contract/reportRules.js';
 import { Chip } from '../widgets/Chip.jsx';
-import { Pager, Table } from '../widgets/Table.jsx';
+import { pageOf, Pager, Table } from '../widgets/Table.jsx';
 import { formatHours, sumOf } from './totals.js';
 
 // A month's days fit on one page.
@@ -50,8 +50,11 @@ const Figures = ({ row, largest = {} }) => (
 // `heading` heads the first column, and `nameOf(row)` fills it.
 export const FiguresTable = ({ title, heading, rows, nameOf }) => {
   const [chosenPage, setPage] = useState(1);
-  const lastPage = Math.ceil(rows.length / ROWS_PER_PAGE);
-  const page = Math.min(chosenPage, lastPage);
+  const { shown, page, lastPage, hasMore } = pageOf(
+    rows,
+    chosenPage,
+    ROWS_PER_PAGE,
+  );
   const most = name => Math.max(...rows.map(row => row[name]));
   const largest = {
     completed: most('completed'),
@@ -70,24 +73,22 @@ export const FiguresTable = ({ title, heading, rows, nameOf }) => {
         {title}
       </Title>
       <Table label={title} columns={columns}>
-        {rows
-          .slice((page - 1) * ROWS_PER_PAGE, page * ROWS_PER_PAGE)
-          .map(row => (
-            <tr key={`${row.agentId} ${row.date}`}>
-              <th scope="row">{nameOf(row)}</th>
-              <Figures row={row} largest={largest} />
-              <td>
-                <Marks marks={row.marks} />
-              </td>
-            </tr>
-          ))}
+        {shown.map(row => (
+          <tr key={`${row.agentId} ${row.date}`}>
+            <th scope="row">{nameOf(row)}</th>
+            <Figures row={row} largest={largest} />
+            <td>
+              <Marks marks={row.marks} />
+            </td>
+          </tr>
+        ))}
         <tr className="total">
           <th scope="row">{lastPage > 1 ? 'Total of all pages' : 'Total'}</th>
           <Figures row={sumOf(rows)} />
           <td />
         </tr>
       </Table>
-      <Pager page={page} hasMore={page < lastPage} onChange={setPage} />
+      <Pager page={page} hasMore={hasMore} onChange={setPage} />
     </div>
   );
 };

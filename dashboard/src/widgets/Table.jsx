@@ -3,6 +3,15 @@ import { ChevronLeft, ChevronRight } from 'lucide-react';
 
 export const ROWS_PER_PAGE = 20;
 
+// Gives the last page when `wanted` is past it, as after the list has shrunk.
+export const pageOf = (all, wanted, size = ROWS_PER_PAGE) => {
+  const lastPage = Math.max(1, Math.ceil(all.length / size));
+  const page = Math.min(wanted, lastPage);
+  const start = (page - 1) * size;
+  const shown = all.slice(start, start + size);
+  return { shown, start, page, lastPage, hasMore: page < lastPage };
+};
+
 // `columns` maps each heading to its width. `tickAll` heads a first column of
 // checkboxes.
 export const Table = ({ label, columns, tickAll, children }) => (
