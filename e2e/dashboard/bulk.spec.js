@@ -9,7 +9,6 @@ import {
   openSection,
   references,
   row,
-  savedTasks,
   tick,
 } from '../support/dashboardSteps.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
@@ -49,7 +48,7 @@ test('ticked tasks are moved, unassigned and cancelled, and the others left alon
   await confirm(page, 'Cancel tasks', '2 tasks cancelled');
 
   const changed = { ...wholeDay(1), agentId: null, status: 'cancelled' };
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     changed,
     changed,
     { version: kept.version },

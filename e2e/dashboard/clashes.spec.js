@@ -7,7 +7,6 @@ import {
   field,
   fill,
   openSection,
-  savedTasks,
   saveTask,
 } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
@@ -46,11 +45,11 @@ test('of two tabs on one field, the stale save is refused and its text stays', a
   await second.mouse.down({ clickCount: 2 });
   await second.mouse.up({ clickCount: 2 });
   await saveTask(third);
-  expect(await savedTasks(company)).toMatchObject([{ remarks: 'Side door' }]);
+  expect(await company.listTasks()).toMatchObject([{ remarks: 'Side door' }]);
 
   await button(second, 'Replace with mine').click();
   await expect(card(second, 'History')).toContainText('Remarks was: Side door');
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     {
       remarks: 'Back door',
       senderName: 'Corner Pharmacy',
@@ -89,7 +88,7 @@ test('one admin’s start and another’s end do not make one window', async ({
   await expect(page.getByRole('alert')).toContainText(
     'Time window is now: 20 Jan 2031, 12:00 – 17:00',
   );
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { windowStart: at('12:00'), windowEnd: at('17:00') },
   ]);
 });
@@ -108,7 +107,7 @@ test('Enter pressed again on a clash does not replace', async ({
     await expect(button(page, 'Replace with mine')).toBeVisible();
     await expect(button(page, 'Save')).toBeEnabled();
   }
-  expect(await savedTasks(company)).toMatchObject([{ senderName: 'Theirs' }]);
+  expect(await company.listTasks()).toMatchObject([{ senderName: 'Theirs' }]);
 });
 
 test('the original value, typed back after a clash, is what Replace saves', async ({
@@ -123,7 +122,7 @@ test('the original value, typed back after a clash, is what Replace saves', asyn
   await fill(page, { Remarks: 'Front door' });
   await button(page, 'Replace with mine').click();
   await expect(card(page, 'History')).toContainText('Remarks was: Side door');
-  expect(await savedTasks(company)).toMatchObject([{ remarks: 'Front door' }]);
+  expect(await company.listTasks()).toMatchObject([{ remarks: 'Front door' }]);
 });
 
 test('a draft that is reopened after the task changed shows what it will save', async ({
@@ -138,7 +137,7 @@ test('a draft that is reopened after the task changed shows what it will save', 
   await expect(field(page, 'Address')).toHaveValue('9 Quay Road');
   await expect(field(page, 'Remarks')).toHaveValue('Back door');
   await saveTask(page);
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { address: '9 Quay Road', remarks: 'Back door' },
   ]);
 });
@@ -161,7 +160,7 @@ test('assigning from a stale page does not take a started task away', async ({
   await expect(dialog(page)).toContainText(
     /not changed.*It is now in progress/,
   );
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { agentId: ana.id, status: 'in_progress' },
   ]);
 });

@@ -32,8 +32,6 @@ const downloadCsv = async (page, label) => {
 };
 
 const result = page => page.getByRole('status', { name: 'Result' });
-const tasksOf = async company =>
-  (await bodyOf(company.admin.get('/admin/tasks'))).tasks;
 
 const tapAt = (agent, availability, daysFromNow, time) =>
   bodyOf(
@@ -76,7 +74,7 @@ test("250 orders go from a shop's export to twelve phones, and on to the report"
     'Not usedBilling Name, Billing Address1',
   );
   await expectAccessible(dashboard);
-  expect(await tasksOf(company)).toEqual([]);
+  expect(await company.listTasks()).toEqual([]);
   await dashboard.getByLabel('Assign anyway').check();
   await button(dashboard, 'Import 250 tasks').dblclick();
   await expect(result(dashboard)).toContainText('250 went to 12 agents.');
@@ -204,7 +202,7 @@ test('pasted cells get their columns, date order and agent, and a lost reply dou
   await expect(card(dashboard, 'Still to enter')).toContainText(
     'Line 4 Max Berg',
   );
-  expect(await tasksOf(company)).toHaveLength(3);
+  expect(await company.listTasks()).toHaveLength(3);
 });
 
 test('a file that cannot be read is told how to save it, and the mended one is dropped in', async ({

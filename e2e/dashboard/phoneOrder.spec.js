@@ -4,7 +4,6 @@ import {
   field,
   fill,
   link,
-  savedTasks,
   saveTask,
 } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
@@ -40,7 +39,7 @@ test('orders are taken one after another, from an earlier customer and the last 
   await page.keyboard.press('Enter');
   await saveTask(page);
 
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { ...CUSTOMER, senderName: null, windowStart: null },
     { ...CUSTOMER, ...SENDER, ...wholeDay(1) },
     { version: 1 },
@@ -61,7 +60,7 @@ test('Duplicate copies a task, but not its reference, agent or past window', asy
   await page.goto(`/dashboard/tasks/${task.id}`);
   await link(page, 'Duplicate').click();
   await saveTask(page);
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     {
       ...job,
       reference: expect.stringMatching(/^T-/),

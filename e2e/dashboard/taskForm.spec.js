@@ -11,7 +11,6 @@ import {
   link,
   loseReply,
   openSection,
-  savedTasks,
   saveTask,
 } from '../support/dashboardSteps.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
@@ -66,7 +65,7 @@ test.describe('in a zone far from UTC', () => {
     await saveTask(page);
 
     await expect(card(page, 'Job')).toContainText('1 Jul 2031, 21:30 – 23:00');
-    expect(await savedTasks(company)).toMatchObject([
+    expect(await company.listTasks()).toMatchObject([
       {
         reference: 'RX-77',
         agentId: agent.id,
@@ -93,7 +92,7 @@ test('a double click on Save makes one task', async ({
   await fill(page, MINIMAL);
   await button(page, 'Save').dblclick();
   await expect(card(page, 'History')).toBeVisible();
-  expect(await savedTasks(company)).toHaveLength(1);
+  expect(await company.listTasks()).toHaveLength(1);
 });
 
 test('saving again after a lost reply makes one task', async ({
@@ -102,7 +101,7 @@ test('saving again after a lost reply makes one task', async ({
 }) => {
   await saveAndLoseReply(page);
   await saveTask(page);
-  expect(await savedTasks(company)).toHaveLength(1);
+  expect(await company.listTasks()).toHaveLength(1);
 });
 
 test('a second job for the same door, typed over a lost reply, leaves the first alone', async ({
@@ -114,7 +113,7 @@ test('a second job for the same door, typed over a lost reply, leaves the first 
   await fill(page, { Remarks: 'Second parcel' });
   await saveTask(page);
   await expect(page.getByText('Your earlier try was saved too')).toBeVisible();
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { remarks: 'Second parcel', version: 1 },
     { remarks: null, version: 1 },
   ]);
@@ -135,7 +134,7 @@ test('a form that was copied to a second tab makes a second task', async ({
   await saveTask(page);
   await fill(copy, { Remarks: 'Second parcel' });
   await saveTask(copy);
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { remarks: 'Second parcel', version: 1 },
     { remarks: null, version: 1 },
   ]);
@@ -160,7 +159,7 @@ test('an agent’s name that is typed and not picked is that agent, or an error'
   }
   await agentPicker(page).fill('van 1');
   await saveTask(page);
-  expect(await savedTasks(company)).toMatchObject([{ agentName: 'Van 1' }]);
+  expect(await company.listTasks()).toMatchObject([{ agentName: 'Van 1' }]);
 });
 
 test('a year typed as 27 is 2027, and one that cannot be meant is refused', async ({
@@ -174,7 +173,7 @@ test('a year typed as 27 is 2027, and one that cannot be meant is refused', asyn
   await fill(page, { Day: '0027-01-20' });
   await page.keyboard.press('Enter');
   await expect(card(page, 'History')).toBeVisible();
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { windowStart: '2027-01-20T00:00:00.000Z' },
   ]);
 });
@@ -201,7 +200,7 @@ test('tabs of the company that was signed in before clear, and save nothing', as
   await expect(button(page, 'Sign in')).toBeVisible();
   await page.reload();
   await expect(field(page, 'Address')).toHaveValue('');
-  expect(await savedTasks(next)).toEqual([]);
+  expect(await next.listTasks()).toEqual([]);
 });
 
 test('Online agents come first, and an Offline one needs the override', async ({
@@ -222,7 +221,7 @@ test('Online agents come first, and an Offline one needs the override', async ({
   await expect(page.getByText('Ana Silva is Offline')).toBeVisible();
   await button(page, 'Save').click();
   await expect(page.getByText('or choose an Online agent')).toBeVisible();
-  expect(await savedTasks(company)).toEqual([]);
+  expect(await company.listTasks()).toEqual([]);
 
   await page.getByRole('checkbox', { name: 'Assign anyway' }).check();
   await saveTask(page);

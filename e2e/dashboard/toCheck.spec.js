@@ -5,7 +5,6 @@ import {
   chooseAgent,
   dialog,
   link,
-  savedTasks,
   toCheck,
 } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
@@ -38,7 +37,7 @@ test('a problem is tried again, reassigned, cancelled or marked checked', async 
   await ana.checkIn();
 
   await expect(button(page, '0 To check')).toBeVisible();
-  expect(await savedTasks(company)).toMatchObject([
+  expect(await company.listTasks()).toMatchObject([
     { agentId: ana.id, ...wholeDay(0) },
     { agentId: ana.id, ...wholeDay(1) },
     { agentId: zed.id },

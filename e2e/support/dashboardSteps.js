@@ -79,9 +79,6 @@ export const addAgent = async (page, { name, loginId }) => {
 };
 
 // Newest first, as the server has them.
-export const savedTasks = async company =>
-  (await company.admin.get('/admin/tasks')).body.tasks;
-
 export const saveTask = async page => {
   await button(page, 'Save').click();
   await expect(card(page, 'History')).toBeVisible();

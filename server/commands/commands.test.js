@@ -8,7 +8,13 @@ import {
   signInAdmin,
   spawnServer,
 } from '../testing/index.js';
-import { answers, refusesFields, times } from '../testing/suite.js';
+import {
+  answers,
+  failsWith,
+  refusesFields,
+  succeeds,
+  times,
+} from '../testing/suite.js';
 
 let server;
 before(async () => {
@@ -25,13 +31,6 @@ after(() => server.stop());
 
 const password = 'a long admin passphrase';
 const run = (line, input) => runCli(server, line.split(' '), { input });
-const succeeds = async call =>
-  assert.equal((await call).code, 0, (await call).stderr);
-const failsWith = async (call, pattern) => {
-  const { code, stderr } = await call;
-  assert.equal(code, 1);
-  assert.match(stderr, pattern);
-};
 
 test('the first start prints a link that creates one company, once', async () => {
   const [, token] = server.setupLink.split('/dashboard/#setup=');

@@ -15,6 +15,7 @@ import {
   signInAgent,
   startServer,
 } from '../testing/index.js';
+import { failsWith, succeeds } from '../testing/suite.js';
 import {
   contentsOf,
   filesIn,
@@ -39,22 +40,12 @@ const withAnyPrefix = rows => ({
   })),
 });
 
-const succeeds = async (storage, ...args) => {
-  const { code, stderr } = await runCli(storage, args);
-  assert.equal(code, 0, stderr);
-};
-const refuses = async (cause, storage, ...args) => {
-  const { code, stderr } = await runCli(storage, args);
-  assert.equal(code, 1);
-  assert.match(stderr, cause);
-};
-
 const backedUpWorkday = async (t, options) => {
   const scratch = await scratchFolder(t);
   const server = await owned(t, startServer(options));
   const workday = await addWorkday(server, scratch);
   const backup = join(scratch, 'backup');
-  await succeeds(server, 'backup', backup);
+  await succeeds(runCli(server, ['backup', backup]));
   return { server, backup, ...workday };
 };
 
@@ -77,7 +68,7 @@ for (const [journey, [from, to]] of Object.entries(JOURNEYS)) {
     assert.deepEqual(emptyTables, ['setupLinks', 'importColumns']);
 
     const storage = await owned(t, createStorage(to));
-    await succeeds(storage, 'restore', backup);
+    await succeeds(runCli(storage, ['restore', backup]));
     assert.deepEqual(
       withAnyPrefix(await rowsOf(storage)),
       withAnyPrefix({ ...rows, ...NO_SESSIONS }),
@@ -137,11 +128,13 @@ test('a backup taken during deliveries is one moment of them', async t => {
       await deliver();
     }
   });
-  await succeeds(server, 'backup', backup).finally(() => (isBusy = false));
+  await succeeds(runCli(server, ['backup', backup])).finally(
+    () => (isBusy = false),
+  );
   await Promise.all(drivers);
 
   const storage = await owned(t, createStorage());
-  await succeeds(storage, 'restore', backup);
+  await succeeds(runCli(storage, ['restore', backup]));
   const rows = await rowsOf(storage);
   const [tasks, events, photos, [{ taskCount }]] = [
     rows.tasks,
@@ -181,27 +174,39 @@ test('mistakes are refused, and change nothing', async t => {
   for (const file of ['.', ...(await readdir(backup, { recursive: true }))]) {
     assert.equal((await stat(join(backup, file))).mode % 0o100, 0, file);
   }
-  await refuses(/is not empty/, server, 'backup', backup);
-  await refuses(/no Fleet Field data/, empty, 'backup', elsewhere);
-  await refuses(/is not empty/, server, 'restore', backup);
-  await refuses(/not a finished backup/, empty, 'restore', elsewhere);
+  await failsWith(runCli(server, ['backup', backup]), /is not empty/);
+  await failsWith(runCli(empty, ['backup', elsewhere]), /no Fleet Field data/);
+  await failsWith(runCli(server, ['restore', backup]), /is not empty/);
+  await failsWith(
+    runCli(empty, ['restore', elsewhere]),
+    /not a finished backup/,
+  );
   if (server.databaseUrl) {
     const inUse = { ...server, dataDir: empty.dataDir };
-    await refuses(/already holds a company/, inUse, 'restore', backup);
+    await failsWith(
+      runCli(inUse, ['restore', backup]),
+      /already holds a company/,
+    );
   }
 
   const [photo] = await filesIn(join(backup, 'photos'));
   await rm(join(backup, 'photos', photo));
-  await refuses(/damaged: it has 2 of its 3 photos/, empty, 'restore', backup);
+  await failsWith(
+    runCli(empty, ['restore', backup]),
+    /damaged: it has 2 of its 3 photos/,
+  );
   await writeFile(join(backup, 'backup.json'), '{"format": 2}');
-  await refuses(/newer Fleet Field/, empty, 'restore', backup);
+  await failsWith(runCli(empty, ['restore', backup]), /newer Fleet Field/);
   assert.deepEqual(await readdir(empty.dataDir), []);
   assert.deepEqual(await rowsOf(server), rows);
 
   // A lost file is reported, and does not cost the rest of the backup.
   await rm(join(server.dataDir, 'photos', photo));
-  await refuses(/Photos missing.*: 1\./, server, 'backup', elsewhere);
-  await succeeds(empty, 'restore', elsewhere);
+  await failsWith(
+    runCli(server, ['backup', elsewhere]),
+    /Photos missing.*: 1\./,
+  );
+  await succeeds(runCli(empty, ['restore', elsewhere]));
 });
 
 test('no reference is generated again after a restore, or a second one', async t => {

@@ -11,14 +11,14 @@ import {
   signInAgent,
   startServer,
 } from '../testing/index.js';
+import { failsWith, succeeds } from '../testing/suite.js';
 import { ANA, DISPATCHER, FIRST_FORMAT } from './testing/firstFormat.js';
 import { contentsOf, owned, rowsOf, scratchFolder } from './testing/support.js';
 import { seenBy } from './testing/workday.js';
 
 test('data in the first format opens, reads as it did, and can be worked on', async t => {
   const storage = await owned(t, createStorage());
-  const { code, stderr } = await runCli(storage, ['restore', FIRST_FORMAT]);
-  assert.equal(code, 0, stderr);
+  await succeeds(runCli(storage, ['restore', FIRST_FORMAT]));
 
   const server = await startServer(storage);
   try {
@@ -73,9 +73,10 @@ test('commands refuse newer data, and leave it untouched', async t => {
     ['admin', 'remove', '--email', email],
     ['backup', await scratchFolder(t)],
   ]) {
-    const { code, stderr } = await runCli(server, args);
-    assert.equal(code, 1);
-    assert.match(stderr, /newer Fleet Field.*Nothing was changed/);
+    await failsWith(
+      runCli(server, args),
+      /newer Fleet Field.*Nothing was changed/,
+    );
   }
   assert.ok((await files()) === before, 'The files were changed');
   if (onPostgres) {

@@ -22,7 +22,7 @@ import {
   runCli,
   startServer,
 } from '../testing/index.js';
-import { times } from '../testing/suite.js';
+import { failsWith, succeeds, times } from '../testing/suite.js';
 import {
   contentsOf,
   filesIn,
@@ -48,11 +48,7 @@ const setUp = async t => {
   return { server, addPhotos, monday, tuesday };
 };
 
-const outputOf = async (storage, ...args) => {
-  const { code, stdout, stderr } = await runCli(storage, args);
-  assert.equal(code, 0, stderr);
-  return stdout;
-};
+const outputOf = (storage, ...args) => succeeds(runCli(storage, args));
 
 test('a linked backup shares the earlier one’s whole photos, and outlives it', async t => {
   const { server, addPhotos, monday, tuesday } = await setUp(t);
@@ -116,14 +112,10 @@ test('the manual’s nightly line starts by itself, links, and keeps 30', async 
 
 test('linking to a folder that is no backup is refused before any work', async t => {
   const { server, monday, tuesday } = await setUp(t);
-  const { code, stderr } = await runCli(server, [
-    'backup',
-    tuesday,
-    '--link-to',
-    monday,
-  ]);
-  assert.equal(code, 1);
-  assert.match(stderr, /monday is not a finished backup/);
+  await failsWith(
+    runCli(server, ['backup', tuesday, '--link-to', monday]),
+    /monday is not a finished backup/,
+  );
   assert.equal(existsSync(tuesday), false);
 });
 

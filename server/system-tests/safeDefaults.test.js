@@ -15,6 +15,7 @@ import {
   spawnServer,
   startServer,
 } from '../testing/index.js';
+import { failsWith } from '../testing/suite.js';
 import { owned, scratchFolder } from './testing/support.js';
 
 test('behind a proxy, plain HTTP from another machine gets only /health', async t => {
@@ -86,9 +87,7 @@ test('a command in the wrong folder names it, and only company add creates data'
     `backup ${join(scratch, 'backup')}`,
     'admin reset-password --email a@example.com --password-stdin',
   ]) {
-    const { code, stderr } = await run(line);
-    assert.equal(code, 1);
-    assert.match(stderr, /There is no Fleet Field data in/);
+    await failsWith(run(line), /There is no Fleet Field data in/);
   }
   assert.deepEqual(await readdir(scratch), []);
 

@@ -94,6 +94,19 @@ export const refusesFields = async (call, ...names) => {
   return fields;
 };
 
+// Asserts that a command worked, and gives what it printed.
+export const succeeds = async command => {
+  const { code, stdout, stderr } = await command;
+  assert.equal(code, 0, stderr);
+  return stdout;
+};
+
+export const failsWith = async (command, cause) => {
+  const { code, stderr } = await command;
+  assert.equal(code, 1);
+  assert.match(stderr, cause);
+};
+
 // Asserts the fields that `expected` names, and passes over the rest.
 export const hasFields = (actual, expected) =>
   assert.deepEqual(actual, { ...actual, ...expected });

@@ -10,6 +10,7 @@ import {
   runCli,
   spawnServer,
 } from '../../testing/index.js';
+import { failsWith } from '../../testing/suite.js';
 import { eventually, owned, scratchFolder } from '../testing/support.js';
 import { makeCertificate } from '../testing/tls.js';
 
@@ -62,9 +63,7 @@ test('a mistaken option stops the server from starting, and is named', async t =
     [['--trust-proxy', 'true'], /--trust-proxy/],
   ]) {
     const serve = ['serve', '--port', '0', ...args];
-    const { code, stderr } = await runCli(storage, serve);
-    assert.equal(code, 1);
-    assert.match(stderr, cause);
+    await failsWith(runCli(storage, serve), cause);
   }
 });
 
