@@ -67,6 +67,7 @@ export const boardReply = z.object({
       overdue: count,
       problems: count,
       notOnPhone: count,
+      stillOnPhone: count,
       task: partOfTask(
         'id',
         'reference',

@@ -115,7 +115,9 @@ test('two dispatchers run a day of twelve vans and 250 stops', async ({
     }
     await expect(first.getByText('14 tasks assigned to Van 4')).toBeVisible();
     await expect(references(first)).toHaveCount(0);
-    await expect(lineOf(second, 'Van 3')).toContainText('6 of 6 done');
+    await expect(lineOf(second, 'Van 3')).toContainText(
+      /6 of 6 done.*14 taken away, still on the phone/,
+    );
     await expect(lineOf(second, 'Van 4')).toContainText('6 of 34 done');
   });
 

@@ -6,6 +6,7 @@ import { isAmong } from '../database/prepared.js';
 import { IS_COMPLETED, IS_OPEN } from '../database/taskConditions.js';
 import { dayBounds, dayOf } from '../days.js';
 import { DAY, MINUTE } from '../times.js';
+import { countStillOnPhones } from './formerHolders.js';
 
 const AGENTS_PER_READ = 20;
 // In every time zone, days begin on a quarter of an hour.
@@ -85,7 +86,7 @@ const withShownTasks = async (db, lines) => {
   }));
 };
 
-// Today so far, for each agent who has open tasks or has completed any.
+// Today so far, for each agent who has tasks on their phone or has completed any.
 export const readProgress = async (db, companyId, today) => {
   const { timeZone, now, agentIds } = today;
   const calendar = calendarOf(today);
@@ -109,6 +110,10 @@ export const readProgress = async (db, companyId, today) => {
       query.where('id', 'in', [null, ...agentIds]),
     )
     .execute();
+  const lost = await countStillOnPhones(
+    db,
+    agents.map(agent => agent.id),
+  );
 
   const progress = [];
   for await (const batch of inBatches(agents, AGENTS_PER_READ)) {
@@ -116,11 +121,13 @@ export const readProgress = async (db, companyId, today) => {
     for (const task of await readOpenTasks(db, [...open.keys()])) {
       open.get(task.agentId).push(task);
     }
-    progress.push(
-      ...batch
-        .filter(agent => agent.done + open.get(agent.id).length > 0)
-        .map(agent => progressOf(agent, open.get(agent.id), calendar)),
-    );
+    for (const agent of batch) {
+      const tasks = open.get(agent.id);
+      const stillOnPhone = lost.get(agent.id) ?? 0;
+      if (agent.done + tasks.length + stillOnPhone > 0) {
+        progress.push({ ...progressOf(agent, tasks, calendar), stillOnPhone });
+      }
+    }
   }
   return withShownTasks(db, progress);
 };

@@ -39,6 +39,35 @@ test("an agent's line counts today, in the dispatcher's time zone", async () => 
   assert.deepEqual([total, present.id], [4, tomorrows.id]);
 });
 
+test('a line counts the tasks taken from an agent, until their phone has heard', async () => {
+  const { company, agent, task } = await server.withTask();
+  const returned = await company.addTask({ agentId: agent.id });
+  const counts = async () =>
+    (await boardOf(company)).agents.map(line => line.stillOnPhone);
+  await company.bulk([task, returned], { action: 'assign', agentId: null });
+  assert.deepEqual(await counts(), [2]);
+  await company.assign(returned, agent);
+  assert.deepEqual(await counts(), [1]);
+  const { seq } = await answers(agent.get('/agent'), 200);
+  await agent.post('/agent/check-in', { waiting: 0, seq });
+  assert.deepEqual(await counts(), [0]);
+});
+
+test('a failed stop that is tried again today goes after the other stops', async () => {
+  const today = { windowEnd: clock.iso(HOUR) };
+  const { company, agent, task } = await server.withTask(today);
+  const second = await company.addTask({ agentId: agent.id, ...today });
+  await company.setStops(agent, [task, second]);
+  const failed = await answers(agent.problem(task), 200);
+  const date = clock.iso(HOUR).slice(0, 10);
+  await company.bulk([failed], { action: 'move', date, timeZone: 'UTC' });
+  hasFields(await company.readTask(task), {
+    hasOpenProblem: false,
+    stop: null,
+  });
+  assert.equal((await boardOf(company)).agents[0].task.id, second.id);
+});
+
 test('agentIds narrows the lines to those agents of the company', async () => {
   const { company, agent } = await server.withTask();
   const { agent: stranger } = await server.withTask();

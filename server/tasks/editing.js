@@ -1,3 +1,4 @@
+import { waitsForOffice } from '../../contract/taskOrder.js';
 import { LOCATION_FIELDS, WINDOW_FIELDS } from '../../contract/taskStates.js';
 import { addDays, dayOf, daysBetween, wholeDayWindow } from '../days.js';
 import { repin, withdrawPin } from '../geocode/pinned.js';
@@ -16,6 +17,8 @@ import {
 } from './refusals.js';
 import { searchTextOf } from './searchText.js';
 
+const RESCHEDULED = { stop: null, hasOpenProblem: false };
+
 export const editTask = async (trx, task, body, context) => {
   refuseIfFinished(task);
   const sent = fieldsSent(body);
@@ -32,7 +35,7 @@ export const editTask = async (trx, task, body, context) => {
     // The old pin belongs to the old address.
     ...(changesAny(['address']) && { lat: null, lng: null }),
     ...sent,
-    ...(changesAny(WINDOW_FIELDS) && { stop: null, hasOpenProblem: false }),
+    ...(changesAny(WINDOW_FIELDS) && RESCHEDULED),
   };
   const edited = { ...task, ...fields };
   refuseFaults(edited);
@@ -62,14 +65,6 @@ const windowOn = (task, { date, timeZone }) => {
   };
 };
 
-// The agent's phone must hear when a task no longer waits for the office.
-const clearFlags = async (trx, task, flags, context) => {
-  if (flags.some(flag => task[flag])) {
-    const fields = Object.fromEntries(flags.map(flag => [flag, false]));
-    await changeTask(trx, task, { kind: 'edited', fields, ...context });
-  }
-};
-
 export const moveTask = async (trx, task, body, context) => {
   await refuseIfReportedSince(trx, task, body.baseVersion);
   const { windowStart, windowEnd } = windowOn(task, body);
@@ -79,8 +74,14 @@ export const moveTask = async (trx, task, body, context) => {
     windowEnd: toIso(windowEnd),
   };
   await editTask(trx, task, edit, context);
-  // Moving a task to the day that it already has means "try again that day".
-  await clearFlags(trx, task, ['hasOpenProblem'], context);
+  // A move to the day that it already has means "try again after the others".
+  if (task.hasOpenProblem) {
+    await changeTask(trx, task, {
+      kind: 'edited',
+      fields: RESCHEDULED,
+      ...context,
+    });
+  }
 };
 
 export const cancelTask = async (trx, task, body, context) => {
@@ -96,7 +97,11 @@ export const cancelTask = async (trx, task, body, context) => {
 
 export const markChecked = async (trx, task, body, context) => {
   await refuseIfReportedSince(trx, task, body.baseVersion);
-  await clearFlags(trx, task, ['hasOpenProblem', 'reportedDone'], context);
+  // The agent's phone must hear when a task no longer waits for the office.
+  if (waitsForOffice(task)) {
+    const fields = { hasOpenProblem: false, reportedDone: false };
+    await changeTask(trx, task, { kind: 'edited', fields, ...context });
+  }
   await setColumns(trx, task, {
     lateWorkToCheck: 0,
     locationToCheck: 0,

@@ -58,7 +58,7 @@ const Stop = ({ task }) => (
   </>
 );
 
-const Phone = ({ agent, notOnPhone, now }) => (
+const Phone = ({ agent, day: { notOnPhone, stillOnPhone } = {}, now }) => (
   <>
     <div className="note">
       {isQuiet(agent, now) && <span className="warning-text">Quiet · </span>}
@@ -69,6 +69,11 @@ const Phone = ({ agent, notOnPhone, now }) => (
     <WaitingChip agent={agent} />
     {notOnPhone > 0 && (
       <div className="note warning-text">{notOnPhone} not on the phone yet</div>
+    )}
+    {stillOnPhone > 0 && (
+      <div className="note warning-text">
+        {stillOnPhone} taken away, still on the phone
+      </div>
     )}
   </>
 );
@@ -110,7 +115,7 @@ const AgentLine = memo(({ agent, day, now, onSetOffline }) => (
       )}
     </td>
     <td>
-      <Phone agent={agent} notOnPhone={day?.notOnPhone} now={now} />
+      <Phone agent={agent} day={day} now={now} />
     </td>
   </tr>
 ));
