@@ -227,6 +227,32 @@ test('a task reassigned during Confirm, even back again, keeps the note and phot
   expect(lateWork.photos).toHaveLength(1);
 });
 
+test('work on several stops that were taken away makes one message', async ({
+  page,
+  agent,
+  assign,
+  company,
+}) => {
+  const tasks = [
+    await assign({ reference: 'A-1' }),
+    await assign({ reference: 'A-2' }),
+  ];
+  await openTask(page, agent, tasks[0]);
+  await loseSignal(page);
+  await button(page, 'Start').click();
+  await goBack(page);
+  await cardOf(page, tasks[1]).click();
+  await button(page, 'Start').click();
+  await goBack(page);
+  await company.bulk(tasks, { action: 'assign', agentId: null });
+  await regainSignal(page);
+  await expect(
+    text(page, /^Your work on A-1, A-2 was not applied/),
+  ).toBeVisible();
+  await button(page, 'Dismiss message').click();
+  await expect(text(page, /changed by your admin/)).toHaveCount(0);
+});
+
 test('a photo added just after a cancellation is said to be saved, as late work', async ({
   page,
   startNewTask,

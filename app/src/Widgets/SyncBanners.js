@@ -4,18 +4,24 @@ import { useCannotSave, useNotices } from '../Hooks/useSync.js';
 import { Banner } from './Banner.js';
 import { attempt } from './Toast.js';
 
-const Notice = ({ notice: { id, kind, message, reference, isSent } }) => {
+// One banner for all of a kind, since a whole round can be reassigned at once.
+const Notices = ({ notices }) => {
   const session = useSession();
+  const [{ kind, message }] = notices;
+  const references = notices.map(notice => notice.reference).join(', ');
+  const isSent = notices.every(notice => notice.isSent);
   return (
     <Banner
       tone="danger"
       title={message}
       text={
         kind === 'taskChanged' &&
-        `Your work on ${reference} was not applied, but your admin ${isSent ? 'can see it' : 'will see it once it is sent'}.`
+        `Your work on ${references} was not applied, but your admin ${isSent ? 'can see it' : 'will see it once it is sent'}.`
       }
       dismissLabel="Dismiss message"
-      onDismiss={() => attempt(session.dismissNotice(id))}
+      onDismiss={() =>
+        attempt(Promise.all(notices.map(({ id }) => session.dismissNotice(id))))
+      }
     />
   );
 };
@@ -35,8 +41,11 @@ export const SyncBanners = ({ taskId }) => {
             text="Free some storage space. Until then, tasks cannot change."
           />
         )}
-        {notices.map(notice => (
-          <Notice key={notice.id} notice={notice} />
+        {[...new Set(notices.map(notice => notice.kind))].map(kind => (
+          <Notices
+            key={kind}
+            notices={notices.filter(notice => notice.kind === kind)}
+          />
         ))}
       </>
     )
