@@ -68,12 +68,14 @@ export const formatDay = time => {
   );
 };
 
-export const formatTime = time =>
-  `${formatDay(time)}, ${clock.format(new Date(time))}`;
+// A line may not break before AM or PM.
+const formatClock = time => clock.format(new Date(time)).replace(' ', '\u00a0');
+
+export const formatTime = time => `${formatDay(time)}, ${formatClock(time)}`;
 
 // Has the day only when that is not today, or the day given.
 export const formatShortTime = (time, knownDay = today()) =>
-  dayOf(time) === knownDay ? clock.format(new Date(time)) : formatTime(time);
+  dayOf(time) === knownDay ? formatClock(time) : formatTime(time);
 
 export const formatWindow = task => {
   const { windowStart: start, windowEnd: end } = task;

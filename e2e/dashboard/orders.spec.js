@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { text as readText } from 'node:stream/consumers';
 import { parseDateTime } from '@internationalized/date';
 import { bodyOf, jpeg } from '../../server/testing/index.js';
@@ -210,7 +211,13 @@ test('a file that cannot be read is told how to save it, and the mended one is d
 }) => {
   const content = 'Name,Address\nZoë,1 Quay';
   await link(dashboard, 'Import').click();
-  await chooseFile(dashboard, Buffer.from(content, 'latin1'));
+  await chooseFile(dashboard, content.padEnd(6 * 2 ** 20, '\n'));
+  await expect(dashboard.getByRole('alert')).toContainText('5 MB');
+  await chooseFile(
+    dashboard,
+    Buffer.from(content, 'latin1'),
+    'Choose another file',
+  );
   await expect(dashboard.getByRole('alert')).toContainText('"CSV UTF-8"');
   const dataTransfer = await dashboard.evaluateHandle(csv => {
     const transfer = new DataTransfer();
@@ -229,6 +236,27 @@ test('a row for a past day is marked, also when its window has no end', async ({
   await chooseFile(dashboard, ['Name,Address,Date,Start', ...lines].join('\n'));
   await expect(row(dashboard, 'Line 2')).toContainText('Already past');
   await expect(row(dashboard, 'Line 3')).not.toContainText('Already past');
+});
+
+test('a file that is saved again imports as previewed, and then lists its new rows first', async ({
+  dashboard,
+}, testInfo) => {
+  const path = testInfo.outputPath('orders.csv');
+  const choose = () => dashboard.locator('[type=file]').setInputFiles(path);
+  const content = 'Name,Address\nAnn,1 Quay\nBo,2 Quay';
+  await writeFile(path, content);
+  await link(dashboard, 'Import').click();
+  await choose();
+  await expect(button(dashboard, 'Import 2 tasks')).toBeEnabled();
+  await writeFile(path, `${content}\nCy,3 Quay`);
+  await button(dashboard, 'Import 2 tasks').click();
+  await expect(result(dashboard)).toContainText('Imported 2 tasks');
+  await choose();
+  await expect(dashboard.getByRole('rowheader')).toHaveText([
+    /New.*4/,
+    /Duplicate.*2/,
+    /Duplicate.*3/,
+  ]);
 });
 
 test('a filtered list is exported, and a proof prints with nothing that is for staff', async ({

@@ -1,5 +1,5 @@
 import { addPhone } from '../support/agentPhone.js';
-import { button, card } from '../support/dashboardSteps.js';
+import { button, card, loseReply } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
 import { wholeDay } from '../support/londonDays.js';
 
@@ -47,7 +47,7 @@ test('an agent’s day is put in order by dragging and by keyboard', async ({
   await expect(card(page, 'Job')).toContainText('Stop 3 · 2 stops before it');
 });
 
-test('an order that could not be saved is put back, and says so', async ({
+test('an order that could not be saved is put back and says so, unless only the reply was lost', async ({
   dashboard: page,
   company,
 }) => {
@@ -56,4 +56,9 @@ test('an order that could not be saved is put back, and says so', async ({
   await moveUpByKeyboard(page, 'B', 1);
   await expect(page.getByRole('alert')).toContainText('was not saved');
   await expect(stops(page)).toHaveText([/^–A/, /^–B/, /^–C/]);
+
+  await loseReply(page, '**/stops');
+  await moveUpByKeyboard(page, 'C', 2);
+  await expect(stops(page)).toHaveText([/^1A/, /^2C/, /^3B/]);
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });

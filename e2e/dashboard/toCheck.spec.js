@@ -5,6 +5,7 @@ import {
   chooseAgent,
   dialog,
   link,
+  loseReply,
   toCheck,
 } from '../support/dashboardSteps.js';
 import { expect, test } from '../support/fixtures.js';
@@ -110,4 +111,27 @@ test('an old address and unapplied work stay until they are marked checked', asy
   await button(toCheck(page, 'MOVED'), 'Mark checked').click();
   await button(toCheck(page, 'DROPPED'), 'Mark checked').click();
   await expect(card(page, 'Tasks to check')).toContainText('No task needs');
+});
+
+test('a completion is accepted once on a double click, and after a lost reply', async ({
+  dashboard: page,
+  company,
+}) => {
+  const phone = await addPhone(company);
+  const task = await phone.receiveTask({ reference: 'JOB-1' });
+  await company.assign(task, null);
+  await phone.upload(task);
+  await phone.complete(task);
+  const sent = [];
+  page.on('request', request => sent.push(request.url()));
+
+  await button(page, '1 To check').click();
+  await button(toCheck(page, 'JOB-1'), 'Accept completion').click();
+  await loseReply(page, '**/accept');
+  await button(dialog(page), 'Accept').dblclick();
+  await expect(dialog(page)).toContainText('No connection');
+  expect(sent.filter(url => url.endsWith('/accept'))).toHaveLength(1);
+  await button(dialog(page), 'Accept').click();
+  await expect(dialog(page)).toHaveCount(0);
+  expect(await company.listTasks()).toMatchObject([{ status: 'completed' }]);
 });

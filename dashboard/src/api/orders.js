@@ -1,17 +1,25 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { FILE_LIMITS } from '../../../contract/importFields.js';
 import { timeZoneId } from '../time.js';
 import { queryClient } from './queryClient.js';
 import { request } from './request.js';
 import { TASKS_KEY } from './tasks.js';
 
-const postImport = ({ file }, options, headers) => {
+// The id makes a repeated import harmless. The bytes are read at once, since a
+// browser will not send a file that has been saved again since it was chosen.
+export const sourceOf = file => ({
+  id: crypto.randomUUID(),
+  name: file.name,
+  bytes: file.slice(0, FILE_LIMITS.bytes + 1).arrayBuffer(),
+});
+
+const postImport = async ({ name, bytes }, options, headers) => {
   const form = new FormData();
   form.set('options', JSON.stringify({ ...options, timeZone: timeZoneId }));
-  form.set('file', file);
+  form.set('file', new File([await bytes], name));
   return request('POST', '/tasks/import', { form, headers });
 };
 
-// A `source` is { id, file }. Its id also makes a repeated import harmless.
 export const useImportPreview = (source, options) =>
   useQuery({
     queryKey: ['import', source.id, options],

@@ -1,3 +1,4 @@
+import { isCompleted } from '../../../contract/taskStates.js';
 import { queryClient } from './queryClient.js';
 import { request } from './request.js';
 import { refreshTasks, taskKey, TASKS_KEY } from './tasks.js';
@@ -26,9 +27,14 @@ export const createTask = (body, key) =>
 
 export const editTask = (id, body) => saveTask('PATCH', `/${id}`, { body });
 
+// It may be accepted already, by another admin or by a try that got no reply.
 export const acceptCompletion = ({ id, version }, agentId) =>
   saveTask('POST', `/${id}/accept`, {
     body: { agentId, baseVersion: version },
+  }).catch(error => {
+    if (error.task?.agentId !== agentId || !isCompleted(error.task)) {
+      throw error;
+    }
   });
 
 // Applies one bulk action to the tasks as the admin saw them. Gives those that

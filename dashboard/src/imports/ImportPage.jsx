@@ -1,6 +1,7 @@
 import './imports.css';
 import { useWindowEvent } from '@mantine/hooks';
 import { useState } from 'react';
+import { sourceOf } from '../api/orders.js';
 import { DownloadMenu } from '../widgets/DownloadMenu.jsx';
 import { Page } from '../widgets/Page.jsx';
 import { ChooseFile, DropZone } from './ChooseFile.jsx';
@@ -23,7 +24,7 @@ const ImportPage = () => {
   const [result, setResult] = useState(null);
   const open = file => {
     if (file) {
-      setSource({ id: crypto.randomUUID(), file });
+      setSource(sourceOf(file));
       setResult(null);
     }
   };
@@ -37,7 +38,7 @@ const ImportPage = () => {
   return (
     <Page
       title="Import orders"
-      lead={source && <bdi>{source.file.name}</bdi>}
+      lead={source && <bdi>{source.name}</bdi>}
       back={{ href: '/tasks', label: 'Back to tasks' }}
       actions={
         source ? (

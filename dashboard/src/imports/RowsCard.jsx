@@ -14,9 +14,14 @@ export const RowsCard = ({ rows, alsoLines, onAlsoLines }) => {
   const [view, setView] = useState({ outcome: null, page: 1 });
   const counts = countOutcomes(rows);
   const outcome = counts[view.outcome] > 0 ? view.outcome : null;
+  // Then the rarer outcome: two new rows among 248 duplicates, or the reverse.
   const listed = rows
     .filter(row => !outcome || row.outcome === outcome)
-    .sort((one, other) => urgencyOf(other) - urgencyOf(one));
+    .sort(
+      (one, other) =>
+        urgencyOf(other) - urgencyOf(one) ||
+        counts[one.outcome] - counts[other.outcome],
+    );
   const { shown, page, lastPage, hasMore } = pageOf(listed, view.page);
   const tick = (line, isOn) =>
     onAlsoLines(

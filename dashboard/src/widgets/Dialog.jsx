@@ -32,6 +32,7 @@ export const ConfirmDialog = ({
             {backLabel}
           </Button>
           <Button
+            type="submit"
             color={tone}
             loading={isPending}
             onClick={() =>

@@ -1,4 +1,4 @@
-// The rest of a double click neither submits a form again, nor presses another
+// The rest of a double click neither presses a submit button again, nor another
 // control that has come under the pointer, such as the next row's button.
 export const guardDoubleClicks = () => {
   let firstPressed;

@@ -43,10 +43,14 @@ const RefusalsDialog = ({ summary, refused, isRetry, onClose }) => (
       )}
       {/* Takes the focus, so that a second Enter does not dismiss it. */}
       <ul className="rows" tabIndex={-1} data-autofocus>
-        {refused.map(({ task, message }) => (
-          <li key={task.id}>
-            <TaskLink task={task} />
+        {[...new Set(refused.map(one => one.message))].map(message => (
+          <li key={message}>
             <div className="typed">{message}</div>
+            {refused
+              .filter(one => one.message === message)
+              .map(({ task }) => (
+                <TaskLink key={task.id} task={task} />
+              ))}
           </li>
         ))}
       </ul>

@@ -38,6 +38,7 @@ export const NextSteps = ({ task, withTaskActions, onOpen }) => {
       {steps.map(([label, onClick, tone]) => (
         <SmallButton
           key={label}
+          type="submit"
           tone={tone}
           disabled={isPending}
           onClick={onClick}

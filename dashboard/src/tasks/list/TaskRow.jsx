@@ -8,7 +8,7 @@ import { formatCompletionTime } from '../work/DoneAt.jsx';
 export const TASK_COLUMNS = {
   Reference: '15%',
   Recipient: undefined,
-  'Time window': '18%',
+  'Time window': '21%',
   Agent: '15%',
   Status: 192,
 };

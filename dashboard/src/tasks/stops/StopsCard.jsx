@@ -27,7 +27,11 @@ const fetchDoneToday = async agentId => {
 const DayOfStops = ({ agentId, tasks, isToday, now }) => {
   // The order that was asked for, shown until the server has answered.
   const [asked, setAsked] = useState([]);
-  const { mutate, error } = useMutation({
+  const {
+    mutate,
+    error,
+    variables: sent,
+  } = useMutation({
     // Stops that are done count too, so that the tenth of the day is stop 10.
     mutationFn: async ids =>
       setStops(agentId, [
@@ -43,9 +47,11 @@ const DayOfStops = ({ agentId, tasks, isToday, now }) => {
   const ordered = inStopOrder(tasks).sort(
     (a, b) => asked.indexOf(a.id) - asked.indexOf(b.id),
   );
+  // If only the reply was lost, the live stream brings the new order.
+  const isUnsaved = error && `${sent}` !== `${ordered.map(task => task.id)}`;
   return (
     <>
-      {error && (
+      {isUnsaved && (
         <Notice tone="danger" title="The new order was not saved">
           {error.message}
         </Notice>
