@@ -1,4 +1,5 @@
-import { Box, Button, Group, Text } from '@mantine/core';
+import './availabilityCard.css';
+import { Button, Text } from '@mantine/core';
 import { useAvailabilityChanges } from '../api/agents.js';
 import { formatDuration, formatShortTime, formatTime } from '../time.js';
 import { Card } from '../widgets/Card.jsx';
@@ -6,10 +7,8 @@ import { Loaded } from '../widgets/Loaded.jsx';
 import { AvailabilityChip } from './AgentChips.jsx';
 
 const Change = ({ change, next }) => (
-  <Group component="li" wrap="nowrap" align="flex-start" gap="sm">
-    <Box w={84} flex="none">
-      <AvailabilityChip agent={change} />
-    </Box>
+  <li className="availability-change">
+    <AvailabilityChip agent={change} />
     <div>
       {formatTime(change.at)}
       {change.timeIsApproximate && <b> (approximate)</b>}
@@ -22,7 +21,7 @@ const Change = ({ change, next }) => (
           : ` · received ${formatShortTime(change.receivedAt)}`}
       </div>
     </div>
-  </Group>
+  </li>
 );
 
 export const AvailabilityCard = ({ agentId }) => {

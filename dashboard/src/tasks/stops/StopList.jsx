@@ -14,7 +14,6 @@ import {
   useSortable,
   verticalListSortingStrategy,
 } from '@dnd-kit/sortable';
-import { GripVertical } from 'lucide-react';
 import { memo } from 'react';
 import { isInProgress } from '../../../../contract/taskStates.js';
 import { FlagChips, StatusChip } from '../TaskChips.jsx';
@@ -43,7 +42,7 @@ const StopDetails = memo(({ task, now }) => (
   </>
 ));
 
-const Stop = ({ task, now }) => {
+const Stop = memo(({ task, now }) => {
   const { setNodeRef, attributes, listeners, transform, transition } =
     useSortable({ id: task.id });
   return (
@@ -60,14 +59,12 @@ const Stop = ({ task, now }) => {
         aria-label={`Move ${task.reference}`}
         {...attributes}
         {...listeners}
-      >
-        <GripVertical size={18} />
-      </button>
+      />
       <b>{task.stop ?? '–'}</b>
       <StopDetails task={task} now={now} />
     </li>
   );
-};
+});
 
 export const StopList = ({ tasks, now, onReorder }) => {
   const sensors = useSensors(

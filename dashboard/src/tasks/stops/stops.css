@@ -27,20 +27,21 @@
     0 4px 16px var(--shadow);
 }
 
+/* The grip's six dots. As an icon they would be half of a row's elements. */
 .stop > button {
-  display: grid;
-  place-items: center;
   height: 44px;
+  padding: 13px 16px;
   border: 0;
   border-radius: 8px;
-  background: none;
+  background: radial-gradient(currentColor 1.4px, transparent 2px) 0 0 / 6px 6px
+    content-box;
   color: var(--mutedText);
   cursor: grab;
   touch-action: none;
 }
 
 .stop > button:hover {
-  background: var(--neutralTint);
+  color: var(--primary);
 }
 
 .stop > .chips {

@@ -1,0 +1,6 @@
+.availability-change {
+  display: grid;
+  grid-template-columns: 84px minmax(0, 1fr);
+  gap: 12px;
+  place-items: start;
+}
