@@ -53,21 +53,25 @@ export async function* reportDays(db, companyId, query, now) {
     .select(['id', 'name', 'loginId'])
     .where('companyId', '=', companyId)
     .execute();
-  for (const agent of agents.sort(byName)) {
-    agent.shifts = await readShifts(db, agent.id, period, now);
-  }
+  agents.sort(byName);
+  const shifts = await readShifts(
+    db,
+    agents.map(agent => agent.id),
+    period,
+    now,
+  );
   for (const day of days) {
     const completed = await countCompleted(db, { companyId, ...day });
     const problems = await countProblems(db, { companyId, ...day });
     yield agents
-      .map(({ id, name, loginId, shifts }) => ({
+      .map(({ id, name, loginId }) => ({
         date: day.date,
         agentId: id,
         agentName: name,
         loginId,
         completed: completed.get(id) ?? 0,
         problems: problems.get(id) ?? 0,
-        ...onlineDuring(day, shifts),
+        ...onlineDuring(day, shifts.get(id)),
       }))
       .filter(row => row.completed + row.problems + row.onlineMinutes > 0);
   }
