@@ -18,6 +18,7 @@ import {
   cardOf,
   deliver,
   expect,
+  expectAllSent,
   expectWaiting,
   field,
   openApp,
@@ -67,7 +68,7 @@ const test = base.extend({
 
 test('from the card’s link to signed in, then a delivery with the server stopped and the browser restarted', async ({
   ownServer,
-  readSynced,
+  company,
   agent,
   assign,
   restartBrowser,
@@ -95,7 +96,8 @@ test('from the card’s link to signed in, then a delivery with the server stopp
   page = await restartBrowser('/app/');
   await expect(text(page, 'No connection')).toBeVisible();
   await ownServer.start();
-  expect(await readSynced(task)).toMatchObject({
+  await expectAllSent(page);
+  expect(await company.readTask(task)).toMatchObject({
     status: 'completed',
     completionNote: 'Left in the porch',
     photos: [expect.anything()],
