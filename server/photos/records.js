@@ -60,6 +60,7 @@ export const recordPhoto = async (trx, upload, now) => {
   const photo = {
     ...key,
     fileId: upload.fileId,
+    bytes: upload.bytes,
     state,
     fromGallery: Number(upload.fromGallery ?? false),
     takenAt: datedAction(upload, now, task.createdAt).at,

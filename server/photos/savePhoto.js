@@ -4,12 +4,14 @@ import { storageUrlOf } from '../tasks/views.js';
 import {
   discardPhoto,
   keepPhoto,
+  photoPath,
   uncheckedPath,
   writeUnchecked,
 } from './files.js';
 import { checkJpeg } from './jpegCheck.js';
 import { partialPath, removePartial } from './partials.js';
 import { recordPhoto } from './records.js';
+import { sizeOfFile } from './space.js';
 
 export const photoReplyOf = ({ photo, taskAndSeq }) => ({
   id: photo.id,
@@ -34,11 +36,12 @@ export const savePhoto = async ({ database, dataDir }, upload, receive) => {
   const fields = await receive(stream =>
     writeUnchecked(dataDir, fileId, stream),
   ).catch(discardAndThrow);
-  const details = { ...fields, ...upload, fileId };
   let recorded;
   try {
     await checkJpeg(uncheckedPath(dataDir, fileId));
     await keepPhoto(dataDir, fileId).catch(discardAndThrow);
+    const bytes = await sizeOfFile(photoPath(dataDir, fileId));
+    const details = { ...fields, ...upload, fileId, bytes };
     recorded = await database.write(trx =>
       recordPhoto(trx, details, upload.arrivedAt),
     );

@@ -30,7 +30,7 @@ const photosOf = (db, companyId) =>
       db.selectFrom('agents').select('id').where('companyId', '=', companyId),
     );
 
-// A file never changes, so each is measured once and its size is kept.
+// Version 1.0.0 saved no sizes, so its photos are measured here, once.
 export const readPhotoSpace = async ({ database, dataDir }, companyId) => {
   const photos = photosOf(database.slowDb, companyId);
   const unmeasured = await photos
@@ -45,7 +45,7 @@ export const readPhotoSpace = async ({ database, dataDir }, companyId) => {
     try {
       await database.write(async trx => {
         for (const [at, { fileId }] of batch.entries()) {
-          await saveSize(trx, { fileId, bytes: sizes[at] });
+          await saveSize(trx, { fileId, bytes: sizes[at] ?? 0 });
         }
       });
     } catch (error) {

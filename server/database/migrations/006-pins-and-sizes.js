@@ -109,4 +109,9 @@ export const addPinsAndSizes = async (db, dialect) => {
   await sql.raw(DROP_WITHDRAWN_PINS).execute(db);
   await sql.raw(OFFER_STANDING_PINS).execute(db);
   await db.schema.alterTable('photos').addColumn('bytes', 'bigint').execute();
+  await db.schema
+    .createIndex('photoSizes')
+    .on('photos')
+    .columns(['agentId', 'bytes', 'state'])
+    .execute();
 };
