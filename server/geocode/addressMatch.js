@@ -15,6 +15,13 @@ import { hasAll, missingFrom } from './wordRuns.js';
 // Letters that may come before a street's name, as in "ul. Żółta 4".
 const LONGEST_PREFIX = 2;
 
+// How well a stored address answers what was typed. The best come first.
+const MATCH = { none: 0, part: 1, withExtraWords: 2, whole: 3 };
+
+// From the first item that passes `test`, or all of them if none does.
+const fromFirst = (items, test) =>
+  items.slice(Math.max(0, items.findIndex(test)));
+
 const hasWholePhrase = (words, phrase) =>
   words.some((_, start) => {
     const neighbours = [words[start - 1], words[start + phrase.length]];
@@ -99,17 +106,9 @@ const wordAfterStreet = ({ line, numbers }, stored) =>
 const placeWordsOf = ({ parts, numbers }, stored) => {
   const isKnown = word =>
     word === numbers[0] || (isPlaceWord(word) && stored.words.includes(word));
-  const words = parts
-    .slice(
-      Math.max(
-        0,
-        parts.findIndex(part => part.some(isKnown)),
-      ),
-    )
-    .flat();
-  const start =
-    words.find(isKnown) === numbers[0] ? words.findIndex(isKnown) : 0;
-  return withoutCountry(words.slice(Math.max(0, start)));
+  const words = fromFirst(parts, part => part.some(isKnown)).flat();
+  const isNumberFirst = words.find(isKnown) === numbers[0];
+  return withoutCountry(isNumberFirst ? fromFirst(words, isKnown) : words);
 };
 
 // A name that the stored address lacks may be another street or town. Only the
@@ -137,9 +136,7 @@ const isStartOf = (typed, stored) => {
     !stored.words.includes(last) &&
     missingFrom(words, stored.words).some(word => word.startsWith(last));
   const begins = parts => parts.flat().join('').startsWith(words.join(''));
-  const fromStreetOn = stored.parts.slice(
-    Math.max(0, stored.parts.indexOf(stored.line)),
-  );
+  const fromStreetOn = fromFirst(stored.parts, part => part === stored.line);
   return (
     /^\D+$/.test(last) &&
     (isCutShort
@@ -149,7 +146,7 @@ const isStartOf = (typed, stored) => {
   );
 };
 
-// How well an address of a file answers what was typed. Zero is no match.
+// The MATCH of an address from a file, which must be of the house that was typed.
 export const fileMatch = (typed, stored) => {
   // With no house number, as on a trading estate, the unit is the house.
   const isAnotherUnit =
@@ -159,7 +156,7 @@ export const fileMatch = (typed, stored) => {
     isAnotherUnit ||
     namesAnotherStreet(typed, stored)
   ) {
-    return 0;
+    return MATCH.none;
   }
   const words = typed.parts.flat();
   const extra = missingFrom(usableWords(typed, stored), words);
@@ -168,9 +165,11 @@ export const fileMatch = (typed, stored) => {
     !namesOnlyHouse &&
     (extra.length === 0 || mayOverlook(extra, typed, stored))
   ) {
-    return hasAll(stored.words, typed.words) ? 3 : 2;
+    return hasAll(stored.words, typed.words)
+      ? MATCH.whole
+      : MATCH.withExtraWords;
   }
-  return isStartOf(typed, stored) ? 1 : 0;
+  return isStartOf(typed, stored) ? MATCH.part : MATCH.none;
 };
 
 // Any words of an earlier task's address find it. With a house number, they
@@ -184,5 +183,5 @@ export const partMatch = (typed, stored) => {
     : isSameHouse(typed, stored) &&
       typed.parts.length === 1 &&
       stored.line.join('').includes(typed.words.join(''));
-  return fileMatch(typed, stored) || Number(isPart);
+  return fileMatch(typed, stored) || (isPart ? MATCH.part : MATCH.none);
 };

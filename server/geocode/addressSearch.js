@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { fileMatch, partMatch } from './addressMatch.js';
-import { ADDRESS_FILE, EARLIER_TASK } from './addressTable.js';
+import { ADDRESS_FILE, addressesOf, EARLIER_TASK } from './addressTable.js';
 import {
   isNumber,
   namesNoHouse,
@@ -15,43 +15,41 @@ const MOST_NUMBERS = 4;
 const FEWEST_CHARACTERS = 2;
 // The text index can only find words of three characters or more.
 const INDEXED_WORD = /.{3}/u;
+const KEY_LENGTH = sql`length("searchKey")`;
 
 // Words hold only letters and digits, so nothing in them needs escaping.
 const keyHas = word => sql`"searchKey" like ${`%${word}%`}`;
 const keyHasAll = words => sql.join(words.map(keyHas), sql` and `);
 
-const addressesOf = (db, companyId, source) =>
-  db
-    .selectFrom('addresses')
+const candidatesOf = (db, companyId, source) =>
+  addressesOf(db, companyId, source)
     .select(['label', 'lat', 'lng', 'source'])
-    .where('companyId', '=', companyId)
-    .where('source', '=', source)
     .limit(MOST_CANDIDATES);
 
 const withAllWords = (query, words) =>
-  query
-    .where(keyHasAll(words))
-    .orderBy(sql`length("searchKey")`)
-    .execute();
+  query.where(keyHasAll(words)).orderBy(KEY_LENGTH).execute();
 
-const withMostWords = (query, words) =>
-  query
-    .orderBy(
-      sql.join(
-        words.map(
-          word =>
-            sql`(case when ${keyHas(word)} then ${sql.lit(word.length)} else 0 end)`,
-        ),
-        sql` + `,
-      ),
-      'desc',
-    )
-    .orderBy(sql`length("searchKey")`)
+// Text without spaces is looked for two characters at a time.
+const piecesOf = word =>
+  word.match(UNSPACED_TEXT) ? word.match(/.{1,2}/gu) : word;
+
+const withMostWords = (query, words) => {
+  const lengthsFound = words
+    .flatMap(piecesOf)
+    .slice(0, MOST_WORDS)
+    .map(
+      word =>
+        sql`(case when ${keyHas(word)} then ${sql.lit(word.length)} else 0 end)`,
+    );
+  return query
+    .orderBy(sql.join(lengthsFound, sql` + `), 'desc')
+    .orderBy(KEY_LENGTH)
     .execute();
+};
 
 // Unsorted, so that a common word costs no more than a rare one.
 const pinnedAtOtherHouses = (db, companyId, words, numbers) => {
-  const pinned = addressesOf(db, companyId, EARLIER_TASK);
+  const pinned = candidatesOf(db, companyId, EARLIER_TASK);
   const wanted = query =>
     query.where(keyHasAll(words)).where('houseNumber', 'not in', numbers);
   if (!words.some(word => INDEXED_WORD.test(word))) {
@@ -77,10 +75,6 @@ const matching = (rows, text, match) =>
     .sort((one, other) => other.score - one.score)
     .map(({ row }) => ({ ...row, address: addressToSave(text, row.label) }));
 
-// Text without spaces is looked for two characters at a time.
-const searchTermsOf = word =>
-  word.match(UNSPACED_TEXT) ? word.match(/.{1,2}/gu) : word;
-
 // The primary key narrows a city to the few thousand rows that share a house
 // number. The database picks the likeliest of those, and the rules of
 // addressMatch.js have the last word.
@@ -96,20 +90,13 @@ const findAsWritten = async (db, companyId, text) => {
       : [''];
 
   const search = async (source, match, others = []) => {
-    const all = addressesOf(db, companyId, source);
+    const all = candidatesOf(db, companyId, source);
     const sameNumber = all.where('houseNumber', 'in', numbers);
     const whole = await withAllWords(sameNumber, words);
     const found = matching([...whole, ...others], text, match);
     return found.length > 0
       ? found
-      : matching(
-          await withMostWords(
-            sameNumber,
-            words.flatMap(searchTermsOf).slice(0, MOST_WORDS),
-          ),
-          text,
-          match,
-        );
+      : matching(await withMostWords(sameNumber, words), text, match);
   };
   const otherHouses = namesNoHouse(typed)
     ? await pinnedAtOtherHouses(db, companyId, words, numbers)

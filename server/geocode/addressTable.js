@@ -12,3 +12,13 @@ export const addressRow = (companyId, source, { label, lat, lng }) => ({
   lat,
   lng,
 });
+
+// The same for two rows of one company and source only if they are one address.
+export const keyOf = ({ houseNumber, searchKey }) =>
+  `${houseNumber} ${searchKey}`;
+
+export const addressesOf = (db, companyId, source) =>
+  db
+    .selectFrom('addresses')
+    .where('companyId', '=', companyId)
+    .where('source', '=', source);

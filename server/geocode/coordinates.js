@@ -84,17 +84,15 @@ export const checkedPin = (lat, lng) => {
   return fault ? { hint: `${fault}.` } : { pin };
 };
 
+// [lat, lng], or null. Either both angles name their axis or neither does.
 const pairOf = (left, right) => {
   const [first, second] = [angleOf(left), angleOf(right)];
   if (!first || !second) {
     return null;
   }
   const pair = [first.degrees, second.degrees];
-  return {
-    'undefined,undefined': pair,
-    'lat,lng': pair,
-    'lng,lat': pair.toReversed(),
-  }[`${first.axis},${second.axis}`];
+  const byAxes = { '': pair, latlng: pair, lnglat: pair.toReversed() };
+  return byAxes[[first.axis, second.axis].join('')] ?? null;
 };
 
 // Cuts the text at every place that could part two angles.
@@ -109,16 +107,21 @@ const readingsOf = text => {
   return [...new Map(pairs.map(pair => [String(pair), pair])).values()];
 };
 
-// Gives { pin }, { hint }, or null when the text is not about coordinates.
-export const readCoordinates = typed => {
-  const inBrackets = [...tidy(typed).matchAll(PAIR_IN_BRACKETS)];
-  const text = (inBrackets.length === 1 ? inBrackets[0][1] : tidy(typed))
+// Without quotes, brackets and labels. Labelled angles come latitude first.
+const unwrapped = text => {
+  const inBrackets = [...text.matchAll(PAIR_IN_BRACKETS)];
+  return (inBrackets.length === 1 ? inBrackets[0][1] : text)
     .replace(/^"(.*)"$|^'(.*)'$/, '$1$2')
     .replace(WRAPPING, '')
     .replace(/NORTH|SOUTH|EAST|WEST/g, side => side[0])
     .replace(/(?<=^|[ +-])\.(?=\d)/g, '0.')
     .replace(LAT_FIRST, '$<lat>;$<lng>')
     .replace(LNG_FIRST, '$<lat>;$<lng>');
+};
+
+// Gives { pin }, { hint }, or null when the text is not about coordinates.
+export const readCoordinates = typed => {
+  const text = unwrapped(tidy(typed));
   if (
     text.length > LONGEST_PAIR ||
     !ONLY_COORDINATE_CHARACTERS.test(text.replace(FOREIGN_SIDE, '')) ||

@@ -35,7 +35,7 @@ export const readFlatBeforeHouse = text => {
   return flat
     ? {
         text: `Unit ${flat}, ${house}${rest}`,
-        fits: saved => isInAustralasia(saved) || house >= 100,
+        fits: saved => isInAustralasia(saved) || Number(house) >= 100,
       }
     : null;
 };

@@ -1,7 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
+import { inBatches } from '../batches.js';
 import { readAddressFile } from './addressFile.js';
-import { ADDRESS_FILE, ADDRESS_KEY, addressRow } from './addressTable.js';
+import {
+  ADDRESS_FILE,
+  ADDRESS_KEY,
+  addressesOf,
+  addressRow,
+  keyOf,
+} from './addressTable.js';
 
 // Small enough that the server's own writes never wait long for the lock.
 const BATCH_ROWS = 500;
@@ -10,8 +17,6 @@ const BATCH_ROWS = 500;
 const SORTED_ROWS = 25_000;
 // About 100 m. Files list a building's doors separately, a few metres apart.
 const SAME_PLACE_DEGREES = 0.001;
-
-const keyOf = row => `${row.houseNumber} ${row.searchKey}`;
 
 // Within one file an address's first pin stands; a later file replaces it.
 const firstOfFile = column =>
@@ -41,11 +46,8 @@ const clashOf = (row, saved) =>
   `"${row.label}" is higher in the file with another pin (${saved.lat}, ${saved.lng}), which was kept.`;
 
 const countAddresses = async (db, companyId) => {
-  const { count } = await db
-    .selectFrom('addresses')
+  const { count } = await addressesOf(db, companyId, ADDRESS_FILE)
     .select(({ fn }) => fn.countAll().as('count'))
-    .where('companyId', '=', companyId)
-    .where('source', '=', ADDRESS_FILE)
     .executeTakeFirstOrThrow();
   return count;
 };
@@ -59,12 +61,11 @@ export const importAddresses = async (
   const before = await countAddresses(db, companyId);
   const totals = { read: 0, bad: 0 };
 
-  const finish = async entries => {
+  const saveAndReport = async entries => {
     const good = entries
       .filter(({ problem }) => !problem)
       .sort((one, other) => (one.key > other.key) - (one.key < other.key));
-    for (let start = 0; start < good.length; start += BATCH_ROWS) {
-      const batch = good.slice(start, start + BATCH_ROWS);
+    for await (const batch of inBatches(good, BATCH_ROWS)) {
       const rows = batch.map(({ row }) => row);
       const saved = await write(trx => saveBatch(trx, rows, importId));
       batch.forEach(entry => {
@@ -83,11 +84,11 @@ export const importAddresses = async (
     const row = !problem && addressRow(companyId, ADDRESS_FILE, address);
     entries.push({ line, problem, row, key: row && keyOf(row) });
     if (entries.length === SORTED_ROWS) {
-      await finish(entries.splice(0));
+      await saveAndReport(entries.splice(0));
       onProgress(totals.read);
     }
   }
-  await finish(entries);
+  await saveAndReport(entries);
   const total = await countAddresses(db, companyId);
   return { ...totals, added: total - before, total };
 };

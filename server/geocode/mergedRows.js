@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { addressKey } from '../addressWords.js';
+import { keyOf } from './addressTable.js';
 
 /**
  * Looks for rows of a file that read as one address though they have different
@@ -23,7 +24,7 @@ export const findMergedRows = async (rows, addressOf, unread) => {
       if (!label) {
         continue;
       }
-      const key = Object.values(addressKey(label)).join();
+      const key = keyOf(addressKey(label));
       const pin = `${lat},${lng}`;
       const others = unread.map(at => cells[at] ?? '');
       const first = firstWithKey.get(key, line, pin, JSON.stringify(others));

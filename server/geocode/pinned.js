@@ -1,7 +1,12 @@
 // "taskPins" holds each pin that a task gave an address. The latest of an
 // address is copied into "addresses", where it is searched for.
 import { deleter, prepared } from '../database/prepared.js';
-import { ADDRESS_KEY, addressRow, EARLIER_TASK } from './addressTable.js';
+import {
+  ADDRESS_KEY,
+  addressRow,
+  EARLIER_TASK,
+  keyOf,
+} from './addressTable.js';
 
 const hasPin = ({ lat }) => Number.isFinite(lat);
 const rowOf = ({ companyId, address, lat, lng }) =>
@@ -56,9 +61,7 @@ export const rememberPins = async (trx, tasks) => {
         pinnedAt: pinned[at].updatedAt,
       })),
     );
-    const latest = new Map(
-      rows.map(row => [`${row.houseNumber} ${row.searchKey}`, row]),
-    );
+    const latest = new Map(rows.map(row => [keyOf(row), row]));
     await upsert(trx, 'addresses', ADDRESS_KEY, [...latest.values()]);
   }
 };
