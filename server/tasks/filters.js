@@ -52,13 +52,12 @@ const holderCondition = agentId =>
 
 // Few tasks meet these conditions, so each is looked up first in its own index.
 // SQLite would rather read every task of the company in the list's order.
-const rareConditions = ({ toCheck, reference, agentId, status, by, from }) =>
+const rareConditions = ({ toCheck, reference, agentId, status }) =>
   [
     toCheck && IS_TO_CHECK,
     agentId &&
       status === 'active' &&
       sql`${holderCondition(agentId)} and ${IS_OPEN}`,
-    agentId && by === 'due' && !from && holderCondition(agentId),
     reference && sql`${LOWER_REFERENCE} = lower(${reference})`,
   ].filter(Boolean);
 

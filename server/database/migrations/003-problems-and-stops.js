@@ -64,6 +64,7 @@ const COMPLETED = '"completedAt" is not null';
 
 const TASK_INDEXES = {
   tasksByDue: `("companyId", ${SOONEST})`,
+  tasksByAgentAndDue: `("companyId", "agentId", ${SOONEST})`,
   tasksByReference: '("companyId", (lower("reference")))',
   tasksOpen: `("companyId", ${NEWEST}) where ${OPEN}`,
   tasksOpenByDue: `("companyId", ${SOONEST}) where ${OPEN}`,
