@@ -101,7 +101,13 @@ export const TopBar = ({ admin }) => {
         </Group>
         <Sections />
         <Group gap={8}>
-          <Group gap={6} fz="sm" role="status" aria-label="Live updates">
+          <Group
+            gap={6}
+            fz="sm"
+            data-live={live}
+            role="status"
+            aria-label="Live updates"
+          >
             <LiveIcon size={16} />
             {LIVE_LABELS[live]}
           </Group>

@@ -85,6 +85,11 @@
     padding: 8px 12px 0;
   }
 
+  /* The word would wrap the header, and the page would jump once it was live. */
+  .header [data-live='connecting'] {
+    display: none;
+  }
+
   .header nav {
     flex-basis: 100%;
     order: 1;
