@@ -44,14 +44,14 @@ const RefusalsDialog = ({ summary, refused, isRetry, onClose }) => (
       {/* Takes the focus, so that a second Enter does not dismiss it. */}
       <ul className="rows" tabIndex={-1} data-autofocus>
         {[...new Set(refused.map(one => one.message))].map(message => (
-          <li key={message}>
+          <Stack key={message} component="li" gap={4}>
             <div className="typed">{message}</div>
             {refused
               .filter(one => one.message === message)
               .map(({ task }) => (
                 <TaskLink key={task.id} task={task} />
               ))}
-          </li>
+          </Stack>
         ))}
       </ul>
       <Group justify="flex-end">

@@ -23,6 +23,7 @@
 
 @media (width < 480px) {
   .form-foot button {
+    flex: auto;
     padding-inline: 8px;
   }
 }
