@@ -14,8 +14,8 @@ import { holdsTerms } from './textSearch.js';
 
 const TASKS_PER_TURN = 1000;
 // A period is as many whole weeks as make this many of a company's history.
-const MOST_PERIODS = 32;
-const PERIODS_IN_FIRST_TURNS = [2, 8];
+const MOST_PERIODS = 24;
+const PERIODS_IN_FIRST_TURNS = [1, 5];
 
 // "tasksBySearch" serves only a query that spells these as its migration does.
 // Its week is a power of two, a little over six days.
