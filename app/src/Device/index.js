@@ -3,6 +3,7 @@ import uuid from 'react-native-uuid';
 import { isForeground, onForeground } from './appState.js';
 import { background } from './background';
 import { reportError } from './crashReports.js';
+import { afterNextFrame } from './frames';
 import { appVersion, describe } from './identity';
 import * as links from './links.js';
 import { notifier } from './notifier';
@@ -29,6 +30,7 @@ export const device = {
   onConnectivityChange,
   onForeground,
   isForeground,
+  afterNextFrame,
   background,
   reportError,
   notifier,

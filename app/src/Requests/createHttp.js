@@ -60,6 +60,8 @@ export const createHttp = ({ device, clock, server }) => {
       silenceMs,
       signals: isTriedOnce ? signals : [link.signal, ...signals],
     });
+    // A tap's result is drawn first, and sent afterwards.
+    await device.afterNextFrame?.();
     const outcome = await perform(watch).catch(() => ({
       failure: unreachable(),
     }));

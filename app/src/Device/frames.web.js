@@ -1,0 +1,15 @@
+// Resolves once the page has drawn what it was about to. A hidden page draws
+// nothing, so it does not wait.
+export const afterNextFrame = () =>
+  new Promise(resolve => {
+    const finish = () => {
+      document.removeEventListener('visibilitychange', finish);
+      resolve();
+    };
+    if (document.hidden) {
+      finish();
+    } else {
+      document.addEventListener('visibilitychange', finish);
+      requestAnimationFrame(() => setTimeout(finish));
+    }
+  });
