@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsForeground } from './appState.js';
-import { drawToSize } from './photoFiles.web.js';
 import { LONGEST_SIDE } from './photoFormat.js';
+import { startJpegWorker, videoToJpeg } from './videoToJpeg.web.js';
 
 const openCamera = () =>
   navigator.mediaDevices.getUserMedia({
@@ -44,18 +44,25 @@ export const CameraView = ({ ref, style, active, onError }) => {
   }, [isOn]);
 
   useImperativeHandle(ref, () => ({
-    // Gives a canvas in place of a URI, so that the photo is encoded only once.
+    // Gives the JPEG in place of a URI, so that the photo is encoded only once.
     async capture() {
       const element = video.current;
       // Resolves once there is a frame to take.
       await element.play();
-      return drawToSize(element, element.videoWidth, element.videoHeight);
+      return videoToJpeg(element);
     },
   }));
 
   return (
     <View style={style}>
-      <video ref={video} style={videoStyle} autoPlay muted playsInline />
+      <video
+        ref={video}
+        style={videoStyle}
+        autoPlay
+        muted
+        playsInline
+        onPlaying={startJpegWorker}
+      />
     </View>
   );
 };

@@ -1,11 +1,7 @@
 import { createStore, del, entries, set } from 'idb-keyval';
+import { toJpeg } from './jpeg.web.js';
 import { onlyTab } from './otherTab.web.js';
-import {
-  encodeToFit,
-  formOf,
-  LONGEST_SIDE,
-  uriOfDownload,
-} from './photoFormat.js';
+import { formOf, uriOfDownload } from './photoFormat.js';
 
 const database = createStore('fleet-field-photos', 'photos');
 
@@ -31,40 +27,25 @@ const unreadablePhoto = async sourceUri => {
   return Object.assign(new Error(message), { name: 'UnreadablePhotoError' });
 };
 
-// Drawing applies the orientation tag and leaves all metadata behind.
-export const drawToSize = (image, width, height) => {
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
-  const scaled = side => Math.max(1, Math.round(side * scale));
-  const canvas = new OffscreenCanvas(scaled(width), scaled(height));
-  const context = canvas.getContext('2d');
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return canvas;
-};
-
-const drawFile = async sourceUri => {
+const fileToJpeg = async sourceUri => {
   const image = new Image();
   image.src = sourceUri;
   await image.decode().catch(async () => {
     throw await unreadablePhoto(sourceUri);
   });
-  const canvas = drawToSize(image, image.width, image.height);
-  URL.revokeObjectURL(sourceUri);
-  return canvas;
+  return toJpeg(image, image.width, image.height).finally(() =>
+    URL.revokeObjectURL(sourceUri),
+  );
 };
 
 export const photoFiles = {
-  // `source` is a chosen file's URI, or the camera's canvas.
+  // `source` is a chosen file's URI, or the camera's JPEG.
   async keep(source, fileName) {
-    const canvas = typeof source === 'string' ? await drawFile(source) : source;
-    const blob = await encodeToFit(quality =>
-      canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 }),
-    );
-    // In a private tab, WebKit's database refuses a blob.
-    await set(fileName, await blob.arrayBuffer(), database);
-    remember(fileName, blob);
+    const bytes =
+      typeof source === 'string' ? await fileToJpeg(source) : source;
+    // In a private tab, WebKit's database would refuse a blob.
+    await set(fileName, bytes, database);
+    remember(fileName, bytes);
   },
   exists: fileName => photosLoaded.then(() => photos.has(fileName)),
   async remove(fileName) {

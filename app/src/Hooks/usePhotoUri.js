@@ -10,6 +10,9 @@ export const usePhotoUri = photo => {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: [session?.key, 'photo', photo.id],
     queryFn: () => session.photoUri(photo),
+    // A photo that is not sent yet is on the phone, so it needs no looking for.
+    initialData: () =>
+      photo.storageUrl ? undefined : session?.queuedPhotoUri(photo.id),
     // A download never changes.
     staleTime: query => (query.state.data?.startsWith('data:') ? Infinity : 0),
     gcTime: 60_000,

@@ -66,6 +66,7 @@ export const openSession = ({
       return sync.catchUp();
     },
     sendWaiting: () => sendWaiting(context),
+    queuedPhotoUri: photoStore.queuedUri,
     photoUri: async ({ id, storageUrl }) =>
       (await photoStore.localUri(id)) ??
       (storageUrl

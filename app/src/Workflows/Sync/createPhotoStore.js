@@ -59,6 +59,8 @@ export const createPhotoStore = ({ device, store, agentId }) => {
           throw error;
         });
       }),
+    queuedUri: photoId =>
+      device.photoFiles.uriOf(photoFileName(agentId, photoId)),
     localUri: async photoId => {
       const fileName = photoFileName(agentId, photoId);
       return (await device.photoFiles.exists(fileName))
