@@ -4,12 +4,12 @@ import { savingChanged } from './activitySlice.js';
 import { removeKeys } from './documents.js';
 import { QueueFullError } from './storedQueue.js';
 import { storeWork } from './storedWork.js';
-import { workSlice } from './workSlice.js';
+import { workSlice, workStored } from './workSlice.js';
 
 export const CANNOT_SAVE =
   'This phone could not save. Free some storage space and try again.';
 
-// Dispatches the work slice's actions, each only once its result is on disk.
+// Applies the work slice's actions. The store has each result only once it is on disk.
 export const createWriter = ({ store, device, agentId }) => {
   const runExclusive = pLimit(1);
   let isClosed = false;
@@ -36,7 +36,7 @@ export const createWriter = ({ store, device, agentId }) => {
       noteOutcome(true);
       throw new Error(CANNOT_SAVE, { cause });
     }
-    store.dispatch(action);
+    store.dispatch(workStored(after));
     noteOutcome(false);
     await removeKeys(device.storage, forgotten).catch(device.reportError);
   };

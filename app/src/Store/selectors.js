@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { MESSAGES } from '../../../contract/messages.js';
 import { isActive, isCompleted } from '../../../contract/taskStates.js';
@@ -107,6 +107,12 @@ export const selectNotices = createSelector(
   { memoizeOptions: { resultEqualityCheck: (a, b) => !a.length && !b.length } },
 );
 
+const withOutcome = weakMapMemoize((item, delay) => ({
+  ...item,
+  failure: failureOf(item),
+  delay,
+}));
+
 // Everything unsent, oldest first. `failure` says why an item needs the agent,
 // and `delay` why one that the app keeps trying has not gone yet.
 export const selectWaitingItems = createSelector(
@@ -114,11 +120,9 @@ export const selectWaitingItems = createSelector(
   (queue, retrying, isReachable) =>
     itemsOf(queue)
       .sort((a, b) => a.order - b.order)
-      .map(item => ({
-        ...item,
-        failure: failureOf(item),
-        delay: (isReachable && retrying[item.id]) || null,
-      })),
+      .map(item =>
+        withOutcome(item, (isReachable && retrying[item.id]) || null),
+      ),
 );
 
 export const selectMissingTaskIds = createSelector([selectEntries], entries =>

@@ -77,10 +77,15 @@ export class QueueFullError extends Error {
   }
 }
 
+// A character takes three bytes at most, so most queues need no measuring.
+const isTooLarge = text =>
+  3 * text.length > MOST_QUEUE_BYTES &&
+  new TextEncoder().encode(text).length > MOST_QUEUE_BYTES;
+
 export const encodeQueue = (queue, before) => {
   const text = encode(queue);
   const hasGrown = countWaiting(queue) > countWaiting(before);
-  if (hasGrown && new TextEncoder().encode(text).length > MOST_QUEUE_BYTES) {
+  if (hasGrown && isTooLarge(text)) {
     throw new QueueFullError();
   }
   return text;

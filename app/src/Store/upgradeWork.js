@@ -1,4 +1,4 @@
-import { createNextState } from '@reduxjs/toolkit';
+import { createNextState, original } from '@reduxjs/toolkit';
 import { isLost } from '../../../contract/taskStates.js';
 import { eventsOfAssignment, lastEdits, linkTarget } from './taskFacts.js';
 
@@ -23,7 +23,7 @@ const marksOfFormat1 = entry => {
 const moveMarksOut = ({ saved, marks }) => {
   marks.returnToTaskId ??= saved.returnToTaskId ?? null;
   delete saved.returnToTaskId;
-  for (const [id, entry] of Object.entries(saved.entries)) {
+  for (const [id, entry] of Object.entries(original(saved).entries)) {
     if ('seenEvents' in entry) {
       const { task, seq, wasListed = false, isMissing } = entry;
       marks.entries[id] ??= isLost(task) ? {} : marksOfFormat1(entry);

@@ -52,7 +52,7 @@ const markReducers = {
   },
 };
 
-// One agent's work. Its actions are dispatched through createWriter.js, so the
+// One agent's work. Its actions are applied by createWriter.js, so the
 // store holds only what is already on disk.
 export const workSlice = createSlice({
   name: 'work',
@@ -61,6 +61,7 @@ export const workSlice = createSlice({
     ...queueReducers,
     ...savedReducers,
     ...markReducers,
+    workStored: (_, { payload }) => payload,
     noteDrafted({ preferences }, { payload: { taskId, note } }) {
       preferences.noteDrafts[taskId] = note;
     },
@@ -75,6 +76,7 @@ export const workSlice = createSlice({
 });
 
 export const {
+  workStored,
   actionQueued,
   stepRepeated,
   photosRepeated,
