@@ -25,7 +25,7 @@ export const isOverdue = (task, now) =>
   isActive(task) && Boolean(task.windowEnd) && msOf(task.windowEnd) < msOf(now);
 
 // Numbers the calendar days of this machine's time zone, one after another.
-const localDayOf = ms => {
+export const localDayOf = ms => {
   const date = new Date(ms);
   const utc = Date.UTC(date.getFullYear(), date.getMonth(), date.getDate());
   return utc / (24 * HOUR_MS);

@@ -1,30 +1,27 @@
 import moment from 'moment';
 import { countOf } from '../../../contract/messages.js';
+import { localDayOf } from '../../../contract/taskOrder.js';
 
 const CLOCK = 'HH:mm';
 const NEARBY_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-// Date reads an ISO time many times faster than moment does.
+// Date reads and compares times many times faster than moment does.
 const momentOf = time => moment(new Date(time));
+const yearOf = time => new Date(time).getFullYear();
+const isSameDay = (one, other) => localDayOf(one) === localDayOf(other);
 
 export const formatDate = (time, now = Date.now()) =>
   momentOf(time).format(
-    momentOf(time).isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY',
+    yearOf(time) === yearOf(now) ? 'ddd D MMM' : 'D MMM YYYY',
   );
 
-const formatDay = (time, now = Date.now()) => {
-  const daysAhead = momentOf(time)
-    .startOf('day')
-    .diff(momentOf(now).startOf('day'), 'days');
-  return NEARBY_DAYS[daysAhead] ?? formatDate(time, now);
-};
+const formatDay = (time, now = Date.now()) =>
+  NEARBY_DAYS[localDayOf(time) - localDayOf(now)] ?? formatDate(time, now);
 
 // In the phone's zone, with the day when it is not today.
 export const formatTime = (time, now = Date.now()) => {
   const clock = momentOf(time).format(CLOCK);
-  return momentOf(time).isSame(now, 'day')
-    ? clock
-    : `${formatDay(time, now)}, ${clock}`;
+  return isSameDay(time, now) ? clock : `${formatDay(time, now)}, ${clock}`;
 };
 
 // For text that is read on another day, or by someone else.
@@ -39,7 +36,7 @@ export const formatWindow = ({ windowStart, windowEnd }, now = Date.now()) => {
     return `From ${formatTime(windowStart, now)}`;
   }
   const endClock = momentOf(windowEnd).format(CLOCK);
-  const isOneDay = momentOf(windowEnd).isSame(windowStart, 'day');
+  const isOneDay = isSameDay(windowStart, windowEnd);
   if (
     isOneDay &&
     endClock === '23:59' &&
