@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { memo, useState } from 'react';
+import { Platform } from 'react-native';
+import { blurCoveredScreen } from './Device/browser';
 import { BrowserBack } from './Device/browserBack';
 import { SheetHost } from './Device/sheets';
 import { PausedWhileCovered } from './Hooks/PausedWhileCovered.js';
@@ -59,6 +61,9 @@ const ScreenStack = memo(() => {
     <Stack.Navigator
       screenOptions={{ headerShown: false, cardStyle }}
       screenLayout={screenLayout}
+      // A browser would take a covered screen out of the layout. A list would
+      // then measure its rows as empty, draw them all, and lose its place.
+      detachInactiveScreens={Platform.OS !== 'web'}
     >
       {SCREENS.map(screen => (
         <Stack.Screen key={screen.name} {...screen} />
@@ -100,6 +105,7 @@ const AgentScreens = () => {
       ref={navigation}
       initialState={initialState}
       documentTitle={{ enabled: false }}
+      onStateChange={blurCoveredScreen}
       onReady={() => setReady(true)}
     >
       <ScreenStack />

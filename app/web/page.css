@@ -20,10 +20,13 @@ body {
   height: 100%;
 }
 
-/* The navigator takes a covered screen out of the layout. A list would then
-   measure its rows as empty, draw them all, and lose its place. */
-#root [style*='display: none'] {
-  display: flex !important;
+/* The navigator hides a covered screen with `visibility`, which is inherited,
+   so every element would be styled again on the way there and back. */
+[data-page] {
+  visibility: visible;
+  contain: strict;
+}
+
+[aria-hidden='true'] [data-page] {
   content-visibility: hidden;
-  pointer-events: none;
 }

@@ -2,3 +2,4 @@
 export const needsHttps = false;
 export const shouldInstallFirst = false;
 export const removeLinkFromAddress = () => {};
+export const blurCoveredScreen = () => {};

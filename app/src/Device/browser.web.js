@@ -13,3 +13,8 @@ export const removeLinkFromAddress = () =>
     '',
     window.location.pathname,
   );
+
+// A browser would style the whole of a covered screen, only to find that its
+// button can no longer hold the focus.
+export const blurCoveredScreen = () =>
+  document.querySelector('[aria-hidden=true] :focus')?.blur();

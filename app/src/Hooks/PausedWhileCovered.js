@@ -1,32 +1,36 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import { createListeners } from '../Workflows/createListeners.js';
 
-// A view of the store that is up to date only between follow() and its undoing.
-const createView = store => {
+// A view of the store that is up to date while `isInFront()`. Its listeners
+// hear of changes only between follow() and its undoing.
+const createView = (store, isInFront) => {
   const listeners = createListeners();
   let state = store.getState();
-  const catchUp = () => {
-    state = store.getState();
-    listeners.emit();
+  let frame;
+  const emitAtNextFrame = () => {
+    cancelAnimationFrame(frame);
+    frame = requestAnimationFrame(() => listeners.emit());
   };
   return {
     ...store,
-    getState: () => state,
+    getState: () => (isInFront() ? (state = store.getState()) : state),
     subscribe: listeners.add,
     follow: () => {
-      catchUp();
-      return store.subscribe(catchUp);
+      listeners.emit();
+      return store.subscribe(emitAtNextFrame);
     },
   };
 };
 
 // A screen under another reads the store as it was when it was covered, so a
-// change draws only the screen in front.
+// change draws only the screen in front. That one is drawn once a frame, so a
+// step that is saved and then leads to another screen draws only the new one.
 export const PausedWhileCovered = ({ children }) => {
   const store = useStore();
-  const [view] = useState(() => createView(store));
+  const navigation = useNavigation();
+  const [view] = useState(() => createView(store, navigation.isFocused));
   const isFocused = useIsFocused();
   useLayoutEffect(
     () => (isFocused ? view.follow() : undefined),

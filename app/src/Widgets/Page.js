@@ -26,8 +26,13 @@ const useStyles = themedStyles(palette => ({
 const useFooterInset = () =>
   Math.max(useSafeAreaInsets().bottom, FOOTER_PADDING);
 
+// For web/page.css.
+const PAGE_MARK = { page: true };
+
 export const Page = ({ children }) => (
-  <View style={useStyles().page}>{children}</View>
+  <View dataSet={PAGE_MARK} style={useStyles().page}>
+    {children}
+  </View>
 );
 
 // Focusable, so that a keyboard can scroll a page that has no button.

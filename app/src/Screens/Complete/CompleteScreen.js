@@ -4,9 +4,7 @@ import { EDITABLE_FIELDS } from '../../../../contract/taskStates.js';
 import { noteForm } from '../../../../contract/taskSteps.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
-import { useIsAddingPhotos } from '../../Hooks/useAddPhotos.js';
 import { useNoteDraft } from '../../Hooks/useTasks.js';
-import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { Header } from '../../Widgets/Header.js';
 import { FormPage } from '../../Widgets/Page.js';
@@ -19,6 +17,7 @@ import {
   DestinationBanner,
   ReportedDoneBanner,
 } from '../TaskDetail/TaskAlerts.js';
+import { EndStopButton } from './EndStopButton.js';
 import { NoteField, useHasNote } from './NoteField.js';
 import { QuickNotes } from './QuickNotes.js';
 import { StopSummary } from './StopSummary.js';
@@ -35,19 +34,17 @@ export const CompleteScreen = ({ route }) => {
   const editedSince = EDITABLE_FIELDS.filter(
     field => task[field] !== asRead[field],
   );
-  const isAddingPhotos = useIsAddingPhotos(task);
   const { end, isSaved } = useEndStop({ task, ending }, WORDING);
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(noteForm),
     defaultValues: { note: useNoteDraft(task.id) },
     mode: 'onChange',
   });
   const hasNote = useHasNote(control);
-  const isConfirming = formState.isSubmitting || isSaved;
 
   // The note is saved as it is typed, but only an open task leads back to it.
   useAskBeforeLeaving(
-    ending !== null && hasNote && !isSaved,
+    ending !== null && hasNote,
     'Your admin sees it only if you confirm.',
   );
   const saveDraft = note => attempt(session.draftNote(task.id, note));
@@ -66,17 +63,17 @@ export const CompleteScreen = ({ route }) => {
               text="Go back to read what is new."
             />
           )}
-          <Button
-            title={isAddingPhotos ? 'Adding photos' : 'Confirm'}
+          <EndStopButton
+            {...{ task, control, isSaved }}
+            title="Confirm"
             icon="checkmark-circle"
-            busy={isAddingPhotos || isConfirming}
             disabled={task.photos.length === 0}
             onPress={confirm}
           />
         </>
       }
     >
-      {ending && !isConfirming && <EndedBanner ending={ending} />}
+      {ending && !isSaved && <EndedBanner ending={ending} />}
       <DestinationBanner task={task} />
       <ReportedDoneBanner task={task} />
       <StopSummary task={task} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useNotices, useTaskSyncState } from '../../Hooks/useSync.js';
 import { Banner } from '../../Widgets/Banner.js';
 import { attempt, showInToast } from '../../Widgets/Toast.js';
@@ -25,12 +25,6 @@ const Outcome = ({ taskId, wording }) => {
 export const useEndStop = ({ task, ending }, wording) => {
   const navigation = useNavigation();
   const [isSaved, setSaved] = useState(false);
-  // In an effect, so that the screen has first stopped guarding its note.
-  useEffect(() => {
-    if (isSaved) {
-      navigation.popTo('Tasks', { stopEndedAt: Date.now() });
-    }
-  }, [isSaved, navigation]);
 
   const end = async saving => {
     if (await attempt(saving)) {
@@ -38,6 +32,7 @@ export const useEndStop = ({ task, ending }, wording) => {
         <Outcome taskId={task.id} wording={ending ? UNAPPLIED : wording} />,
       );
       setSaved(true);
+      navigation.popTo('Tasks', { stopEndedAt: Date.now() });
     }
   };
   return { end, isSaved };

@@ -23,8 +23,10 @@ export const StartAndGoButton = ({ task, ...button }) => {
       return;
     }
     const openSheet = () => openNavigateSheet(task, 'recipient', appId);
-    attempt(session.start(task));
+    const starting = attempt(session.start(task));
     attempt(appId ? openRoute(appId, { onFailed: openSheet }) : openSheet());
+    // The detail then opens already in progress, and is drawn once.
+    await starting;
     navigation.navigate('TaskDetail', { taskId: task.id });
   };
 

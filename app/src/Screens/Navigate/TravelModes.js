@@ -52,6 +52,8 @@ export const TravelModes = ({ chosen, onChoose }) => {
                 aria-hidden
                 alt=""
                 source={motorbike}
+                // A browser then draws it with the sheet, and not a frame later.
+                defaultSource={motorbike}
                 tintColor={palette[textColor]}
                 style={styles.icon}
               />

@@ -3,7 +3,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { problemForm } from '../../../../contract/taskSteps.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
-import { useIsAddingPhotos } from '../../Hooks/useAddPhotos.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
 import { FieldError } from '../../Widgets/Field.js';
@@ -14,6 +13,7 @@ import {
   RecipientButtons,
 } from '../../Widgets/PhoneButtons.js';
 import { useAskBeforeLeaving } from '../../Widgets/useAskBeforeLeaving.js';
+import { EndStopButton } from '../Complete/EndStopButton.js';
 import { NoteField, useHasNote } from '../Complete/NoteField.js';
 import { StopSummary } from '../Complete/StopSummary.js';
 import { useEndStop } from '../Complete/useEndStop.js';
@@ -26,7 +26,6 @@ const WORDING = { saved: 'Report saved', sent: 'Report sent to the office' };
 export const ProblemScreen = ({ navigation, route }) => {
   const session = useSession();
   const { task, ending } = useHeldTask(route.params.task);
-  const isAddingPhotos = useIsAddingPhotos(task);
   const { end, isSaved } = useEndStop({ task, ending }, WORDING);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(problemForm),
@@ -37,7 +36,7 @@ export const ProblemScreen = ({ navigation, route }) => {
   const reasonError = formState.errors.reason?.message;
 
   useAskBeforeLeaving(
-    hasNote && !isSaved,
+    hasNote,
     'The office sees it only if you send the report.',
   );
   const send = handleSubmit(form => end(session.reportProblem(task, form)));
@@ -48,10 +47,10 @@ export const ProblemScreen = ({ navigation, route }) => {
       footer={
         <>
           {reasonError && <FieldError text={reasonError} />}
-          <Button
-            title={isAddingPhotos ? 'Adding photos' : 'Send report'}
+          <EndStopButton
+            {...{ task, control, isSaved }}
+            title="Send report"
             icon="send"
-            busy={isAddingPhotos || formState.isSubmitting || isSaved}
             onPress={send}
           />
         </>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { LIMITS } from '../../../../contract/limits.js';
 import { Card } from '../../Widgets/Card.js';
 import { IconLine } from '../../Widgets/Facts.js';
@@ -12,7 +13,7 @@ const WHEN_EMPTY = {
 export const photoCountOf = task =>
   `${task.photos.length} of ${LIMITS.photosPerTask}`;
 
-export const ProofCard = ({ task }) => (
+export const ProofCard = memo(({ task }) => (
   <Card
     title="Proof photos"
     aside={
@@ -29,4 +30,4 @@ export const ProofCard = ({ task }) => (
       </IconLine>
     )}
   </Card>
-);
+));
