@@ -1,5 +1,13 @@
 import { isAmong } from '../database/prepared.js';
 
+const countLiveSessions = ({ selectFrom, fn }) =>
+  selectFrom('sessions')
+    .select(fn.countAll().as('count'))
+    .whereRef('sessions.agentId', '=', 'agents.id')
+    .where('sessions.endReason', 'is', null);
+
+// With a third table in this join, even by `exists`, PostgreSQL takes the agent's
+// id from that one, and then reads all of their events.
 const selectUnconfirmedEvents = (db, whichAgents) =>
   db
     .selectFrom('agents')
@@ -7,20 +15,12 @@ const selectUnconfirmedEvents = (db, whichAgents) =>
     .select(['agents.id as agentId', 'agents.name as agentName', 'taskId'])
     .where(whichAgents)
     .whereRef('agentEvents.seq', '>', 'agents.syncedSeq')
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('sessions')
-          .select('sessions.id')
-          .whereRef('sessions.agentId', '=', 'agents.id')
-          .where('sessions.endReason', 'is', null),
-      ),
-    );
+    .where(countLiveSessions, '>', 0);
 
 // Tasks that an agent has lost, where their signed-in phone has not yet
 // confirmed it. They may still be on their way.
 const selectUnconfirmedLosses = (db, whichAgents) =>
   db
-    // Found first, or PostgreSQL may read all of an agent's events for each loss.
     .with(
       table => table('events').materialized(),
       () => selectUnconfirmedEvents(db, whichAgents),
