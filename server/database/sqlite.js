@@ -16,7 +16,6 @@ import { createThreadDriver } from './sqliteThreadDriver.js';
 // Busy pages are rewritten many times between checkpoints, and copied once. More
 // pages than this would hold up requests for too long.
 const PAGES_PER_CHECKPOINT = 4000;
-const READING_CACHE_KB = 4000;
 
 export const sqlitePath = dataDir => join(dataDir, 'fleet-field.db');
 
@@ -39,13 +38,6 @@ const kyselyOn = (database, overrides) =>
       ...overrides,
     }),
   });
-
-const connectReader = path => {
-  const connection = connect(path, { readonly: true });
-  // Every commit empties this cache, so a large one only holds memory.
-  connection.native.pragma(`cache_size = -${READING_CACHE_KB}`);
-  return connection;
-};
 
 // Gives read(work). Kysely's own transaction costs as much as a short read does.
 const createSnapshotReader = connection => {
@@ -93,8 +85,8 @@ export const openSqlite = (dataDir, changes) => {
   );
 
   // Readers have their own connections, so they never see an uncommitted write.
-  const reading = connectReader(path);
-  const snapshots = connectReader(path);
+  const reading = connect(path, { readonly: true });
+  const snapshots = connect(path, { readonly: true });
   const slowDb = kyselyOn(null, {
     createDriver: () => createThreadDriver(path),
   });

@@ -1,18 +1,27 @@
 import Database from 'better-sqlite3';
 import { LRUCache } from 'lru-cache';
 
+// The system caches the file too, and every commit empties a reader's own cache.
+const CACHE_KB = 2000;
+
 // Rows cross from SQLite as arrays and get their names here, which takes half
 // as long as having the driver name them.
-const readerOf = statement => {
+const namerOf = statement => {
   const names = statement.columns().map(({ name }) => name);
   const blank = Object.fromEntries(names.map(name => [name, null]));
-  const rowOf = values => {
+  return values => {
     const row = { ...blank };
     for (let at = 0; at < names.length; at += 1) {
       row[names[at]] = values[at];
     }
     return row;
   };
+};
+
+const readerOf = statement => {
+  // Only once it has run does a statement know of another connection's migration.
+  let namer;
+  const rowOf = values => (namer ??= namerOf(statement))(values);
   statement.raw();
   return {
     reader: true,
@@ -28,6 +37,7 @@ const readerOf = statement => {
 // What Kysely needs of better-sqlite3, with each statement prepared once.
 export const connect = (path, options) => {
   const native = new Database(path, options);
+  native.pragma(`cache_size = -${CACHE_KB}`);
   const statements = new LRUCache({
     max: 500,
     memoMethod: text => {
