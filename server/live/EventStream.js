@@ -17,7 +17,8 @@ export class EventStream {
     this.sessionId = sessionId;
     this.isOpen = true;
     this.wasBehind = false;
-    this.response.writeHead(200, HEADERS);
+    // Once sent, the headers are held as one string and not as its many pieces.
+    this.response.writeHead(200, HEADERS).flushHeaders();
   }
 
   onClose(listener) {

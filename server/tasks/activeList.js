@@ -5,7 +5,8 @@ import { IS_OPEN } from '../database/taskConditions.js';
 import { loadTasksForAgent } from './rows.js';
 import { TASK_VIEW_COLUMNS, taskView } from './views.js';
 
-const KEPT_BYTES = 32 * 1024 * 1024;
+// The lists of some 350 agents.
+const KEPT_BYTES = 8 * 1024 * 1024;
 // Unlike Buffer.from, this gives bytes that keep no shared pool alive.
 const encoder = new TextEncoder();
 
