@@ -62,6 +62,8 @@ const SOONEST = '(coalesce("windowStart", "windowEnd", "createdAt")), "number"';
 const OPEN = '"completedAt" is null and "cancelledAt" is null';
 const COMPLETED = '"completedAt" is not null';
 
+// Of two indexes that fit a query equally, SQLite takes the later, so the partial
+// ones come last.
 const TASK_INDEXES = {
   tasksByDue: `("companyId", ${SOONEST})`,
   tasksByAgentAndDue: `("companyId", "agentId", ${SOONEST})`,
