@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { countCharacters } from '../../contract/fields.js';
+import { fromIso } from '../times.js';
 import { readPage } from './paging.js';
 import { holdsTerms } from './textSearch.js';
 
@@ -57,6 +58,17 @@ const tasksAmong = (db, ids) =>
     .crossJoin('tasks')
     .whereRef('tasks.id', '=', 'found.value');
 
+const reachesBackTo = async (tasks, companyId, time) =>
+  Boolean(
+    time &&
+    (await tasks
+      .select('tasks.id')
+      .where('companyId', '=', companyId)
+      .where('createdAt', '<', fromIso(time))
+      .limit(1)
+      .executeTakeFirst()),
+  );
+
 // The index gives the newest matches: all of them, or enough for a page that is
 // newest first. Otherwise the text is common enough to find by reading on.
 export const searchTasks = async (db, search, refine, paging) => {
@@ -69,8 +81,14 @@ export const searchTasks = async (db, search, refine, paging) => {
   if (queries.length > 0) {
     const most = paging.page * paging.limit + SPARE_MATCHES;
     const ids = await newestMatches(db, index, queries, most);
-    const page = await pageOf(tasksAmong(db, ids));
-    if (ids.length < most || (page.hasMore && paging.by === 'created')) {
+    const newest = tasksAmong(db, ids);
+    const page = await pageOf(newest);
+    const isEnough =
+      ids.length < most ||
+      (paging.by === 'created' &&
+        (page.hasMore ||
+          (await reachesBackTo(newest, search.companyId, paging.from))));
+    if (isEnough) {
       return page;
     }
   }
