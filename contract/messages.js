@@ -11,5 +11,8 @@ export const MESSAGES = {
   showingSaved: 'Showing saved tasks. Changes will sync.',
 };
 
+// The first toLocaleString loads the locale's data, which takes several frames.
+const withCommas = count => (count < 1000 ? count : count.toLocaleString('en'));
+
 export const countOf = (count, noun) =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+  `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -33,6 +33,7 @@ export const installable = () =>
     },
     workbox: {
       globPatterns: ['index.html', 'registerSW.js', 'assets/*'],
+      maximumFileSizeToCacheInBytes: 4_000_000,
       navigateFallbackAllowlist: [/^\/app([/?]|$)/],
       clientsClaim: true,
       inlineWorkboxRuntime: true,

@@ -1,3 +1,7 @@
+// These come first, so that the disk is read while the other modules run.
+import '../src/Device/storage';
+import '../src/Device/secrets';
+import '../src/Device/fonts';
 import './withoutEval.js';
 import { createRoot } from 'react-dom/client';
 import Root from '../src/Root.js';

@@ -20,9 +20,12 @@ photosLoaded.catch(console.warn);
 
 // The format is read from the bytes, since a HEIC photo is often named .jpg.
 const unreadablePhoto = async sourceUri => {
-  const { fileTypeFromBlob } = await import('file-type');
-  const type = await fileTypeFromBlob(await (await fetch(sourceUri)).blob());
-  const what = type ? `this ${type.ext.toUpperCase()} file` : 'this file';
+  // The library builds its tables as it loads, which start-up need not wait for.
+  const { filetypeinfo } = require('magic-bytes.js');
+  const file = await (await fetch(sourceUri)).blob();
+  const start = new Uint8Array(await file.slice(0, 100).arrayBuffer());
+  const type = filetypeinfo(start).find(({ mime }) => mime);
+  const what = type ? `this ${type.extension.toUpperCase()} file` : 'this file';
   const message = `Your browser cannot read ${what} as a photo. Take a new photo, or choose another.`;
   return Object.assign(new Error(message), { name: 'UnreadablePhotoError' });
 };

@@ -1,8 +1,8 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { openDatabase } from './database.web.js';
 import { onlyTab } from './otherTab.web.js';
 
 // A browser has no keychain.
-const database = createAsyncStorage('fleet-field-secrets');
+const database = openDatabase('fleet-field-secrets');
 
 export const secrets = {
   read: name => onlyTab.then(() => database.getItem(name)),

@@ -1,7 +1,7 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { openDatabase } from './database.web.js';
 import { photosLoaded } from './photoFiles.web.js';
 
-const database = createAsyncStorage('fleet-field');
+const database = openDatabase('fleet-field');
 
 // Nothing is read until this is the only tab and its photos can be shown.
 const whenReady =

@@ -1,6 +1,7 @@
 // Encoding a frame would freeze the page for a moment, so a worker does it. The
 // page does it itself if the worker has not loaded, as with no signal.
 import { toJpeg } from './jpeg.web.js';
+import JpegWorker from './jpegWorker.web.js?worker';
 
 // An older browser's frames do not say which way up the phone was held.
 const hasUprightFrames = 'rotation' in (window.VideoFrame?.prototype ?? {});
@@ -10,9 +11,7 @@ let isReady = false;
 
 export const startJpegWorker = () => {
   if (hasUprightFrames && !worker) {
-    worker = new Worker(new URL('./jpegWorker.web.js', import.meta.url), {
-      type: 'module',
-    });
+    worker = new JpegWorker();
     worker.onmessage = () => (isReady = true);
   }
 };

@@ -50,17 +50,19 @@ const readPart = async (storage, key) => {
 };
 
 // The server has all of this, so if any part is damaged it is fetched again.
-const loadSaved = async (storage, agent) => {
-  const saved = await readPart(storage, KEYS.saved(agent.id));
+const checkSaved = async (storage, agent, { saved, marks }) => {
   const entries = Object.values(saved.entries);
   if (!saved.agent || !entries.every(entry => entry?.task)) {
     await dropSavedState(storage);
-    return freshSaved(agent);
+    return { saved: freshSaved(agent), marks: emptyMarks() };
   }
   for (const entry of entries) {
     entry.task = { ...TASK_DEFAULTS, ...entry.task };
   }
-  return { ...freshSaved(agent), ...saved };
+  return {
+    saved: { ...freshSaved(agent), ...saved },
+    marks: { ...emptyMarks(), ...marks },
+  };
 };
 
 // Stores what differs, and gives the keys that are no longer needed.
@@ -95,17 +97,16 @@ export const storeWork = async (storage, agentId, before, after) => {
 
 export const loadWork = async (device, agent) => {
   const { storage } = device;
+  const [queue, preferences, saved, marks] = await Promise.all([
+    loadQueue(device, agent.id),
+    readText(storage, KEYS.preferences(agent.id)).then(decode),
+    readPart(storage, KEYS.saved(agent.id)),
+    readPart(storage, KEYS.marks(agent.id)),
+  ]);
   const stored = {
-    queue: await loadQueue(device, agent.id),
-    preferences: {
-      ...DEFAULT_PREFERENCES,
-      ...decode(await readText(storage, KEYS.preferences(agent.id))),
-    },
-    saved: await loadSaved(storage, agent),
-    marks: {
-      ...emptyMarks(),
-      ...(await readPart(storage, KEYS.marks(agent.id))),
-    },
+    queue,
+    preferences: { ...DEFAULT_PREFERENCES, ...preferences },
+    ...(await checkSaved(storage, agent, { saved, marks })),
   };
   const work = createNextState(upgradeWork(stored), draft => {
     // A restore ends every session, so a new one trusts nothing from the last.
