@@ -3,11 +3,10 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useLayoutEffect,
-  useRef,
   useState,
 } from 'react';
 import { Dimensions, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { TARGET } from '../Theme/metrics.js';
 
 const DOUBLE_TAP_MS = 450;
@@ -69,15 +68,8 @@ export const DoubleTapGuard = ({ children }) => {
 // at each render, so a button is not drawn again for a new `onPress`.
 export const useGuardedPress = onPress => {
   const record = useContext(RecordTap);
-  const latest = useRef(onPress);
-  useLayoutEffect(() => {
-    latest.current = onPress;
+  return useLatestCallback(event => {
+    record(event);
+    onPress?.();
   });
-  return useCallback(
-    event => {
-      record(event);
-      latest.current?.();
-    },
-    [record],
-  );
 };

@@ -8,6 +8,7 @@ import { Button } from '../../Widgets/Button.js';
 import { ConnectionStrip } from '../../Widgets/ConnectionStrip.js';
 import { EmptyState } from '../../Widgets/EmptyState.js';
 import { Header } from '../../Widgets/Header.js';
+import { ListCell } from '../../Widgets/ListCell.js';
 import { Page, PageFooter } from '../../Widgets/Page.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { Text } from '../../Widgets/Text.js';
@@ -41,6 +42,7 @@ export const SyncScreen = () => {
         tabIndex={0}
         data={useUnsentRows()}
         keyExtractor={item => item.id}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         contentContainerStyle={styles.list}
         ListHeaderComponent={

@@ -7,6 +7,7 @@ import { useNotices } from '../../Hooks/useSync.js';
 import { useToday } from '../../Hooks/useClock.js';
 import { useSavedTask } from '../../Hooks/useTasks.js';
 import { SPACE } from '../../Theme/metrics.js';
+import { ListCell } from '../../Widgets/ListCell.js';
 import { PullToRefresh } from '../../Widgets/PullToRefresh.js';
 import { SyncBanners } from '../../Widgets/SyncBanners.js';
 import { Text } from '../../Widgets/Text.js';
@@ -65,6 +66,7 @@ export const TaskList = memo(({ view }) => {
       keyboardShouldPersistTaps="handled"
       keyExtractor={keyOf}
       getItemType={typeOf}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       extraData={useToday()}
       drawDistance={DRAWN_AHEAD}
