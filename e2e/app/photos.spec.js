@@ -70,6 +70,35 @@ test('a photo arrives upright, at 1600 px, under 1 MB and without its location',
   expect(noise.length).toBeLessThanOrEqual(1024 * 1024);
 });
 
+test('the camera’s photo is encoded by a worker, or by the page until that has loaded', async ({
+  page,
+  context,
+  startNewTask,
+  company,
+}) => {
+  const task = await startNewTask();
+  const asked = new Promise(resolve => context.route(/jpegWorker/, resolve));
+  await button(page, 'Add photo').click();
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Photo 1, Sent')).toBeVisible();
+
+  const starting = page.waitForEvent('worker');
+  await (await asked).fallback();
+  const worker = await starting;
+  await expect
+    .poll(() => worker.evaluate(() => Boolean(self.onmessage)))
+    .toBe(true);
+  await page.evaluate(() => delete window.OffscreenCanvas);
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Photo 2, Sent')).toBeVisible();
+
+  const uploads = await uploadsOf(company, task);
+  const photo = { format: 'jpeg', width: 1600, height: 900 };
+  expect(
+    await Promise.all(uploads.map(one => sharp(one).metadata())),
+  ).toMatchObject([photo, photo]);
+});
+
 test('the camera stays open for more, previews each photo, and can remove one', async ({
   page,
   startNewTask,

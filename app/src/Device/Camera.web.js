@@ -10,7 +10,16 @@ const openCamera = () =>
   });
 const close = stream => stream.getTracks().forEach(track => track.stop());
 
-export const requestCameraAccess = () =>
+// An older Firefox refuses the question.
+const isAllowed = () =>
+  navigator.permissions.query({ name: 'camera' }).then(
+    ({ state }) => state === 'granted',
+    () => false,
+  );
+
+// A browser asks only by opening the camera, which doubles the wait for a picture.
+export const requestCameraAccess = async () =>
+  (await isAllowed()) ||
   openCamera()
     .then(close)
     .then(
@@ -47,8 +56,10 @@ export const CameraView = ({ ref, style, active, onError }) => {
     // Gives the JPEG in place of a URI, so that the photo is encoded only once.
     async capture() {
       const element = video.current;
-      // Resolves once there is a frame to take.
-      await element.play();
+      if (element.paused || element.readyState < element.HAVE_CURRENT_DATA) {
+        // Resolves once there is a frame to take.
+        await element.play();
+      }
       return videoToJpeg(element);
     },
   }));

@@ -66,13 +66,14 @@ const Capture = ({ task, ending, navigation, route }) => {
     setBusyWith(null);
   };
 
-  const takePhoto = capture =>
-    addFrom('camera', () =>
-      capture().then(
-        uri => [uri],
-        cause => Promise.reject(new Error(NOT_TAKEN, { cause })),
-      ),
+  // The picture is taken first, and not after the screen has drawn itself busy.
+  const takePhoto = capture => {
+    const taking = capture().then(
+      uri => [uri],
+      cause => Promise.reject(new Error(NOT_TAKEN, { cause })),
     );
+    addFrom('camera', () => taking);
+  };
 
   // Confirm warns of any edit made since the camera opened.
   const complete = () =>
