@@ -1,2 +1,2 @@
 // A phone draws on a thread of its own, so no script holds up a frame.
-export const afterNextFrame = undefined;
+export const afterNextFrame = () => {};

@@ -1,6 +1,9 @@
 import { useSelector } from 'react-redux';
-import { selectSetOfflineAt } from '../Store/accountSelectors.js';
-import { selectAgent, selectPreferences } from '../Store/selectors.js';
+import {
+  selectAgent,
+  selectPreferences,
+  selectSetOfflineAt,
+} from '../Store/selectors.js';
 import { useRuntime, useSession } from './runtime.js';
 
 // { status, key, lastLoginId, lastCountry, ending: { message, waiting }, holdsUnsentWork, problem }

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useRuntime, useSession } from './runtime.js';
 import { usePreferences } from './useAccount.js';
 
@@ -7,12 +7,9 @@ import { usePreferences } from './useAccount.js';
 // about no single task. Taps wait until this is mounted.
 export const useTaskToOpen = open => {
   const notifications = useSession()?.notifications;
-  const latestOpen = useRef(open);
-  useEffect(() => {
-    latestOpen.current = open;
-  });
+  const onOpen = useEffectEvent(open);
   useEffect(
-    () => notifications?.onOpen(({ taskId }) => latestOpen.current(taskId)),
+    () => notifications?.onOpen(({ taskId }) => onOpen(taskId)),
     [notifications],
   );
 };

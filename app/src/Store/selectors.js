@@ -94,6 +94,14 @@ export const selectAvailability = createSelector(
   },
 );
 
+// When an admin set the agent Offline, until the agent taps the switch. Else null.
+export const selectSetOfflineAt = state => {
+  const { availability, isConfirmed } = selectAvailability(state);
+  return availability === 'offline' && isConfirmed
+    ? (selectAgent(state).setOfflineAt ?? null)
+    : null;
+};
+
 // `isSent` says that all the work that a notice is about has reached the admin.
 export const selectNotices = createSelector(
   [state => selectQueue(state).notices, selectItemsByTask],

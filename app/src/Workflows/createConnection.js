@@ -6,7 +6,7 @@ import {
 } from '../Store/activitySlice.js';
 import { selectIsReachable } from '../Store/selectors.js';
 import { createListeners } from './createListeners.js';
-import { createLoop } from './Timing/createLoop.js';
+import { createLoop } from './createLoop.js';
 
 // Knows whether the server is there, from its replies alone, and says when it
 // is worth trying again. One failed request proves little, so /health decides.

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { selectSetOfflineAt } from '../../../app/src/Store/accountSelectors.js';
+import { selectSetOfflineAt } from '../../../app/src/Store/selectors.js';
 import {
   selectAgent,
   selectAvailability,

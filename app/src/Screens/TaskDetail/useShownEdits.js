@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { useRuntime } from '../../Hooks/runtime.js';
 import { useVisit } from '../../Hooks/useVisit.js';
 
@@ -43,13 +49,10 @@ export const useShownEdits = (task, page) => {
     });
   };
 
-  const latestCheck = useRef(check);
-  useEffect(() => {
-    latestCheck.current = check;
-    check();
-  });
+  useEffect(check);
+  const checkAgain = useEffectEvent(check);
   useEffect(
-    () => navigation.addListener('focus', () => latestCheck.current()),
+    () => navigation.addListener('focus', () => checkAgain()),
     [navigation],
   );
   useEffect(() => {
@@ -57,7 +60,7 @@ export const useShownEdits = (task, page) => {
       clearTimeout(returnTimer.current);
       returnTimer.current = setTimeout(() => {
         returnTimer.current = null;
-        latestCheck.current();
+        checkAgain();
       }, RETURN_DELAY_MS);
     });
     return () => {

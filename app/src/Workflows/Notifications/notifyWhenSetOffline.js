@@ -1,5 +1,5 @@
 import { MESSAGES } from '../../../../contract/messages.js';
-import { selectSetOfflineAt } from '../../Store/accountSelectors.js';
+import { selectSetOfflineAt } from '../../Store/selectors.js';
 import { selectAgent } from '../../Store/selectors.js';
 import { watchStore } from '../watchStore.js';
 

@@ -1,4 +1,4 @@
-import { createLoop } from '../Timing/createLoop.js';
+import { createLoop } from '../createLoop.js';
 import { createLocalPushChannel } from './createLocalPushChannel.js';
 import { createTray } from './createTray.js';
 import { notifyOfStuckWork } from './notifyOfStuckWork.js';

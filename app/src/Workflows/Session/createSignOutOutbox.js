@@ -1,5 +1,5 @@
 import { logOut } from '../../Requests/authRequests.js';
-import { createLoop } from '../Timing/createLoop.js';
+import { createLoop } from '../createLoop.js';
 
 // Sign-outs that the server has yet to hear of.
 export const createSignOutOutbox = ({

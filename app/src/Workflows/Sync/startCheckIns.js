@@ -9,7 +9,7 @@ import {
 } from '../../Store/selectors.js';
 import { selectFailingCount } from '../../Store/syncSelectors.js';
 import { agentReceived } from '../../Store/workSlice.js';
-import { createLoop } from '../Timing/createLoop.js';
+import { createLoop } from '../createLoop.js';
 
 // A draining backlog is reported at leisure, to leave it the bandwidth.
 const SETTLED_DELAY_MS = 500;

@@ -4,7 +4,7 @@ import { isKnownEvent } from '../../Requests/taskReplies.js';
 import { selectSaved } from '../../Store/selectors.js';
 import { selectCanSend } from '../../Store/syncSelectors.js';
 import { messagesReceived } from '../../Store/workSlice.js';
-import { reportUnexpected } from '../Timing/createLoop.js';
+import { reportUnexpected } from '../createLoop.js';
 
 // XMLHttpRequest keeps all that it has read, so a long stream is begun again.
 const RENEW_AFTER_CHARACTERS = 1_000_000;

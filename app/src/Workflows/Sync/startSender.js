@@ -9,7 +9,7 @@ import {
   photosRepeated,
   stepRepeated,
 } from '../../Store/workSlice.js';
-import { createLoop } from '../Timing/createLoop.js';
+import { createLoop } from '../createLoop.js';
 import { createDeferrals } from './createDeferrals.js';
 import { nextAction } from './sendingOrder.js';
 

@@ -1,6 +1,6 @@
 import { selectCanSend } from '../../Store/syncSelectors.js';
 import { createListeners } from '../createListeners.js';
-import { createLoop } from '../Timing/createLoop.js';
+import { createLoop } from '../createLoop.js';
 import { startCheckIns } from './startCheckIns.js';
 import { startLiveStream } from './startLiveStream.js';
 import { startSender } from './startSender.js';

@@ -10,7 +10,7 @@ import {
   itemRefused,
   uploadFailed,
 } from '../../Store/workSlice.js';
-import { reportUnexpected } from '../Timing/createLoop.js';
+import { reportUnexpected } from '../createLoop.js';
 import { createPhotoTransfer } from './createPhotoTransfer.js';
 import { photosReadyToSend } from './sendingOrder.js';
 

@@ -1,5 +1,5 @@
-import { createRetryLoop } from '../../../../contract/retry.js';
-import { RequestFailure } from '../../Requests/RequestFailure.js';
+import { createRetryLoop } from '../../../contract/retry.js';
+import { RequestFailure } from '../Requests/RequestFailure.js';
 
 // A failed request is part of a normal day. Anything else is a crash report.
 export const reportUnexpected = device => error => {
