@@ -30,3 +30,10 @@ body {
 [aria-hidden='true'] [data-page] {
   content-visibility: hidden;
 }
+
+/* As on a button. A tap would leave a caret there, for which the browser goes on
+   styling the screen while it is covered. */
+[role='tab'],
+[role='switch'] {
+  user-select: none;
+}

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Provider, useStore } from 'react-redux';
 import { createListeners } from '../Workflows/createListeners.js';
 
@@ -32,9 +32,6 @@ export const PausedWhileCovered = ({ children }) => {
   const navigation = useNavigation();
   const [view] = useState(() => createView(store, navigation.isFocused));
   const isFocused = useIsFocused();
-  useLayoutEffect(
-    () => (isFocused ? view.follow() : undefined),
-    [isFocused, view],
-  );
+  useEffect(() => (isFocused ? view.follow() : undefined), [isFocused, view]);
   return <Provider store={view}>{children}</Provider>;
 };

@@ -23,12 +23,14 @@ const hasRoomForIcon = () => PixelRatio.getFontScale() <= 1.1;
 
 const useStyles = themedStyles(palette => ({
   face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
     minHeight: TARGET + SPACE.xs,
     gap: SPACE.s,
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
-    borderWidth: 0,
   },
   compact: { minHeight: TARGET },
   small: { minWidth: 136, paddingHorizontal: SPACE.xs },
@@ -54,6 +56,9 @@ const useStyles = themedStyles(palette => ({
     justifyContent: 'center',
   },
 }));
+
+// The library's inner view takes its styles inline, which is slow in a browser.
+const Contents = ({ children }) => children;
 
 const ButtonFace = memo(
   ({
@@ -82,16 +87,16 @@ const ButtonFace = memo(
         radius={RADIUS}
         disabled={disabled}
         onPress={onPress}
-        style={dimWhenPressed()}
         containerStyle={!note && style}
-        buttonStyle={[
+        ViewComponent={Contents}
+        style={dimWhenPressed([
           styles.face,
           styles[kind],
           compact && styles.compact,
           small && styles.small,
           note && styles.overNote,
-        ]}
-        disabledStyle={styles.disabled}
+          disabled && styles.disabled,
+        ])}
       >
         {busy && <ActivityIndicator aria-hidden color={palette[textColor]} />}
         {!busy && icon && hasRoomForIcon() && (

@@ -1,4 +1,5 @@
 import { lruMemoize } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
 import { readPhoneNumbers } from '../../../contract/phoneNumbers.js';
 import { call, sendText } from '../Device/links.js';
 import { useAgent } from '../Hooks/useAccount.js';
@@ -16,6 +17,21 @@ const WAYS = {
 const readCached = lruMemoize(readPhoneNumbers, { maxSize: 20 });
 
 export const usePhoneNumbers = typed => readCached(typed, useAgent().country);
+
+const READ_AHEAD_MS = 200;
+
+// Reads a task's numbers in a quiet moment, so that its detail opens sooner.
+export const useNumbersReadAhead = ({ recipientPhone, senderPhone }) => {
+  const { country, companyPhone } = useAgent();
+  useEffect(() => {
+    const read = () =>
+      [recipientPhone, senderPhone, companyPhone].forEach(typed =>
+        readCached(typed, country),
+      );
+    const timer = setTimeout(read, READ_AHEAD_MS);
+    return () => clearTimeout(timer);
+  }, [recipientPhone, senderPhone, companyPhone, country]);
+};
 
 const summaryOf = numbers =>
   numbers.length > 1 ? `${numbers.length} numbers` : numbers[0].shown;

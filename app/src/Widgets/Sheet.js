@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Keyboard, View, useWindowDimensions } from 'react-native';
 import { useBrowserBack } from '../Device/browserBack';
 import {
@@ -49,7 +49,7 @@ export const Sheet = ({ title, children }) => {
   useBrowserBack(closeAllSheets);
   // The library places the sheet only once, so a turned tablet needs a new one.
   const { height } = useWindowDimensions();
-  useEffect(() => {
+  useLayoutEffect(() => {
     // The library makes room only for a keyboard that opens after it.
     Keyboard.dismiss();
     sheet.current.show();

@@ -3,6 +3,7 @@ import { NAVIGATION_APPS } from '../../../../contract/navigationLinks.js';
 import { useSession } from '../../Hooks/runtime.js';
 import { useLastAppId, useOpenRoute } from '../../Hooks/useDirections.js';
 import { Button } from '../../Widgets/Button.js';
+import { useNumbersReadAhead } from '../../Widgets/PhoneButtons.js';
 import { attempt } from '../../Widgets/Toast.js';
 import { askBeforeStart } from '../TaskDetail/askBeforeStart.js';
 import { openNavigateSheet } from './NavigateSheet.js';
@@ -16,6 +17,7 @@ export const StartAndGoButton = ({ task, ...button }) => {
   const session = useSession();
   const appId = useLastAppId();
   const openRoute = useOpenRoute(task, 'recipient');
+  useNumbersReadAhead(task);
   const withApp = appId ? `with ${NAVIGATION_APPS[appId].name}` : undefined;
 
   const startAndGo = async () => {

@@ -5,7 +5,6 @@ import { useSession } from '../../Hooks/runtime.js';
 import { useHeldTask } from '../../Hooks/useHeldTask.js';
 import { Button } from '../../Widgets/Button.js';
 import { Card } from '../../Widgets/Card.js';
-import { FieldError } from '../../Widgets/Field.js';
 import { Header } from '../../Widgets/Header.js';
 import { FormPage } from '../../Widgets/Page.js';
 import {
@@ -19,7 +18,7 @@ import { StopSummary } from '../Complete/StopSummary.js';
 import { useEndStop } from '../Complete/useEndStop.js';
 import { EndedBanner } from '../Proof/EndedBanner.js';
 import { PhotoStrip } from '../Proof/PhotoStrip.js';
-import { Reasons } from './Reasons.js';
+import { ReasonError, Reasons } from './Reasons.js';
 
 const WORDING = { saved: 'Report saved', sent: 'Report sent to the office' };
 
@@ -27,13 +26,12 @@ export const ProblemScreen = ({ navigation, route }) => {
   const session = useSession();
   const { task, ending } = useHeldTask(route.params.task);
   const { end, isSaved } = useEndStop({ task, ending }, WORDING);
-  const { control, formState, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(problemForm),
     defaultValues: { reason: null, note: '' },
   });
   const reason = useWatch({ control, name: 'reason' });
   const hasNote = useHasNote(control);
-  const reasonError = formState.errors.reason?.message;
 
   useAskBeforeLeaving(
     hasNote,
@@ -46,7 +44,7 @@ export const ProblemScreen = ({ navigation, route }) => {
       header={<Header title="Report a problem" />}
       footer={
         <>
-          {reasonError && <FieldError text={reasonError} />}
+          <ReasonError control={control} />
           <EndStopButton
             {...{ task, control, isSaved }}
             title="Send report"

@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { PROBLEM_LABELS } from '../../../../contract/taskStates.js';
 import { RADIUS, SPACE } from '../../Theme/metrics.js';
 import { themedStyles } from '../../Theme/theme.js';
+import { FieldError } from '../../Widgets/Field.js';
 import { Icon } from '../../Widgets/Icon.js';
 import { iconOfProblem } from '../../Widgets/taskChips.js';
 import { Text } from '../../Widgets/Text.js';
@@ -27,6 +28,11 @@ const useStyles = themedStyles(palette => ({
   chosen: { borderColor: palette.primary, backgroundColor: palette.primary },
   label: { textAlign: 'center' },
 }));
+
+export const ReasonError = ({ control }) => {
+  const { reason } = useFormState({ control }).errors;
+  return reason && <FieldError text={reason.message} />;
+};
 
 export const Reasons = memo(({ control }) => {
   const styles = useStyles();
