@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLost } from '../../../../contract/taskStates.js';
@@ -19,8 +19,9 @@ import { useActiveTab } from './useActiveTab.js';
 
 // A task that arrives at the top must be seen, not scrolled past.
 const NO_SCROLL_ANCHORING = { disabled: true };
-// About one card beyond the screen's edge, in points.
-const DRAWN_AHEAD = 120;
+// Points beyond the screen's edge. Most stops start from the top of the list, so
+// it draws a card ahead only once it has been scrolled.
+const DRAWN_AHEAD = { atTop: 12, scrolled: 120 };
 
 const styles = StyleSheet.create({
   header: { gap: 12, paddingTop: SPACE.xs },
@@ -56,6 +57,10 @@ export const TaskList = memo(({ view }) => {
   const { header, refresh, ...list } = isHistory ? historyTab : activeTab;
   const scroller = useScrollToAlerts(useNotices().length, view);
 
+  const [scrolledView, setScrolledView] = useState(null);
+  const noteScroll = ({ nativeEvent }) =>
+    nativeEvent.contentOffset.y > 0 && setScrolledView(view);
+
   const padding = {
     paddingHorizontal: SPACE.m,
     paddingBottom: useSafeAreaInsets().bottom + SPACE.m,
@@ -69,7 +74,8 @@ export const TaskList = memo(({ view }) => {
       CellRendererComponent={ListCell}
       renderItem={renderRow}
       extraData={useToday()}
-      drawDistance={DRAWN_AHEAD}
+      drawDistance={DRAWN_AHEAD[scrolledView === view ? 'scrolled' : 'atTop']}
+      onScroll={noteScroll}
       contentContainerStyle={padding}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={<PullToRefresh refresh={refresh} />}
