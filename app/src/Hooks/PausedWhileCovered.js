@@ -8,10 +8,10 @@ import { createListeners } from '../Workflows/createListeners.js';
 const createView = (store, isInFront) => {
   const listeners = createListeners();
   let state = store.getState();
-  let frame;
-  const emitAtNextFrame = () => {
-    cancelAnimationFrame(frame);
-    frame = requestAnimationFrame(() => listeners.emit());
+  let timer;
+  const emitSoon = () => {
+    clearTimeout(timer);
+    timer = setTimeout(listeners.emit);
   };
   return {
     ...store,
@@ -19,13 +19,13 @@ const createView = (store, isInFront) => {
     subscribe: listeners.add,
     follow: () => {
       listeners.emit();
-      return store.subscribe(emitAtNextFrame);
+      return store.subscribe(emitSoon);
     },
   };
 };
 
 // A screen under another reads the store as it was when it was covered, so a
-// change draws only the screen in front. That one is drawn once a frame, so a
+// change draws only the screen in front. That one hears a moment later, so a
 // step that is saved and then leads to another screen draws only the new one.
 export const PausedWhileCovered = ({ children }) => {
   const store = useStore();
