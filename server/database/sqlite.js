@@ -7,15 +7,12 @@ import {
   SqliteQueryCompiler,
 } from 'kysely';
 import pLimit from 'p-limit';
+import { createCheckpoints } from './sqliteCheckpoints.js';
 import { connect } from './sqliteConnection.js';
 import { createGroupCommit } from './sqliteGroupCommit.js';
 import { createListener } from './sqliteListener.js';
 import { searchTasks } from './sqliteTextSearch.js';
 import { createThreadDriver } from './sqliteThreadDriver.js';
-
-// Busy pages are rewritten many times between checkpoints, and copied once. More
-// pages than this would hold up requests for too long.
-const PAGES_PER_CHECKPOINT = 4000;
 
 export const sqlitePath = dataDir => join(dataDir, 'fleet-field.db');
 
@@ -69,27 +66,24 @@ export const openSqlite = (dataDir, changes) => {
 
   const writing = connect(path);
   writing.native.pragma('journal_mode = WAL');
-  writing.native.pragma('synchronous = FULL');
   writing.native.pragma('foreign_keys = ON');
   // Each write's savepoint keeps a journal, which would spill to a file.
   writing.native.pragma('temp_store = MEMORY');
-  writing.native.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
   // Waiting for another process is the group commit's job: this would block.
   writing.native.pragma('busy_timeout = 0');
   const listener = createListener(writing, changes);
-  const commits = createGroupCommit(
-    writing,
-    kyselyOn(writing),
-    changes,
-    listener.onPublish,
-  );
+  const slowDb = kyselyOn(null, {
+    createDriver: () => createThreadDriver(path),
+  });
+  const checkpoints = createCheckpoints(writing, slowDb, changes);
+  const commits = createGroupCommit(writing, kyselyOn(writing), changes, {
+    onPublish: listener.onPublish,
+    onCommit: checkpoints.onCommit,
+  });
 
   // Readers have their own connections, so they never see an uncommitted write.
   const reading = connect(path, { readonly: true });
   const snapshots = connect(path, { readonly: true });
-  const slowDb = kyselyOn(null, {
-    createDriver: () => createThreadDriver(path),
-  });
 
   return {
     dialect: 'sqlite',
@@ -102,6 +96,7 @@ export const openSqlite = (dataDir, changes) => {
     searchTasks: (...search) => searchTasks(slowDb, ...search),
     close: async () => {
       await commits.finish();
+      await checkpoints.finish();
       listener.stop();
       await slowDb.destroy();
       [reading, snapshots, writing].forEach(connection => connection.close());

@@ -37,6 +37,7 @@ const readerOf = statement => {
 // What Kysely needs of better-sqlite3, with each statement prepared once.
 export const connect = (path, options) => {
   const native = new Database(path, options);
+  native.pragma('synchronous = FULL');
   native.pragma(`cache_size = -${CACHE_KB}`);
   const statements = new LRUCache({
     max: 500,

@@ -8,7 +8,8 @@ const LOCK_TRIES = 2500;
 
 // Writes that arrive together share one transaction and so one disk sync. Each
 // can fail alone, and none is answered before the commit.
-export const createGroupCommit = (connection, trx, changes, onPublish) => {
+export const createGroupCommit = (connection, trx, changes, hooks) => {
+  const { onPublish, onCommit } = hooks;
   const run = connection.runNow;
   const waiting = [];
   let draining = null;
@@ -73,6 +74,7 @@ export const createGroupCommit = (connection, trx, changes, onPublish) => {
       return;
     }
     answers.forEach(answer => answer());
+    onCommit();
   };
 
   // Waits a few turns of the event loop, while each brings another write.

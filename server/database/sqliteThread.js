@@ -1,7 +1,9 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { connect } from './sqliteConnection.js';
 
-const connection = connect(workerData, { readonly: true });
+const connection = connect(workerData, { fileMustExist: true });
+// Unlike a read-only connection, this one can run a checkpoint.
+connection.native.pragma('query_only = ON');
 
 parentPort.on('message', ({ sql, parameters }) => {
   try {
