@@ -2,7 +2,6 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { invalid } from '../http/errors.js';
 import { SECOND } from '../times.js';
-import { isCommon } from './commonPasswords.js';
 import { createHashQueue } from './hashQueue.js';
 
 // OWASP's settings for Argon2id, which is the library's default algorithm.
@@ -30,6 +29,8 @@ export const createPasswords = (cost = OWASP_COST) => {
   return {
     warmUp: decoyHash,
     hashNew: async (password, field = 'password') => {
+      // The list holds 10 MB, and most days set no password.
+      const { isCommon } = await import('./commonPasswords.js');
       if (isCommon(password)) {
         throw invalid({
           [field]: 'That password is too common, and so easy to guess',

@@ -2,11 +2,12 @@ import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { isAmong, prepared } from '../database/prepared.js';
 import { IS_OPEN } from '../database/taskConditions.js';
+import { HOUR } from '../times.js';
 import { loadTasksForAgent } from './rows.js';
 import { TASK_VIEW_COLUMNS, taskView } from './views.js';
 
-// The lists of some 350 agents.
-const KEPT_BYTES = 8 * 1024 * 1024;
+// The lists of some 250 agents.
+const KEPT_BYTES = 6 * 1024 * 1024;
 // Unlike Buffer.from, this gives bytes that keep no shared pool alive.
 const encoder = new TextEncoder();
 
@@ -58,7 +59,18 @@ const replyOf = ([first = Buffer.of(), ...others], fields) =>
  * so its last list is kept, and only the tasks that changed are read again.
  */
 export const createActiveListReader = moreFields => {
-  const lastLists = new LRUCache({ maxSize: KEPT_BYTES });
+  const lastLists = new LRUCache({
+    maxSize: KEPT_BYTES,
+    ttl: HOUR,
+    ttlAutopurge: true,
+  });
+  // With more agents than fit, evicting would drop each list before its next use.
+  const keep = (agentId, list, size) => {
+    lastLists.delete(agentId);
+    if (lastLists.calculatedSize + size <= KEPT_BYTES) {
+      lastLists.set(agentId, list, { size });
+    }
+  };
 
   return async (db, agentId) => {
     const [{ seq, seqTag }] = await seqsAndTags(db, { agentId });
@@ -73,7 +85,7 @@ export const createActiveListReader = moreFields => {
       list.set(stamp, kept.get(stamp) ?? changed.get(idIn(stamp)));
     }
     const bytes = replyOf([...list.values()], { seq, ...moreFields });
-    lastLists.set(agentId, list, { size: bytes.length });
+    keep(agentId, list, bytes.length);
     return { seq, seqTag, bytes };
   };
 };
