@@ -115,6 +115,8 @@ const Board = ({ agents, board }) => {
       </div>
       <div className="columns board-columns">
         <Stack>
+          {/* First, so that agents coming and going do not move its buttons. */}
+          {current.hasTasks && <ToCheckCard {...board.toCheck} now={now} />}
           {(shown.length > 0 || !current.hasTasks) && (
             <div className="card board stacks-rows">
               {agents.length === 0 ? (
@@ -124,7 +126,6 @@ const Board = ({ agents, board }) => {
               )}
             </div>
           )}
-          {current.hasTasks && <ToCheckCard {...board.toCheck} now={now} />}
         </Stack>
         <UnassignedCard {...board.unassigned} now={now} />
       </div>
