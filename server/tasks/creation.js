@@ -15,7 +15,7 @@ import { findTask } from './rows.js';
 import { searchTextOf } from './searchText.js';
 import { createStopCounter } from './stops.js';
 
-const TASKS_PER_INSERT = 25;
+const TASKS_PER_INSERT = 50;
 const BLANK_TASK = {
   ...Object.fromEntries(EDITABLE_FIELDS.map(field => [field, null])),
   status: 'assigned',
