@@ -1,13 +1,27 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+} from '@react-navigation/native';
 import { askToConfirm } from './QuestionSheet.js';
 
 // While `hasUnsavedNote`, leaving the screen asks first. `text` says why.
-// The end of a stop has saved the note, so it leaves with no question.
 export const useAskBeforeLeaving = (hasUnsavedNote, text) => {
   const navigation = useNavigation();
-  usePreventRemove(hasUnsavedNote, async ({ data }) => {
+  const { key } = useRoute();
+
+  // A tapped notification can open another task on top of the note.
+  const returnToNote = () => {
+    const { routes, index } = navigation.getState();
+    navigation.pop(index - routes.findIndex(route => route.key === key));
+  };
+
+  usePreventRemove(hasUnsavedNote, async ({ data: { action } }) => {
+    // A screen that ends its stop leaves before it is drawn as saved.
+    const isJustSaved =
+      action.source === key && action.payload?.params?.stopEndedAt;
     const mayLeave =
-      data.action.payload?.params?.stopEndedAt ||
+      isJustSaved ||
       (await askToConfirm({
         title: 'Leave without your note?',
         text,
@@ -15,7 +29,9 @@ export const useAskBeforeLeaving = (hasUnsavedNote, text) => {
         cancelTitle: 'Keep writing',
       }));
     if (mayLeave) {
-      navigation.dispatch(data.action);
+      navigation.dispatch(action);
+    } else if (!navigation.isFocused()) {
+      returnToNote();
     }
   });
 };

@@ -44,7 +44,7 @@ export const CompleteScreen = ({ route }) => {
 
   // The note is saved as it is typed, but only an open task leads back to it.
   useAskBeforeLeaving(
-    ending !== null && hasNote,
+    ending !== null && hasNote && !isSaved,
     'Your admin sees it only if you confirm.',
   );
   const saveDraft = note => attempt(session.draftNote(task.id, note));

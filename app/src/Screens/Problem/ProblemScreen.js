@@ -34,7 +34,7 @@ export const ProblemScreen = ({ navigation, route }) => {
   const hasNote = useHasNote(control);
 
   useAskBeforeLeaving(
-    hasNote,
+    hasNote && !isSaved,
     'The office sees it only if you send the report.',
   );
   const send = handleSubmit(form => end(session.reportProblem(task, form)));

@@ -45,6 +45,27 @@ test('acceptance check 4: a tap opens the task from the background, the foregrou
   expect(tray.shown).toEqual([]);
 });
 
+test('a note under a task that a tap opened outlives the end of that other stop', async () => {
+  const app = await launchSignedIn(server, { reference: 'N-1' });
+  const { screen, user } = app;
+  const writeReport = async note => {
+    await press(app, 'Report a problem');
+    await press(app, 'Other');
+    await user.paste(screen.getByLabelText('Note'), note);
+  };
+  await press(app, /N-1/);
+  await writeReport('The road is flooded');
+  await app.addTask({ reference: 'N-2' });
+  await expectTitles(app, 'New task: N-2');
+  tray.tap(tray.shown[0]);
+  await expectDetail(app, 'N-2');
+  await writeReport('Too far for today');
+  await press(app, 'Send report');
+
+  await press(app, 'Keep writing');
+  await screen.findByDisplayValue('The road is flooded');
+});
+
 test("each of the admin's changes is told once, and the agent's own are not", async () => {
   const app = await launchSignedIn(
     server,

@@ -1,6 +1,5 @@
 import { MESSAGES } from '../../../../contract/messages.js';
-import { selectSetOfflineAt } from '../../Store/selectors.js';
-import { selectAgent } from '../../Store/selectors.js';
+import { selectAgent, selectSetOfflineAt } from '../../Store/selectors.js';
 import { watchStore } from '../watchStore.js';
 
 const MESSAGE = {
