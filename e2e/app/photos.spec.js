@@ -70,6 +70,14 @@ test('a photo arrives upright, at 1600 px, under 1 MB and without its location',
   expect(noise.length).toBeLessThanOrEqual(1024 * 1024);
 });
 
+const untilListening = async starting => {
+  const worker = await starting;
+  await expect
+    .poll(() => worker.evaluate(() => Boolean(self.onmessage)))
+    .toBe(true);
+  return worker;
+};
+
 test('the camera’s photo is encoded by a worker, or by the page until that has loaded', async ({
   page,
   context,
@@ -84,10 +92,7 @@ test('the camera’s photo is encoded by a worker, or by the page until that has
 
   const starting = page.waitForEvent('worker');
   await (await asked).fallback();
-  const worker = await starting;
-  await expect
-    .poll(() => worker.evaluate(() => Boolean(self.onmessage)))
-    .toBe(true);
+  await untilListening(starting);
   await page.evaluate(() => delete window.OffscreenCanvas);
   await button(page, 'Take photo').click();
   await expect(button(page, 'Photo 2, Sent')).toBeVisible();
@@ -97,6 +102,21 @@ test('the camera’s photo is encoded by a worker, or by the page until that has
   expect(
     await Promise.all(uploads.map(one => sharp(one).metadata())),
   ).toMatchObject([photo, photo]);
+});
+
+test('where the worker cannot encode a photo, trying again works', async ({
+  page,
+  startNewTask,
+}) => {
+  await startNewTask();
+  const starting = page.waitForEvent('worker');
+  await button(page, 'Add photo').click();
+  const worker = await untilListening(starting);
+  await worker.evaluate(() => delete self.OffscreenCanvas);
+  await button(page, 'Take photo').click();
+  await expect(text(page, /could not be taken. Try again/)).toBeVisible();
+  await button(page, 'Take photo').click();
+  await expect(button(page, 'Photo 1, Sent')).toBeVisible();
 });
 
 test('the camera stays open for more, previews each photo, and can remove one', async ({

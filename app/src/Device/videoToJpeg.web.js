@@ -1,5 +1,5 @@
 // Encoding a frame would freeze the page for a moment, so a worker does it. The
-// page does it itself if the worker has not loaded, as with no signal.
+// page does it itself until the worker has loaded, and once that has failed.
 import { toJpeg } from './jpeg.web.js';
 import JpegWorker from './jpegWorker.web.js?worker';
 
@@ -23,6 +23,9 @@ const inWorker = video =>
       bytes ? resolve(bytes) : reject(error);
     const frame = new VideoFrame(video);
     worker.postMessage(frame, [frame, port2]);
+  }).catch(error => {
+    isReady = false;
+    throw error;
   });
 
 export const videoToJpeg = video =>
