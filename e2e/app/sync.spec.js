@@ -25,6 +25,7 @@ import {
   text,
   waitingCount,
 } from './testing/phone.js';
+import { setVisibility } from './testing/serviceWorker.js';
 
 const API = url => !url.pathname.startsWith('/app/');
 
@@ -225,6 +226,31 @@ test('a task reassigned during Confirm, even back again, keeps the note and phot
     expect.objectContaining({ kind: 'complete', note: 'Already delivered' }),
   );
   expect(lateWork.photos).toHaveLength(1);
+});
+
+test('work leaves a phone that is pocketed before it draws another frame', async ({
+  page,
+  openNewTask,
+  company,
+}) => {
+  const task = await openNewTask();
+  const uploading = new Promise(resolve =>
+    page.route('**/photos', resolve, { times: 1 }),
+  );
+  await prepareDelivery(page);
+  const upload = await uploading;
+  await page.evaluate(() => (window.requestAnimationFrame = () => {}));
+  await button(page, 'Confirm').click();
+  await availability(page).click();
+
+  // The switch is already waiting for a frame. The completion follows its photo.
+  const switching = page.waitForResponse('**/availability');
+  await setVisibility(page, 'hidden');
+  await upload.fallback();
+  await switching;
+  await expect
+    .poll(async () => (await company.readTask(task)).status)
+    .toBe('completed');
 });
 
 test('work on several stops that were taken away makes one message', async ({

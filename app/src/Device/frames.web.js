@@ -1,3 +1,5 @@
+import { isForeground } from './appState.js';
+
 // Resolves once the page has drawn what it was about to. A hidden page draws
 // nothing, so it does not wait.
 export const afterNextFrame = () =>
@@ -6,10 +8,10 @@ export const afterNextFrame = () =>
       document.removeEventListener('visibilitychange', finish);
       resolve();
     };
-    if (document.hidden) {
-      finish();
-    } else {
+    if (isForeground()) {
       document.addEventListener('visibilitychange', finish);
       requestAnimationFrame(() => setTimeout(finish));
+    } else {
+      finish();
     }
   });
