@@ -1,15 +1,18 @@
 import { readPhoneNumbers } from '../../contract/phoneNumbers.js';
 import { notFound } from '../http/errors.js';
-import { comparable, quoted } from '../spreadsheets/cells.js';
+import { comparable, quoted, wordsOf } from '../spreadsheets/cells.js';
 import { RowFault } from './RowFault.js';
 
 const NOBODY = /^(?:[-–—]*|unassigned|nobody|none|n\/a|null)$/i;
 
-// "Sam" and "Sam L" for Sam Lee. A number is no initial: "Van 1" is not Van 12.
+// "Sam", "Sam L" and "Sam W" for Sam Lloyd-Webb, since either part may be used.
+// A number is no initial: "Van 1" is not Van 12.
 const shortNamesOf = name => {
-  const words = comparable(name).split(' ');
-  const [initial] = /^\p{L}/u.exec(words.slice(1).at(-1) ?? '') ?? [];
-  return initial ? [words[0], `${words[0]} ${initial}`] : [];
+  const [first, ...others] = name.split(/\s+/).map(comparable);
+  const initials = others
+    .flatMap(wordsOf)
+    .flatMap(word => word.match(/^\p{L}/u) ?? []);
+  return new Set(initials.flatMap(initial => [first, `${first} ${initial}`]));
 };
 
 const indexBy = (agents, keysOf) => {

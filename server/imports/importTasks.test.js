@@ -186,6 +186,9 @@ test('a first name, with or without an initial, names the one agent whom it fits
     'Jo',
     'Jo Day',
     'Van 12',
+    'Ana Ruiz García',
+    'Ana Ramos',
+    'Jean-Paul Le Lay',
   ]) {
     await company.addAgent({ name });
   }
@@ -196,6 +199,11 @@ test('a first name, with or without an initial, names the one agent whom it fits
     Sam: 'invalid',
     'Jose Diaz': 'invalid',
     'Van 1': 'invalid',
+    'Ana R': 'invalid',
+    'Ana G': 'Ana Ruiz García',
+    'Jean-Paul': 'Jean-Paul Le Lay',
+    'Jean Paul L': 'Jean-Paul Le Lay',
+    Jean: 'invalid',
   };
   const lines = Object.keys(meanings).map(name => `\nAnn,1 Quay,${name}`);
   const { rows } = await previewImport(
