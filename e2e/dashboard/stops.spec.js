@@ -51,7 +51,7 @@ test('an order that could not be saved is put back and says so, unless only the 
   dashboard: page,
   company,
 }) => {
-  await openDay(page, company);
+  const phone = await openDay(page, company);
   await page.route('**/stops', route => route.abort());
   await moveUpByKeyboard(page, 'B', 1);
   await expect(page.getByRole('alert')).toContainText('was not saved');
@@ -60,5 +60,8 @@ test('an order that could not be saved is put back and says so, unless only the 
   await loseReply(page, '**/stops');
   await moveUpByKeyboard(page, 'C', 2);
   await expect(stops(page)).toHaveText([/^1A/, /^2C/, /^3B/]);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+  await phone.receiveTask({ reference: 'D' });
+  await expect(stops(page)).toHaveCount(4);
   await expect(page.getByRole('alert')).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import { Anchor, Text } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Link } from 'wouter';
 import { LIMITS } from '../../../../contract/limits.js';
 import { daysAhead, inStopOrder } from '../../../../contract/taskOrder.js';
@@ -30,6 +30,7 @@ const DayOfStops = ({ agentId, tasks, isToday, now }) => {
   const {
     mutate,
     error,
+    reset,
     variables: sent,
   } = useMutation({
     // Stops that are done count too, so that the tenth of the day is stop 10.
@@ -44,14 +45,20 @@ const DayOfStops = ({ agentId, tasks, isToday, now }) => {
     setAsked(ids);
     mutate(ids, { onSettled: () => setAsked([]) });
   };
-  const ordered = inStopOrder(tasks).sort(
+  const saved = inStopOrder(tasks);
+  const ordered = saved.toSorted(
     (a, b) => asked.indexOf(a.id) - asked.indexOf(b.id),
   );
   // If only the reply was lost, the live stream brings the new order.
-  const isUnsaved = error && `${sent}` !== `${ordered.map(task => task.id)}`;
+  const wasSaved = error && `${sent}` === `${saved.map(task => task.id)}`;
+  useEffect(() => {
+    if (wasSaved) {
+      reset();
+    }
+  }, [wasSaved, reset]);
   return (
     <>
-      {isUnsaved && (
+      {error && !wasSaved && (
         <Notice tone="danger" title="The new order was not saved">
           {error.message}
         </Notice>
