@@ -39,6 +39,9 @@ const gramsOf = term => {
   return [...upTo(last).filter(at => at % 2 === 0), last].map(gramAt);
 };
 
+// A SQL_ASCII database, as made with no locale set, counts bytes as characters.
+const hashOf = gram => sql`hashtext(left(${gram}, ${sql.lit(LONGEST_GRAM)}))`;
+
 const readWeeksPerPeriod = async (db, companyId) => {
   const { history } = await db
     .selectFrom('tasks')
@@ -51,7 +54,7 @@ const readWeeksPerPeriod = async (db, companyId) => {
 // The offset keeps other conditions out, and so leaves the planner one index.
 const candidatesOfPeriod = (db, { companyId, terms, ofRecipient }, key) => {
   const text = ofRecipient ? RECIPIENT_TEXT : WHOLE_TEXT;
-  const grams = terms.flatMap(gramsOf).map(gram => sql`hashtext(${gram})`);
+  const grams = terms.flatMap(gramsOf).map(hashOf);
   return db
     .selectFrom('tasks')
     .selectAll()

@@ -36,12 +36,14 @@ const taskOf = number => {
   return { ...task, searchText: searchTextOf(task) };
 };
 
-const fill = async trx => {
+const fill = async (trx, count) => {
   await trx
     .insertInto('companies')
     .values(['own', 'other'].map(id => ({ id, name: id, createdAt: 0 })))
     .execute();
-  const tasks = Array.from({ length: TASKS }, (_, at) => taskOf(at + 1));
+  const tasks = Array.from({ length: count }, (_, at) =>
+    taskOf(TASKS - count + at + 1),
+  );
   for await (const batch of inBatches(tasks, 1000)) {
     await trx.insertInto('tasks').values(batch).execute();
   }
@@ -67,12 +69,14 @@ const lists = fc.record({
   limit: fc.constantFrom(20, 1500, TASKS),
 });
 
-test('a search of a long history gives the page that reading every task does', async t => {
-  const storage = await createStorage();
+// Calls `work(agrees)` on the newest `count` tasks. `agrees(search, filters)`
+// asserts that the search gives the page that reading every task does.
+const withTasks = async (t, { count, encoding }, work) => {
+  const storage = await createStorage({ encoding });
   t.after(storage.remove);
   await usingDatabase(storage, async ({ db, write, searchTasks }) => {
-    await write(fill);
-    const agrees = async (search, filters) => {
+    await write(trx => fill(trx, count));
+    await work(async (search, filters) => {
       const refine = tasks =>
         tasks.select('number').$call(matching('own', filters));
       const all = db.selectFrom('tasks').where(holdsTerms(search));
@@ -80,10 +84,22 @@ test('a search of a long history gives the page that reading every task does', a
         await searchTasks(search, refine, filters),
         await readPage(refine(all), filters),
       );
-    };
-    await fc.assert(fc.asyncProperty(searches, lists, agrees), {
-      seed: 1,
-      numRuns: 100,
     });
   });
-});
+};
+
+test('a search of a long history gives the page that reading every task does', t =>
+  withTasks(t, { count: TASKS }, agrees =>
+    fc.assert(fc.asyncProperty(searches, lists, agrees), {
+      seed: 1,
+      numRuns: 100,
+    }),
+  ));
+
+test('older tasks are found in any script, though the database counts bytes', t =>
+  withTasks(t, { count: 1200, encoding: 'SQL_ASCII' }, agrees =>
+    agrees(
+      { companyId: 'own', terms: ['жук'] },
+      { by: 'created', page: 1, limit: TASKS },
+    ),
+  ));

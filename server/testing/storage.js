@@ -15,7 +15,11 @@ const onCluster = async (connectionString, statement) => {
  * PostgreSQL cluster, a fresh database in it. What the caller brings is used
  * as it is and never removed. `databaseUrl: null` asks for SQLite.
  */
-export const createStorage = async ({ dataDir, databaseUrl } = {}) => {
+export const createStorage = async ({
+  dataDir,
+  databaseUrl,
+  encoding,
+} = {}) => {
   const cluster = process.env.FLEET_FIELD_TEST_DATABASE_URL;
   const storage = { dataDir, databaseUrl };
   const removals = [];
@@ -25,7 +29,10 @@ export const createStorage = async ({ dataDir, databaseUrl } = {}) => {
   }
   if (databaseUrl === undefined && cluster) {
     const name = `test_${randomUUID().replaceAll('-', '')}`;
-    await onCluster(cluster, `create database ${name}`);
+    const settings = encoding
+      ? `template template0 locale 'C' encoding '${encoding}'`
+      : '';
+    await onCluster(cluster, `create database ${name} ${settings}`);
     storage.databaseUrl = cluster.replace(
       /^(\w+:\/\/[^/?]*)[^?]*/,
       `$1/${name}`,
