@@ -253,6 +253,19 @@ test('work leaves a phone that is pocketed before it draws another frame', async
     .toBe('completed');
 });
 
+test('work leaves a visible page that draws no frames', async ({
+  page,
+  openNewTask,
+  company,
+}) => {
+  const task = await openNewTask();
+  await page.evaluate(() => (window.requestAnimationFrame = () => {}));
+  await button(page, 'Start').click();
+  await expect
+    .poll(async () => (await company.readTask(task)).status)
+    .toBe('in_progress');
+});
+
 test('work on several stops that were taken away makes one message', async ({
   page,
   agent,
