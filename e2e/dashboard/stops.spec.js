@@ -7,10 +7,11 @@ const stops = page => card(page, 'Stops').getByRole('listitem');
 
 const moveUpByKeyboard = async (page, reference, place) => {
   await button(page, `Move ${reference}`).press('Space');
-  // The library begins to listen for arrow keys a moment after the pick-up.
   await expect(
     page.getByText(`${reference} is at place ${place + 1}`),
   ).toBeAttached();
+  // The library listens for arrow keys only after a timer, which no hand outruns.
+  await page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
   await page.keyboard.press('ArrowUp');
   await expect(
     page.getByText(`${reference} is at place ${place}`),

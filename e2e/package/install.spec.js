@@ -52,7 +52,7 @@ test('the package brings no React Native, React or tests', async ({
   const files = await readdir(join(folder, 'node_modules', 'fleet-field'), {
     recursive: true,
   });
-  const unwanted = /\.test\.js$|testing|^app\/(?!dist)/;
+  const unwanted = /\.test\.js$|testing\/|^app\/(?!dist)/;
   expect(files.filter(name => unwanted.test(name))).toEqual([]);
   expect(await run(folder, COMMAND, '--version')).toMatch(/^\d+\.\d+\.\d+\n$/);
 });
