@@ -37,6 +37,6 @@ export const installable = () =>
       navigateFallbackAllowlist: [/^\/app([/?]|$)/],
       clientsClaim: true,
       inlineWorkboxRuntime: true,
-      importScripts: ['notificationTaps.js'],
+      importScripts: ['directRequests.js', 'notificationTaps.js'],
     },
   });

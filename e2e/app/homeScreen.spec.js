@@ -135,6 +135,10 @@ test('the app asks to keep its storage, and an update is offered and loses no un
   await ownServer.halt();
   await cardOf(page, task).click();
   await deliver(page);
+  // One of the app's retries can fall at any moment of the change of workers.
+  await page.evaluate(() =>
+    setInterval(() => fetch('/health').catch(() => {}), 5),
+  );
   await button(page, 'Update').click();
   await expect(page.locator('meta[name=next-release]')).toBeAttached();
   await expect(availability(page)).toBeVisible();
