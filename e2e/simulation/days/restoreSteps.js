@@ -18,7 +18,14 @@ const markUndoneOperations = day => {
         (operation.note && payload?.note === operation.note),
     ),
   );
+  // Another phone's problem report had taken its photos, and was confirmed.
+  const hasNoPhotos = step =>
+    queuedItems(step).some(
+      ({ payload, refusal }) =>
+        payload?.note === step.note && refusal?.code === 'photo_required',
+    );
   const goesWith = (step, operation) =>
+    !hasNoPhotos(step) &&
     step.sessionKey === operation.sessionKey &&
     step.photoIds?.includes(photoIdOf(operation));
   for (const operation of operations) {
